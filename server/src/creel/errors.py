@@ -1,6 +1,9 @@
 """Errors that the API reports as `{code, message}`."""
 
-from typing import ClassVar
+from collections import defaultdict
+from typing import Any, ClassVar
+
+from pydantic import BaseModel
 
 
 class ApiError(Exception):
@@ -13,3 +16,62 @@ class ApiError(Exception):
         super().__init__(message)
         self.message = message
         self.retry_after_seconds = retry_after_seconds
+
+
+class MalformedRequestError(ApiError):
+    status_code = 400
+    code = "malformed_request"
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    code = "not_found"
+
+
+class BodyTooLargeError(ApiError):
+    status_code = 413
+    code = "body_too_large"
+
+
+class InvalidRequestError(ApiError):
+    status_code = 422
+    code = "invalid_request"
+
+
+class RateLimitedError(ApiError):
+    status_code = 429
+    code = "rate_limited"
+
+
+class InternalError(ApiError):
+    status_code = 500
+    code = "internal_error"
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"
+
+
+COMMON_ERRORS = (
+    MalformedRequestError,
+    BodyTooLargeError,
+    InvalidRequestError,
+    DatabaseUnavailableError,
+)
+
+
+class ErrorBody(BaseModel):
+    code: str
+    message: str
+
+
+def document_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
+    """The `responses` argument of a route that raises `error_types` beside the common errors."""
+    codes_by_status: dict[int, list[str]] = defaultdict(list)
+    for error_type in (*error_types, *COMMON_ERRORS):
+        codes_by_status[error_type.status_code].append(f"`{error_type.code}`")
+    return {
+        status_code: {"model": ErrorBody, "description": ", ".join(codes)}
+        for status_code, codes in sorted(codes_by_status.items())
+    }

@@ -1,0 +1,49 @@
+"""The declarative base, connections and migrations."""
+
+from datetime import datetime
+from typing import Any, ClassVar
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, DateTime, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+
+SessionFactory = sessionmaker[Session]
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Accepts `postgres://` and `postgresql://` addresses and selects the psycopg 3 driver."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_session_factory(database_url: str) -> SessionFactory:
+    engine = create_engine(
+        parse_database_url(database_url),
+        pool_size=10,
+        max_overflow=10,
+        pool_pre_ping=True,
+        # Parameters hold e-mail addresses and positions, which must stay out of logged errors.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+def migrate_database(database_url: str) -> None:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "creel:migrations")
+    command.upgrade(config, "head")

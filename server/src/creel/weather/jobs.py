@@ -1,0 +1,3 @@
+from creel.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,68 @@
+"""Shared fixtures. A test module replaces a service by overriding the `services` fixture."""
+
+from dataclasses import replace
+from datetime import UTC, datetime
+
+import hypothesis
+import pytest
+from fastapi.testclient import TestClient
+
+from creel.app import create_app
+from creel.database import create_session_factory
+from creel.services import create_services
+from creel.tables import metadata
+from dev.clock import FakeClock
+from dev.database import create_temporary_database
+from dev.environment import DATASET_DIRECTORY
+from dev.settings import create_isolated_settings
+
+hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def shared_session_factory(database_url):
+    return create_session_factory(database_url)
+
+
+@pytest.fixture
+def session_factory(shared_session_factory):
+    """Tests commit for real, since many depend on locks, so each starts by deleting all rows."""
+    with shared_session_factory.begin() as session:
+        for table in reversed(metadata.sorted_tables):
+            session.execute(table.delete())
+    return shared_session_factory
+
+
+@pytest.fixture
+def clock():
+    return FakeClock(datetime(2026, 6, 15, 12, tzinfo=UTC))
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return create_isolated_settings(database_url, tmp_path)
+
+
+@pytest.fixture
+def services(settings, session_factory, clock):
+    return replace(create_services(settings), session_factory=session_factory, clock=clock)
+
+
+@pytest.fixture
+def client(settings, services):
+    with TestClient(create_app(settings, services)) as test_client:
+        yield test_client
+
+
+@pytest.fixture(scope="session")
+def dataset_directory():
+    if not DATASET_DIRECTORY.is_dir():
+        pytest.skip(f"DATASET_DIRECTORY {DATASET_DIRECTORY} does not exist")
+    return DATASET_DIRECTORY
