@@ -1,7 +1,15 @@
 from pathlib import Path
 
-from pydantic_settings import BaseSettings
+from pydantic import Field
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class WeatherSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     weather_directory: Path = Path("var/weather")
+    weather_source: str | None = None
+    """A file, a directory or a URL template that the worker imports repeatedly."""
+    weather_retention_days: int = Field(default=30, ge=1)
+    weather_step_hours: int = Field(default=1, ge=1, le=3)
+    """Hours between the steps fetched from a URL template."""
