@@ -1,0 +1,56 @@
+"""Decodes an uploaded photo into the RGB image that the pipeline works on."""
+
+import struct
+from io import BytesIO
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL.JpegImagePlugin import JpegImageFile
+
+from creel.classifier.errors import InvalidPhotoError, PhotoTooLargeError
+
+FORMATS = ("JPEG", "PNG", "WEBP")
+# Half of the app's 1280 px, so libjpeg decodes an upload at this size directly.
+WORKING_SIDE_PX = 640
+MAX_JPEG_PIXEL_COUNT = 25_000_000
+# PNG and WebP cannot be decoded at a reduced size, so a pixel costs more memory.
+MAX_OTHER_PIXEL_COUNT = 13_000_000
+
+
+def decode_photo(photo: bytes) -> Image.Image:
+    """Returns an RGB image with EXIF rotation applied and no side above WORKING_SIDE_PX."""
+    try:
+        image = Image.open(BytesIO(photo), formats=FORMATS)
+        check_pixel_count(image)
+        scale = min(1, WORKING_SIDE_PX / max(image.size))
+        image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+        ImageOps.exif_transpose(image, in_place=True)
+        rgb_image = convert_to_rgb(image)
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError(f"photo has more than {MAX_JPEG_PIXEL_COUNT} pixels") from error
+    except UnidentifiedImageError as error:
+        raise InvalidPhotoError("photo is not a JPEG, PNG or WebP image") from error
+    except (OSError, SyntaxError, ValueError, struct.error) as error:
+        raise InvalidPhotoError(f"photo is truncated or corrupt: {error}") from error
+    rgb_image.thumbnail((WORKING_SIDE_PX, WORKING_SIDE_PX))
+    return rgb_image
+
+
+def check_pixel_count(image: Image.Image) -> None:
+    limit = MAX_JPEG_PIXEL_COUNT if isinstance(image, JpegImageFile) else MAX_OTHER_PIXEL_COUNT
+    if image.width * image.height > limit:
+        raise PhotoTooLargeError(
+            f"photo has {image.width} x {image.height} pixels; "
+            f"the limit for {image.format} is {limit} pixels"
+        )
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # Pillow's conversion clips 16-bit values to 255 instead of scaling them.
+        return image.point(lambda value: value / 257).convert("RGB")
+    if image.has_transparency_data:
+        rgba_image = image.convert("RGBA")
+        background = Image.new("RGB", image.size, "white")
+        background.paste(rgba_image, mask=rgba_image)
+        return background
+    return image.convert("RGB")
