@@ -1,0 +1,109 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface ControlPoint extends Point {
+  isCorner: boolean;
+}
+
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+const SAMPLES_PER_SEGMENT = 6;
+
+/** Parses `"x,y x,y! x,y"`, where `!` marks a corner. */
+export function parsePoints(text: string): ControlPoint[] {
+  return text.split(' ').map((token) => {
+    const [x = NaN, y = NaN] = token.split(',').map((value) => parseFloat(value));
+    return { x, y, isCorner: token.endsWith('!') };
+  });
+}
+
+/** Samples a smooth curve that passes through every control point. */
+export function sampleCurve(points: ControlPoint[]): Point[] {
+  return points.flatMap((end, index) => {
+    const start = points[index - 1];
+    if (!start || (start.isCorner && end.isCorner)) return [{ x: end.x, y: end.y }];
+    const startHandle = getHandle(start, end, start.isCorner ? undefined : points[index - 2]);
+    const endHandle = getHandle(end, start, end.isCorner ? undefined : points[index + 1]);
+    return createRange(SAMPLES_PER_SEGMENT).map((step) => {
+      const t = (step + 1) / SAMPLES_PER_SEGMENT;
+      const middle = mixPoints(startHandle, endHandle, t);
+      return mixPoints(
+        mixPoints(mixPoints(start, startHandle, t), middle, t),
+        mixPoints(middle, mixPoints(endHandle, end, t), t),
+        t,
+      );
+    });
+  });
+}
+
+/** The Bézier handle at `point` towards `target`, parallel to the line from `opposite`. */
+function getHandle(point: Point, target: Point, opposite: Point = point): Point {
+  const targetDistance = getDistance(point, target);
+  const weight = targetDistance / (targetDistance + getDistance(point, opposite)) / 2.8;
+  return {
+    x: point.x + (target.x - opposite.x) * weight,
+    y: point.y + (target.y - opposite.y) * weight,
+  };
+}
+
+export function parseCurve(text: string): Point[] {
+  return sampleCurve(parsePoints(text));
+}
+
+export function createRange(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
+}
+
+/** Returns evenly spaced values from `start` to `end` inclusive, about `spacing` apart. */
+export function createSteps(start: number, end: number, spacing: number): number[] {
+  const intervalCount = Math.max(1, Math.round(Math.abs(end - start) / spacing));
+  return createRange(intervalCount + 1).map((index) => mix(start, end, index / intervalCount));
+}
+
+export function mix(start: number, end: number, ratio: number): number {
+  return start + (end - start) * ratio;
+}
+
+export function mixPoints(start: Point, end: Point, ratio: number): Point {
+  return { x: mix(start.x, end.x, ratio), y: mix(start.y, end.y, ratio) };
+}
+
+export function getDistance(start: Point, end: Point): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+export function getBounds(points: Point[]): Bounds {
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  return {
+    left: Math.min(...xValues),
+    top: Math.min(...yValues),
+    right: Math.max(...xValues),
+    bottom: Math.max(...yValues),
+  };
+}
+
+export function formatNumber(value: number): string {
+  return String(Math.round(value * 10) / 10);
+}
+
+export function formatLine(points: Point[]): string {
+  return `M${points.map(({ x, y }) => `${formatNumber(x)} ${formatNumber(y)}`).join(' ')}`;
+}
+
+export function formatPolygon(points: Point[]): string {
+  return `${formatLine(points)}Z`;
+}
+
+export function formatEllipse({ x, y }: Point, radiusX: number, radiusY = radiusX): string {
+  const arc = `a${formatNumber(radiusX)} ${formatNumber(radiusY)} 0 0 1`;
+  const width = 2 * Number(formatNumber(radiusX));
+  return `${formatLine([{ x: x - radiusX, y }])}${arc} ${width} 0${arc} ${-width} 0Z`;
+}

@@ -1,0 +1,88 @@
+import type { Species } from './species';
+import { comparePopularity } from './speciesPopularity';
+
+interface SearchText {
+  words: string[];
+  /** `words` joined without separators, so that "blue gill" equals "bluegill". */
+  key: string;
+}
+
+interface IndexEntry {
+  species: Species;
+  commonName: SearchText;
+  /** The scientific name and the other names. */
+  aliases: SearchText[];
+  /** The keys of all names and of the family, for rejecting most entries in one comparison. */
+  allKeys: string;
+}
+
+export type SpeciesIndex = IndexEntry[];
+
+/** How well a query matches a name, best first. */
+const MATCH = { exact: 0, lastWords: 1, wordPrefix: 2, anyOrder: 3, substring: 4, none: 5 };
+
+/** A common name's last words ("Northern pike" for "pike") tie with an exact alias. */
+const ALIAS_PENALTY = 1;
+
+export function buildSpeciesIndex(library: readonly Species[]): SpeciesIndex {
+  return [...library].sort(comparePopularity).map((species) => {
+    const commonName = normaliseText(species.commonName);
+    const aliases = [species.scientificName, ...species.otherNames].map(normaliseText);
+    const allKeys = [commonName, ...aliases, normaliseText(species.family)]
+      .map(({ key }) => key)
+      .join(' ');
+    return { species, commonName, aliases, allKeys };
+  });
+}
+
+/** Returns the matches, best first and popular first among equals. A blank query matches all. */
+export function searchSpeciesIndex(index: SpeciesIndex, queryText: string): Species[] {
+  if (queryText.trim() === '') return index.map(({ species }) => species);
+  const query = normaliseText(queryText);
+  if (query.key === '') return [];
+  return index
+    .filter(({ allKeys }) => query.words.every((word) => allKeys.includes(word)))
+    .map((entry) => ({ species: entry.species, rank: rankEntry(entry, query) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ species }) => species);
+}
+
+/** Returns the other name through which `queryText` matched, if no displayed name matches it. */
+export function findMatchedOtherName(species: Species, queryText: string): string | undefined {
+  const query = normaliseText(queryText);
+  const isMatch = (name: string): boolean => rankName(normaliseText(name), query) < MATCH.none;
+  if (isMatch(species.commonName) || isMatch(species.scientificName)) return undefined;
+  return species.otherNames.find(isMatch);
+}
+
+function rankEntry({ commonName, aliases }: IndexEntry, query: SearchText): number {
+  const aliasRank = Math.min(...aliases.map((alias) => rankName(alias, query)));
+  return Math.min(rankName(commonName, query), aliasRank + ALIAS_PENALTY);
+}
+
+function rankName(name: SearchText, query: SearchText): number {
+  if (name.key === query.key) return MATCH.exact;
+  let remainder = name.key;
+  let isWordPrefix = false;
+  for (const word of name.words) {
+    if (remainder === query.key) return MATCH.lastWords;
+    isWordPrefix ||= remainder.startsWith(query.key);
+    remainder = remainder.slice(word.length);
+  }
+  if (isWordPrefix) return MATCH.wordPrefix;
+  if (query.words.every((prefix) => name.words.some((word) => word.startsWith(prefix)))) {
+    return MATCH.anyOrder;
+  }
+  return name.key.includes(query.key) ? MATCH.substring : MATCH.none;
+}
+
+function normaliseText(text: string): SearchText {
+  const words = text
+    .toLowerCase()
+    // Only non-ASCII runs go through normalize(), which is a slow platform call in Hermes.
+    .replace(/[^ -~]+/g, (characters) => characters.normalize('NFD'))
+    .replace(/[\u0300-\u036f'‘’ʻ]/g, '')
+    .split(/[^a-z0-9]+/)
+    .filter((word) => word !== '');
+  return { words, key: words.join('') };
+}
