@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#0057FF';
+const APPLICATION_ID = 'app.creel.mobile';
+const CAMERA_PERMISSION = 'Creel uses the camera to identify fish and photograph your catches.';
+
+const { EXPO_PUBLIC_API_URL, GOOGLE_MAPS_API_KEY, NODE_ENV, EAS_BUILD_PROFILE } = process.env;
+
+const isProductionBuild = NODE_ENV === 'production' || EAS_BUILD_PROFILE === 'production';
+if (isProductionBuild && !/^https:\/\/[^/\s]+/.test(EXPO_PUBLIC_API_URL ?? '')) {
+  throw new Error(
+    `A production build needs EXPO_PUBLIC_API_URL to be an https:// address, got "${EXPO_PUBLIC_API_URL ?? ''}".`,
+  );
+}
+
+const config: ExpoConfig = {
+  name: 'Creel',
+  slug: 'creel',
+  scheme: 'creel',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Libraries and the Android template declare these; Creel uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { favicon: './assets/images/icon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/images/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Creel opens the photo you choose, to identify the fish or log it.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Creel uses your location for the local forecast and tides, and to pin your catches.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    './plugins/withRequiredMapKey',
+    'expo-localization',
+    'expo-sqlite',
+    'expo-video',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

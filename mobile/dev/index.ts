@@ -1,0 +1,27 @@
+/** The dev entry: real adapters, with fake billing, ads and Apple sign-in. */
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { Services } from '@/services/types';
+import { startApp } from '@/startApp';
+
+import { createDevAccountServices } from './accounts/createDevAccountServices';
+import { createPreviewServices } from './preview/createPreviewServices';
+
+/** The API runs on the machine that serves the bundle, unless EXPO_PUBLIC_API_URL says otherwise. */
+function getApiUrl(bundlerHostname: string): string {
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${bundlerHostname}:8000`;
+}
+
+function startDevApp(services: Services): void {
+  startApp({ ...services, ...createDevAccountServices(services) });
+}
+
+if (Platform.OS === 'web') {
+  void createPreviewServices(getApiUrl(window.location.hostname)).then(startDevApp);
+} else {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the native map must not load in a browser
+  const device: typeof import('@/services/device/createDeviceServices') = require('@/services/device/createDeviceServices');
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+  startDevApp(device.createDeviceServices(getApiUrl(hostname)));
+}

@@ -1,0 +1,1 @@
+export { DeviceDateTimePicker as PreviewDateTimePicker } from '@/services/dateTimePicker';

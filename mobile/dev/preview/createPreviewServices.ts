@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Asset } from 'expo-asset';
+
+import { showToast } from '@/components/Toast';
+import { createPortableServices } from '@/services/device/createPortableServices';
+import type { Services } from '@/services/types';
+
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { createPreviewFileStore } from './previewFileStore';
+import { previewShareSheet } from './previewShareSheet';
+
+/** The device adapters, with a browser version of each one that works only on a phone. */
+export async function createPreviewServices(apiUrl: string): Promise<Services> {
+  const services = createPortableServices(apiUrl);
+  return {
+    ...services,
+    files: await createPreviewFileStore(),
+    assets: {
+      async readBytes(moduleId) {
+        const response = await fetch(Asset.fromModule(moduleId).uri);
+        return new Uint8Array(await response.arrayBuffer());
+      },
+    },
+    secureStore: AsyncStorage,
+    links: {
+      ...services.links,
+      openSettings: async () => showToast('On a phone this opens Settings'),
+    },
+    DateTimePicker: PreviewDateTimePicker,
+    shareSheet: previewShareSheet,
+  };
+}

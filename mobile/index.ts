@@ -1,0 +1,5 @@
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { startApp } from '@/startApp';
+
+// app.config.ts refuses a production build without this address.
+startApp(createDeviceServices(process.env.EXPO_PUBLIC_API_URL as string));

@@ -1,0 +1,32 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  'supercluster',
+  'kdbush',
+  'suncalc',
+  '@shopify/flash-list',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: { '\\.(bin|zip)$': '<rootDir>/tests/support/assetTransformer.js' },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['./tests/support/jest.setup.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BrandGradient } from './BrandGradient';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface HeaderProps {
+  /** Text, or a control such as the forecast's location button. */
+  title: ReactNode;
+  /** A pushed screen has a back button; a tab has the profile button instead. */
+  isTab?: boolean;
+  /** Controls at the right edge, before the profile button. */
+  actions?: ReactNode;
+  /** Content under the title row, inside the gradient. */
+  children?: ReactNode;
+}
+
+export function Header({ title, isTab = false, actions, children }: HeaderProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="z-10 gap-2 overflow-hidden rounded-b-bar px-4 pb-3.5"
+      style={{ paddingTop: insets.top + 4 }}
+    >
+      <BrandGradient />
+      <View className="min-h-11 flex-row items-center gap-2">
+        {!isTab && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            variant="translucent"
+            onPress={navigation.goBack}
+          />
+        )}
+        <View className="flex-1 pl-1">
+          {typeof title === 'string' ? (
+            <Text
+              variant={isTab ? 'title' : 'subtitle'}
+              color="white"
+              role="heading"
+              numberOfLines={1}
+            >
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+        </View>
+        {actions}
+        {isTab && (
+          <IconButton
+            icon="person"
+            label="Profile"
+            onPress={() => navigation.navigate('Profile')}
+          />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

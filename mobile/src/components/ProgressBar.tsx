@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { type ColorName, colors } from '@/constants/theme';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  color?: ColorName;
+  height?: number;
+}
+
+/** Decorative: the figure beside it carries the value. */
+export function ProgressBar({ fraction, color = 'primary', height = 4 }: ProgressBarProps) {
+  return (
+    <View className="w-full overflow-hidden rounded-full bg-border" style={{ height }}>
+      <View
+        className="h-full rounded-full"
+        style={{ width: `${fraction * 100}%`, backgroundColor: colors[color] }}
+      />
+    </View>
+  );
+}

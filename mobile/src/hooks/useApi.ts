@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { type ApiClient, createApiClient } from '@/services/api/client';
+import { useServices } from '@/services/ServicesContext';
+import { markSessionExpired, useSession } from '@/stores/sessionStore';
+
+/** The API client, with the session's token when there is one. */
+export function useApi(): ApiClient {
+  const { transport } = useServices();
+  const token = useSession()?.token;
+  return useMemo(
+    () =>
+      createApiClient(
+        transport,
+        token ? { token, onUnauthorized: () => markSessionExpired(token) } : {},
+      ),
+    [transport, token],
+  );
+}

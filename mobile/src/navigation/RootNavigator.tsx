@@ -1,0 +1,48 @@
+import { colors } from '@/constants/theme';
+import { accountScreens, onboardingScreen } from '@/screens/account/routes';
+import { forecastScreens, forecastTab } from '@/screens/forecast/routes';
+import { identifyScreens, identifyTab } from '@/screens/identify/routes';
+import { logScreens, logTab } from '@/screens/log/routes';
+import { mapScreens, mapTab } from '@/screens/map/routes';
+import { speciesScreens } from '@/screens/species/routes';
+import { statsScreens } from '@/screens/stats/routes';
+import { videoScreens, videosTab } from '@/screens/videos/routes';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { Stack, Tab } from './navigators';
+import { TabBar } from './TabBar';
+
+const PAGE_STYLE = { backgroundColor: colors.page };
+
+function Tabs() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      // A full-bleed tab draws under the tab bar's rounded corners.
+      screenOptions={{ headerShown: false, sceneStyle: { ...PAGE_STYLE, overflow: 'visible' } }}
+    >
+      {forecastTab}
+      {identifyTab}
+      {logTab}
+      {mapTab}
+      {videosTab}
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  const hasCompletedOnboarding = useSettingsStore((settings) => settings.hasCompletedOnboarding);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: PAGE_STYLE }}>
+      {hasCompletedOnboarding ? <Stack.Screen name="Tabs" component={Tabs} /> : onboardingScreen}
+      {accountScreens}
+      {forecastScreens}
+      {identifyScreens}
+      {logScreens}
+      {mapScreens}
+      {speciesScreens}
+      {statsScreens}
+      {videoScreens}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,4 @@
+export type ForecastRoutes = { TidesWeather: undefined };
+
+export const forecastTab = null;
+export const forecastScreens = null;

@@ -1,0 +1,3 @@
+export type StatsRoutes = { Stats: undefined; ShareCatch: { catchId: string } };
+
+export const statsScreens = null;

@@ -1,0 +1,4 @@
+export type VideoRoutes = { VideoPlayer: undefined };
+
+export const videosTab = null;
+export const videoScreens = null;

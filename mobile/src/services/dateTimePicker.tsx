@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react';
+
+export type DateTimePickerComponent = ComponentType;
+export const DeviceDateTimePicker: DateTimePickerComponent = () => null;

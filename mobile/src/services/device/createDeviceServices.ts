@@ -1,0 +1,6 @@
+import type { Services } from '../types';
+import { createPortableServices } from './createPortableServices';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return { ...createPortableServices(apiUrl) };
+}

@@ -1,0 +1,27 @@
+import * as Location from 'expo-location';
+
+import { HOUR_MS } from '@/domain/dateTime';
+import type { Coordinates } from '@/domain/geo';
+
+import type { LocationService } from '../types';
+import { createPermission } from './permissions';
+
+function toCoordinates({ coords }: Location.LocationObject): Coordinates {
+  return { lat: coords.latitude, lon: coords.longitude };
+}
+
+export const deviceLocation: LocationService = {
+  ...createPermission(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  ),
+  async getCurrentPosition() {
+    return toCoordinates(
+      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    );
+  },
+  async getLastKnownPosition() {
+    const position = await Location.getLastKnownPositionAsync({ maxAge: HOUR_MS });
+    return position && toCoordinates(position);
+  },
+};

@@ -1,0 +1,42 @@
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import { openSettings, openURL } from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import type { Links, Locale, Network, RandomSource, SecureStore } from '../types';
+
+const IMPERIAL_REGION_CODES = ['US', 'LR', 'MM'];
+
+export const deviceLocale: Locale = {
+  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+  getDefaultUnits: () =>
+    IMPERIAL_REGION_CODES.includes(getLocales()[0].regionCode ?? '') ? 'imperial' : 'metric',
+};
+
+export const deviceNetwork: Network = {
+  subscribe(listener) {
+    const reportState = (state: NetworkState) => listener(state.isConnected !== false);
+    void getNetworkStateAsync().then(reportState);
+    const subscription = addNetworkStateListener(reportState);
+    return () => subscription.remove();
+  },
+};
+
+export const deviceSecureStore: SecureStore = {
+  getItem: (key) => getItemAsync(key),
+  setItem: (key, value) => setItemAsync(key, value),
+  removeItem: (key) => deleteItemAsync(key),
+};
+
+export const deviceLinks: Links = {
+  async openUrl(url) {
+    await openURL(url);
+  },
+  openSettings,
+};
+
+export const deviceRandomSource: RandomSource = {
+  createUuid: randomUUID,
+  getRandomFraction: () => getRandomValues(new Uint32Array(1))[0] / 2 ** 32,
+};

@@ -1,0 +1,40 @@
+import { readExifCaptureTime, readExifPosition } from '@/domain/exif';
+import type { Coordinates } from '@/domain/geo';
+import { MAX_PHOTO_SIDE_PX, type Photo } from '@/domain/photo';
+
+import { AppError } from './errors';
+import type { Services } from './types';
+
+async function createDownscaledJpeg({ imageProcessor }: Services, uri: string) {
+  try {
+    return await imageProcessor.createJpeg(uri, { maxSide: MAX_PHOTO_SIDE_PX });
+  } catch (cause) {
+    throw new AppError('photo_unreadable', { cause });
+  }
+}
+
+/** Never asks for the permission and never waits for a fix. */
+async function getKnownPosition({ location }: Services): Promise<Coordinates | null> {
+  if ((await location.getPermission()) !== 'granted') return null;
+  return location.getLastKnownPosition().catch(() => null);
+}
+
+export async function prepareCameraPhoto(services: Services, uri: string): Promise<Photo> {
+  const [jpeg, position] = await Promise.all([
+    createDownscaledJpeg(services, uri),
+    getKnownPosition(services),
+  ]);
+  return { ...jpeg, source: 'camera', position, captureTime: null };
+}
+
+/** Null when the user cancels. */
+export async function pickGalleryPhoto(services: Services): Promise<Photo | null> {
+  const image = await services.imagePicker.pickFromGallery();
+  if (!image) return null;
+  return {
+    ...(await createDownscaledJpeg(services, image.uri)),
+    source: 'gallery',
+    position: readExifPosition(image.exif),
+    captureTime: readExifCaptureTime(image.exif),
+  };
+}

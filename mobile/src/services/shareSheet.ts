@@ -1,0 +1,2 @@
+export type ShareSheet = object;
+export const deviceShareSheet: ShareSheet = {};

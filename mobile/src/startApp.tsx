@@ -1,0 +1,12 @@
+import '../global.css';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { App } from './App';
+import type { Services } from './services/types';
+
+export function startApp(services: Services): void {
+  void preventAutoHideAsync();
+  registerRootComponent(() => <App services={services} />);
+}

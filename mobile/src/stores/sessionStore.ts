@@ -1,0 +1,49 @@
+import { create } from 'zustand';
+
+import type { SecureStore } from '@/services/types';
+
+export const SESSION_KEY = 'creel.session.v1';
+
+export interface Session {
+  token: string;
+  userId: string;
+  email: string | null;
+  /** The server refused `token`. The account's local data stays open until the user signs in again. */
+  isExpired?: boolean;
+}
+
+/** `session` is null for a guest. */
+export const useSessionStore = create<{ session: Session | null }>(() => ({ session: null }));
+
+export async function loadSession(secureStore: SecureStore): Promise<void> {
+  const storedText = await secureStore.getItem(SESSION_KEY);
+  useSessionStore.setState({ session: storedText ? JSON.parse(storedText) : null });
+}
+
+export async function saveSession(
+  secureStore: SecureStore,
+  session: Session | null,
+): Promise<void> {
+  await (session
+    ? secureStore.setItem(SESSION_KEY, JSON.stringify(session))
+    : secureStore.removeItem(SESSION_KEY));
+  useSessionStore.setState({ session });
+}
+
+/** Ignores a late refusal of a token that has since been replaced. */
+export function markSessionExpired(token: string): void {
+  useSessionStore.setState(({ session }) => ({
+    session: session?.token === token ? { ...session, isExpired: true } : session,
+  }));
+}
+
+export function useSession(): Session | null {
+  return useSessionStore((state) => state.session);
+}
+
+/** Names the database file, photo directory and caches of the account or the guest. */
+export function useOwnerId(): string {
+  return useSessionStore((state) => state.session?.userId ?? GUEST_OWNER_ID);
+}
+
+export const GUEST_OWNER_ID = 'guest';

@@ -1,0 +1,3 @@
+export function FakeDateTimePicker() {
+  return null;
+}

@@ -1,0 +1,27 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-video', () => require('./expoVideoMock'));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// Without measurements FlashList mounts every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const createMeasurer = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: createMeasurer(900),
+    measureFirstChildLayout: createMeasurer(900),
+    measureItemLayout: createMeasurer(100),
+  };
+});
+
+require('fast-check').configureGlobal({ seed: 1 });
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

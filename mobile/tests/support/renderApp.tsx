@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { saveSession, useSessionStore } from '@/stores/sessionStore';
+import { type Settings, useSettingsStore } from '@/stores/settingsStore';
+
+import type { TestLoginKind } from '../../dev/fakeApi/accounts';
+import {
+  createTestServices,
+  type TestServiceOptions,
+  type TestServices,
+} from './createTestServices';
+
+beforeEach(async () => {
+  useSessionStore.setState({ session: null });
+  useSettingsStore.setState(useSettingsStore.getInitialState());
+  await AsyncStorage.clear();
+});
+
+interface RenderOptions extends TestServiceOptions {
+  /** A guest when omitted. */
+  login?: TestLoginKind;
+  settings?: Partial<Settings>;
+  /** Services that the test has already arranged. */
+  services?: TestServices;
+}
+
+async function mountApp(services: TestServices) {
+  render(<App services={services} />);
+  await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
+}
+
+/** Renders the whole app, past onboarding, on fake services. */
+export async function renderApp({ login, settings, ...options }: RenderOptions = {}) {
+  const services = options.services ?? createTestServices(options);
+  if (login) await saveSession(services.secureStore, services.api.accounts.createTestLogin(login));
+  useSettingsStore.setState({ hasCompletedOnboarding: true, ...settings });
+  await mountApp(services);
+  return services;
+}
+
+/** Mounts the app again on the same storage, as after a restart. */
+export async function restartApp(services: TestServices) {
+  screen.unmount();
+  await mountApp(services);
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function openTab(name: string) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
