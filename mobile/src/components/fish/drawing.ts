@@ -43,7 +43,9 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
   const selectVisible = (layers: (Layer | false)[]): Layer[] =>
     layers.filter((layer): layer is Layer => layer !== false && layer.d !== '');
 
-  const { back, flank, fins } = illustration.colours;
+  const { back, flank, belly } = illustration.colours;
+  // Fin membranes are translucent, so they look paler than their pigment.
+  const fins = mixColours(illustration.colours.fins, WHITE, 0.1);
   const lineColour = mixColours(back, INK, 0.45);
   const finLineColour = mixColours(fins, INK, 0.42);
   const buildLine = (d: string, strokeWidth: number, strokeOpacity: number): Layer => ({
@@ -58,7 +60,7 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
     stroke: mixColours(fill, INK, 0.42),
     strokeWidth: 0.7,
   });
-  const buildRays = (d: string): Layer => ({ ...buildLine(d, 0.55, 0.45), stroke: finLineColour });
+  const buildRays = (d: string): Layer => ({ ...buildLine(d, 0.55, 0.55), stroke: finLineColour });
   const findColour = (kind: MarkingKind): string | undefined =>
     illustration.markings.find((marking) => marking.kind === kind)?.colour;
   const finTipColour = findColour('fin-tips');
@@ -87,7 +89,7 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
       { ...buildLine(paths.scutes, 0.5, 0.7), fill: mixColours(flank, WHITE, 0.45) },
       buildLine(paths.creases, 0.9, 0.55),
       buildLine(paths.mouth, 1, 0.95),
-      { ...buildFin(paths.pectoralFin, mixColours(fins, flank, 0.3)), fillOpacity: 0.92 },
+      { ...buildFin(paths.pectoralFin, mixColours(fins, belly, 0.25)), fillOpacity: 0.92 },
       isDetailed && buildRays(paths.pectoralRays),
       buildLine(paths.barbels, 1.2, 1),
       { ...buildLine(paths.irises, 0.7, 1), fill: IRIS_COLOUR },

@@ -15,6 +15,7 @@ import {
 export interface FinGeometry {
   outline: Point[];
   rays: [base: Point, tip: Point][];
+  isSpined?: boolean;
 }
 
 const RAY_SPACING = 4.2;
@@ -41,7 +42,12 @@ export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinG
   const profile = parseCurve(outline);
 
   if (texture === 'rays' || texture === 'smooth') {
-    const rays = profile.map((point): [Point, Point] => [projectBase(point), project(point)]);
+    // An outline may overhang its base; the rays of that part fan out from the base's end.
+    const baseEndX = profile.at(-1)?.x ?? 1;
+    const rays = profile.map((point): [Point, Point] => [
+      projectBase({ x: Math.min(Math.max(point.x, 0.02), baseEndX - 0.06), y: 0 }),
+      project(point),
+    ]);
     return {
       outline: [...profile.map(project), ...baseLine],
       rays: texture === 'rays' ? spaceRays(rays) : [],
@@ -59,6 +65,7 @@ export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinG
   return {
     outline: [...edgePoints.map(project), ...baseLine],
     rays: tips.map((tip) => [projectBase(tip), project(tip)]),
+    isSpined: true,
   };
 }
 

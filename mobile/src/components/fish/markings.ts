@@ -71,7 +71,7 @@ export const BODY_MARKINGS: Record<BodyMarkingKind, MarkingStyle> = {
     buildPath: (body) => formatEllipse(body.getPoint(body.gillX + 1, 0.44), 6.5, 4.6),
   },
   'eye-bar': { opacity: 0.72, buildPath: buildEyeBar },
-  head: { opacity: 0.6, buildPath: buildHeadPatch },
+  head: { opacity: 0.52, buildPath: buildHeadPatch },
 };
 
 /** A stable pseudo-random number in [0, 1), so that a fish looks the same on every render. */

@@ -53,7 +53,10 @@ export function buildShapePaths(shape: FishShape) {
     ventralFins: formatOutlines(ventralFins),
     tail: formatOutlines(tails),
     finRays: formatRays(rearFins),
-    finTips: rearFins.map((fin) => buildFinTip(body, fin)).join(''),
+    finTips: rearFins
+      .filter(({ isSpined }) => !isSpined)
+      .map((fin) => buildFinTip(body, fin))
+      .join(''),
     pectoralFin: formatOutlines(pectoralFins),
     pectoralRays: formatRays(pectoralFins),
     scales: shape.scaleSize ? buildScales(body, shape.scaleSize) : '',
