@@ -72,7 +72,8 @@ class HarmonicCurve:
         self._phases: FloatArray = np.radians(phases)
 
     def compute_heights(self, hours: FloatArray) -> FloatArray:
-        return self._mean_m + (np.cos(self._compute_angles(hours)) * self._amplitudes).sum(axis=1)
+        terms = np.cos(self._compute_angles(hours)) * self._amplitudes
+        return np.asarray(self._mean_m + terms.sum(axis=1))
 
     def find_extremes(self, start_hour: float, end_hour: float) -> list[Extreme]:
         """Locate each sign change of the slope by linear interpolation between samples."""

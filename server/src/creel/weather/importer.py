@@ -112,4 +112,4 @@ def compute_rate(amounts_mm: FloatArray, interval_hours: int) -> FloatArray:
     if not 0 < interval_hours <= MAX_PRECIPITATION_INTERVAL_HOURS:
         return np.full_like(amounts_mm, np.nan)
     # Each run total is packed with its own precision, so a difference can be slightly negative.
-    return amounts_mm.clip(min=0) / interval_hours
+    return np.maximum(amounts_mm / interval_hours, 0)

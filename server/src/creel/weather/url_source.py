@@ -2,7 +2,6 @@
 
 import logging
 from functools import partial
-from itertools import zip_longest
 from string import Formatter
 
 import httpx
@@ -47,9 +46,9 @@ def parse_index(index_text: str) -> dict[WeatherField, str]:
     """
     fields_by_name = {variable.index_name: variable.field for variable in GFS_VARIABLES}
     entries = [line.split(":") for line in index_text.splitlines() if line.strip()]
-    end_offsets = [int(offset) - 1 for _, offset, *_ in entries[1:]]
+    end_offsets = [str(int(offset) - 1) for _, offset, *_ in entries[1:]]
     ranges: dict[WeatherField, str] = {}
-    for entry, end_offset in zip_longest(entries, end_offsets, fillvalue=""):
+    for entry, end_offset in zip(entries, [*end_offsets, ""], strict=True):
         _, offset, _, name, level, period, *_ = entry
         field = fields_by_name.get(f"{name}:{level}")
         is_average = " ave " in period
