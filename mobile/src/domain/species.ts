@@ -3,6 +3,7 @@ export type Water = 'fresh' | 'salt' | 'both';
 export type MarkingKind =
   | 'bars'
   | 'wide-bars'
+  | 'three-bars'
   | 'stripe'
   | 'stripes'
   | 'band'

@@ -1,7 +1,7 @@
-import type { Species } from '../domain/species';
-import { findLookAlikes } from '../domain/speciesLookAlikes';
-import { decodeSpeciesRow } from '../domain/speciesRow';
-import { buildSpeciesIndex, searchSpeciesIndex, type SpeciesIndex } from '../domain/speciesSearch';
+import type { Species } from '@/domain/species';
+import { findLookAlikes } from '@/domain/speciesLookAlikes';
+import { decodeSpeciesRow } from '@/domain/speciesRow';
+import { buildSpeciesIndex, searchSpeciesIndex, type SpeciesIndex } from '@/domain/speciesSearch';
 import { SPECIES_ROWS } from './speciesRows.generated';
 
 // Rows are decoded and the index is built on first use, so the library adds nothing to start-up.

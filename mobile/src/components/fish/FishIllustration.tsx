@@ -1,7 +1,7 @@
-import { memo, type ReactElement, useId } from 'react';
+import { memo, useId } from 'react';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import type { Illustration, Species } from '../../domain/species';
+import type { Illustration, Species } from '@/domain/species';
 import { buildDrawing, type Layer } from './drawing';
 
 const MIN_DETAILED_WIDTH = 110;
@@ -23,7 +23,7 @@ interface FishIllustrationProps {
 export const FishIllustration = memo(function FishIllustration({
   species,
   width,
-}: FishIllustrationProps): ReactElement {
+}: FishIllustrationProps) {
   const id = useId().replace(/\W/g, '');
   const drawing = buildDrawing(species?.illustration ?? PLACEHOLDER, width >= MIN_DETAILED_WIDTH);
   const { top, bottom, stops } = drawing.gradient;
@@ -57,6 +57,6 @@ export const FishIllustration = memo(function FishIllustration({
   );
 });
 
-function renderLayer(layer: Layer, index: number): ReactElement {
+function renderLayer(layer: Layer, index: number) {
   return <Path key={index} fill="none" {...layer} />;
 }

@@ -1,4 +1,4 @@
-import type { Illustration, MarkingKind } from '../../domain/species';
+import type { Illustration, MarkingKind } from '@/domain/species';
 import type { FishShape } from './fishShape';
 import { createRange, formatNumber, mix } from './geometry';
 import { BODY_MARKINGS, type BodyMarkingKind, buildDepthBand } from './markings';

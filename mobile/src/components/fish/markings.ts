@@ -1,4 +1,4 @@
-import type { MarkingKind } from '../../domain/species';
+import type { MarkingKind } from '@/domain/species';
 import type { Body } from './body';
 import {
   createRange,
@@ -21,6 +21,7 @@ interface MarkingStyle {
 export const BODY_MARKINGS: Record<BodyMarkingKind, MarkingStyle> = {
   bars: { opacity: 0.55, buildPath: (body) => buildBars(body, 8, 0.21, 0.8) },
   'wide-bars': { opacity: 0.68, buildPath: (body) => buildBars(body, 5, 0.27, 1.02) },
+  'three-bars': { opacity: 0.85, buildPath: (body) => buildBars(body, 3, 0.17, 1.1) },
   saddles: { opacity: 0.6, buildPath: (body) => buildBars(body, 5, 0.3, 0.42) },
   stripe: { opacity: 0.8, buildPath: (body) => buildStripe(body, body.gillX - 6, 0.44, 2.3) },
   stripes: {

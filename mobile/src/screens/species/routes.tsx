@@ -1,4 +1,8 @@
 import type { Photo } from '@/domain/photo';
+import { Stack } from '@/navigation/navigators';
+
+import { SpeciesDetailScreen } from './SpeciesDetailScreen';
+import { SpeciesSearchScreen } from './SpeciesSearchScreen';
 
 export type SpeciesRoutes = {
   SpeciesDetail: { speciesId: string };
@@ -6,4 +10,9 @@ export type SpeciesRoutes = {
   SpeciesSearch: { mode: 'browse' } | { mode: 'log'; photo?: Photo; catchId?: string };
 };
 
-export const speciesScreens = null;
+export const speciesScreens = (
+  <Stack.Group>
+    <Stack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
+    <Stack.Screen name="SpeciesSearch" component={SpeciesSearchScreen} />
+  </Stack.Group>
+);

@@ -9,6 +9,7 @@ Colour = Annotated[str, Field(pattern=r"^#[0-9A-F]{6}$")]
 MarkingKind = Literal[
     "bars",
     "wide-bars",
+    "three-bars",
     "stripe",
     "stripes",
     "band",

@@ -1,0 +1,42 @@
+import { ScrollView, View } from 'react-native';
+
+import { Card, SectionTitle } from '@/components/Card';
+import { FishIllustration } from '@/components/fish/FishIllustration';
+import { Text } from '@/components/Text';
+import type { Species } from '@/domain/species';
+import { getLookAlikes } from '@/services/speciesLibrary';
+
+interface LookAlikesProps {
+  species: Species;
+  onSelect: (species: Species) => void;
+}
+
+export function LookAlikes({ species, onSelect }: LookAlikesProps) {
+  const lookAlikes = getLookAlikes(species);
+  if (lookAlikes.length === 0) return null;
+  return (
+    <View>
+      <SectionTitle title="Look-alikes" />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4 py-2"
+      >
+        {lookAlikes.map((lookAlike) => (
+          <Card
+            key={lookAlike.id}
+            label={lookAlike.commonName}
+            onPress={() => onSelect(lookAlike)}
+            className="min-w-[128px] max-w-[168px] items-center gap-1 p-2"
+          >
+            <FishIllustration species={lookAlike} width={112} />
+            <Text variant="label" font="label" className="text-center">
+              {lookAlike.commonName}
+            </Text>
+          </Card>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

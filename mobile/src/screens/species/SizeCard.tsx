@@ -1,0 +1,76 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type DimensionValue, View } from 'react-native';
+
+import { Card, SectionTitle } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { colors } from '@/constants/theme';
+import type { Species } from '@/domain/species';
+import { buildSizeScale } from '@/domain/speciesSize';
+import { formatQuantity } from '@/domain/units';
+import { useUnits } from '@/hooks/useUnits';
+
+interface SizeCardProps {
+  species: Species;
+  bestLengthCm: number | null;
+}
+
+export function SizeCard({ species, bestLengthCm }: SizeCardProps) {
+  const units = useUnits();
+  const scale = buildSizeScale(species, bestLengthCm, units);
+  const { bestPosition } = scale;
+  return (
+    <Card className="gap-2 px-4 py-3">
+      <SectionTitle title="Typical size">
+        <Text variant="heading" color="primary">
+          {scale.rangeLabel}
+        </Text>
+      </SectionTitle>
+      {bestLengthCm !== null && bestPosition !== null && (
+        // The spacers keep the label above the marker and inside the card.
+        <View className="flex-row">
+          <View style={{ flexGrow: bestPosition * 100 }} />
+          <Text variant="label">Your best {formatQuantity('length', bestLengthCm, units)}</Text>
+          <View style={{ flexGrow: (1 - bestPosition) * 100 }} />
+        </View>
+      )}
+      <View aria-hidden className="gap-2">
+        <View className="h-2.5 justify-center rounded-full bg-border">
+          <LinearGradient
+            colors={[colors.primary, colors.gradientEnd]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={{
+              height: '100%',
+              borderRadius: 5,
+              left: formatPercentage(scale.rangeStart),
+              width: formatPercentage(scale.rangeEnd - scale.rangeStart),
+            }}
+          />
+          {bestPosition !== null && (
+            <View
+              className="absolute -ml-2.5 h-5 w-5 rounded-full border-2 border-white bg-title"
+              style={{ left: formatPercentage(bestPosition) }}
+            />
+          )}
+        </View>
+        <View className="flex-row justify-between">
+          <Text variant="caption">0</Text>
+          {scale.ticks.map(({ label, position }) => (
+            <View
+              key={position}
+              className="absolute -ml-8 w-16 items-center"
+              style={{ left: formatPercentage(position) }}
+            >
+              <Text variant="caption">{label}</Text>
+            </View>
+          ))}
+          <Text variant="caption">{scale.endLabel}</Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+function formatPercentage(fraction: number): DimensionValue {
+  return `${fraction * 100}%`;
+}

@@ -1,0 +1,86 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { FadeIn } from '@/components/FadeIn';
+import { FishIllustration } from '@/components/fish/FishIllustration';
+import { Header } from '@/components/Header';
+import { Notice } from '@/components/Notice';
+import { Pill } from '@/components/Pill';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { WATER_LABELS } from '@/domain/species';
+import type { ScreenProps } from '@/navigation/routes';
+import { getSpecies } from '@/services/speciesLibrary';
+
+import { LookAlikes } from './LookAlikes';
+import { SizeCard } from './SizeCard';
+import { SpeciesFacts } from './SpeciesFacts';
+import { SpeciesHero } from './SpeciesHero';
+
+export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesDetail'>) {
+  const species = getSpecies(route.params.speciesId);
+
+  // A newer server or a synced catch can name a species that this release does not have.
+  if (!species) {
+    return (
+      <Screen>
+        <Header title="Species" />
+        <EmptyState
+          picture={<FishIllustration species={undefined} width={104} />}
+          title="This species is new to Creel"
+          message="Update the app to read about it."
+        >
+          <Button
+            label="Browse the library"
+            onPress={() => navigation.replace('SpeciesSearch', { mode: 'browse' })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <Header title="Species">
+        <SpeciesHero species={species} />
+      </Header>
+      <ScreenBody>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <View className="shrink">
+            <Text variant="title" role="heading">
+              {species.commonName}
+            </Text>
+            <Text font="slanted" color="secondary">
+              {species.scientificName}
+            </Text>
+          </View>
+          <Pill label={WATER_LABELS[species.water]} tint="teal" />
+        </View>
+        <FadeIn>
+          <SizeCard species={species} bestLengthCm={null} />
+        </FadeIn>
+        <Text>{species.description}</Text>
+        {species.warning !== null && (
+          <Notice tone="caution" icon="warning" title="Take care" message={species.warning} />
+        )}
+        {!species.isRecognisable && (
+          <Notice
+            icon="camera"
+            title="Not yet recognised from photos"
+            message="Identify will not suggest this species. You can still log it by name."
+          />
+        )}
+        <FadeIn index={1}>
+          <LookAlikes
+            species={species}
+            onSelect={({ id }) => navigation.push('SpeciesDetail', { speciesId: id })}
+          />
+        </FadeIn>
+        <FadeIn index={2}>
+          <SpeciesFacts species={species} />
+        </FadeIn>
+      </ScreenBody>
+    </Screen>
+  );
+}

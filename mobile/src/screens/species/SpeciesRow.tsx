@@ -1,0 +1,38 @@
+import { Pressable, View } from 'react-native';
+
+import { FishTile } from '@/components/fish/FishTile';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { Species } from '@/domain/species';
+
+interface SpeciesRowProps {
+  species: Species;
+  /** The other name that the search matched, which explains why the row is listed. */
+  matchedName: string | undefined;
+  onPress: () => void;
+}
+
+export function SpeciesRow({ species, matchedName, onPress }: SpeciesRowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={species.commonName}
+      onPress={onPress}
+      className="flex-row items-center gap-3 border-b border-divider py-2 active:opacity-70"
+    >
+      <FishTile species={species} width={84} />
+      <View className="flex-1">
+        <Text variant="rowTitle">{species.commonName}</Text>
+        <Text variant="caption" font="slanted" numberOfLines={1}>
+          {species.scientificName}
+        </Text>
+        {matchedName !== undefined && (
+          <Text variant="caption" color="primary">
+            Also called {matchedName}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} color="chevron" />
+    </Pressable>
+  );
+}
