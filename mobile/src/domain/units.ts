@@ -4,8 +4,8 @@ export type UnitSystem = 'metric' | 'imperial';
 export const CM_PER_INCH = 2.54;
 export const KG_PER_POUND = 0.45359237;
 export const OUNCES_PER_POUND = 16;
-const KM_PER_MILE = 1.609344;
-const METRES_PER_FOOT = 0.3048;
+export const KM_PER_MILE = 1.609344;
+export const METRES_PER_FOOT = 0.3048;
 const MB_PER_INHG = 33.8639;
 
 interface DisplayUnit {
