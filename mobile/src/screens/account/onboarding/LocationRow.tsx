@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { DetailRow } from '@/components/DetailRow';
+import { Pill } from '@/components/Pill';
+import { usePermission } from '@/hooks/usePermission';
+import { useServices } from '@/services/ServicesContext';
+
+export function LocationRow() {
+  const { links } = useServices();
+  const { status, requestPermission } = usePermission('location');
+  const isRefused = status === 'denied' || status === 'blocked';
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <DetailRow
+          icon="location"
+          title="Your location"
+          detail={isRefused ? 'Off. You can search for a place.' : 'For local tides and catch pins'}
+        />
+      </View>
+      {status === 'granted' && <Pill label="On" tint="green" icon="checkmark" size="large" />}
+      {status === 'blocked' && (
+        <Button label="Settings" variant="tinted" isCompact onPress={links.openSettings} />
+      )}
+      {(status === 'undetermined' || status === 'denied') && (
+        <Button label="Allow" variant="tinted" isCompact onPress={requestPermission} />
+      )}
+    </View>
+  );
+}
