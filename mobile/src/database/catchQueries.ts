@@ -1,0 +1,103 @@
+import { desc, eq, inArray, isNotNull, max, sql } from 'drizzle-orm';
+
+import { type Catch, type CatchPin, getTextKey } from '@/domain/catch';
+import { findLargestPerSpecies, findPersonalBests } from '@/domain/personalBests';
+
+import type { Database } from './database';
+import { catches } from './schema';
+
+export const NEWEST_FIRST = [desc(catches.caughtAt), desc(catches.id)];
+
+export async function getCatch(database: Database, id: string): Promise<Catch | null> {
+  const [record] = await database.read((queries) =>
+    queries.select().from(catches).where(eq(catches.id, id)),
+  );
+  return record ?? null;
+}
+
+/** Newest first; at most 32,766 `ids`, which is SQLite's limit on parameters. */
+export function listCatchesByIds(database: Database, ids: string[]): Promise<Catch[]> {
+  return database.read((queries) =>
+    queries
+      .select()
+      .from(catches)
+      .where(inArray(catches.id, ids))
+      .orderBy(...NEWEST_FIRST),
+  );
+}
+
+export function countCatches(database: Database, speciesId?: string): Promise<number> {
+  const filter = speciesId === undefined ? undefined : eq(catches.speciesId, speciesId);
+  return database.read((queries) => queries.$count(catches, filter));
+}
+
+/** Newest first. */
+export function listCatchesBySpecies(
+  database: Database,
+  speciesId: string,
+  limit: number,
+): Promise<Catch[]> {
+  return database.read((queries) =>
+    queries
+      .select()
+      .from(catches)
+      .where(eq(catches.speciesId, speciesId))
+      .orderBy(...NEWEST_FIRST)
+      .limit(limit),
+  );
+}
+
+/** Newest first. */
+export function listCatchPins(database: Database): Promise<CatchPin[]> {
+  return database.read((queries) =>
+    queries
+      .select({ id: catches.id, lat: catches.lat, lon: catches.lon })
+      .from(catches)
+      .orderBy(...NEWEST_FIRST),
+  );
+}
+
+/** The largest catch for each spelling of a species: one seek each in `catches_by_species_size`. */
+function listLargestPerSpelling(database: Database): Promise<Catch[]> {
+  const largestRowIds = sql`
+    SELECT (
+      SELECT rowid FROM catches
+      WHERE species_id IS spelling.species_id AND species_text IS spelling.species_text
+      ORDER BY coalesce(weight_kg, 0) DESC, coalesce(length_cm, 0) DESC, caught_at
+      LIMIT 1
+    )
+    FROM (SELECT DISTINCT species_id, species_text FROM catches) AS spelling`;
+  return database.read((queries) =>
+    queries
+      .select()
+      .from(catches)
+      .where(sql`rowid IN (${largestRowIds})`),
+  );
+}
+
+/** Largest first. */
+export async function listPersonalBests(database: Database): Promise<Catch[]> {
+  return findPersonalBests(await listLargestPerSpelling(database));
+}
+
+/** The heaviest catch, else the longest; null when none is measured. */
+export async function getLargestCatch(database: Database): Promise<Catch | null> {
+  return findLargestPerSpecies(await listLargestPerSpelling(database))[0] ?? null;
+}
+
+/** Most recent first, each in its latest spelling. */
+export async function listRecentBaits(database: Database): Promise<string[]> {
+  const rows = await database.read((queries) =>
+    queries
+      .select({ bait: sql<string>`${catches.bait}` })
+      .from(catches)
+      .where(isNotNull(catches.bait))
+      .groupBy(catches.bait)
+      .orderBy(desc(max(catches.caughtAt))),
+  );
+  const baitsByKey = new Map<string, string>();
+  for (const { bait } of rows) {
+    if (!baitsByKey.has(getTextKey(bait))) baitsByKey.set(getTextKey(bait), bait);
+  }
+  return [...baitsByKey.values()];
+}

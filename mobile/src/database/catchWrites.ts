@@ -1,0 +1,105 @@
+import { and, between, eq, isNotNull, ne } from 'drizzle-orm';
+
+import {
+  type Catch,
+  type CatchFields,
+  getNextUpdatedAt,
+  getSyncStatusAfterEdit,
+} from '@/domain/catch';
+import { getDistanceKm } from '@/domain/geo';
+import { chooseApproximatePoint, SHARED_POINT_RADIUS_KM } from '@/domain/privacy';
+import { isSameSubject } from '@/domain/snapshot';
+import { findTimeZone } from '@/domain/timeZones';
+import { AppError } from '@/services/errors';
+import type { RandomSource } from '@/services/types';
+
+import type { Queries } from './database';
+import { catches } from './schema';
+import { resetSnapshot } from './snapshots';
+import { saveTombstone } from './tombstones';
+import type { WriteContext } from './writeContext';
+
+const SHARED_POINT_RADIUS_DEGREES =
+  SHARED_POINT_RADIUS_KM / getDistanceKm({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
+
+async function addApproximatePoint(
+  transaction: Queries,
+  random: RandomSource,
+  record: Catch,
+): Promise<Catch> {
+  if (record.privacy !== 'approximate') return record;
+  const { id, lat, lon, approximateLat, approximateLon } = catches;
+  const nearbyPins = await transaction
+    .selectDistinct({ lat, lon, approximateLat, approximateLon })
+    .from(catches)
+    .where(
+      and(
+        isNotNull(approximateLat),
+        between(
+          lat,
+          record.lat - SHARED_POINT_RADIUS_DEGREES,
+          record.lat + SHARED_POINT_RADIUS_DEGREES,
+        ),
+        ne(id, record.id),
+      ),
+    );
+  const point = chooseApproximatePoint(record, nearbyPins, () => random.getRandomFraction());
+  return { ...record, approximateLat: point.lat, approximateLon: point.lon };
+}
+
+/** Also creates the catch's pending snapshot. */
+export function createCatch(
+  { database, clock, random }: WriteContext,
+  fields: CatchFields,
+): Promise<Catch> {
+  return database.write(async (transaction) => {
+    const record = await addApproximatePoint(transaction, random, {
+      ...fields,
+      id: random.createUuid(),
+      timeZone: findTimeZone(fields),
+      approximateLat: null,
+      approximateLon: null,
+      uploadedPhotoKey: null,
+      updatedAt: clock.now(),
+      syncState: 'local',
+      rejectionCode: null,
+    });
+    await transaction.insert(catches).values(record);
+    await resetSnapshot(transaction, record);
+    return record;
+  });
+}
+
+/** Resolves to the catch as it was before. A new time or position resets the snapshot. */
+export function updateCatch(
+  { database, clock, random }: WriteContext,
+  id: string,
+  changes: Partial<CatchFields>,
+): Promise<Catch> {
+  return database.write(async (transaction) => {
+    const [previous] = await transaction.select().from(catches).where(eq(catches.id, id));
+    if (!previous) throw new AppError('catch_deleted');
+    const changed = { ...previous, ...changes };
+    const isMoved = changed.lat !== previous.lat || changed.lon !== previous.lon;
+    const record = await addApproximatePoint(transaction, random, {
+      ...changed,
+      ...getSyncStatusAfterEdit(previous),
+      timeZone: isMoved ? findTimeZone(changed) : previous.timeZone,
+      updatedAt: getNextUpdatedAt(previous.updatedAt, clock.now()),
+    });
+    await transaction.update(catches).set(record).where(eq(catches.id, id));
+    if (!isSameSubject(previous, record)) await resetSnapshot(transaction, record);
+    return previous;
+  });
+}
+
+/** Resolves to the deleted catch, or to null if there was none. The caller deletes the photo. */
+export function deleteCatch({ database, clock }: WriteContext, id: string): Promise<Catch | null> {
+  return database.write(async (transaction) => {
+    const [deleted] = await transaction.delete(catches).where(eq(catches.id, id)).returning();
+    if (!deleted) return null;
+    const updatedAt = getNextUpdatedAt(deleted.updatedAt, clock.now());
+    await saveTombstone(transaction, { recordType: 'catch', id, updatedAt });
+    return deleted;
+  });
+}

@@ -1,0 +1,89 @@
+import { AppError } from '@/services/errors';
+
+import type { ExecuteSql } from './driver';
+
+/**
+ * The statements at index N take a file from `user_version` N to N + 1. A released entry is never
+ * changed: append a new one, and update `schema.ts` to match.
+ */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    `CREATE TABLE catches (
+      id TEXT PRIMARY KEY NOT NULL,
+      species_id TEXT,
+      species_text TEXT,
+      photo_key TEXT,
+      length_cm REAL,
+      weight_kg REAL,
+      bait TEXT,
+      lat REAL NOT NULL,
+      lon REAL NOT NULL,
+      caught_at INTEGER NOT NULL,
+      time_zone TEXT NOT NULL,
+      notes TEXT NOT NULL,
+      privacy TEXT NOT NULL,
+      approximate_lat REAL,
+      approximate_lon REAL,
+      uploaded_photo_key TEXT,
+      updated_at INTEGER NOT NULL,
+      sync_state TEXT NOT NULL,
+      rejection_code TEXT
+    )`,
+    // Covers the log's order, its search and its month counts.
+    `CREATE INDEX catches_by_time
+      ON catches (caught_at, id, species_id, species_text, bait, time_zone)`,
+    `CREATE INDEX catches_by_species_size ON catches
+      (species_id, species_text, coalesce(weight_kg, 0) DESC, coalesce(length_cm, 0) DESC, caught_at)`,
+    'CREATE INDEX catches_by_bait ON catches (bait, caught_at)',
+    'CREATE INDEX catches_shifted_by_lat ON catches (lat) WHERE approximate_lat IS NOT NULL',
+    'CREATE INDEX catches_by_sync_state ON catches (sync_state)',
+    `CREATE TABLE snapshots (
+      catch_id TEXT PRIMARY KEY NOT NULL REFERENCES catches (id) ON DELETE CASCADE,
+      caught_at INTEGER NOT NULL,
+      lat REAL NOT NULL,
+      lon REAL NOT NULL,
+      status TEXT NOT NULL,
+      temp_c REAL,
+      pressure_mb REAL,
+      pressure_trend TEXT,
+      wind_kph REAL,
+      wind_dir TEXT,
+      cloud_pct INTEGER,
+      tide_state TEXT,
+      fetched_at INTEGER,
+      sync_state TEXT NOT NULL,
+      rejection_code TEXT
+    )`,
+    'CREATE INDEX snapshots_by_status ON snapshots (status, caught_at)',
+    'CREATE INDEX snapshots_by_sync_state ON snapshots (sync_state)',
+    `CREATE TABLE waypoints (
+      id TEXT PRIMARY KEY NOT NULL,
+      name TEXT NOT NULL,
+      note TEXT NOT NULL,
+      lat REAL NOT NULL,
+      lon REAL NOT NULL,
+      created_at INTEGER NOT NULL,
+      updated_at INTEGER NOT NULL,
+      sync_state TEXT NOT NULL,
+      rejection_code TEXT
+    )`,
+    'CREATE INDEX waypoints_by_sync_state ON waypoints (sync_state)',
+    `CREATE TABLE tombstones (
+      record_type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      updated_at INTEGER NOT NULL,
+      PRIMARY KEY (record_type, id)
+    )`,
+    'CREATE TABLE sync_cursors (name TEXT PRIMARY KEY NOT NULL, cursor TEXT NOT NULL)',
+  ],
+];
+
+/** Call it inside a transaction, so that a failed upgrade leaves the file as it was. */
+export async function applyMigrations(executeSql: ExecuteSql): Promise<void> {
+  const [[storedVersion]] = await executeSql('PRAGMA user_version');
+  const version = Number(storedVersion);
+  if (version === MIGRATIONS.length) return;
+  if (version > MIGRATIONS.length) throw new AppError('database_too_new');
+  for (const statement of MIGRATIONS.slice(version).flat()) await executeSql(statement);
+  await executeSql(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}
