@@ -40,16 +40,17 @@ class DetailLevel:
     resolution: str
     tolerance: float
     min_area: float
-    min_river_length: float
-    has_state_borders: bool = True
+    line_kinds: tuple[Kind, ...]
 
+
+LINE_LAYERS = {Kind.RIVER: "rivers", Kind.COUNTRY_BORDER: "countries", Kind.STATE_BORDER: "states"}
 
 DETAIL_LEVELS = [
-    DetailLevel(2, "i", 4, 250, 1500, has_state_borders=False),
-    DetailLevel(3, "i", 2, 80, 300),
-    DetailLevel(5, "h", 2, 60, 100),
-    DetailLevel(7, "f", 2, 40, 0),
-    DetailLevel(9, "f", 1, 4, 0),
+    DetailLevel(2, "i", 10, 2000, ()),
+    DetailLevel(3, "i", 4, 400, (Kind.COUNTRY_BORDER,)),
+    DetailLevel(5, "h", 4, 200, tuple(LINE_LAYERS)),
+    DetailLevel(7, "f", 3, 100, tuple(LINE_LAYERS)),
+    DetailLevel(9, "f", 2, 16, tuple(LINE_LAYERS)),
 ]
 
 
@@ -88,7 +89,7 @@ def read_polygons(level: DetailLevel) -> Iterator[tuple[Kind, shapely.Geometry]]
             yield kind, shapely.make_valid(simplified, method="structure", keep_collapsed=False)
 
 
-def read_lines(name: str, level: DetailLevel, min_length: float = 0) -> list[shapely.Geometry]:
+def read_lines(name: str, level: DetailLevel) -> list[shapely.Geometry]:
     # A step longer than half the world crosses the antimeridian.
     half_world = TILE_EXTENT * 2**level.zoom / 2
     segments = [
@@ -99,15 +100,13 @@ def read_lines(name: str, level: DetailLevel, min_length: float = 0) -> list[sha
     ]
     lines = shapely.get_parts(shapely.line_merge(shapely.MultiLineString(segments)))
     # The line sources are coarser than the shorelines, so they bear twice the tolerance.
-    return [line.simplify(level.tolerance * 2) for line in lines if line.length >= min_length]
+    return [line.simplify(level.tolerance * 2) for line in lines]
 
 
 def read_features(level: DetailLevel) -> Features:
     pairs = list(read_polygons(level))
-    pairs += [(Kind.RIVER, line) for line in read_lines("rivers", level, level.min_river_length)]
-    pairs += [(Kind.COUNTRY_BORDER, line) for line in read_lines("countries", level)]
-    if level.has_state_borders:
-        pairs += [(Kind.STATE_BORDER, line) for line in read_lines("states", level)]
+    for kind in level.line_kinds:
+        pairs += [(kind, line) for line in read_lines(LINE_LAYERS[kind], level)]
     kinds, geometries = zip(*pairs, strict=True)
     return Features(np.array(kinds), np.array(geometries, dtype=object))
 

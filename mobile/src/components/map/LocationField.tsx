@@ -1,0 +1,111 @@
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+
+import type { Coordinates } from '@/domain/geo';
+import { type LocationInput, parseLocationInput, toLocationInput } from '@/domain/locationInput';
+import { usePermission } from '@/hooks/usePermission';
+import { useServices } from '@/services/ServicesContext';
+
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { TextField } from '../TextField';
+import { LocationPicker } from './LocationPicker';
+import type { PinKind } from './markers';
+import { usePositionRequest } from './usePositionRequest';
+
+const MANUAL_ENTRY_HINT = 'Tap the map or enter coordinates.';
+
+interface LocationFieldProps {
+  value: LocationInput;
+  onChange: (value: LocationInput) => void;
+  error?: string;
+  /** Where the map starts while there is no position. */
+  initialCenter?: Coordinates | null;
+  /** Receives a fix that is taken on mount, unless a position is set before it arrives. */
+  onInitialFix?: (value: LocationInput) => void;
+  kind?: PinKind;
+}
+
+/** A position that is set on the map, from GPS or by typing. */
+export function LocationField({
+  value,
+  onChange,
+  error,
+  initialCenter,
+  onInitialFix,
+  kind,
+}: LocationFieldProps) {
+  const { location, links } = useServices();
+  const permission = usePermission('location');
+  const { status, requestPosition, cancelRequest } = usePositionRequest();
+
+  const requestInitialFix = useEffectEvent(() => {
+    if (!onInitialFix || value.text !== '') return;
+    void requestPosition(
+      (position) => onInitialFix(toLocationInput(position)),
+      () => location.getPermission(),
+    );
+  });
+  useEffect(() => requestInitialFix(), []);
+
+  // Any other change, also one that the form makes, outranks a fix that is still on its way.
+  const cancelPendingFix = useEffectEvent(cancelRequest);
+  useEffect(() => () => cancelPendingFix(), [value.text]);
+
+  function requestFix() {
+    void requestPosition(
+      (position) => onChange(toLocationInput(position)),
+      permission.requestPermission,
+    );
+  }
+
+  return (
+    <View className="gap-3">
+      {status === 'denied' && permission.status !== 'granted' && (
+        <Notice icon="location" title="Location is off for Creel" message={MANUAL_ENTRY_HINT}>
+          {permission.status === 'blocked' && (
+            <Button
+              isCompact
+              label="Open Settings"
+              variant="white"
+              onPress={() => void links.openSettings()}
+            />
+          )}
+        </Notice>
+      )}
+      {status === 'unavailable' && (
+        <Notice
+          tone="caution"
+          icon="location"
+          title="No GPS signal yet"
+          message={MANUAL_ENTRY_HINT}
+        />
+      )}
+      <LocationPicker
+        kind={kind}
+        value={value.coordinates}
+        initialCenter={initialCenter}
+        onChange={(position) => onChange(toLocationInput(position))}
+      />
+      <Button
+        isCompact
+        variant="tinted"
+        icon="locate"
+        label="Use my location"
+        isLoading={status === 'locating'}
+        onPress={requestFix}
+      />
+      <TextField
+        label="Coordinates"
+        placeholder="Latitude, longitude"
+        value={value.text}
+        error={error}
+        onChangeText={(text) => onChange(parseLocationInput(text))}
+        // iOS only; Android's numeric keypads lack the space and the letters N, S, E and W.
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,131 @@
+import { View } from 'react-native';
+import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
+
+import { colors, fonts } from '@/constants/theme';
+import { getLabelWidth, LABEL_HEIGHT } from '@/domain/map/labels';
+import type { Place } from '@/domain/places';
+import type { MapMarker } from '@/services/map/mapSurface';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+export const PIN_STYLES = {
+  catch: { icon: 'fish', color: 'primary', clusterColor: 'primaryDark' },
+  waypoint: { icon: 'flag', color: 'waypoint', clusterColor: 'cautionText' },
+} as const;
+
+export type PinKind = keyof typeof PIN_STYLES;
+
+const RIM_WIDTH = 3;
+/** Room around a pin's disc for its shadow and tip; it also makes the target 44 points wide. */
+const PIN_MARGIN = 4;
+const TIP_HEIGHT = 8;
+const CLUSTER_HALO_WIDTH = 7;
+
+/** Shadows are drawn in SVG, because Android omits view shadows from a marker's bitmap. */
+function PinGlyph({ kind, radius }: { kind: PinKind; radius: number }) {
+  const center = radius + PIN_MARGIN;
+  const height = center + radius + TIP_HEIGHT;
+  const shadow = { fill: colors.title, opacity: 0.14 };
+  return (
+    <>
+      <Svg width={center * 2} height={height}>
+        <Circle cx={center} cy={center + 1.5} r={radius + 1} {...shadow} />
+        <Ellipse cx={center} cy={height - 2} rx={6} ry={2} {...shadow} />
+        <Path d={`M${center - 8} ${height - 11}h16l-8 10z`} fill={colors.white} />
+        <Circle cx={center} cy={center} r={radius} fill={colors.white} />
+        <Circle
+          cx={center}
+          cy={center}
+          r={radius - RIM_WIDTH}
+          fill={colors[PIN_STYLES[kind].color]}
+        />
+      </Svg>
+      <View
+        className="absolute items-center justify-center"
+        style={{ width: center * 2, height: center * 2 }}
+      >
+        <Icon name={PIN_STYLES[kind].icon} size={radius} color="white" />
+      </View>
+    </>
+  );
+}
+
+function ClusterGlyph({ kind, count, radius }: { kind: PinKind; count: number; radius: number }) {
+  const center = radius + CLUSTER_HALO_WIDTH;
+  const { color, clusterColor } = PIN_STYLES[kind];
+  return (
+    <>
+      <Svg width={center * 2} height={center * 2}>
+        <Circle cx={center} cy={center} r={center} fill={colors[color]} opacity={0.2} />
+        <Circle cx={center} cy={center} r={radius} fill={colors.white} />
+        <Circle cx={center} cy={center} r={radius - RIM_WIDTH} fill={colors[clusterColor]} />
+      </Svg>
+      <View className="absolute inset-0 items-center justify-center">
+        <Text variant={count < 100 ? 'heading' : 'rowTitle'} color="white" allowFontScaling={false}>
+          {count < 1000 ? count : `${Math.floor(count / 1000)}k`}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+type MarkerIdentity = Pick<MapMarker, 'key' | 'coordinates' | 'label' | 'onPress' | 'onDragEnd'>;
+
+export function createPinMarker(
+  kind: PinKind,
+  identity: MarkerIdentity,
+  isSelected = false,
+): MapMarker {
+  const radius = isSelected ? 25 : 18;
+  return {
+    ...identity,
+    key: `${kind}:${identity.key}:${radius}`,
+    anchor: 'bottom',
+    width: 2 * (radius + PIN_MARGIN),
+    height: 2 * radius + PIN_MARGIN + TIP_HEIGHT,
+    content: <PinGlyph kind={kind} radius={radius} />,
+  };
+}
+
+export function createClusterMarker(
+  kind: PinKind,
+  identity: MarkerIdentity,
+  count: number,
+): MapMarker {
+  const radius = count < 10 ? 22 : 24;
+  const side = 2 * (radius + CLUSTER_HALO_WIDTH);
+  return {
+    ...identity,
+    key: `${kind}Cluster:${identity.key}`,
+    anchor: 'center',
+    width: side,
+    height: side,
+    content: <ClusterGlyph kind={kind} count={count} radius={radius} />,
+  };
+}
+
+const LABEL_STYLE = { fontFamily: fonts.label, textShadowColor: colors.white, textShadowRadius: 3 };
+
+export function createLabelMarker(place: Place): MapMarker {
+  return {
+    key: `place:${place.id}`,
+    coordinates: place,
+    label: place.name,
+    anchor: 'center',
+    width: getLabelWidth(place.name),
+    height: LABEL_HEIGHT,
+    content: (
+      <Text
+        variant="caption"
+        color="body"
+        className="text-center"
+        style={LABEL_STYLE}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {place.name}
+      </Text>
+    ),
+  };
+}

@@ -1,0 +1,52 @@
+import type { Coordinates } from '../geo';
+import type { Place, Places } from '../places';
+import { getWorldSize, projectCoordinates } from './projection';
+import { getBounds, type RenderArea } from './viewport';
+
+export const MAX_LABEL_COUNT = 30;
+export const LABEL_HEIGHT = 18;
+
+const CANDIDATE_COUNT = 150;
+/** A generous mean advance of Poppins at 12 points. */
+const CHARACTER_WIDTH = 7.5;
+const LABEL_PADDING = 12;
+const LABEL_GAP = 20;
+/** The box of a pin or cluster, which a label must not touch. */
+const OBSTACLE_SIZE = 60;
+
+interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export function getLabelWidth(name: string): number {
+  return Math.ceil(name.length * CHARACTER_WIDTH) + LABEL_PADDING;
+}
+
+function hasOverlap(first: Box, second: Box): boolean {
+  return (
+    Math.abs(first.x - second.x) * 2 < first.width + second.width &&
+    Math.abs(first.y - second.y) * 2 < first.height + second.height
+  );
+}
+
+/** The most populous places of the area whose labels touch neither each other nor an obstacle. */
+export function selectLabels(places: Places, area: RenderArea, obstacles: Coordinates[]): Place[] {
+  const worldSize = getWorldSize(area.zoomLevel);
+  function createBox(coordinates: Coordinates, width: number, height: number): Box {
+    const { x, y } = projectCoordinates(coordinates);
+    return { x: x * worldSize, y: y * worldSize, width, height };
+  }
+
+  const boxes = obstacles.map((position) => createBox(position, OBSTACLE_SIZE, OBSTACLE_SIZE));
+  const labels: Place[] = [];
+  for (const place of places.findInBounds(getBounds(area), CANDIDATE_COUNT)) {
+    const box = createBox(place, getLabelWidth(place.name), LABEL_HEIGHT);
+    if (boxes.some((other) => hasOverlap(box, other))) continue;
+    boxes.push({ ...box, width: box.width + 2 * LABEL_GAP, height: box.height + 3 * LABEL_GAP });
+    if (labels.push(place) === MAX_LABEL_COUNT) break;
+  }
+  return labels;
+}

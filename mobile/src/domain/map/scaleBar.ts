@@ -1,0 +1,30 @@
+import { toRadians } from '../geo';
+import { KM_PER_MILE, METRES_PER_FOOT, type UnitSystem } from '../units';
+import { getWorldSize } from './projection';
+import type { MapCamera } from './viewport';
+
+export const MAX_SCALE_BAR_WIDTH = 100;
+
+const EQUATOR_METRES = 40_075_017;
+const SCALE_UNITS = {
+  metric: { small: { symbol: 'm', metres: 1 }, large: { symbol: 'km', metres: 1000 } },
+  imperial: {
+    small: { symbol: 'ft', metres: METRES_PER_FOOT },
+    large: { symbol: 'mi', metres: KM_PER_MILE * 1000 },
+  },
+};
+
+/** The longest round distance (1, 2 or 5 times a power of ten) that fits, and its width in points. */
+export function getScaleBar(
+  { center, zoom }: MapCamera,
+  units: UnitSystem,
+): { label: string; width: number } {
+  const metresPerPoint = (EQUATOR_METRES * Math.cos(toRadians(center.lat))) / getWorldSize(zoom);
+  const maxMetres = metresPerPoint * MAX_SCALE_BAR_WIDTH;
+  const { small, large } = SCALE_UNITS[units];
+  const unit = maxMetres >= large.metres ? large : small;
+  const maxLength = maxMetres / unit.metres;
+  const magnitude = 10 ** Math.floor(Math.log10(maxLength));
+  const length = ([5, 2].find((factor) => factor * magnitude <= maxLength) ?? 1) * magnitude;
+  return { label: `${length} ${unit.symbol}`, width: (length * unit.metres) / metresPerPoint };
+}
