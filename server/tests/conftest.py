@@ -11,6 +11,8 @@ from creel.app import create_app
 from creel.database import create_session_factory
 from creel.services import create_services
 from creel.tables import metadata
+from dev.smtp_sink import run_smtp_sink
+from dev.accounts import build_auth_headers, create_account
 from dev.clock import FakeClock
 from dev.database import create_temporary_database
 from dev.environment import DATASET_DIRECTORY
@@ -40,14 +42,20 @@ def session_factory(shared_session_factory):
     return shared_session_factory
 
 
+@pytest.fixture(scope="session")
+def smtp_sink():
+    with run_smtp_sink() as sink:
+        yield sink
+
+
 @pytest.fixture
 def clock():
     return FakeClock(datetime(2026, 6, 15, 12, tzinfo=UTC))
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
-    return create_isolated_settings(database_url, tmp_path)
+def settings(database_url, tmp_path, smtp_sink):
+    return create_isolated_settings(database_url, tmp_path, smtp_port=smtp_sink.port)
 
 
 @pytest.fixture
@@ -59,6 +67,19 @@ def services(settings, session_factory, clock):
 def client(settings, services):
     with TestClient(create_app(settings, services)) as test_client:
         yield test_client
+
+
+@pytest.fixture
+def create_auth_headers(settings, services):
+    """A function that returns the request headers of a new account."""
+    return lambda kind="free": build_auth_headers(create_account(settings, services, kind))
+
+
+@pytest.fixture
+def angler(client, create_auth_headers):
+    """`client`, signed in to a new free account."""
+    client.headers.update(create_auth_headers())
+    return client
 
 
 @pytest.fixture(scope="session")

@@ -1,7 +1,7 @@
 """The declarative base, connections and migrations."""
 
 from datetime import datetime
-from typing import Any, ClassVar
+from typing import Any, ClassVar, Literal
 
 from alembic import command
 from alembic.config import Config
@@ -22,7 +22,12 @@ class Base(DeclarativeBase):
             "ix": "ix_%(table_name)s_%(column_0_N_name)s",
         }
     )
-    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        datetime: DateTime(timezone=True),
+        str: Text,
+        # Text instead of an enum type, so that a new value needs no migration.
+        Literal: Text,
+    }
 
 
 def parse_database_url(database_url: str) -> URL:

@@ -2,9 +2,12 @@
 
 from dataclasses import dataclass
 
+from creel.auth.mailer import Mailer, SmtpMailer
 from creel.classifier.interface import Classifier
 from creel.clock import Clock, SystemClock
 from creel.database import SessionFactory, create_session_factory
+from creel.entitlements.receipts import ReceiptVerifier, UnavailableReceiptVerifier
+from creel.media.store import MediaStore
 from creel.settings import Settings
 from creel.weather.store import WeatherStore
 
@@ -13,7 +16,10 @@ from creel.weather.store import WeatherStore
 class Services:
     session_factory: SessionFactory
     clock: Clock
+    mailer: Mailer
+    media_store: MediaStore
     weather_store: WeatherStore
+    receipt_verifier: ReceiptVerifier
     classifier: Classifier | None
 
 
@@ -22,6 +28,9 @@ def create_services(settings: Settings, classifier: Classifier | None = None) ->
     return Services(
         session_factory=create_session_factory(settings.database_url),
         clock=SystemClock(),
+        mailer=SmtpMailer(settings),
+        media_store=MediaStore(settings.media_directory),
         weather_store=WeatherStore(settings),
+        receipt_verifier=UnavailableReceiptVerifier(),
         classifier=classifier,
     )

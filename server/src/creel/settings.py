@@ -1,11 +1,18 @@
 """Settings, read from environment variables of the same names in upper case."""
 
+import re
 from pathlib import Path
+from typing import Literal
 
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from creel.classifier.settings import ModelSettings
 from creel.weather.settings import WeatherSettings
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+PLACEHOLDER_PATTERN = re.compile("change|example|placeholder|replace|secret", re.IGNORECASE)
 
 
 class StorageSettings(BaseSettings):
@@ -13,9 +20,43 @@ class StorageSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
     media_directory: Path = Path("var/media")
 
 
 class Settings(StorageSettings, ModelSettings, WeatherSettings):
+    secret_key: SecretStr
     celery_broker_url: str | None = None
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str
+
+    apple_client_id: str | None = None
+    apple_callback_url: str | None = None
+    apple_issuer_url: str = "https://appleid.apple.com"
+
+    codes_per_email_per_day: int = Field(default=20, ge=1)
+    codes_per_ip_per_hour: int = Field(default=100, ge=1)
+    identifications_per_account_per_hour: int = Field(default=60, ge=1)
+    photos_per_account: int = Field(default=20_000, ge=1)
+    inference_threads: int = Field(default=2, ge=1)
+    inference_queue_size: int = Field(default=32, ge=1)
+
+    @field_validator("secret_key")
+    @classmethod
+    def refuse_weak_secret(cls, secret_key: SecretStr) -> SecretStr:
+        value = secret_key.get_secret_value()
+        if (
+            len(value) < MIN_SECRET_LENGTH
+            or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS
+            or PLACEHOLDER_PATTERN.search(value)
+        ):
+            raise ValueError(
+                f"expected at least {MIN_SECRET_LENGTH} random characters, not a placeholder;"
+                " generate one with `openssl rand -hex 32`"
+            )
+        return secret_key

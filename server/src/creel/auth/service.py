@@ -1,0 +1,85 @@
+"""Users and their sessions."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from creel.auth.errors import UnauthorizedError
+from creel.auth.models import AuthSession, User
+from creel.auth.schemas import SignIn
+from creel.auth.tokens import sign_claims, verify_claims
+from creel.notifications import notify_devices
+from creel.services import Services
+from creel.settings import Settings
+
+SESSION_AUDIENCE = "creel:session"
+SESSION_LIFETIME = timedelta(days=365)
+
+
+@dataclass(frozen=True)
+class Caller:
+    user: User
+    session_id: UUID
+
+
+def start_session(session: Session, settings: Settings, user: User, now: datetime) -> SignIn:
+    """Signs `user` in. A user that is not stored yet becomes a new account."""
+    is_new_account = user not in session
+    session.add(user)
+    session.flush()
+    auth_session = AuthSession(user_id=user.id, id=uuid4(), expires_at=now + SESSION_LIFETIME)
+    session.add(auth_session)
+    claims = {"sub": str(user.id), "sid": str(auth_session.id)}
+    return SignIn(
+        token=sign_claims(claims, SESSION_AUDIENCE, settings.secret_key),
+        user_id=user.id,
+        email=user.email,
+        is_new_account=is_new_account,
+    )
+
+
+def authenticate_token(settings: Settings, services: Services, token: str) -> Caller:
+    try:
+        claims = verify_claims(token, SESSION_AUDIENCE, settings.secret_key)
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The bearer token is invalid.") from error
+    session_id = UUID(claims["sid"])
+    with services.session_factory.begin() as session:
+        user = session.scalar(
+            select(User)
+            .join(AuthSession)
+            .where(
+                User.id == UUID(claims["sub"]),
+                AuthSession.id == session_id,
+                AuthSession.expires_at > services.clock.now(),
+            )
+        )
+    if user is None:
+        raise UnauthorizedError("The session has expired or was revoked.")
+    return Caller(user, session_id)
+
+
+def revoke_session(services: Services, caller: Caller) -> None:
+    with services.session_factory.begin() as session:
+        session.execute(delete(AuthSession).filter_by(user_id=caller.user.id, id=caller.session_id))
+        notify_devices(session, caller.user.id)
+
+
+def find_and_lock_user(session: Session, **columns: object) -> User | None:
+    """The undeleted user with these column values, locked until the transaction ends.
+
+    Every change to a user's rows or files holds this lock. It makes quota reservations atomic,
+    commits sync revisions in order, and lets nothing be written after the account's deletion.
+    """
+    return session.scalar(select(User).filter_by(deleted_at=None, **columns).with_for_update())
+
+
+def lock_user(session: Session, user_id: UUID) -> User:
+    user = find_and_lock_user(session, id=user_id)
+    if user is None:
+        raise UnauthorizedError("The account was deleted.")
+    return user

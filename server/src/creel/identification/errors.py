@@ -1,0 +1,24 @@
+from creel.errors import ApiError
+
+
+class QuotaExhaustedError(ApiError):
+    status_code = 402
+    code = "quota_exhausted"
+
+
+class IdentificationInProgressError(ApiError):
+    status_code = 409
+    code = "identification_in_progress"
+
+
+class ModelUnavailableError(ApiError):
+    status_code = 503
+    code = "model_unavailable"
+
+
+class ServerBusyError(ApiError):
+    status_code = 503
+    code = "server_busy"
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message, retry_after_seconds=5)

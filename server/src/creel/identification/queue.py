@@ -1,0 +1,34 @@
+import asyncio
+from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+from typing import TypeVar
+
+from creel.identification.errors import ServerBusyError
+
+Result = TypeVar("Result")
+
+
+class InferenceQueue:
+    """Runs inference on its own threads, so that it delays no other route.
+
+    Only the event loop calls these methods, so the count needs no lock.
+    """
+
+    def __init__(self, thread_count: int, max_size: int) -> None:
+        self.executor = ThreadPoolExecutor(thread_count, thread_name_prefix="inference")
+        self.max_size = max_size
+        self.size = 0
+
+    @contextmanager
+    def acquire_slot(self) -> Iterator[None]:
+        if self.size >= self.max_size:
+            raise ServerBusyError(f"{self.max_size} identifications are already in progress.")
+        self.size += 1
+        try:
+            yield
+        finally:
+            self.size -= 1
+
+    async def run(self, function: Callable[[], Result]) -> Result:
+        return await asyncio.get_running_loop().run_in_executor(self.executor, function)

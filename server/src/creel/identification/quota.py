@@ -1,0 +1,56 @@
+"""The allowance. It is derived from request rows, so there is no counter to reset or repair."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from creel.entitlements.models import Subscription
+from creel.identification.models import IdentificationRequest
+from creel.identification.schemas import Quota
+
+FREE_LIMIT = 3
+PREMIUM_LIMIT = 25
+
+
+@dataclass(frozen=True)
+class QuotaWindow:
+    start: datetime
+    end: datetime
+    is_premium: bool
+
+    @property
+    def limit(self) -> int:
+        return PREMIUM_LIMIT if self.is_premium else FREE_LIMIT
+
+
+def get_quota_window(session: Session, user_id: UUID, now: datetime) -> QuotaWindow:
+    subscription = session.get(Subscription, user_id)
+    if subscription is not None and now < subscription.period_end:
+        return QuotaWindow(subscription.period_start, subscription.period_end, is_premium=True)
+    month_start = datetime(now.year, now.month, 1, tzinfo=UTC)
+    next_month_start = (month_start + timedelta(days=31)).replace(day=1)
+    return QuotaWindow(month_start, next_month_start, is_premium=False)
+
+
+def count_requests(session: Session, user_id: UUID, window: QuotaWindow, *statuses: str) -> int:
+    return session.execute(
+        select(func.count()).where(
+            IdentificationRequest.user_id == user_id,
+            IdentificationRequest.is_premium == window.is_premium,
+            IdentificationRequest.window_start == window.start,
+            IdentificationRequest.status.in_(statuses),
+        )
+    ).scalar_one()
+
+
+def get_quota(session: Session, user_id: UUID, now: datetime) -> Quota:
+    window = get_quota_window(session, user_id, now)
+    return Quota(
+        used=count_requests(session, user_id, window, "done"),
+        limit=window.limit,
+        window_start=window.start,
+        window_end=window.end,
+    )

@@ -1,0 +1,83 @@
+from contextlib import nullcontext
+from dataclasses import dataclass
+from io import BytesIO
+from uuid import UUID
+
+from fastapi.concurrency import run_in_threadpool
+from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
+
+from creel.classifier.interface import Classification, Classifier, Position
+from creel.classifier.photo import decode_photo
+from creel.identification import reservations
+from creel.identification.errors import IdentificationInProgressError, ModelUnavailableError
+from creel.identification.queue import InferenceQueue
+from creel.identification.schemas import Identification
+from creel.media.jpeg import is_jpeg, strip_metadata
+from creel.services import Services
+from creel.settings import Settings
+
+DUPLICATE_TIMEOUT_SECONDS = 10
+
+
+@dataclass(frozen=True)
+class Submission:
+    user_id: UUID
+    idempotency_key: str
+    photo: bytes
+    position: Position | None
+
+
+# A retry that overtakes its first attempt waits for that attempt's result.
+@retry(
+    retry=retry_if_exception_type(IdentificationInProgressError),
+    wait=wait_fixed(0.25),
+    stop=stop_after_delay(DUPLICATE_TIMEOUT_SECONDS),
+    reraise=True,
+)
+async def identify_photo(
+    settings: Settings, services: Services, queue: InferenceQueue, submission: Submission
+) -> Identification:
+    classifier = services.classifier
+    if classifier is None:
+        raise ModelUnavailableError("MODEL_DIRECTORY holds no backbone.")
+    user_id = submission.user_id
+    with queue.acquire_slot():
+        reservation = await run_in_threadpool(
+            reservations.reserve_quota, settings, services, user_id, submission.idempotency_key
+        )
+        if isinstance(reservation, Identification):
+            return reservation
+        try:
+            classification, photo = await queue.run(lambda: process_photo(classifier, submission))
+            staging = services.media_store.stage_file(photo) if photo else nullcontext()
+            async with staging as staged_path:
+                return await run_in_threadpool(
+                    reservations.complete_reservation,
+                    services,
+                    user_id,
+                    reservation,
+                    classification,
+                    classifier.is_sample,
+                    staged_path,
+                )
+        except Exception:
+            await run_in_threadpool(reservations.release_reservation, services, user_id, reservation)
+            raise
+
+
+def process_photo(
+    classifier: Classifier, submission: Submission
+) -> tuple[Classification, bytes | None]:
+    """Returns the classification and, if it succeeded, the photo to store."""
+    classification = classifier.classify(submission.photo, submission.position)
+    if classification.failure_reason:
+        return classification, None
+    return classification, strip_metadata(convert_to_jpeg(submission.photo))
+
+
+def convert_to_jpeg(photo: bytes) -> bytes:
+    if is_jpeg(photo):
+        return photo
+    output = BytesIO()
+    decode_photo(photo).save(output, "JPEG", quality=80)
+    return output.getvalue()

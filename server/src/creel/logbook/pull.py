@@ -1,0 +1,62 @@
+"""Reads the rows that a device does not have yet."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from creel.logbook.models import Catch, Snapshot, SyncedRow, Tombstone, Waypoint
+from creel.logbook.schemas import SyncRequest
+
+PAGE_SIZE = 1000
+
+ID_COLUMNS_BY_MODEL = {
+    Catch: Catch.id,
+    Snapshot: Snapshot.catch_id,
+    Waypoint: Waypoint.id,
+    Tombstone: Tombstone.id,
+}
+
+
+def read_page(
+    session: Session, user_id: UUID, cursor: int, last_revision: int
+) -> tuple[list[SyncedRow], int]:
+    """Returns the first rows after `cursor`, and the cursor that follows them.
+
+    `last_revision` was read before the rows. A row that is written in the meantime gets a higher
+    revision and is left for the next pull.
+    """
+    if cursor == last_revision:
+        return [], cursor
+    revision_queries = [
+        select(model.revision)
+        .where(model.user_id == user_id, model.revision.between(cursor + 1, last_revision))
+        .order_by(model.revision)
+        .limit(PAGE_SIZE + 1)
+        for model in ID_COLUMNS_BY_MODEL
+    ]
+    revisions = sorted(revision for query in revision_queries for revision in session.scalars(query))
+    page_end = revisions[PAGE_SIZE - 1] if len(revisions) > PAGE_SIZE else last_revision
+    rows: list[SyncedRow] = []
+    for model in ID_COLUMNS_BY_MODEL:
+        rows += session.scalars(
+            select(model).where(model.user_id == user_id, model.revision.between(cursor + 1, page_end))
+        )
+    return rows, page_end
+
+
+def read_superseding_rows(session: Session, user_id: UUID, request: SyncRequest) -> list[SyncedRow]:
+    """The stored rows that beat a pushed record and lie behind the device's cursor.
+
+    The device has skipped such a row, because it had an unsent change when the row arrived.
+    """
+    ids = {record.id for record in (*request.catches, *request.waypoints, *request.tombstones)}
+    ids |= {snapshot.catch_id for snapshot in request.snapshots}
+    if not ids:
+        return []
+    rows: list[SyncedRow] = []
+    for model, id_column in ID_COLUMNS_BY_MODEL.items():
+        stored = session.scalars(select(model).where(model.user_id == user_id, id_column.in_(ids)))
+        # Filtered here, since PostgreSQL might otherwise scan the revision index of the whole log.
+        rows += [row for row in stored if row.revision <= request.cursor]
+    return rows

@@ -1,0 +1,50 @@
+from collections.abc import Collection
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from creel.auth.models import User
+from creel.logbook.models import SyncedRow
+from creel.logbook.records import Record, normalize_timestamp
+from creel.notifications import notify_devices
+
+
+class LogbookWriter:
+    """Writes the rows of a locked user, each with the next revision.
+
+    The lock makes revisions commit in ascending order, so a cursor cannot skip one.
+    """
+
+    def __init__(self, session: Session, user: User, now: datetime) -> None:
+        self.session = session
+        self.user = user
+        self.now = normalize_timestamp(now)
+
+    @property
+    def user_id(self) -> UUID:
+        return self.user.id
+
+    def write_records(self, model: type[SyncedRow], records: Collection[Record]) -> None:
+        if not records:
+            return
+        # Revisions keep up with the clock, in microseconds. After a restore from a backup, a new
+        # revision is thereby still above every cursor that was issued before.
+        first_revision = max(self.user.sync_revision + 1, int(self.now.timestamp() * 1_000_000))
+        rows: list[dict[str, Any]] = [
+            {**record.model_dump(), "user_id": self.user_id, "revision": revision}
+            for revision, record in enumerate(records, first_revision)
+        ]
+        statement = insert(model)
+        self.session.execute(
+            statement.on_conflict_do_update(
+                index_elements=model.__table__.primary_key, set_=dict(statement.excluded)
+            ),
+            rows,
+            # Without this, rows are grouped by their null columns into many statements.
+            execution_options={"render_nulls": True},
+        )
+        self.user.sync_revision = rows[-1]["revision"]
+        notify_devices(self.session, self.user_id)

@@ -1,0 +1,6 @@
+from creel.errors import ApiError
+
+
+class PhotoLimitReachedError(ApiError):
+    status_code = 403
+    code = "photo_limit_reached"
