@@ -1,7 +1,7 @@
 """Accepts the receipts of the app's fake Billing, which are this JSON as a string:
 
-    {"subscriptionId": "<any unique text>", "plan": "weekly" | "annual", "isTrial": false,
-     "willRenew": true, "periodStart": "<ISO 8601>", "periodEnd": "<ISO 8601>"}
+{"subscriptionId": "<any unique text>", "plan": "weekly" | "annual", "isTrial": false,
+ "willRenew": true, "periodStart": "<ISO 8601>", "periodEnd": "<ISO 8601>"}
 """
 
 from pydantic import Field, ValidationError

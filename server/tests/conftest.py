@@ -11,12 +11,12 @@ from creel.app import create_app
 from creel.database import create_session_factory
 from creel.services import create_services
 from creel.tables import metadata
-from dev.smtp_sink import run_smtp_sink
 from dev.accounts import build_auth_headers, create_account
 from dev.clock import FakeClock
 from dev.database import create_temporary_database
 from dev.environment import DATASET_DIRECTORY
 from dev.settings import create_isolated_settings
+from dev.smtp_sink import run_smtp_sink
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")

@@ -19,7 +19,9 @@ class RequestLogMiddleware:
             if message["type"] == "http.response.start":
                 path = scope["route"].path if "route" in scope else "(no route)"
                 duration_ms = (time.perf_counter() - start) * 1000
-                logger.info("%s %s %d %.0f ms", scope["method"], path, message["status"], duration_ms)
+                logger.info(
+                    "%s %s %d %.0f ms", scope["method"], path, message["status"], duration_ms
+                )
             await send(message)
 
         await self.app(scope, receive, log_and_send)

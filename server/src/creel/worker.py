@@ -9,17 +9,25 @@ from sqlalchemy import text
 
 from creel.account.jobs import JOBS as ACCOUNT_JOBS
 from creel.auth.jobs import JOBS as AUTH_JOBS
+from creel.database import parse_database_url
 from creel.identification.jobs import JOBS as IDENTIFICATION_JOBS
+from creel.jobs import Job
 from creel.logbook.jobs import JOBS as LOGBOOK_JOBS
 from creel.media.jobs import JOBS as MEDIA_JOBS
 from creel.rate_limits.jobs import JOBS as RATE_LIMIT_JOBS
-from creel.database import parse_database_url
-from creel.jobs import Job
 from creel.services import Services
 from creel.settings import Settings
 from creel.weather.jobs import JOBS as WEATHER_JOBS
 
-JOBS = [*ACCOUNT_JOBS, *AUTH_JOBS, *IDENTIFICATION_JOBS, *LOGBOOK_JOBS, *MEDIA_JOBS, *RATE_LIMIT_JOBS, *WEATHER_JOBS]
+JOBS = [
+    *ACCOUNT_JOBS,
+    *AUTH_JOBS,
+    *IDENTIFICATION_JOBS,
+    *LOGBOOK_JOBS,
+    *MEDIA_JOBS,
+    *RATE_LIMIT_JOBS,
+    *WEATHER_JOBS,
+]
 
 
 def prune_broker_messages(services: Services) -> None:

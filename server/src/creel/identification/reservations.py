@@ -124,5 +124,7 @@ def complete_reservation(
 def release_reservation(services: Services, user_id: UUID, request_id: UUID) -> None:
     with services.session_factory.begin() as session:
         session.execute(
-            delete(IdentificationRequest).filter_by(user_id=user_id, id=request_id, status="pending")
+            delete(IdentificationRequest).filter_by(
+                user_id=user_id, id=request_id, status="pending"
+            )
         )

@@ -61,7 +61,9 @@ async def identify_photo(
                     staged_path,
                 )
         except Exception:
-            await run_in_threadpool(reservations.release_reservation, services, user_id, reservation)
+            await run_in_threadpool(
+                reservations.release_reservation, services, user_id, reservation
+            )
             raise
 
 

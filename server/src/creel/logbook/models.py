@@ -47,7 +47,9 @@ class Snapshot(SyncedRow):
 
     __tablename__ = "snapshots"
     __table_args__ = (
-        ForeignKeyConstraint(["user_id", "catch_id"], [Catch.user_id, Catch.id], ondelete="CASCADE"),
+        ForeignKeyConstraint(
+            ["user_id", "catch_id"], [Catch.user_id, Catch.id], ondelete="CASCADE"
+        ),
         Index(None, "user_id", "revision"),
         Index(None, "user_id", postgresql_where=text("status = 'pending'")),
     )

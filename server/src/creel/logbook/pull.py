@@ -35,12 +35,16 @@ def read_page(
         .limit(PAGE_SIZE + 1)
         for model in ID_COLUMNS_BY_MODEL
     ]
-    revisions = sorted(revision for query in revision_queries for revision in session.scalars(query))
+    revisions = sorted(
+        revision for query in revision_queries for revision in session.scalars(query)
+    )
     page_end = revisions[PAGE_SIZE - 1] if len(revisions) > PAGE_SIZE else last_revision
     rows: list[SyncedRow] = []
     for model in ID_COLUMNS_BY_MODEL:
         rows += session.scalars(
-            select(model).where(model.user_id == user_id, model.revision.between(cursor + 1, page_end))
+            select(model).where(
+                model.user_id == user_id, model.revision.between(cursor + 1, page_end)
+            )
         )
     return rows, page_end
 

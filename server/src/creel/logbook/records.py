@@ -4,7 +4,15 @@ from datetime import UTC, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, ConfigDict, Field, model_validator
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    WithJsonSchema,
+    model_validator,
+)
 
 from creel.logbook.models import DeletableKind, Privacy
 from creel.media.schemas import PHOTO_KEY_PATTERN
@@ -23,7 +31,17 @@ def normalize_timestamp(time: datetime) -> datetime:
     return time.astimezone(UTC).replace(microsecond=time.microsecond // 1000 * 1000)
 
 
-Timestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
+def format_timestamp(time: datetime) -> str:
+    """The format of JavaScript's `toISOString`, so that a timestamp returns as it was sent."""
+    return time.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+Timestamp = Annotated[
+    AwareDatetime,
+    AfterValidator(normalize_timestamp),
+    PlainSerializer(format_timestamp, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
 # PostgreSQL cannot store the NUL character, which pasted text sometimes holds.
 WITHOUT_NUL = AfterValidator(lambda text: text.replace("\0", ""))
 ShortText = Annotated[str, Field(max_length=100), WITHOUT_NUL]

@@ -36,7 +36,9 @@ def strip_metadata(photo: bytes) -> bytes:
         parts.append(photo[offset : marker.start()])
         if marker[0] == END_OF_IMAGE:
             # Phones append previews and video, with their own metadata, after this marker.
-            return b"".join([START_OF_IMAGE, build_orientation_segment(photo), *parts, END_OF_IMAGE])
+            return b"".join(
+                [START_OF_IMAGE, build_orientation_segment(photo), *parts, END_OF_IMAGE]
+            )
         payload_start = marker.end() + 2
         offset = marker.end() + int.from_bytes(photo[marker.end() : payload_start])
         payload = photo[payload_start:offset]
