@@ -1,0 +1,90 @@
+import { Circle, Line, Rect, Text as SvgText } from 'react-native-svg';
+
+import { type ColorName, colors, fonts } from '@/constants/theme';
+
+import { getCurveY, type Point } from './curvePath';
+import { clamp } from './series';
+
+export const CURSOR_PILL_HEIGHT = 20;
+const FONT_SIZE = 12;
+/** The mean advance of Poppins at FONT_SIZE; SVG text cannot be measured before it is drawn. */
+const CHARACTER_WIDTH = 6.6;
+const PILL_PADDING = 10;
+
+/** The centre nearest to `x` at which something `itemWidth` wide fits in the chart. */
+function fitCentre(x: number, itemWidth: number, chartWidth: number): number {
+  return clamp(x, itemWidth / 2, chartWidth - itemWidth / 2);
+}
+
+interface ChartLabelProps {
+  text: string;
+  /** The centre of the text; `y` is its baseline. */
+  x: number;
+  y: number;
+  /** When given, the text is moved to fit inside the chart. */
+  chartWidth?: number;
+  color?: ColorName;
+  isBold?: boolean;
+}
+
+export function ChartLabel({ text, x, y, chartWidth, color, isBold = false }: ChartLabelProps) {
+  return (
+    <SvgText
+      x={chartWidth === undefined ? x : fitCentre(x, text.length * CHARACTER_WIDTH + 2, chartWidth)}
+      y={y}
+      textAnchor="middle"
+      fontSize={FONT_SIZE}
+      fontFamily={isBold ? fonts.heading : fonts.regular}
+      fill={colors[color ?? (isBold ? 'title' : 'secondary')]}
+    >
+      {text}
+    </SvgText>
+  );
+}
+
+export function ChartDot({ x, y, color }: Point & { color: ColorName }) {
+  return <Circle cx={x} cy={y} r={5} fill={colors[color]} stroke={colors.white} strokeWidth={2} />;
+}
+
+/** A dot on the curve at `x`; nothing in a gap. */
+export function CurveDot({ runs, x }: { runs: Point[][]; x: number }) {
+  const y = runs.map((points) => getCurveY(points, x)).find((value) => value !== undefined);
+  return y === undefined ? null : <ChartDot x={x} y={y} color="title" />;
+}
+
+export function CursorLine({ x, bottomY }: { x: number; bottomY: number }) {
+  return (
+    <Line
+      x1={x}
+      x2={x}
+      y1={CURSOR_PILL_HEIGHT}
+      y2={bottomY}
+      stroke={colors.title}
+      strokeWidth={1.5}
+      strokeDasharray="2 3"
+    />
+  );
+}
+
+interface CursorPillProps {
+  label: string;
+  x: number;
+  chartWidth: number;
+}
+
+export function CursorPill({ label, x, chartWidth }: CursorPillProps) {
+  const width = label.length * CHARACTER_WIDTH + 2 * PILL_PADDING;
+  const centreX = fitCentre(x, width, chartWidth);
+  return (
+    <>
+      <Rect
+        x={centreX - width / 2}
+        width={width}
+        height={CURSOR_PILL_HEIGHT}
+        rx={CURSOR_PILL_HEIGHT / 2}
+        fill={colors.title}
+      />
+      <ChartLabel text={label} x={centreX} y={14} color="white" isBold />
+    </>
+  );
+}
