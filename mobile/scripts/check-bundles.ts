@@ -1,0 +1,47 @@
+/** Exports the iOS and Android production bundles, and fails if one holds dev/ code or is too large. */
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const MOBILE_DIRECTORY = path.resolve(__dirname, '..');
+const PLATFORMS = ['ios', 'android'];
+const MAX_BUNDLE_BYTES = 8_000_000;
+
+function exportBundles(): void {
+  const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  execFileSync('npx', ['expo', 'export', '--clear', '--source-maps', ...platformFlags], {
+    cwd: MOBILE_DIRECTORY,
+    stdio: 'inherit',
+    // The dev entry is requested on purpose: even then it must stay out of a production bundle.
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_ENTRY: 'dev',
+      EXPO_PUBLIC_API_URL: 'https://api.example.com',
+    },
+  });
+}
+
+function checkBundle(platform: string): void {
+  const directory = path.join(MOBILE_DIRECTORY, 'dist/_expo/static/js', platform);
+  const [mapName] = readdirSync(directory).filter((name) => name.endsWith('.map'));
+  const { sources }: { sources: string[] } = JSON.parse(
+    readFileSync(path.join(directory, mapName), 'utf8'),
+  );
+  if (!sources.some((source) => source.endsWith('mobile/src/App.tsx'))) {
+    throw new Error(`The ${platform} source map does not list mobile/src/App.tsx.`);
+  }
+  const devSources = sources.filter((source) => source.includes('mobile/dev/'));
+  if (devSources.length > 0)
+    throw new Error(`The ${platform} bundle contains ${devSources.join(', ')}.`);
+
+  const byteCount = statSync(path.join(directory, path.basename(mapName, '.map'))).size;
+  if (byteCount > MAX_BUNDLE_BYTES) {
+    throw new Error(
+      `The ${platform} bundle has ${byteCount} bytes; the limit is ${MAX_BUNDLE_BYTES}.`,
+    );
+  }
+  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of bytecode, nothing from dev/`);
+}
+
+exportBundles();
+PLATFORMS.forEach(checkBundle);
