@@ -4,7 +4,7 @@ import { comparePopularity } from './speciesPopularity';
 const MAX_LOOK_ALIKE_COUNT = 6;
 
 /**
- * Returns the classifier's confusions, then the relatives with the same body shape. Relatives from
+ * Returns the classifier's confusions, then relatives of the same genus or body shape. Those from
  * the same region come first, since an angler can only mistake a fish for one that lives nearby.
  */
 export function findLookAlikes(species: Species, library: readonly Species[]): Species[] {
@@ -14,7 +14,8 @@ export function findLookAlikes(species: Species, library: readonly Species[]): S
       (other) =>
         other.id !== species.id &&
         other.family === species.family &&
-        other.illustration.shape === species.illustration.shape,
+        (getGenus(other) === getGenus(species) ||
+          other.illustration.shape === species.illustration.shape),
     )
     .sort(
       (first, second) =>

@@ -33,6 +33,7 @@ const SEA_NAMES: [name: string, regions: string[]][] = [
   ['Arctic Ocean', ['arctic']],
   ['Southern Ocean', ['antarctic-atlantic', 'antarctic-indian']],
   ['Southern Ocean', ['antarctic-atlantic']],
+  ['Southern Ocean', ['antarctic-indian']],
 ];
 
 const CONTINENT_NAMES: [name: string, regions: string[]][] = [

@@ -32,7 +32,9 @@ export function buildSizeScale(
   const [minLabel, maxLabel] = [species.minLengthCm, species.maxLengthCm].map((lengthCm) =>
     formatNumber(convert(lengthCm), decimalCount),
   );
-  const scaleEnd = roundUp(convert(Math.max(species.maxLengthCm / MAX_RANGE_END, bestLengthCm ?? 0)));
+  const scaleEnd = roundUp(
+    convert(Math.max(species.maxLengthCm / MAX_RANGE_END, bestLengthCm ?? 0)),
+  );
   const rangeStart = convert(species.minLengthCm) / scaleEnd;
   const rangeEnd = convert(species.maxLengthCm) / scaleEnd;
 

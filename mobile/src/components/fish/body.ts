@@ -30,9 +30,8 @@ export function buildBody(shape: FishShape): Body {
   const belly = shape.belly
     ? parsePoints(shape.belly)
     : back.slice(1).map((point) => ({ ...point, y: 2 * MIRROR_AXIS_Y - point.y }));
-  const backEnd = back.at(-1);
-  const bellyEnd = belly.at(-1);
-  if (!backEnd || !bellyEnd) throw new Error('A fish shape needs points in back and belly.');
+  const backEnd = back[back.length - 1];
+  const bellyEnd = belly[belly.length - 1];
 
   const sides = sampleCurve([...belly.reverse(), ...back]);
   const tailBase: ControlPoint = {
@@ -42,6 +41,9 @@ export function buildBody(shape: FishShape): Body {
   };
   const outline = [...sides, ...sampleCurve([backEnd, tailBase, bellyEnd])];
   const bounds = getBounds(outline);
+  const firstX = Math.ceil(bounds.left);
+  const lastX = backEnd.x - 1;
+  const { tops, bottoms } = buildEdgeTables(outline, firstX);
   const [x, y, radius] = shape.eye;
 
   return {
@@ -52,22 +54,28 @@ export function buildBody(shape: FishShape): Body {
     hasVisibleBelly: shape.shading !== 'top',
     tailX: backEnd.x,
     getPoint(pointX, depth) {
-      const clampedX = Math.min(Math.max(pointX, bounds.left + 0.1), backEnd.x - 0.1);
-      const crossings = findCrossings(outline, clampedX);
-      return { x: pointX, y: mix(Math.min(...crossings), Math.max(...crossings), depth) };
+      const clampedX = Math.min(Math.max(pointX, firstX), lastX);
+      const index = Math.floor(clampedX) - firstX;
+      const ratio = clampedX - Math.floor(clampedX);
+      const top = mix(tops[index], tops[index + 1], ratio);
+      const bottom = mix(bottoms[index], bottoms[index + 1], ratio);
+      return { x: pointX, y: mix(top, bottom, depth) };
     },
   };
 }
 
-/** Returns the y values at which `outline` crosses the vertical line at `x`. */
-function findCrossings(outline: Point[], x: number): number[] {
-  const crossings: number[] = [];
-  let start: Point | undefined;
-  for (const end of outline) {
-    if (start && start.x < x !== end.x < x) {
-      crossings.push(mix(start.y, end.y, (x - start.x) / (end.x - start.x)));
+/** Returns the least and greatest y of `outline` at each whole x, indexed from `firstX`. */
+function buildEdgeTables(outline: Point[], firstX: number): { tops: number[]; bottoms: number[] } {
+  const tops: number[] = [];
+  const bottoms: number[] = [];
+  outline.slice(1).forEach((end, startIndex) => {
+    const start = outline[startIndex];
+    if (start.x === end.x) return;
+    for (let x = Math.ceil(Math.min(start.x, end.x)); x <= Math.max(start.x, end.x); x++) {
+      const y = mix(start.y, end.y, (x - start.x) / (end.x - start.x));
+      tops[x - firstX] = Math.min(tops[x - firstX] ?? y, y);
+      bottoms[x - firstX] = Math.max(bottoms[x - firstX] ?? y, y);
     }
-    start = end;
-  }
-  return crossings;
+  });
+  return { tops, bottoms };
 }

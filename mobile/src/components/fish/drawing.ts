@@ -64,6 +64,7 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
   const findColour = (kind: MarkingKind): string | undefined =>
     illustration.markings.find((marking) => marking.kind === kind)?.colour;
   const finTipColour = findColour('fin-tips');
+  const tailColour = findColour('tail');
 
   return {
     viewBox: [left, top, width, width / 2].map(formatNumber).join(' '),
@@ -73,13 +74,14 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
     behindBody: selectVisible([
       buildFin(paths.dorsalFins),
       buildFin(paths.ventralFins, findColour('lower-fins')),
-      buildFin(paths.tail, findColour('tail')),
+      buildFin(paths.tail, tailColour),
       finTipColour !== undefined && { d: paths.finTips, fill: finTipColour, fillOpacity: 0.8 },
       isDetailed && buildRays(paths.finRays),
     ]),
     onBody: selectVisible([
       ...(shape.shading === 'bands' ? buildShadingBands(paths, illustration) : []),
       ...buildMarkingLayers(paths, illustration),
+      tailColour !== undefined && { d: paths.bodyTip, fill: tailColour, fillOpacity: 0.8 },
       isDetailed && buildLine(paths.scales, 0.5, 0.17),
       isDetailed && buildLine(paths.lateralLine, 0.7, 0.3),
       isDetailed && buildLine(paths.outline, 5, 0.08),

@@ -43,7 +43,7 @@ export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinG
 
   if (texture === 'rays' || texture === 'smooth') {
     // An outline may overhang its base; the rays of that part fan out from the base's end.
-    const baseEndX = profile.at(-1)?.x ?? 1;
+    const baseEndX = profile[profile.length - 1].x;
     const rays = profile.map((point): [Point, Point] => [
       projectBase({ x: Math.min(Math.max(point.x, 0.02), baseEndX - 0.06), y: 0 }),
       project(point),
@@ -129,7 +129,7 @@ function spaceRays(rays: FinGeometry['rays']): FinGeometry['rays'] {
 }
 
 function getHeightAt(profile: Point[], x: number): number {
-  return profile.reduce((nearest, point) =>
-    Math.abs(point.x - x) < Math.abs(nearest.x - x) ? point : nearest,
-  ).y;
+  const endIndex = profile.findIndex((point, index) => index > 0 && point.x >= x);
+  const [start, end] = endIndex < 0 ? profile.slice(-2) : profile.slice(endIndex - 1);
+  return mix(start.y, end.y, (x - start.x) / (end.x - start.x));
 }

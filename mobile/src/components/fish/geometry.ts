@@ -15,11 +15,16 @@ export interface Bounds {
 }
 
 const SAMPLES_PER_SEGMENT = 6;
+/** The cubic Bernstein weights at each sample of a segment, its start excluded. */
+const BEZIER_WEIGHTS = createRange(SAMPLES_PER_SEGMENT).map((index) => {
+  const t = (index + 1) / SAMPLES_PER_SEGMENT;
+  return [(1 - t) ** 3, 3 * t * (1 - t) ** 2, 3 * t ** 2 * (1 - t), t ** 3];
+});
 
 /** Parses `"x,y x,y! x,y"`, where `!` marks a corner. */
 export function parsePoints(text: string): ControlPoint[] {
   return text.split(' ').map((token) => {
-    const [x = NaN, y = NaN] = token.split(',').map((value) => parseFloat(value));
+    const [x, y] = token.split(',').map((value) => parseFloat(value));
     return { x, y, isCorner: token.endsWith('!') };
   });
 }
@@ -31,15 +36,10 @@ export function sampleCurve(points: ControlPoint[]): Point[] {
     if (!start || (start.isCorner && end.isCorner)) return [{ x: end.x, y: end.y }];
     const startHandle = getHandle(start, end, start.isCorner ? undefined : points[index - 2]);
     const endHandle = getHandle(end, start, end.isCorner ? undefined : points[index + 1]);
-    return createRange(SAMPLES_PER_SEGMENT).map((step) => {
-      const t = (step + 1) / SAMPLES_PER_SEGMENT;
-      const middle = mixPoints(startHandle, endHandle, t);
-      return mixPoints(
-        mixPoints(mixPoints(start, startHandle, t), middle, t),
-        mixPoints(middle, mixPoints(endHandle, end, t), t),
-        t,
-      );
-    });
+    return BEZIER_WEIGHTS.map(([w0, w1, w2, w3]) => ({
+      x: w0 * start.x + w1 * startHandle.x + w2 * endHandle.x + w3 * end.x,
+      y: w0 * start.y + w1 * startHandle.y + w2 * endHandle.y + w3 * end.y,
+    }));
   });
 }
 

@@ -17,14 +17,17 @@ import {
 
 const MIN_CANVAS_WIDTH = 236;
 const CANVAS_MARGIN = 3;
-const FIN_TIP_RATIO = 0.3;
+/** How much of a fin's height the `fin-tips` marking covers. */
+const RAYED_TIP_RATIO = 0.21;
+const SMOOTH_TIP_RATIO = 0.42;
+const BODY_TIP_RADIUS = 36;
 
 /** The SVG path data of one shape, without colours. A part that the shape lacks is `''`. */
 export type ShapePaths = ReturnType<typeof buildShapePaths>;
 
 export function buildShapePaths(shape: FishShape) {
   const body = buildBody(shape);
-  const dorsalFins = [
+  const dorsalFins: FinGeometry[] = [
     ...(shape.dorsalFins ?? []).map((fin) => buildEdgeFin(body, fin, 'back')),
     ...(shape.extraFins ?? []).map((curve) => ({ outline: parseCurve(curve), rays: [] })),
   ];
@@ -52,6 +55,8 @@ export function buildShapePaths(shape: FishShape) {
     dorsalFins: formatOutlines(dorsalFins),
     ventralFins: formatOutlines(ventralFins),
     tail: formatOutlines(tails),
+    /** Stands in for the tail fin of an eel or a ray, when a species' tail has its own colour. */
+    bodyTip: shape.tail ? '' : formatEllipse(body.getPoint(body.tailX, 0.5), BODY_TIP_RADIUS),
     finRays: formatRays(rearFins),
     finTips: rearFins
       .filter(({ isSpined }) => !isSpined)
@@ -97,17 +102,17 @@ function formatRays(fins: FinGeometry[]): string {
 /** The outer margin of a rayed fin, or the end of a smooth fin that is furthest from the body. */
 function buildFinTip(body: Body, { outline, rays }: FinGeometry): string {
   if (rays.length > 0) {
-    const innerEdge = rays.map(([base, tip]) => mixPoints(tip, base, FIN_TIP_RATIO * 0.7));
+    const innerEdge = rays.map(([base, tip]) => mixPoints(tip, base, RAYED_TIP_RATIO));
     return formatPolygon([...rays.map(([, tip]) => tip), ...innerEdge.reverse()]);
   }
   const heights = outline.map(({ x, y }) => {
     const top = body.getPoint(x, 0).y;
     return Math.max(top - y, y - body.getPoint(x, 1).y);
   });
-  const threshold = Math.max(...heights) * (1 - FIN_TIP_RATIO * 1.4);
-  const peakY = outline[heights.indexOf(Math.max(...heights))]?.y ?? 0;
+  const threshold = Math.max(...heights) * (1 - SMOOTH_TIP_RATIO);
+  const peakY = outline[heights.indexOf(Math.max(...heights))].y;
   const tipPoints = outline.filter(
-    ({ y }, index) => (heights[index] ?? 0) > threshold && Math.abs(y - peakY) < threshold,
+    ({ y }, index) => heights[index] > threshold && Math.abs(y - peakY) < threshold,
   );
   return tipPoints.length > 2 ? formatPolygon(tipPoints) : '';
 }
