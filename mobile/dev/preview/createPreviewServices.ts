@@ -7,6 +7,7 @@ import type { Services } from '@/services/types';
 
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { createPreviewFileStore } from './previewFileStore';
+import { PreviewMap } from './PreviewMap';
 import { previewShareSheet } from './previewShareSheet';
 
 /** The device adapters, with a browser version of each one that works only on a phone. */
@@ -28,5 +29,6 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
     },
     DateTimePicker: PreviewDateTimePicker,
     shareSheet: previewShareSheet,
+    Map: PreviewMap,
   };
 }

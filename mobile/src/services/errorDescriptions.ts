@@ -13,10 +13,34 @@ const RETRYABLE_MESSAGES: Record<string, string> = {
   network: 'Creel can’t reach the server. Check your signal and try again.',
   timeout: 'That took too long. Check your signal and try again.',
   rate_limited: 'Too many tries for now. Wait a little and try again.',
+  server_busy: 'Creel is very busy right now. Try again in a moment.',
+  database_unavailable: 'Creel’s server is having trouble. Try again in a few minutes.',
+  model_unavailable: 'Identifying is unavailable right now. Try again later.',
+  identification_in_progress: 'Creel is still working on this photo. Try again in a moment.',
+  mail_unavailable: 'The e-mail couldn’t be sent. Try again in a few minutes.',
+  apple_sign_in_failed: 'Signing in with Apple didn’t work. Try again, or use your e-mail.',
 };
 
 const FINAL_MESSAGES: Record<string, string> = {
   photo_unreadable: 'That photo couldn’t be opened. Choose another one.',
+  invalid_photo: 'That photo is damaged or isn’t a picture. Choose another one.',
+  photo_too_large: 'That photo is too large. Choose another one.',
+  body_too_large: 'That is too large to send.',
+  quota_exhausted: 'You have no identifications left for now.',
+  unauthorized: 'You’ve been signed out. Sign in again to carry on.',
+  email_refused: 'That address doesn’t accept e-mail. Check the spelling.',
+  code_wrong: 'That code isn’t right. Check the newest e-mail and try again.',
+  code_expired: 'That code has expired. Ask for a new one.',
+  code_used: 'That code has already been used. Ask for a new one.',
+  too_many_attempts: 'Too many wrong codes. Ask for a new one.',
+  apple_not_configured: 'Signing in with Apple isn’t available. Use your e-mail.',
+  receipt_invalid: 'The store’s receipt couldn’t be confirmed. Try Restore purchases.',
+  receipt_in_use: 'That plan belongs to another Creel account. Sign in to that one.',
+  trial_used: 'This account has already had its free trial.',
+  photo_limit_reached: 'Your account has no room for more photos.',
+  catch_deleted: 'This catch was deleted on another device.',
+  waypoint_deleted: 'This waypoint was deleted on another device.',
+  database_too_new: 'Your log was saved by a newer Creel. Update the app to open it.',
 };
 
 export function describeError(error: unknown): ErrorDescription {

@@ -9,6 +9,7 @@ import type { UnitSystem } from '@/domain/units';
 
 import type { AccountServices } from './accounts/types';
 import type { DateTimePickerComponent } from './dateTimePicker';
+import type { MapSurface } from './map/mapSurface';
 import type { ShareSheet } from './shareSheet';
 
 /** `denied` can be asked again; `blocked` can only be changed in the phone's settings. */
@@ -139,4 +140,5 @@ export interface Services extends AccountServices {
   openDatabase: OpenDatabase;
   DateTimePicker: DateTimePickerComponent;
   shareSheet: ShareSheet;
+  Map: MapSurface;
 }

@@ -7,6 +7,7 @@ import type { CameraPreviewProps, FileStore, PermissionStatus, Services } from '
 
 import { createDevAccountServices } from '../../dev/accounts/createDevAccountServices';
 import { createFakeApi, type FakeApi } from '../../dev/fakeApi/createFakeApi';
+import { PreviewMap } from '../../dev/preview/PreviewMap';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeShareSheet } from './fakeShareSheet';
 import { createMemoryDatabaseOpener } from './memoryDatabase';
@@ -133,6 +134,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
     openDatabase: createMemoryDatabaseOpener(),
     DateTimePicker: FakeDateTimePicker,
     shareSheet: createFakeShareSheet(),
+    Map: PreviewMap,
   } satisfies Services & { api: FakeApi };
 }
 
