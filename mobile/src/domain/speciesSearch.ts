@@ -24,6 +24,9 @@ const MATCH = { exact: 0, lastWords: 1, wordPrefix: 2, anyOrder: 3, substring: 4
 /** A common name's last words ("Northern pike" for "pike") tie with an exact alias. */
 const ALIAS_PENALTY = 1;
 
+/** A shorter query is one mistake away from too many names. */
+const MIN_NEAR_MATCH_LENGTH = 5;
+
 export function buildSpeciesIndex(library: readonly Species[]): SpeciesIndex {
   return [...library].sort(comparePopularity).map((species) => {
     const commonName = normaliseText(species.commonName);
@@ -40,11 +43,33 @@ export function searchSpeciesIndex(index: SpeciesIndex, queryText: string): Spec
   if (queryText.trim() === '') return index.map(({ species }) => species);
   const query = normaliseText(queryText);
   if (query.key === '') return [];
-  return index
+  const matches = index
     .filter(({ allKeys }) => query.words.every((word) => allKeys.includes(word)))
     .map((entry) => ({ species: entry.species, rank: rankEntry(entry, query) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ species }) => species);
+    .sort((first, second) => first.rank - second.rank);
+  const entries = matches.length > 0 ? matches : findNearMatches(index, query.key);
+  return entries.map(({ species }) => species);
+}
+
+/** Returns the entries with a name that is one typing mistake from containing `key`. */
+function findNearMatches(index: SpeciesIndex, key: string): SpeciesIndex {
+  if (key.length < MIN_NEAR_MATCH_LENGTH) return [];
+  const variants = [...key].flatMap((letter, position) => {
+    const head = key.slice(0, position);
+    const missingLetter = `${head}\\w${key.slice(position)}`;
+    const wrongOrExtraLetter = `${head}\\w?${key.slice(position + 1)}`;
+    const swappedLetters = `${head}${key.charAt(position + 1)}${letter}${key.slice(position + 2)}`;
+    return [missingLetter, wrongOrExtraLetter, swappedLetters];
+  });
+  const pattern = new RegExp(variants.join('|'));
+  // One mistake leaves one half of `key` intact, which is far cheaper to test than `pattern`.
+  const middle = Math.floor(key.length / 2);
+  const halves = [key.slice(0, middle), key.slice(middle + 1)];
+  const entries = index.filter(
+    ({ allKeys }) => halves.some((half) => allKeys.includes(half)) && pattern.test(allKeys),
+  );
+  const commonNameEntries = entries.filter(({ commonName }) => pattern.test(commonName.key));
+  return [...new Set([...commonNameEntries, ...entries])];
 }
 
 /** Returns the other name through which `queryText` matched, if no displayed name matches it. */

@@ -49,6 +49,15 @@ describe('searchSpecies', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
+  it.each([
+    ['great baracuda', 'Great barracuda'],
+    ['bluegills', 'Bluegill'],
+    ['wallaye', 'Walleye'],
+    ['rainbow truot', 'Rainbow trout'],
+  ])('forgives the one typing mistake in "%s"', (query, expectedName) => {
+    expect(searchNames(query)[0]).toBe(expectedName);
+  });
+
   it('finds both Florida and largemouth bass for "salmoides"', () => {
     expect(searchNames('salmoides')).toEqual(
       expect.arrayContaining(['Florida bass', 'Largemouth bass']),

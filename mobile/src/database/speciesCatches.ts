@@ -1,0 +1,34 @@
+import { eq, max } from 'drizzle-orm';
+
+import type { Catch } from '@/domain/catch';
+
+import { countCatches, listCatchesBySpecies } from './catchQueries';
+import type { Database } from './database';
+import { catches } from './schema';
+
+const RECENT_CATCH_COUNT = 4;
+
+export interface SpeciesCatches {
+  totalCount: number;
+  /** Newest first. */
+  recentCatches: Catch[];
+  /** Null when no catch has a length. */
+  bestLengthCm: number | null;
+}
+
+export async function getSpeciesCatches(
+  database: Database,
+  speciesId: string,
+): Promise<SpeciesCatches> {
+  const [totalCount, recentCatches, [{ bestLengthCm }]] = await Promise.all([
+    countCatches(database, speciesId),
+    listCatchesBySpecies(database, speciesId, RECENT_CATCH_COUNT),
+    database.read((queries) =>
+      queries
+        .select({ bestLengthCm: max(catches.lengthCm) })
+        .from(catches)
+        .where(eq(catches.speciesId, speciesId)),
+    ),
+  ]);
+  return { totalCount, recentCatches, bestLengthCm };
+}
