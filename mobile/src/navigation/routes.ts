@@ -14,7 +14,7 @@ export type TabRoutes = {
   Forecast: undefined;
   Identify: undefined;
   Log: { query?: string } | undefined;
-  Map: { catchId?: string } | undefined;
+  Map: { catchId?: string; waypointId?: string } | undefined;
   Videos: undefined;
 };
 
