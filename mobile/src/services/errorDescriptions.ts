@@ -13,6 +13,10 @@ const RETRYABLE_MESSAGES: Record<string, string> = {
   network: 'Creel can’t reach the server. Check your signal and try again.',
   timeout: 'That took too long. Check your signal and try again.',
   rate_limited: 'Too many tries for now. Wait a little and try again.',
+  purchase_failed: 'The store couldn’t take the payment. Check your payment method and try again.',
+  store_unreachable: 'Creel can’t reach the store. Check your signal and try again.',
+  activation_delayed:
+    'Your purchase went through. Premium starts once Creel reaches its server; Restore purchases tries again.',
   server_busy: 'Creel is very busy right now. Try again in a moment.',
   database_unavailable: 'Creel’s server is having trouble. Try again in a few minutes.',
   model_unavailable: 'Identifying is unavailable right now. Try again later.',
@@ -28,6 +32,7 @@ const FINAL_MESSAGES: Record<string, string> = {
   body_too_large: 'That is too large to send.',
   quota_exhausted: 'You have no identifications left for now.',
   unauthorized: 'You’ve been signed out. Sign in again to carry on.',
+  email_invalid: 'Enter an e-mail address like you@example.com.',
   email_refused: 'That address doesn’t accept e-mail. Check the spelling.',
   code_wrong: 'That code isn’t right. Check the newest e-mail and try again.',
   code_expired: 'That code has expired. Ask for a new one.',
