@@ -1,9 +1,31 @@
+import { Stack } from '@/navigation/navigators';
+
+import type { DocumentName } from './documents/documents';
+import { DocumentScreen } from './documents/DocumentScreen';
+import { OnboardingScreen } from './onboarding/OnboardingScreen';
+import { PaywallScreen } from './paywall/PaywallScreen';
+import { ProfileScreen } from './profile/ProfileScreen';
+import { SignInScreen } from './signIn/SignInScreen';
+
 export type AccountRoutes = {
   Onboarding: undefined;
   SignIn: undefined;
   Profile: undefined;
   Paywall: undefined;
+  Document: { name: DocumentName };
 };
 
-export const onboardingScreen = null;
-export const accountScreens = null;
+export const onboardingScreen = <Stack.Screen name="Onboarding" component={OnboardingScreen} />;
+
+export const accountScreens = (
+  <Stack.Group>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen
+      name="Paywall"
+      component={PaywallScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    <Stack.Screen name="Document" component={DocumentScreen} />
+  </Stack.Group>
+);

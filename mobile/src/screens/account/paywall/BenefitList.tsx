@@ -6,7 +6,11 @@ import { PREMIUM_QUOTA_LIMIT } from '@/domain/quota';
 export function BenefitList() {
   return (
     <View className="gap-1.5">
-      <DetailRow icon="calendar" title="Full 7-day forecast" detail="Pick the best day before you go" />
+      <DetailRow
+        icon="calendar"
+        title="Full 7-day forecast"
+        detail="Pick the best day before you go"
+      />
       <DetailRow
         icon="scan"
         tint="teal"

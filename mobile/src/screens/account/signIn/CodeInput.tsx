@@ -1,8 +1,7 @@
-import type { Ref } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { extractLoginCode, LOGIN_CODE_LENGTH } from '@/domain/loginCode';
+import { extractLoginCode, LOGIN_CODE_LENGTH } from '@/domain/signIn';
 
 // iOS delivers no touches, and so no paste menu, to a view whose opacity is below 0.01.
 const HIDDEN_INPUT_STYLE = { opacity: 0.02, color: 'transparent' };
@@ -11,11 +10,10 @@ interface CodeInputProps {
   code: string;
   hasError: boolean;
   onChange: (code: string) => void;
-  ref: Ref<TextInput>;
 }
 
 /** One invisible input lies over the digit boxes, so that paste and autofill fill them all. */
-export function CodeInput({ code, hasError, onChange, ref }: CodeInputProps) {
+export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
   function getBoxClass(index: number): string {
     if (hasError) return 'border-error bg-errorTint';
     if (index === code.length) return 'border-primary bg-white';
@@ -35,7 +33,6 @@ export function CodeInput({ code, hasError, onChange, ref }: CodeInputProps) {
         ))}
       </View>
       <TextInput
-        ref={ref}
         aria-label="Sign-in code"
         autoFocus
         autoComplete="one-time-code"

@@ -1,0 +1,64 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { submitReceipt } from '@/services/accounts/accountApi';
+import { cachedAccount } from '@/services/accounts/accountStorage';
+import { useServices } from '@/services/ServicesContext';
+import { useOwnerId, useSession } from '@/stores/sessionStore';
+
+import { ACCOUNT_QUERY_KEY, useAccount, useQuota } from './useAccount';
+import { useApi } from './useApi';
+
+function useAccountCache(): void {
+  const queryClient = useQueryClient();
+  const ownerId = useOwnerId();
+  const account = useAccount();
+
+  useEffect(() => {
+    void cachedAccount.read(ownerId).then((cached) => {
+      if (!cached || queryClient.getQueryData(ACCOUNT_QUERY_KEY)) return;
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, cached, { updatedAt: 0 });
+    });
+  }, [ownerId, queryClient]);
+
+  useEffect(() => {
+    if (account) void cachedAccount.write(ownerId, account);
+  }, [account, ownerId]);
+}
+
+/**
+ * Sends the store's current receipt at launch, in the foreground, on reconnecting and when the
+ * quota window ends. That delivers renewals, cancellations and a purchase whose upload failed.
+ */
+function useReceiptUpload(hasWindowEnded: boolean): void {
+  const { billing } = useServices();
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const session = useSession();
+  const ownerId = useOwnerId();
+  useQuery({
+    queryKey: ['storeReceipt', hasWindowEnded],
+    enabled: session !== null && !session.isExpired,
+    async queryFn() {
+      const receipt = await billing.getEntitlement(ownerId);
+      if (!receipt) return null;
+      await submitReceipt(api, receipt);
+      await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      return receipt;
+    },
+  });
+}
+
+/** Keeps the account on this phone current. Mounted once, in BackgroundTasks. */
+export function useAccountSync(): void {
+  const queryClient = useQueryClient();
+  const account = useAccount();
+  const quota = useQuota();
+  const hasWindowEnded = account !== undefined && quota === undefined;
+
+  useAccountCache();
+  useReceiptUpload(hasWindowEnded);
+  useEffect(() => {
+    if (hasWindowEnded) void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+  }, [hasWindowEnded, queryClient]);
+}

@@ -1,0 +1,21 @@
+import { DetailRow } from '@/components/DetailRow';
+import { type ActivePlan, PLANS } from '@/domain/plans';
+
+import { useDateFormat } from './useDateFormat';
+
+function describePeriodEnd({ isTrial, willRenew }: ActivePlan, day: string): string {
+  if (!willRenew) return `Cancelled. Premium lasts until ${day}`;
+  return isTrial ? `Free trial until ${day}, then it renews` : `Renews on ${day}`;
+}
+
+export function ActivePlanRow({ plan }: { plan: ActivePlan }) {
+  const { formatDay } = useDateFormat();
+  return (
+    <DetailRow
+      icon="star"
+      tint="amber"
+      title={`${PLANS[plan.id].name} plan`}
+      detail={describePeriodEnd(plan, formatDay(plan.periodEnd))}
+    />
+  );
+}

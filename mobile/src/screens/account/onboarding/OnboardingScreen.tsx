@@ -1,0 +1,56 @@
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { DetailRow } from '@/components/DetailRow';
+import { useBottomPadding } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import type { ScreenProps } from '@/navigation/routes';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { AppleButton } from '../signIn/AppleButton';
+import { useSignInCompletion } from '../signIn/useSignInCompletion';
+import { LocationRow } from './LocationRow';
+import { OnboardingBanner } from './OnboardingBanner';
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
+  const paddingBottom = useBottomPadding();
+  const { completeSignIn, guestRecordsDialog } = useSignInCompletion();
+  return (
+    <ScrollView bounces={false} className="bg-white" contentContainerClassName="grow">
+      <OnboardingBanner />
+      <View className="gap-2.5 px-6 pt-4" style={{ paddingBottom }}>
+        <Text variant="display" role="heading" className="mb-2">
+          Know the fish.{'\n'}
+          <Text variant="display" color="primary">
+            Time the bite.
+          </Text>
+        </Text>
+        <LocationRow />
+        <DetailRow
+          icon="camera"
+          tint="teal"
+          title="Your camera"
+          detail="Asked for when you first identify a fish"
+        />
+        <Button
+          label="Continue with e-mail"
+          icon="mail"
+          className="mt-3"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+        <AppleButton onLogin={completeSignIn} />
+        <View>
+          <Button
+            label="Continue as a guest"
+            variant="link"
+            onPress={() => useSettingsStore.setState({ hasCompletedOnboarding: true })}
+          />
+          <Text variant="caption" className="text-center">
+            A guest’s catches stay on this phone.
+          </Text>
+        </View>
+      </View>
+      {guestRecordsDialog}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,50 @@
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { type PlanOffer, PLANS } from '@/domain/plans';
+import { PREMIUM_QUOTA_LIMIT } from '@/domain/quota';
+
+interface PlanOptionProps {
+  offer: PlanOffer;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function PlanOption({ offer, isSelected, isDisabled, onPress }: PlanOptionProps) {
+  const { name, periodName } = PLANS[offer.id];
+  const hasTrial = offer.trialDayCount > 0;
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      className={`min-h-[70px] flex-row items-center gap-3 rounded-card border-2 px-4 py-3 active:opacity-70 ${isSelected ? 'border-primary bg-primaryWash' : 'border-border bg-white'} ${hasTrial ? 'mt-3' : ''}`}
+    >
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        color={isSelected ? 'primary' : 'secondary'}
+        size={24}
+      />
+      <View className="flex-1">
+        <Text variant="heading">{name}</Text>
+        <Text variant="caption">
+          {PREMIUM_QUOTA_LIMIT} identifications a {periodName}
+        </Text>
+      </View>
+      <View className="items-end">
+        <Text variant="heading">{offer.price}</Text>
+        <Text variant="caption">per {periodName}</Text>
+      </View>
+      {hasTrial && (
+        <View className="absolute -top-3.5 left-[50px] rounded-full bg-goodText px-2.5 py-1">
+          <Text variant="label" color="white">
+            {offer.trialDayCount}-day free trial
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}

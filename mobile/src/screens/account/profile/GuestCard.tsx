@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@/components/Button';
+import { Card, SectionTitle } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
+import { FREE_QUOTA_LIMIT } from '@/domain/quota';
+
+export function GuestCard() {
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <SectionTitle title="With a free account" />
+      <DetailRow
+        icon="scan"
+        tint="teal"
+        title="Identify fish"
+        detail={`${FREE_QUOTA_LIMIT} a month, from a photo`}
+      />
+      <DetailRow
+        icon="cloud-upload"
+        title="Back up your log"
+        detail="A guest’s catches stay on this phone"
+      />
+      <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { formatAllowance, getRemainingCount, type Quota } from '@/domain/quota';
+import { useAccountQuery, useActivePlan, useQuota } from '@/hooks/useAccount';
+import { describeError } from '@/services/errorDescriptions';
+import { useSession } from '@/stores/sessionStore';
+
+import { ActivePlanRow } from '../ActivePlanRow';
+import { useDateFormat } from '../useDateFormat';
+
+function Allowance({ quota, isPremium }: { quota: Quota | undefined; isPremium: boolean }) {
+  const { formatDayAndTime } = useDateFormat();
+  return (
+    <View className="gap-2 rounded-thumbnail bg-page p-3">
+      <Text variant="caption">Identifications</Text>
+      {quota ? (
+        <>
+          <Text variant="heading" className="-mt-1.5">
+            {formatAllowance(quota, isPremium)}
+          </Text>
+          <ProgressBar fraction={getRemainingCount(quota) / quota.limit} height={8} />
+          <Text variant="caption">Resets on {formatDayAndTime(quota.windowEnd)}</Text>
+        </>
+      ) : (
+        <Text>Connect to see your new allowance.</Text>
+      )}
+    </View>
+  );
+}
+
+export function PlanCard() {
+  const navigation = useNavigation();
+  const session = useSession();
+  const { data: account, isFetching, error, refetch } = useAccountQuery();
+  const activePlan = useActivePlan();
+  const quota = useQuota();
+  const { formatDay } = useDateFormat();
+
+  if (!account) {
+    if (session?.isExpired) return null;
+    if (isFetching) return <Skeleton heights={[240]} label="Loading your plan" />;
+    return (
+      <Notice tone="error" title="Your plan couldn’t load" message={describeError(error).message}>
+        <Button label="Try again" variant="white" isCompact onPress={() => refetch()} />
+      </Notice>
+    );
+  }
+
+  const { periodEnd } = account.entitlement;
+  return (
+    <Card>
+      {activePlan ? (
+        <ActivePlanRow plan={activePlan} />
+      ) : (
+        <DetailRow
+          icon="fish"
+          title="Free plan"
+          detail={
+            periodEnd ? `Premium ended on ${formatDay(periodEnd)}` : 'Today’s forecast, with ads'
+          }
+        />
+      )}
+      <Allowance quota={quota} isPremium={activePlan !== null} />
+      <Button
+        label={activePlan ? 'See plans' : 'Get Premium'}
+        variant={activePlan ? 'tinted' : 'primary'}
+        isCompact
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
+import { Header } from '@/components/Header';
+import { IconDisc } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { Pill } from '@/components/Pill';
+import { Screen, ScreenBody } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useIsPremium } from '@/hooks/useAccount';
+import type { ScreenProps } from '@/navigation/routes';
+import { useServices } from '@/services/ServicesContext';
+import { type Session, useSession } from '@/stores/sessionStore';
+
+import { DOCUMENTS } from '../documents/documents';
+import { DeleteAccountButton } from './DeleteAccountButton';
+import { GuestCard } from './GuestCard';
+import { PlanCard } from './PlanCard';
+import { SignOutButton } from './SignOutButton';
+import { UnitsCard } from './UnitsCard';
+
+const DOCUMENT_ROWS = [
+  { name: 'credits', icon: 'library' },
+  { name: 'privacy', icon: 'lock-closed' },
+  { name: 'terms', icon: 'document-text' },
+] as const;
+
+function Identity({ session }: { session: Session | null }) {
+  const isPremium = useIsPremium();
+  return (
+    <View className="flex-row items-center gap-3.5 px-1 pb-2 pt-1">
+      <IconDisc name="person" tint="white" size={64} />
+      <View className="flex-1 items-start gap-1.5">
+        <Text
+          variant="heading"
+          color="white"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="w-full"
+        >
+          {session ? (session.email ?? 'Apple account') : 'Guest'}
+        </Text>
+        {isPremium ? (
+          <Pill label="Creel Premium" tint="amber" icon="star" />
+        ) : (
+          <Pill
+            label={session && !session.isExpired ? 'Signed in' : 'Not signed in'}
+            tint="white"
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+  const { ProfileFooter } = useServices();
+  const session = useSession();
+  return (
+    <Screen>
+      <Header title="Profile">
+        <Identity session={session} />
+      </Header>
+      <ScreenBody>
+        {session?.isExpired && (
+          <Notice
+            tone="caution"
+            title="Your session has expired"
+            message="Your log is safe on this phone. Sign in to back it up and identify fish."
+          >
+            <Button label="Sign in again" isCompact onPress={() => navigation.navigate('SignIn')} />
+          </Notice>
+        )}
+        {session ? <PlanCard /> : <GuestCard />}
+        <UnitsCard />
+        <Card className="gap-1 px-4 py-2.5">
+          {DOCUMENT_ROWS.map(({ name, icon }) => (
+            <DetailRow
+              key={name}
+              icon={icon}
+              tint="slate"
+              title={DOCUMENTS[name].title}
+              onPress={() => navigation.navigate('Document', { name })}
+            />
+          ))}
+        </Card>
+        {session && <SignOutButton />}
+        {session && !session.isExpired && <DeleteAccountButton userId={session.userId} />}
+        {ProfileFooter && <ProfileFooter />}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { FieldError } from '@/components/TextField';
+import { countUnsyncedChanges } from '@/database/recordCounts';
+import { useLiveQuery } from '@/database/useLiveQuery';
+import { useApi } from '@/hooks/useApi';
+import { endSession } from '@/services/accounts/sessions';
+import { describeError } from '@/services/errorDescriptions';
+import { useServices } from '@/services/ServicesContext';
+
+function getWarning(unsyncedCount: number): string {
+  if (unsyncedCount === 0) return 'Your log will be here when you sign in again.';
+  const subject = unsyncedCount === 1 ? '1 change isn’t' : `${unsyncedCount} changes aren’t`;
+  return `${subject} backed up yet. This phone keeps your log, and uploads the rest when you sign in to this account again.`;
+}
+
+export function SignOutButton() {
+  const { secureStore } = useServices();
+  const api = useApi();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unsynced = useLiveQuery(['unsyncedChangeCount'], countUnsyncedChanges);
+  const signOut = useMutation({ mutationFn: () => endSession(secureStore, api) });
+  return (
+    <>
+      <Button
+        label="Sign out"
+        icon="log-out-outline"
+        variant="danger"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming && !unsynced.isPending}
+        title="Sign out?"
+        message={getWarning(unsynced.data ?? 0)}
+        confirmLabel="Yes, sign out"
+        isDestructive
+        onConfirm={() => signOut.mutate()}
+        onCancel={() => setIsConfirming(false)}
+      >
+        {signOut.isError && <FieldError message={describeError(signOut.error).message} />}
+      </ConfirmDialog>
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { FieldError } from '@/components/TextField';
+import { showToast } from '@/components/Toast';
+import { LOGIN_CODE_LENGTH } from '@/domain/signIn';
+import { useApi } from '@/hooks/useApi';
+import { verifyLoginCode } from '@/services/accounts/accountApi';
+import type { Login } from '@/services/accounts/types';
+import { describeError } from '@/services/errorDescriptions';
+
+import { CodeInput } from './CodeInput';
+import { StepIntro } from './StepIntro';
+import { type CodeDelivery, useCodeRequest } from './useCodeRequest';
+import { useSecondsUntil } from './useSecondsUntil';
+
+interface CodeStepProps {
+  delivery: CodeDelivery;
+  onDelivery: (delivery: CodeDelivery) => void;
+  onLogin: (login: Login) => Promise<void>;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ delivery, onDelivery, onLogin, onChangeEmail }: CodeStepProps) {
+  const api = useApi();
+  const [code, setCode] = useState('');
+  const resendWaitSeconds = useSecondsUntil(delivery.resendAt);
+  const resend = useCodeRequest((newDelivery) => {
+    showToast('New code sent');
+    onDelivery(newDelivery);
+  });
+  const verification = useMutation({
+    mutationFn: async (typedCode: string) =>
+      onLogin(await verifyLoginCode(api, delivery.email, typedCode)),
+    // A refused code makes room for the next one; after a network error it can be sent again.
+    onError: (error) => !describeError(error).canRetry && setCode(''),
+  });
+
+  function changeCode(newCode: string) {
+    if (verification.isPending || newCode === code) return;
+    setCode(newCode);
+    verification.reset();
+    if (newCode.length === LOGIN_CODE_LENGTH) verification.mutate(newCode);
+  }
+
+  return (
+    <>
+      <StepIntro picture={<Icon name="mail-unread" size={44} />} title="Check your e-mail">
+        Enter the {LOGIN_CODE_LENGTH}-digit code we sent to{'\n'}
+        <Text variant="rowTitle">{delivery.email}</Text>
+      </StepIntro>
+      <CodeInput code={code} hasError={verification.isError} onChange={changeCode} />
+      {verification.isError && <FieldError message={describeError(verification.error).message} />}
+      <Button
+        label="Verify code"
+        isDisabled={code.length < LOGIN_CODE_LENGTH}
+        isLoading={verification.isPending}
+        onPress={() => verification.mutate(code)}
+      />
+      <View>
+        {resendWaitSeconds > 0 ? (
+          <Text color="secondary" className="py-3 text-center">
+            Send a new code in {resendWaitSeconds} s
+          </Text>
+        ) : (
+          <Button
+            label="Send a new code"
+            variant="link"
+            isLoading={resend.isPending}
+            onPress={() => resend.requestCode(delivery.email)}
+          />
+        )}
+        <FieldError message={resend.errorMessage} />
+        <Button label="Use a different e-mail" variant="link" onPress={onChangeEmail} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { Header } from '@/components/Header';
+import { Screen, useBottomPadding } from '@/components/Screen';
+import { useSession } from '@/stores/sessionStore';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import type { CodeDelivery } from './useCodeRequest';
+import { useSignInCompletion } from './useSignInCompletion';
+
+/** Keeps the field's error and the button under it above the keyboard. */
+const KEYBOARD_OFFSET = 120;
+
+export function SignInScreen() {
+  const session = useSession();
+  const paddingBottom = useBottomPadding();
+  const [emailText, setEmailText] = useState(session?.email ?? '');
+  const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
+  const { completeSignIn, guestRecordsDialog } = useSignInCompletion();
+  return (
+    <Screen>
+      <Header title="Sign in" />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, gap: 12, padding: 24, paddingBottom }}
+      >
+        {delivery ? (
+          <CodeStep
+            // A new code starts with empty boxes and no error.
+            key={delivery.resendAt}
+            delivery={delivery}
+            onDelivery={setDelivery}
+            onLogin={completeSignIn}
+            onChangeEmail={() => setDelivery(null)}
+          />
+        ) : (
+          <EmailStep
+            emailText={emailText}
+            onChangeEmailText={setEmailText}
+            onDelivery={setDelivery}
+            onLogin={completeSignIn}
+          />
+        )}
+      </KeyboardAwareScrollView>
+      {guestRecordsDialog}
+    </Screen>
+  );
+}

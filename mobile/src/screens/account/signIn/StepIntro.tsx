@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+
+interface StepIntroProps {
+  picture: ReactNode;
+  title: string;
+  children: ReactNode;
+}
+
+export function StepIntro({ picture, title, children }: StepIntroProps) {
+  return (
+    <View className="mb-2 items-center gap-1.5">
+      <View className="mb-1.5 h-24 w-24 items-center justify-center rounded-full bg-primaryTint">
+        {picture}
+      </View>
+      <Text variant="title" role="heading" className="text-center">
+        {title}
+      </Text>
+      <Text color="secondary" className="w-full text-center">
+        {children}
+      </Text>
+    </View>
+  );
+}

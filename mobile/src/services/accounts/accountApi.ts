@@ -1,0 +1,32 @@
+import type { UnitSystem } from '@/domain/units';
+
+import { type ApiClient, getResponseData, type Schemas } from '../api/client';
+import type { Account, Login, Receipt } from './types';
+
+export function requestLoginCode(api: ApiClient, email: string): Promise<Schemas['CodeReceipt']> {
+  return getResponseData(api.POST('/auth/code', { body: { email } }));
+}
+
+export function verifyLoginCode(api: ApiClient, email: string, code: string): Promise<Login> {
+  return getResponseData(api.POST('/auth/verify', { body: { email, code } }));
+}
+
+export async function revokeSession(api: ApiClient): Promise<void> {
+  await getResponseData(api.POST('/auth/sign-out'));
+}
+
+export function fetchAccount(api: ApiClient): Promise<Account> {
+  return getResponseData(api.GET('/account'));
+}
+
+export function updateUnits(api: ApiClient, units: UnitSystem): Promise<Account> {
+  return getResponseData(api.PATCH('/account', { body: { units } }));
+}
+
+export function submitReceipt(api: ApiClient, receipt: Receipt): Promise<Account> {
+  return getResponseData(api.POST('/entitlement/receipt', { body: { receipt } }));
+}
+
+export async function deleteAccount(api: ApiClient): Promise<void> {
+  await getResponseData(api.DELETE('/account'));
+}

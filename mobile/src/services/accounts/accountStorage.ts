@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { UnitSystem } from '@/domain/units';
+
+import type { Account } from './types';
+
+function getKeyPrefix(userId: string): string {
+  return `creel.${userId}.`;
+}
+
+/** One JSON value per account. `name` carries the version of its format. */
+export function defineAccountValue<Value>(name: string) {
+  const getKey = (userId: string) => `${getKeyPrefix(userId)}${name}`;
+  return {
+    async read(userId: string): Promise<Value | null> {
+      return JSON.parse((await AsyncStorage.getItem(getKey(userId))) ?? 'null');
+    },
+    write: (userId: string, value: Value) =>
+      AsyncStorage.setItem(getKey(userId), JSON.stringify(value)),
+    remove: (userId: string) => AsyncStorage.removeItem(getKey(userId)),
+  };
+}
+
+export const cachedAccount = defineAccountValue<Account>('account.v1');
+
+/** A choice of units that the server has not acknowledged. */
+export const unsentUnits = defineAccountValue<UnitSystem>('unsentUnits.v1');
+
+/** True from the sign-in that claims the guest's records until they have all moved. */
+export const isGuestTransferPending = defineAccountValue<boolean>('isGuestTransferPending.v1');
+
+/** Removes the account's values, those of other features included. */
+export async function clearAccountStorage(userId: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await Promise.all(
+    keys
+      .filter((key) => key.startsWith(getKeyPrefix(userId)))
+      .map((key) => AsyncStorage.removeItem(key)),
+  );
+}

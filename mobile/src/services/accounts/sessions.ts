@@ -1,0 +1,41 @@
+import { deleteOwnerData } from '@/database/ownerData';
+import { saveSession } from '@/stores/sessionStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import type { ApiClient } from '../api/client';
+import type { SecureStore, Services } from '../types';
+import { deleteAccount, revokeSession } from './accountApi';
+import { clearAccountStorage, isGuestTransferPending, unsentUnits } from './accountStorage';
+import type { Login } from './types';
+
+export async function startSession(
+  secureStore: SecureStore,
+  { token, userId, email, isNewAccount }: Login,
+  takesGuestRecords: boolean,
+): Promise<void> {
+  // Written before the session, so that the transfer resumes if the app is killed.
+  await isGuestTransferPending.write(userId, takesGuestRecords);
+  const { units } = useSettingsStore.getState();
+  if (isNewAccount && units) await unsentUnits.write(userId, units);
+  await saveSession(secureStore, { token, userId, email });
+  useSettingsStore.setState({ hasCompletedOnboarding: true });
+}
+
+/** The account's records stay on the phone for its next sign-in. */
+export async function endSession(secureStore: SecureStore, api: ApiClient): Promise<void> {
+  await saveSession(secureStore, null);
+  // Signing out must work offline; the phone has already discarded the token.
+  revokeSession(api).catch(() => undefined);
+}
+
+/** Deletes the account on the server, then everything that this phone holds for it. */
+export async function eraseAccount(
+  services: Pick<Services, 'secureStore' | 'openDatabase' | 'files'>,
+  api: ApiClient,
+  userId: string,
+): Promise<void> {
+  await deleteAccount(api);
+  await deleteOwnerData(services, userId);
+  await clearAccountStorage(userId);
+  await saveSession(services.secureStore, null);
+}
