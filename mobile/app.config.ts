@@ -4,12 +4,12 @@ const BRAND_COLOR = '#0057FF';
 const APPLICATION_ID = 'app.creel.mobile';
 const CAMERA_PERMISSION = 'Creel uses the camera to identify fish and photograph your catches.';
 
-const { EXPO_PUBLIC_API_URL, GOOGLE_MAPS_API_KEY, NODE_ENV, EAS_BUILD_PROFILE } = process.env;
-
-const isProductionBuild = NODE_ENV === 'production' || EAS_BUILD_PROFILE === 'production';
-if (isProductionBuild && !/^https:\/\/[^/\s]+/.test(EXPO_PUBLIC_API_URL ?? '')) {
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const isProductionBuild =
+  process.env.NODE_ENV === 'production' || process.env.EAS_BUILD_PROFILE === 'production';
+if (isProductionBuild && !/^https:\/\/[^/\s]+/.test(apiUrl)) {
   throw new Error(
-    `A production build needs EXPO_PUBLIC_API_URL to be an https:// address, got "${EXPO_PUBLIC_API_URL ?? ''}".`,
+    `A production build needs an https:// address in EXPO_PUBLIC_API_URL, got "${apiUrl}".`,
   );
 }
 
@@ -70,7 +70,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     './plugins/withRequiredMapKey',
     'expo-localization',
     'expo-sqlite',

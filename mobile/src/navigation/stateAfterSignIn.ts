@@ -2,7 +2,6 @@ import type { InitialState, NavigationState } from '@react-navigation/native';
 
 import type { StackRoutes } from './routes';
 
-/** Screens that hold no rows of the guest's database, and so stay valid for the account. */
 const RETAINED_ROUTE_NAMES: string[] = [
   'Tabs',
   'IdentifyCrop',
@@ -10,12 +9,16 @@ const RETAINED_ROUTE_NAMES: string[] = [
   'Profile',
 ] satisfies (keyof StackRoutes)[];
 
-/** The guest's stack without its sign-in screens, so that signing in resumes what prompted it. */
+/**
+ * The guest's stack, so that signing in resumes what prompted it. Screens that show a guest's
+ * catch are dropped, because the account has another database.
+ */
 export function getStateAfterSignIn(
   guestState: NavigationState | undefined,
 ): InitialState | undefined {
   if (guestState?.routes[0].name !== 'Tabs') return undefined;
-  return {
-    routes: guestState.routes.filter((route) => RETAINED_ROUTE_NAMES.includes(route.name)),
-  } as InitialState;
+  const routes = guestState.routes.filter(
+    ({ name, params }) => RETAINED_ROUTE_NAMES.includes(name) && !(params && 'catchId' in params),
+  );
+  return { routes } as InitialState;
 }

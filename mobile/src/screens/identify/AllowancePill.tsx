@@ -1,0 +1,19 @@
+import { Pill } from '@/components/Pill';
+import { useSession } from '@/stores/sessionStore';
+
+import { useAllowance } from './useAllowance';
+
+export function AllowancePill() {
+  const isGuest = useSession() === null;
+  const { label, isExhausted } = useAllowance();
+  const text = isGuest ? '3 free a month with an account' : label;
+  if (text === undefined) return null;
+  return (
+    <Pill
+      label={text}
+      icon={isExhausted ? 'lock-closed' : 'sparkles'}
+      tint={isExhausted ? 'amber' : 'white'}
+      size="large"
+    />
+  );
+}

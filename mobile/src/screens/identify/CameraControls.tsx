@@ -1,0 +1,71 @@
+import { ActivityIndicator, Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { colors } from '@/constants/theme';
+
+function SideButton({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="w-24 items-center gap-1 active:opacity-70"
+    >
+      <View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-white/20">
+        <Icon name={icon} size={24} color="white" />
+      </View>
+      <Text variant="label" font="label" color="white" numberOfLines={1}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface CameraControlsProps {
+  isReady: boolean;
+  isBusy: boolean;
+  isLocked: boolean;
+  isFlashOn: boolean;
+  onCapture: () => void;
+  onOpenGallery: () => void;
+  onToggleFlash: () => void;
+}
+
+export function CameraControls(props: CameraControlsProps) {
+  const { isReady, isBusy, isLocked, isFlashOn } = props;
+  return (
+    <View className="flex-row items-end justify-evenly">
+      <SideButton icon="images" label="Gallery" onPress={props.onOpenGallery} />
+      <Pressable
+        role="button"
+        aria-label="Take photo"
+        aria-busy={isBusy}
+        disabled={isBusy || !(isReady || isLocked)}
+        onPress={props.onCapture}
+        className="h-[84px] w-[84px] rounded-full border-4 border-white p-1 active:opacity-70"
+      >
+        <View className="flex-1 items-center justify-center rounded-full bg-white">
+          {isBusy ? (
+            <ActivityIndicator color={colors.primary} />
+          ) : (
+            <Icon name={isLocked ? 'lock-closed' : 'fish'} size={32} />
+          )}
+        </View>
+      </Pressable>
+      <SideButton
+        icon={isFlashOn ? 'flash' : 'flash-off'}
+        label={isFlashOn ? 'Flash on' : 'Flash off'}
+        onPress={props.onToggleFlash}
+      />
+    </View>
+  );
+}

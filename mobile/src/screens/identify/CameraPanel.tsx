@@ -1,0 +1,100 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { BAR_RADIUS } from '@/constants/theme';
+import { pickGalleryPhoto, prepareCameraPhoto } from '@/services/photos';
+import { useServices } from '@/services/ServicesContext';
+import type { CameraHandle } from '@/services/types';
+
+import { AllowancePill } from './AllowancePill';
+import { CameraControls } from './CameraControls';
+import { FrameCaption } from './FrameCaption';
+import { FRAME_RADIUS, FrameGuide } from './FrameGuide';
+import { SquareArea } from './SquareArea';
+import { useAllowance } from './useAllowance';
+import { usePhotoSelection } from './usePhotoSelection';
+
+/** Dims all but the square parent, with a border wide enough to reach every edge of the screen. */
+function DimmedSurround() {
+  const { height } = useWindowDimensions();
+  return (
+    <View
+      className="pointer-events-none absolute border-night/70"
+      style={{ inset: -height, borderWidth: height, borderRadius: height + FRAME_RADIUS }}
+    />
+  );
+}
+
+interface CameraPanelProps {
+  /** Replaces the caption under the frame. */
+  banner: ReactNode;
+  onCameraError: () => void;
+}
+
+export function CameraPanel({ banner, onCameraError }: CameraPanelProps) {
+  const services = useServices();
+  const isFocused = useIsFocused();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [isFlashOn, setIsFlashOn] = useState(false);
+  const { selectPhoto, isBusy } = usePhotoSelection();
+  const { resetDate, isExhausted } = useAllowance();
+  const markReady = useCallback(() => setIsReady(true), []);
+  // The preview is unmounted off screen, which frees the camera; the next one reports ready again.
+  if (!isFocused && isReady) setIsReady(false);
+
+  async function capturePhoto() {
+    if (!cameraRef.current) return null;
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    return prepareCameraPhoto(services, await cameraRef.current.takePicture());
+  }
+
+  return (
+    <View className="flex-1 overflow-hidden bg-night" style={{ marginVertical: -BAR_RADIUS }}>
+      {isFocused && (
+        <services.camera.Preview
+          ref={cameraRef}
+          isFlashOn={isFlashOn}
+          onReady={markReady}
+          onError={onCameraError}
+        />
+      )}
+      <View className="flex-1 justify-evenly gap-2" style={{ paddingVertical: BAR_RADIUS + 6 }}>
+        <View className="z-10 min-h-8 flex-row justify-center px-4">
+          <AllowancePill />
+        </View>
+        <SquareArea>
+          {(size) => (
+            <>
+              <DimmedSurround />
+              <FrameGuide size={size} />
+            </>
+          )}
+        </SquareArea>
+        {banner ??
+          (isExhausted ? (
+            <FrameCaption
+              title="No identifications left"
+              detail={`Your allowance resets on ${resetDate}`}
+            />
+          ) : (
+            <FrameCaption
+              title="Fit the whole fish in the frame"
+              detail="Side on, fins out, in good light"
+            />
+          ))}
+        <CameraControls
+          isReady={isReady}
+          isBusy={isBusy}
+          isLocked={isExhausted}
+          isFlashOn={isFlashOn}
+          onCapture={() => selectPhoto(capturePhoto)}
+          onOpenGallery={() => selectPhoto(() => pickGalleryPhoto(services))}
+          onToggleFlash={() => setIsFlashOn(!isFlashOn)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FadeIn } from '@/components/FadeIn';
+import { FishIllustration } from '@/components/fish/FishIllustration';
+import { Notice } from '@/components/Notice';
+import { PhotoHeader } from '@/components/PhotoHeader';
+import { Pill } from '@/components/Pill';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen, useBottomPadding } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { formatConfidence } from '@/domain/confidence';
+import { WATER_LABELS } from '@/domain/species';
+
+import { AllowancePill } from './AllowancePill';
+import { MatchList, type SpeciesMatch } from './MatchList';
+import { MatchDisclaimer, SampleNotice } from './MatchNotices';
+import { FittedPhoto } from './PhotoPage';
+import type { MatchResultProps } from './resultProps';
+
+function BestMatch({
+  match: { species, confidence },
+  onPress,
+}: {
+  match: SpeciesMatch;
+  onPress: () => void;
+}) {
+  const { width } = useWindowDimensions();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Best match: ${species.commonName}, ${formatConfidence(confidence)}`}
+      onPress={onPress}
+      className="gap-2 active:opacity-70"
+    >
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="title">{species.commonName}</Text>
+          <Text font="slanted" color="secondary">
+            {species.scientificName}
+          </Text>
+        </View>
+        <FishIllustration species={species} width={width / 4} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Pill label="Best match" icon="checkmark-circle" tint="green" />
+        <Pill label={WATER_LABELS[species.water]} tint="teal" />
+        <Text variant="link" className="ml-auto">
+          About ›
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-2.5">
+        <Text variant="caption">Confidence</Text>
+        <View className="flex-1">
+          <ProgressBar fraction={confidence} color="good" height={8} />
+        </View>
+        <Text variant="subtitle" color="goodText">
+          {formatConfidence(confidence)}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+export function ConfidentResult({
+  identification,
+  matches,
+  photoUri,
+  handoff,
+  onOpenSpecies,
+}: MatchResultProps) {
+  const [bestMatch, ...otherMatches] = matches;
+  const { id, warning } = bestMatch.species;
+  const { height } = useWindowDimensions();
+  const paddingBottom = useBottomPadding();
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={{ paddingBottom }}>
+        <FittedPhoto uri={photoUri} height={height * 0.36} />
+        <View className="-mt-5 gap-2.5 px-4">
+          <FadeIn>
+            <Card shadow="overPhoto">
+              <BestMatch match={bestMatch} onPress={() => onOpenSpecies(id)} />
+              <Button
+                label={handoff.isLogged ? 'Use this species' : 'Log this catch'}
+                icon="add-circle"
+                onPress={() => handoff.logSpecies(id)}
+              />
+            </Card>
+          </FadeIn>
+          {identification.isSample && <SampleNotice />}
+          {warning !== null && (
+            <Notice tone="caution" icon="warning" title="Handle with care" message={warning} />
+          )}
+          <FadeIn index={1}>
+            <MatchList
+              title="Other possible matches"
+              matches={otherMatches}
+              onOpenSpecies={onOpenSpecies}
+              onRejectAll={handoff.searchSpecies}
+            />
+          </FadeIn>
+          <MatchDisclaimer />
+        </View>
+      </ScrollView>
+      <PhotoHeader actions={<AllowancePill />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+
+export function FrameCaption({ title, detail }: { title: string; detail: string }) {
+  return (
+    <View className="items-center px-4">
+      <Text variant="rowTitle" color="white" className="text-center" maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+      <Text
+        variant="link"
+        font="regular"
+        color="border"
+        className="text-center"
+        maxFontSizeMultiplier={1.2}
+      >
+        {detail}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FishIllustration } from '@/components/fish/FishIllustration';
+import { ScreenBody } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { pickGalleryPhoto } from '@/services/photos';
+import { useServices } from '@/services/ServicesContext';
+import { getSpecies } from '@/services/speciesLibrary';
+
+import { AllowancePill } from './AllowancePill';
+import { FrameGuide } from './FrameGuide';
+import { PhotoTips } from './PhotoTips';
+import { useAllowance } from './useAllowance';
+import { usePhotoSelection } from './usePhotoSelection';
+
+const PICTURE_SIZE = 200;
+
+const MESSAGES = {
+  undetermined: {
+    title: 'What did you catch?',
+    detail: 'Photograph the fish and Creel ranks the likely species in seconds.',
+  },
+  denied: {
+    title: 'The camera is off for Creel',
+    detail: 'Allow the camera in Settings, or choose a photo that you already have.',
+  },
+  failed: {
+    title: 'The camera didn’t start',
+    detail: 'Close other apps that use it and try again, or choose a photo that you already have.',
+  },
+};
+
+interface NoCameraPanelProps {
+  reason: keyof typeof MESSAGES;
+  banner: ReactNode;
+  onOpenCamera: () => void;
+}
+
+export function NoCameraPanel({ reason, banner, onOpenCamera }: NoCameraPanelProps) {
+  const services = useServices();
+  const { selectPhoto, isBusy } = usePhotoSelection();
+  const { resetDate } = useAllowance();
+  return (
+    <ScreenBody>
+      {banner}
+      <Card className="items-center gap-3 p-4">
+        <View className="w-full items-center gap-4 rounded-control bg-primaryDark p-4">
+          <AllowancePill />
+          <View
+            className="items-center justify-center"
+            style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
+          >
+            <FishIllustration species={getSpecies('perca-flavescens')} width={PICTURE_SIZE - 12} />
+            <FrameGuide size={PICTURE_SIZE} />
+          </View>
+        </View>
+        <Text variant="subtitle" role="heading" className="text-center">
+          {MESSAGES[reason].title}
+        </Text>
+        <Text color="secondary" className="text-center">
+          {MESSAGES[reason].detail}
+        </Text>
+        {resetDate !== undefined && (
+          <Text variant="link" color="cautionText">{`Your allowance resets on ${resetDate}`}</Text>
+        )}
+        {reason === 'undetermined' && <PhotoTips tint="blue" />}
+      </Card>
+      {reason === 'denied' ? (
+        <Button
+          label="Open Settings"
+          icon="settings"
+          onPress={() => void services.links.openSettings()}
+        />
+      ) : (
+        <Button label="Use the camera" icon="camera" onPress={onOpenCamera} />
+      )}
+      <Button
+        label="Choose from gallery"
+        icon="images"
+        variant="tinted"
+        isLoading={isBusy}
+        onPress={() => selectPhoto(() => pickGalleryPhoto(services))}
+      />
+    </ScreenBody>
+  );
+}
