@@ -88,7 +88,3 @@ class SampleWeatherStore(WeatherStore):
 def add_sample_weather(services: Services) -> Services:
     store = SampleWeatherStore(services.weather_store.settings, services.clock)
     return replace(services, weather_store=store)
-
-
-def seed_weather(services: Services) -> None:
-    """Superseded by `add_sample_weather`."""

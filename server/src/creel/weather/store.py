@@ -5,12 +5,10 @@ import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from datetime import datetime
 from pathlib import Path
 
 import numpy as np
 
-from creel.weather.epoch_hours import from_epoch_hours
 from creel.weather.errors import ImportInProgressError
 from creel.weather.fields import FIELD_COUNT, PACKED_DTYPE, FloatArray, unpack_cells
 from creel.weather.grid import Grid
@@ -86,10 +84,6 @@ class WeatherStore:
             return None
         hours = [parse_file_hour(path) for path in paths]
         return Coverage(min(hours), max(hours), max(run_hours))
-
-    def get_coverage_end(self) -> datetime | None:
-        coverage = self.get_coverage()
-        return from_epoch_hours(coverage.last_hour) if coverage else None
 
     def has_step(self, run_hour: int, step: int) -> bool:
         """Tell whether the hour `run_hour + step` is stored from that run or a newer one."""
