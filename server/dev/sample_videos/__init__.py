@@ -1,0 +1,1 @@
+"""Six animated clips for the dev feed, and the code that draws them."""
