@@ -1,4 +1,18 @@
-export type VideoRoutes = { VideoPlayer: undefined };
+import { colors } from '@/constants/theme';
+import { Stack, Tab } from '@/navigation/navigators';
+import type { Video } from '@/services/videos';
 
-export const videosTab = null;
-export const videoScreens = null;
+import { VideoPlayerScreen } from './VideoPlayerScreen';
+import { VideosScreen } from './VideosScreen';
+
+export type VideoRoutes = { VideoPlayer: { video: Video } };
+
+export const videosTab = <Tab.Screen name="Videos" component={VideosScreen} />;
+
+export const videoScreens = (
+  <Stack.Screen
+    name="VideoPlayer"
+    component={VideoPlayerScreen}
+    options={{ animation: 'fade', contentStyle: { backgroundColor: colors.black } }}
+  />
+);

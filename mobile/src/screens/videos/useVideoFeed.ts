@@ -1,0 +1,17 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { MINUTE_MS } from '@/domain/dateTime';
+import { useApi } from '@/hooks/useApi';
+import { fetchVideoPage, type VideoTag } from '@/services/videos';
+
+export function useVideoFeed(tag: VideoTag | undefined) {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['videos', tag],
+    queryFn: ({ pageParam }) => fetchVideoPage(api, { tag, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.videos),
+    staleTime: 5 * MINUTE_MS,
+  });
+}
