@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { HOUR_MS } from '@/domain/dateTime';
 import type { ForecastData } from '@/domain/forecastData';
 import type { Coordinates } from '@/domain/geo';
@@ -38,16 +36,4 @@ export async function downloadForecast(
     tideExtremes: tides.tides.map(parseTime),
     tideHeights: tides.hourly.map(parseTime),
   };
-}
-
-function getCacheKey(ownerId: string): string {
-  return `creel.${ownerId}.forecastCache.v1`;
-}
-
-export async function loadForecastCache(ownerId: string): Promise<ForecastData[]> {
-  return JSON.parse((await AsyncStorage.getItem(getCacheKey(ownerId))) ?? '[]');
-}
-
-export function saveForecastCache(ownerId: string, cache: ForecastData[]): Promise<void> {
-  return AsyncStorage.setItem(getCacheKey(ownerId), JSON.stringify(cache));
 }

@@ -1,4 +1,26 @@
-export type ForecastRoutes = { TidesWeather: undefined };
+import { Stack, Tab } from '@/navigation/navigators';
 
-export const forecastTab = null;
-export const forecastScreens = null;
+import { BiteFactorsScreen } from './factors/BiteFactorsScreen';
+import { ForecastLocationScreen } from './location/ForecastLocationScreen';
+import { ForecastScreen } from './overview/ForecastScreen';
+import { TidesWeatherScreen } from './tidesWeather/TidesWeatherScreen';
+
+/** `time` is an instant in the day and hour to open on; now when omitted. */
+type DayParams = { time: number } | undefined;
+
+export type ForecastRoutes = {
+  TidesWeather: DayParams;
+  BiteFactors: DayParams;
+  ForecastLocation: undefined;
+};
+
+export const forecastTab = <Tab.Screen name="Forecast" component={ForecastScreen} />;
+
+export const forecastScreens = (
+  // A swipe back starts only at the screen's edge, because a sideways drag reads a chart.
+  <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+    <Stack.Screen name="TidesWeather" component={TidesWeatherScreen} />
+    <Stack.Screen name="BiteFactors" component={BiteFactorsScreen} />
+    <Stack.Screen name="ForecastLocation" component={ForecastLocationScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,75 @@
+import { expect, type Request, test } from '@playwright/test';
+
+import { MOON_PHASE_NAMES } from '@/domain/moon';
+
+import { getButton, getText, openApp } from './support/app';
+import { dragChart, getChart, getScoreButton, openTidesWeather } from './support/forecast';
+
+const MAX_FORECAST_BYTES = 30_000;
+
+test('acceptance check 1: Forecast shows today’s score, a major window and the moon, and day 3 opens Paywall', async ({
+  page,
+}) => {
+  await openApp(page, { isFirstLaunch: true });
+  await getButton(page, 'Continue as a guest').click();
+
+  await expect(getScoreButton(page)).toHaveAccessibleName(/^Today’s/);
+  await expect(getChart(page, 'Bite score')).toHaveAccessibleName(/Major window from \d\d:\d\d/);
+  await expect(getText(page, new RegExp(Object.values(MOON_PHASE_NAMES).join('|')))).toBeVisible();
+
+  const lockedDays = getButton(page, /locked/);
+  await expect(lockedDays).toHaveCount(6);
+  await lockedDays.nth(1).click();
+  await expect(getButton(page, 'Restore purchases')).toBeVisible();
+});
+
+test('acceptance check 10: an inland spot has no tide data and still has its wind chart', async ({
+  page,
+}) => {
+  await page.context().setGeolocation({ latitude: 39.74, longitude: -104.99 });
+  await openApp(page);
+
+  await openTidesWeather(page);
+
+  await expect(getChart(page, 'Wind')).toBeVisible();
+  await expect(getChart(page, 'Wind')).toHaveAccessibleName(/Highest \d+ kph/);
+  await expect(getText(page, 'No tide data for this spot')).toBeVisible();
+  await expect(getChart(page, 'Tide')).toHaveCount(0);
+});
+
+test('dragging one chart reads that hour on all of them', async ({ page }) => {
+  await openApp(page);
+  await openTidesWeather(page);
+  await expect(getChart(page, 'Tide')).toBeVisible();
+  const currentHour = await page.evaluate(() => new Date().getHours());
+  const fraction = currentHour < 12 ? 0.75 : 0.25;
+
+  await dragChart(page, getChart(page, 'Tide'), fraction);
+
+  const reading = await getChart(page, 'Tide').getAttribute('aria-valuetext');
+  expect(reading).toMatch(/^\d\d:00 · -?\d\.\d m$/);
+  await expect(getChart(page, 'Pressure')).toHaveAttribute(
+    'aria-valuetext',
+    new RegExp(`^${reading?.slice(0, 5)} · \\d+ mb$`),
+  );
+});
+
+test('a whole forecast is two requests and under 30 kB, without the place file', async ({
+  page,
+}) => {
+  const requests: Request[] = [];
+  page.on('request', (request) => {
+    if (/\/(weather|tides)\?|places\.zip/.test(request.url())) requests.push(request);
+  });
+  await openApp(page);
+
+  await openTidesWeather(page);
+  await expect(getChart(page, 'Tide')).toBeVisible();
+
+  const paths = requests.map((request) => new URL(request.url()).pathname);
+  const sizes = await Promise.all(requests.map((request) => request.sizes()));
+  const byteCount = sizes.reduce((sum, size) => sum + size.responseBodySize, 0);
+  console.log(`Forecast download: ${byteCount} bytes`);
+  expect(paths.sort()).toEqual(['/tides', '/weather']);
+  expect(byteCount).toBeLessThan(MAX_FORECAST_BYTES);
+});

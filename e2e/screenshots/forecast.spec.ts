@@ -1,0 +1,180 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import type { Schemas } from '@/services/api/client';
+
+import { getButton, getText, openApp } from '../support/app';
+import {
+  choosePlace,
+  dragChart,
+  getChart,
+  getScoreButton,
+  openTidesWeather,
+  searchPlaces,
+} from '../support/forecast';
+import { saveScreenshot } from '../support/screenshot';
+
+const FORECAST_URL = /\/(weather|tides)\?/;
+
+type WeatherHour = Schemas['WeatherHour'];
+
+/** Serves the dev server's weather as imported data, with `getChanges` applied to each hour. */
+async function overrideWeather(
+  page: Page,
+  getChanges: (hour: WeatherHour) => Partial<WeatherHour>,
+) {
+  await page.route(/\/weather\?/, async (route) => {
+    const response = await route.fetch();
+    const report: Schemas['WeatherReport'] = await response.json();
+    const hourly = report.hourly.map((hour) => ({ ...hour, ...getChanges(hour) }));
+    await route.fulfill({ response, json: { ...report, hourly, isSample: false } });
+  });
+}
+
+/** Showers in the afternoon at Charleston. */
+function addShowers({ time }: WeatherHour): Partial<WeatherHour> {
+  return { precipitationMm: [0.4, 1.1, 1.8, 0.8, 0.3][new Date(time).getUTCHours() - 19] ?? 0 };
+}
+
+async function scrollToEnd(page: Page) {
+  await getText(page, /Drag a chart/).scrollIntoViewIfNeeded();
+}
+
+test('free plan', async ({ page }) => {
+  await overrideWeather(page, addShowers);
+  await openApp(page);
+  await expect(getScoreButton(page)).toBeVisible();
+  await saveScreenshot(page, 'forecast-free');
+
+  await dragChart(page, getChart(page, 'Bite score'), 0.6);
+  await saveScreenshot(page, 'forecast-hour-picked');
+  await getButton(page, /^Today, score/).click();
+
+  await getScoreButton(page).click();
+  await saveScreenshot(page, 'forecast-factors');
+  await getButton(page, 'Back').click();
+
+  await openTidesWeather(page);
+  await saveScreenshot(page, 'tides-coastal');
+  await dragChart(page, getChart(page, 'Wind'), 0.35);
+  await scrollToEnd(page);
+  await saveScreenshot(page, 'tides-hour-picked');
+  await getButton(page, 'Back').click();
+
+  await page.context().setOffline(true);
+  await expect(getText(page, 'Offline')).toBeVisible();
+  await saveScreenshot(page, 'forecast-offline-cached');
+});
+
+test('premium plan on sample weather', async ({ page }) => {
+  await openApp(page, { login: 'premium' });
+  await getButton(page, /day, score \d+$/)
+    .nth(2)
+    .click();
+  await saveScreenshot(page, 'forecast-premium-sample-weather');
+});
+
+test('other places', async ({ page }) => {
+  await overrideWeather(page, () => ({}));
+  await openApp(page);
+  await choosePlace(page, 'Denver');
+  await saveScreenshot(page, 'forecast-inland');
+  await openTidesWeather(page);
+  await saveScreenshot(page, 'tides-inland');
+  await getButton(page, 'Back').click();
+
+  await searchPlaces(page, 'port');
+  await saveScreenshot(page, 'forecast-location-results');
+  await page.getByRole('searchbox').fill('xqzzy');
+  await saveScreenshot(page, 'forecast-location-no-results');
+  await getButton(page, 'Clear search').click();
+  await saveScreenshot(page, 'forecast-location-choices');
+
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('Key West');
+  await page.getByRole('radio', { name: 'Key West' }).first().click();
+  await expect(getText(page, 'Connect to load forecast')).toBeVisible();
+  await saveScreenshot(page, 'forecast-offline-empty');
+});
+
+test('loading, server error and missing weather', async ({ page }) => {
+  const { promise: failure, resolve: failRequests } = createDeferred();
+  await page.route(FORECAST_URL, async (route) => {
+    await failure;
+    await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+  });
+  await openApp(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading forecast' })).toBeVisible();
+  await saveScreenshot(page, 'forecast-loading');
+
+  failRequests();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot(page, 'forecast-server-error');
+
+  await page.unroute(FORECAST_URL);
+  await overrideWeather(page, ({ time, ...values }) =>
+    Object.fromEntries(Object.keys(values).map((name) => [name, null])),
+  );
+  await getButton(page, 'Try again').click();
+  await expect(getText(page, 'No weather for this day yet')).toBeVisible();
+  await saveScreenshot(page, 'forecast-missing-weather');
+  await openTidesWeather(page);
+  await saveScreenshot(page, 'tides-missing-weather');
+});
+
+function createDeferred() {
+  let resolve = () => {};
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('imperial units, a 12-hour clock and strong wind', async ({ page }) => {
+    await overrideWeather(page, (hour) => ({
+      ...addShowers(hour),
+      windKph: hour.windKph! + 36,
+      gustKph: hour.gustKph! + 50,
+    }));
+    await openApp(page, { units: 'imperial' });
+    await expect(getText(page, 'Strong wind now')).toBeVisible();
+    await saveScreenshot(page, 'forecast-imperial-wind-warning');
+    await openTidesWeather(page);
+    await saveScreenshot(page, 'tides-imperial');
+    await scrollToEnd(page);
+    await saveScreenshot(page, 'tides-imperial-end');
+  });
+});
+
+test('polar day or night', async ({ page }) => {
+  await page.context().setGeolocation({ latitude: 89.9, longitude: 15 });
+  await overrideWeather(page, () => ({}));
+  await openApp(page);
+  await expect(getScoreButton(page)).toBeVisible();
+  await saveScreenshot(page, 'forecast-polar');
+});
+
+test.describe('without a position', () => {
+  test('permission not yet asked', async ({ page }) => {
+    await page.context().clearPermissions();
+    await openApp(page);
+    await expect(getButton(page, 'Use my location')).toBeVisible();
+    await saveScreenshot(page, 'forecast-location-undetermined');
+  });
+
+  test('permission denied', async ({ page }) => {
+    await page.context().clearPermissions();
+    await page.context().grantPermissions([]);
+    await openApp(page);
+    await expect(getText(page, /Location is off/)).toBeVisible();
+    await saveScreenshot(page, 'forecast-location-denied');
+  });
+
+  test('no fix', async ({ page }) => {
+    await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
+    await openApp(page);
+    await saveScreenshot(page, 'forecast-locating');
+    await expect(getText(page, 'Can’t find your position')).toBeVisible();
+    await saveScreenshot(page, 'forecast-no-fix');
+  });
+});

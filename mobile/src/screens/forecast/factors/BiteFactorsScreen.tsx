@@ -1,0 +1,94 @@
+import { View } from 'react-native';
+
+import { Card, SectionTitle } from '@/components/Card';
+import { IconDisc } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { FACTOR_NAMES, FACTOR_WEIGHTS, getBiteRating } from '@/domain/biteScore';
+import { hasScore } from '@/domain/forecast';
+import { formatNumber } from '@/domain/units';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { BiteChart } from '../BiteChart';
+import { DayDetailScreen } from '../DayDetailScreen';
+import { ScoreRing } from '../ScoreRing';
+import type { DayViewProps } from '../useDayCursor';
+import { describeFactors, type FactorDescription } from './factorDescriptions';
+
+interface FactorRowProps extends FactorDescription {
+  factor: number;
+  weight: number;
+}
+
+function FactorRow({ title, detail, icon, tint, factor, weight }: FactorRowProps) {
+  const points = `${formatNumber(factor * weight, 1)} of ${weight}`;
+  return (
+    <View
+      accessible
+      aria-label={`${title}, ${points} points. ${detail}`}
+      className="flex-row items-center gap-3"
+    >
+      <IconDisc name={icon} tint={tint} />
+      <View className="flex-1 gap-1">
+        <View>
+          <View className="flex-row items-baseline justify-between gap-2">
+            <Text variant="rowTitle">{title}</Text>
+            <Text variant="label" color={factor === 1 ? 'goodText' : 'body'}>
+              {points}
+            </Text>
+          </View>
+          <Text variant="caption">{detail}</Text>
+        </View>
+        <ProgressBar fraction={factor} color={factor === 1 ? 'good' : 'primary'} />
+      </View>
+    </View>
+  );
+}
+
+function FactorsCard({ forecast, cursor: { hour } }: DayViewProps) {
+  if (!hasScore(hour)) return null;
+  const descriptions = describeFactors(forecast, hour);
+  return (
+    <Card>
+      <SectionTitle title="Five factors" detail="points out of 100" />
+      {FACTOR_NAMES.map((name) => (
+        <FactorRow
+          key={name}
+          {...descriptions[name]}
+          factor={hour.factors[name]}
+          weight={FACTOR_WEIGHTS[name]}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function HourScore(props: DayViewProps) {
+  const { day, format } = props.forecast;
+  const { hour } = props.cursor;
+  return (
+    <>
+      <Card className="gap-2 px-4 py-3">
+        <View className="flex-row items-center gap-3">
+          <ScoreRing score={hour.score} size={72} />
+          <View className="flex-1">
+            <Text variant="subtitle" role="heading">
+              {`${hour.score === null ? 'No score' : getBiteRating(hour.score)} at ${format.hour(hour.time)}`}
+            </Text>
+            <Text variant="caption">
+              {hour === day.bestHour
+                ? 'The best hour, which sets the day’s score'
+                : 'The day’s score is that of its best hour'}
+            </Text>
+          </View>
+        </View>
+        <BiteChart {...props} />
+      </Card>
+      <FactorsCard {...props} />
+    </>
+  );
+}
+
+export function BiteFactorsScreen({ route }: ScreenProps<'BiteFactors'>) {
+  return <DayDetailScreen title="Bite score" time={route.params?.time} Content={HourScore} />;
+}

@@ -1,0 +1,64 @@
+import type { IconName } from '@/components/Icon';
+import type { TintName } from '@/constants/theme';
+import { type FactorName, findWithinHour } from '@/domain/biteScore';
+import type { ScoredHour } from '@/domain/forecast';
+import { findActiveWindow } from '@/domain/solunar';
+
+import { describeWind, WINDOW_NAMES } from '../chartDescriptions';
+import { describeTendency } from '../pressureTendencies';
+import type { Forecast } from '../useForecast';
+
+export interface FactorDescription {
+  title: string;
+  /** The condition that gave the factor its value. */
+  detail: string;
+  icon: IconName;
+  tint: TintName;
+}
+
+function describeTide({ data, format }: Forecast, { time }: ScoredHour): string {
+  if (!data?.tideStation) return 'No tide station, so half marks';
+  const tideTime = findWithinHour(
+    data.tideExtremes.map((tide) => tide.time),
+    time,
+  );
+  return tideTime === undefined ? 'Between tide changes' : `Tide turns at ${format.time(tideTime)}`;
+}
+
+export function describeFactors(
+  forecast: Forecast,
+  hour: ScoredHour,
+): Record<FactorName, FactorDescription> {
+  const { day, format } = forecast;
+  const window = findActiveWindow(day.windows, hour.time);
+  return {
+    solunar: {
+      title: 'Moon',
+      detail: window
+        ? `${WINDOW_NAMES[window.kind]} window ${format.range(window)}`
+        : 'Outside the bite windows',
+      icon: 'moon',
+      tint: 'blue',
+    },
+    pressure: {
+      title: 'Pressure',
+      detail: `${describeTendency(hour.pressureChangeMb)?.name} over 3 hours`,
+      icon: 'speedometer',
+      tint: 'violet',
+    },
+    tide: { title: 'Tide', detail: describeTide(forecast, hour), icon: 'water', tint: 'teal' },
+    weather: {
+      title: 'Wind',
+      detail: `${describeWind(hour, format)}; a light breeze is best`,
+      icon: 'navigate',
+      tint: 'green',
+    },
+    light: {
+      title: 'Light',
+      detail:
+        hour.factors.light === 1 ? 'Close to sunrise or sunset' : 'Away from sunrise and sunset',
+      icon: 'sunny',
+      tint: 'amber',
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+
+import type { ForecastSpot } from '@/domain/forecast';
+import { roundPosition, snapToCachedPosition } from '@/domain/forecastData';
+import { findTimeZone } from '@/domain/timeZones';
+import { usePermission } from '@/hooks/usePermission';
+import { useWaypoints } from '@/hooks/useWaypoints';
+
+import { useForecastCache } from '../useForecastData';
+import { useCurrentPosition } from './useCurrentPosition';
+import { useLocationSettings } from './useLocationSettings';
+
+export const CURRENT_LOCATION_NAME = 'Current location';
+
+/** Why there is no spot to forecast for. */
+export type MissingSpotReason = 'locating' | 'undetermined' | 'denied' | 'blocked' | 'noFix';
+
+/** The chosen place or waypoint; a waypoint that was deleted counts as no choice. */
+function useChosenLocation() {
+  const { choice, isLoading } = useLocationSettings();
+  const waypoints = useWaypoints();
+  if (choice.kind !== 'waypoint') {
+    return { isLoading, location: choice.kind === 'place' ? choice.place : undefined };
+  }
+  const waypoint = waypoints.data?.find(({ id }) => id === choice.waypointId);
+  return {
+    isLoading: waypoints.isPending,
+    location: waypoint && { ...waypoint, timeZone: findTimeZone(waypoint) },
+  };
+}
+
+/** The spot to forecast for, with rounded coordinates: the chosen one, else the phone's position. */
+export function useForecastSpot() {
+  const chosen = useChosenLocation();
+  const cache = useForecastCache();
+  const { status: permission } = usePermission('location');
+  const isLoading = chosen.isLoading || cache.isLoading;
+  const usesPosition = !isLoading && !chosen.location && permission === 'granted';
+  const { position, isLocating, requestPosition } = useCurrentPosition(usesPosition);
+
+  function resolveLocation(): ForecastSpot | undefined {
+    if (chosen.location) return chosen.location;
+    if (!usesPosition || !position) return undefined;
+    return {
+      ...snapToCachedPosition(cache.value, position),
+      name: CURRENT_LOCATION_NAME,
+      timeZone: findTimeZone(position),
+    };
+  }
+
+  function getMissingReason(): MissingSpotReason {
+    if (isLoading || permission === undefined) return 'locating';
+    if (permission !== 'granted') return permission;
+    return isLocating ? 'locating' : 'noFix';
+  }
+
+  // The week is recomputed when `spot` changes identity, so it is keyed by value.
+  const location = resolveLocation();
+  const { name, timeZone } = location ?? {};
+  const { lat, lon } = location ? roundPosition(location) : { lat: 0, lon: 0 };
+  const spot = useMemo(
+    () => (name === undefined || timeZone === undefined ? undefined : { name, timeZone, lat, lon }),
+    [name, timeZone, lat, lon],
+  );
+
+  return {
+    spot,
+    missingReason: getMissingReason(),
+    refreshPosition: () => usesPosition && requestPosition(),
+  };
+}

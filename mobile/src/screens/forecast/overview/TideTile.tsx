@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Card } from '@/components/Card';
+import { AreaCurve } from '@/components/charts/AreaCurve';
+import { CurveDot } from '@/components/charts/marks';
+import { createScale, getDomain, toPointRuns } from '@/components/charts/series';
+import { DetailRow } from '@/components/DetailRow';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { HOUR_MS } from '@/domain/dateTime';
+import { findNextTides, type TideHeight } from '@/domain/forecastData';
+import { isInRange } from '@/domain/solunar';
+
+import { TIDE_NAMES } from '../chartDescriptions';
+import { MIN_TIDE_SPAN_M, NO_TIDE_STATION_TEXT } from '../tidesWeather/TideCard';
+import type { DayViewProps } from '../useDayCursor';
+import { useOpenTidesWeather } from './useOpenTidesWeather';
+
+const SPARKLINE = { width: 60, height: 36, inset: 6 };
+
+function TideSparkline({ heights, time }: { heights: TideHeight[]; time: number }) {
+  const { width, height, inset } = SPARKLINE;
+  const range = { start: time - 3 * HOUR_MS, end: time + 14 * HOUR_MS };
+  const samples = heights
+    .filter((sample) => isInRange(sample.time, range))
+    .map((sample) => ({ time: sample.time, value: sample.heightM }));
+  const toX = createScale([range.start, range.end], [0, width]);
+  const toY = createScale(getDomain(samples, MIN_TIDE_SPAN_M), [height - inset, inset]);
+  const runs = toPointRuns(samples, toX, toY);
+  return (
+    <Svg width={width} height={height}>
+      <AreaCurve runs={runs} baselineY={height} color="chartTide" />
+      <CurveDot runs={runs} x={toX(time)} />
+    </Svg>
+  );
+}
+
+/** The next two tides after the cursor; the way to Tides & Weather. */
+export function TideTile({ forecast: { data, day, format }, cursor }: DayViewProps) {
+  const openTidesWeather = useOpenTidesWeather(cursor);
+  if (!data) return null;
+
+  const nextTides = findNextTides(data.tideExtremes, cursor.time).map((tide) => ({
+    name: isInRange(tide.time, day)
+      ? TIDE_NAMES[tide.type]
+      : `${TIDE_NAMES[tide.type]}, ${format.weekday(tide.time).slice(0, 3)}`,
+    time: format.time(tide.time),
+    height: format.quantity('height', tide.heightM),
+  }));
+  if (nextTides.length === 0) {
+    return (
+      <Card className="px-3 py-1.5">
+        <DetailRow
+          icon="water"
+          tint="teal"
+          title="Tides & Weather"
+          detail={data.tideStation ? 'Hour by hour' : NO_TIDE_STATION_TEXT}
+          onPress={openTidesWeather}
+        />
+      </Card>
+    );
+  }
+
+  const summaries = nextTides.map(({ name, time, height }) => `${name} at ${time}, ${height}`);
+  return (
+    <Card
+      label={['Tides & Weather', ...summaries].join('. ')}
+      onPress={openTidesWeather}
+      className="flex-row items-center gap-3 px-3 py-2"
+    >
+      <TideSparkline heights={data.tideHeights} time={cursor.time} />
+      <View className="flex-1 flex-row flex-wrap gap-x-2 gap-y-1">
+        {nextTides.map(({ name, time, height }) => (
+          <View key={`${name}${time}`} className="grow">
+            <Text variant="caption">{name}</Text>
+            <View className="flex-row items-baseline gap-1">
+              <Text variant="rowTitle">{time}</Text>
+              <Text variant="caption">{height}</Text>
+            </View>
+          </View>
+        ))}
+      </View>
+      <Icon name="chevron-forward" size={18} color="chevron" />
+    </Card>
+  );
+}

@@ -1,0 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { DayCursor } from '../useDayCursor';
+
+export function useOpenTidesWeather({ isNow, time }: DayCursor): () => void {
+  const navigation = useNavigation();
+  return () => navigation.navigate('TidesWeather', isNow ? undefined : { time });
+}

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import { Path } from 'react-native-svg';
+
+import { AreaCurve } from '@/components/charts/AreaCurve';
+import { createLinePath } from '@/components/charts/curvePath';
+import { DayChart, type Plot } from '@/components/charts/DayChart';
+import { CURSOR_PILL_HEIGHT, CurveDot } from '@/components/charts/marks';
+import { createScale, getValues, toPointRuns } from '@/components/charts/series';
+import { Text } from '@/components/Text';
+import { type ColorName, colors } from '@/constants/theme';
+
+import { describeWind, describeWindChart } from '../chartDescriptions';
+import { getHourlySamples } from '../daySamples';
+import type { DayViewProps } from '../useDayCursor';
+import { ChartCard, EmptyChartCard } from './ChartCard';
+import { WindBars } from './WindBars';
+
+const PLOT_HEIGHT = 64;
+/** Keeps a calm day from looking like a windy one. */
+const MIN_SCALE_KPH = 25;
+
+function LegendItem({ label, color }: { label: string; color: ColorName }) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <View className="h-2.5 w-2.5 rounded-[3px]" style={{ backgroundColor: colors[color] }} />
+      <Text variant="caption">{label}</Text>
+    </View>
+  );
+}
+
+/** The whole day as curves, and under them the hours from the cursor in detail. */
+export function WindCard(props: DayViewProps) {
+  const { day, format } = props.forecast;
+  const { hour, timeline, formatReading } = props.cursor;
+  const speeds = getHourlySamples(day, 'windKph');
+  const gusts = getHourlySamples(day, 'gustKph');
+  if (getValues(speeds).length === 0) return <EmptyChartCard title="Wind" />;
+
+  const maxKph = Math.max(MIN_SCALE_KPH, ...getValues([...speeds, ...gusts]));
+  const toY = createScale([0, maxKph], [PLOT_HEIGHT - 2, CURSOR_PILL_HEIGHT + 3]);
+
+  function renderSeries({ toX, cursorX }: Plot) {
+    const runs = toPointRuns(speeds, toX, toY);
+    return (
+      <>
+        <Path
+          d={toPointRuns(gusts, toX, toY).map(createLinePath).join('')}
+          fill="none"
+          stroke={colors.chartGust}
+          strokeWidth={2.5}
+        />
+        <AreaCurve runs={runs} baselineY={PLOT_HEIGHT} color="primary" />
+        <CurveDot runs={runs} x={cursorX} />
+      </>
+    );
+  }
+
+  const legend = (
+    <View className="flex-row gap-3">
+      <LegendItem label="Speed" color="primary" />
+      <LegendItem label="Gusts" color="chartGust" />
+    </View>
+  );
+  return (
+    <ChartCard title="Wind" detail={format.symbol('speed')} accessory={legend}>
+      <DayChart
+        timeline={timeline}
+        plotHeight={PLOT_HEIGHT}
+        description={describeWindChart(day, format)}
+        cursorLabel={formatReading(describeWind(hour, format))}
+      >
+        {renderSeries}
+      </DayChart>
+      <View className="h-px bg-divider" />
+      <WindBars {...props} maxKph={maxKph} />
+    </ChartCard>
+  );
+}

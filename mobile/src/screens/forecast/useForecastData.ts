@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { addToCache, findCachedForecast, type ForecastData, isStale } from '@/domain/forecastData';
+import type { Coordinates } from '@/domain/geo';
+import { useApi } from '@/hooks/useApi';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { type StoredValueDefinition, useStoredValue } from '@/hooks/useStoredValue';
+import { downloadForecast } from '@/services/forecast';
+import { useServices } from '@/services/ServicesContext';
+
+const FORECAST_CACHE: StoredValueDefinition<ForecastData[]> = {
+  name: 'forecastCache.v1',
+  defaultValue: [],
+};
+
+export function useForecastCache() {
+  return useStoredValue(FORECAST_CACHE);
+}
+
+/** The cached weather and tides of a rounded position; downloads them when missing or stale. */
+export function useForecastData({ lat, lon }: Coordinates, now: number) {
+  const api = useApi();
+  const { clock } = useServices();
+  const isOnline = useIsOnline();
+  const cache = useForecastCache();
+  const data = findCachedForecast(cache.value, { lat, lon }, now);
+  const isDownloadDue = !data || isStale(data, now);
+  const download = useQuery({
+    // With `fetchedAt` in the key, a new cache entry also clears the previous download's error.
+    queryKey: ['forecastDownload', lat, lon, data?.fetchedAt],
+    async queryFn() {
+      const newData = await downloadForecast(api, { lat, lon }, clock.now());
+      cache.updateValue((entries) => addToCache(entries, newData));
+      return null;
+    },
+    enabled: isOnline && !cache.isLoading && isDownloadDue,
+    gcTime: 0,
+  });
+
+  return {
+    data,
+    isOnline,
+    isLoading: !data && (cache.isLoading || (isOnline && !download.isError)),
+    isDownloading: download.isFetching,
+    error: download.error,
+    refresh: download.refetch,
+  };
+}
