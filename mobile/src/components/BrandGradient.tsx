@@ -1,20 +1,24 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { useId } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
 
 /** Fills its parent with the blue-to-cyan gradient and two faint waves. */
 export function BrandGradient() {
+  const gradientId = useId();
   return (
     <View className="pointer-events-none absolute inset-0">
-      <LinearGradient
-        colors={[colors.primary, colors.gradientMiddle, colors.gradientEnd]}
-        locations={[0, 0.6, 1]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
+            <Stop offset={0} stopColor={colors.primary} />
+            <Stop offset={0.6} stopColor={colors.gradientMiddle} />
+            <Stop offset={1} stopColor={colors.gradientEnd} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+      </Svg>
       <View className="absolute inset-x-0 bottom-0 h-11">
         <Svg width="100%" height="100%" viewBox="0 0 390 44" preserveAspectRatio="none">
           <Path d="M0 26Q70 10 160 24T390 4V44H0Z" fill={colors.white} opacity={0.08} />

@@ -1,4 +1,4 @@
-import { colors } from '@/constants/theme';
+import { BAR_RADIUS, colors } from '@/constants/theme';
 import { accountScreens, onboardingScreen } from '@/screens/account/routes';
 import { forecastScreens, forecastTab } from '@/screens/forecast/routes';
 import { identifyScreens, identifyTab } from '@/screens/identify/routes';
@@ -18,8 +18,11 @@ function Tabs() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      // A full-bleed tab draws under the tab bar's rounded corners.
-      screenOptions={{ headerShown: false, sceneStyle: { ...PAGE_STYLE, overflow: 'visible' } }}
+      // The tab bar overlaps this padding; a full-bleed tab extends into it, under the bar's corners.
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { ...PAGE_STYLE, paddingBottom: BAR_RADIUS },
+      }}
     >
       {forecastTab}
       {identifyTab}

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { shadows } from '@/constants/theme';
+import { BAR_RADIUS, shadows } from '@/constants/theme';
 
 import type { TabRoutes } from './routes';
 
@@ -20,7 +20,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="tablist"
       className="flex-row rounded-t-bar bg-white px-2 pt-1.5"
-      style={[shadows.tabBar, { paddingBottom: Math.max(insets.bottom - 12, 6) }]}
+      style={[
+        shadows.tabBar,
+        { marginTop: -BAR_RADIUS, paddingBottom: Math.max(insets.bottom - 12, 6) },
+      ]}
     >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
