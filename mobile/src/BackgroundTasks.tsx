@@ -1,4 +1,7 @@
+import { useSnapshotFetching } from './hooks/useSnapshotFetching';
+
 /** Work that runs for the current account whichever screen is open. */
 export function BackgroundTasks() {
+  useSnapshotFetching();
   return null;
 }

@@ -1,7 +1,12 @@
 import { and, desc, eq } from 'drizzle-orm';
 
 import type { Catch } from '@/domain/catch';
-import { PENDING_WEATHER, type Snapshot, type SnapshotWeather } from '@/domain/snapshot';
+import {
+  PENDING_WEATHER,
+  type Snapshot,
+  type SnapshotSubject,
+  type SnapshotWeather,
+} from '@/domain/snapshot';
 
 import type { Database, Queries } from './database';
 import { snapshots } from './schema';
@@ -48,7 +53,7 @@ export async function resetSnapshot(
 /** Discards `weather` if the catch's time or position has changed since `requested` was read. */
 export async function fillSnapshot(
   database: Database,
-  requested: Snapshot,
+  requested: SnapshotSubject & Pick<Snapshot, 'catchId'>,
   weather: SnapshotWeather,
 ): Promise<void> {
   await database.write((transaction) =>

@@ -1,0 +1,85 @@
+import type { CatchFields } from '@/domain/catch';
+import { getStartOfDay, MINUTE_MS } from '@/domain/dateTime';
+import type { SnapshotWeather } from '@/domain/snapshot';
+import type { WaypointFields } from '@/domain/waypoint';
+
+const TIME_ZONE = 'America/New_York';
+const HARBOR = { lat: 32.7712, lon: -79.8946 };
+const CREEK = { lat: 32.7905, lon: -79.8812 };
+const JETTY = { lat: 32.7405, lon: -79.8605 };
+const LAKE = { lat: 33.2815, lon: -80.0402 };
+
+/** `weightKg` is that of a fish of `lengthCm`; weight grows with the cube of length. */
+const SPECIES = [
+  { id: 'sciaenops-ocellatus', lengthCm: 74, weightKg: 4.3, bait: 'Shrimp', spot: HARBOR },
+  { id: 'lepomis-auritus', lengthCm: 22, weightKg: 0.3, bait: 'Popper', spot: LAKE },
+  { id: 'micropterus-nigricans', lengthCm: 48, weightKg: 1.9, bait: 'Worm', spot: LAKE },
+  { id: 'ictalurus-punctatus', lengthCm: 62, weightKg: 2.4, bait: 'Cut bait', spot: LAKE },
+  { id: 'pomoxis-nigromaculatus', lengthCm: 31, weightKg: 0.5, bait: 'Jig', spot: LAKE },
+  { id: 'cynoscion-nebulosus', lengthCm: 53, weightKg: 1.5, bait: 'Shrimp', spot: CREEK },
+  { id: 'paralichthys-lethostigma', lengthCm: 46, weightKg: 1.2, bait: 'Jig', spot: HARBOR },
+  { id: 'archosargus-probatocephalus', lengthCm: 41, weightKg: 1.6, bait: 'Crab', spot: JETTY },
+];
+
+// Each list repeats. Their lengths are coprime, so the combinations vary.
+const SPECIES_INDEXES = [0, 1, 2, 3, 4, 2, 5, 0, 2, 1, 6, 2, 5, 0, 7, 1, 3];
+const MINUTES_OF_DAY = [432, 1180, 415, 1275, 1110, 452, 385, 470, 1155, 510, 1165, 440, 735];
+const SIZE_FACTORS = [1, 0.86, 1, 0.9, 0.87, 0.72, 0.95, 0.8, 0.66, 0.93, 0.77];
+const NOTES = ['Tailing by the oyster bar as the tide dropped.', '', '', 'Took it on the drop.'];
+const PRESSURE_TRENDS = ['falling', 'steady', 'falling', 'rising', 'falling'] as const;
+const TIDE_STATES = ['falling', 'rising', 'high'] as const;
+const WIND_DIRECTIONS = ['SW', 'S', 'NE', 'WSW', 'E', 'NNW', 'W'];
+
+export const SAMPLE_WAYPOINTS: WaypointFields[] = [
+  { name: 'Oyster bar', note: 'Best on a falling tide.', lat: 32.7638, lon: -79.8835 },
+  { name: 'Boat ramp', note: '', lat: 32.7672, lon: -79.9468 },
+];
+
+export interface SampleCatch {
+  fields: CatchFields;
+  weather: SnapshotWeather;
+}
+
+function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+  return items[index % items.length];
+}
+
+function createSampleCatch(index: number, daysAgo: number, now: number): SampleCatch {
+  const species = SPECIES[getCyclicItem(SPECIES_INDEXES, index)];
+  const sizeFactor = getCyclicItem(SIZE_FACTORS, index);
+  const caughtAt =
+    getStartOfDay(now, TIME_ZONE, -daysAgo) + getCyclicItem(MINUTES_OF_DAY, index) * MINUTE_MS;
+  return {
+    fields: {
+      speciesId: species.id,
+      speciesText: null,
+      photoKey: null,
+      lengthCm: Math.round(species.lengthCm * sizeFactor),
+      weightKg: Number((species.weightKg * sizeFactor ** 3).toFixed(1)),
+      bait: species.bait,
+      lat: species.spot.lat + 0.004 * Math.sin(index * 2.4),
+      lon: species.spot.lon + 0.005 * Math.sin(index * 1.7),
+      caughtAt,
+      notes: getCyclicItem(NOTES, index),
+      privacy: 'hidden',
+    },
+    weather: {
+      status: 'ok',
+      tempC: 21 - (index % 6),
+      pressureMb: 1014 + (index % 9),
+      pressureTrend: getCyclicItem(PRESSURE_TRENDS, index),
+      windKph: 12 + (index % 8),
+      windDir: getCyclicItem(WIND_DIRECTIONS, index),
+      cloudPct: (40 + index * 30) % 100,
+      tideState: species.spot === LAKE ? 'none' : getCyclicItem(TIDE_STATES, index),
+      fetchedAt: caughtAt,
+    },
+  };
+}
+
+/** `count` catches around Charleston, spread over the `dayCount` days before the day of `now`. */
+export function createSampleCatches(now: number, count = 48, dayCount = 90): SampleCatch[] {
+  return Array.from({ length: count }, (_, index) =>
+    createSampleCatch(index, 1 + Math.floor((index * dayCount) / count), now),
+  );
+}

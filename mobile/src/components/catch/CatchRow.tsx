@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import type { Catch } from '@/domain/catch';
+import { formatQuantity, formatWeight } from '@/domain/units';
+import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import { useUnits } from '@/hooks/useUnits';
+import { getCatchName } from '@/services/catchNames';
+
+import { Card } from '../Card';
+import { Pill } from '../Pill';
+import { Text } from '../Text';
+import { CatchThumbnail } from './CatchThumbnail';
+
+interface CatchRowProps {
+  record: Catch;
+  isPersonalBest?: boolean;
+  onPress: () => void;
+}
+
+export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowProps) {
+  const units = useUnits();
+  const name = getCatchName(record);
+  const time = useCatchTimeFormatter()(record);
+  const { lengthCm, weightKg, bait } = record;
+  const sizes = [
+    lengthCm === null ? null : formatQuantity('length', lengthCm, units),
+    weightKg === null ? null : formatWeight(weightKg, units),
+  ].filter((size) => size !== null);
+  const label = [name, time, ...sizes, bait, isPersonalBest && 'personal best'].filter(Boolean);
+
+  return (
+    <Card
+      className="flex-row items-center gap-3 p-2 pr-3"
+      label={label.join(', ')}
+      onPress={onPress}
+    >
+      <CatchThumbnail record={record} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="min-w-[55%] flex-1">
+            <Text variant="rowTitle" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption">{time}</Text>
+          </View>
+          {sizes.length > 0 && (
+            <View className="items-end">
+              <Text variant="heading" color="primary">
+                {sizes[0]}
+              </Text>
+              {sizes.length > 1 && <Text variant="caption">{sizes[1]}</Text>}
+            </View>
+          )}
+        </View>
+        {(bait !== null || isPersonalBest) && (
+          <View className="flex-row gap-1.5">
+            {bait !== null && <Pill size="small" label={bait} />}
+            {isPersonalBest && (
+              <View>
+                <Pill size="small" tint="amber" icon="trophy" label="Best" />
+              </View>
+            )}
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}

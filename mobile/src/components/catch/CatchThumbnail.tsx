@@ -1,0 +1,29 @@
+import { Image } from 'expo-image';
+
+import { colors } from '@/constants/theme';
+import type { Catch, CatchSpecies } from '@/domain/catch';
+import { useCatchPhoto } from '@/hooks/useCatchPhoto';
+import { getCatchSpecies } from '@/services/catchNames';
+
+import { FishTile } from '../fish/FishTile';
+
+interface CatchThumbnailProps {
+  record: CatchSpecies & Pick<Catch, 'photoKey'>;
+  width?: number;
+  height?: number;
+}
+
+/** The photo, else the species' illustration, else a neutral fish. Decorative. */
+export function CatchThumbnail({ record, width = 84, height = 68 }: CatchThumbnailProps) {
+  const uri = useCatchPhoto(record.photoKey, 'thumbnail');
+  if (uri === null)
+    return <FishTile species={getCatchSpecies(record)} width={width} height={height} />;
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={record.photoKey}
+      alt=""
+      style={{ width, height, borderRadius: 12, backgroundColor: colors.tileEnd }}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { PENDING_WEATHER, type SnapshotSubject, type SnapshotWeather } from '@/domain/snapshot';
+
+import { type ApiClient, getResponseData } from './api/client';
+import type { Clock } from './types';
+
+/** The weather at the catch's own time and position, however late it is asked for. */
+export async function fetchSnapshotWeather(
+  api: ApiClient,
+  clock: Clock,
+  { caughtAt, lat, lon }: SnapshotSubject,
+): Promise<SnapshotWeather> {
+  const query = { lat, lon, at: new Date(caughtAt).toISOString() };
+  const { status, conditions, tideState } = await getResponseData(
+    api.GET('/weather', { params: { query } }),
+  );
+  const outcome = { status, tideState, fetchedAt: clock.now() };
+  if (!conditions) return { ...PENDING_WEATHER, ...outcome };
+  const { tempC, pressureMb, pressureTrend, windKph, windDir, cloudPct } = conditions;
+  return { tempC, pressureMb, pressureTrend, windKph, windDir, cloudPct, ...outcome };
+}
