@@ -1,5 +1,6 @@
 """Shared fixtures. A test module replaces a service by overriding the `services` fixture."""
 
+from contextlib import ExitStack
 from dataclasses import replace
 from datetime import UTC, datetime
 
@@ -15,8 +16,10 @@ from dev.accounts import build_auth_headers, create_account
 from dev.clock import FakeClock
 from dev.database import create_temporary_database
 from dev.environment import DATASET_DIRECTORY
+from dev.receipts import FakeReceiptVerifier
 from dev.settings import create_isolated_settings
 from dev.smtp_sink import run_smtp_sink
+from tests.stub_classifier import StubClassifier
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -54,19 +57,51 @@ def clock():
 
 
 @pytest.fixture
+def real_time(clock):
+    """For tests with a server process, which checks their sessions against the real time."""
+    clock.time = datetime.now(UTC)
+
+
+@pytest.fixture
 def settings(database_url, tmp_path, smtp_sink):
     return create_isolated_settings(database_url, tmp_path, smtp_port=smtp_sink.port)
 
 
 @pytest.fixture
-def services(settings, session_factory, clock):
-    return replace(create_services(settings), session_factory=session_factory, clock=clock)
+def classifier():
+    return StubClassifier()
 
 
 @pytest.fixture
-def client(settings, services):
-    with TestClient(create_app(settings, services)) as test_client:
-        yield test_client
+def services(settings, session_factory, clock, classifier):
+    return replace(
+        create_services(settings, classifier),
+        session_factory=session_factory,
+        clock=clock,
+        receipt_verifier=FakeReceiptVerifier(),
+    )
+
+
+@pytest.fixture
+def client(start_client):
+    return start_client()
+
+
+@pytest.fixture
+def start_client(settings, services):
+    """A function that starts an API with the named settings and services replaced."""
+
+    def start(**overrides):
+        service_overrides = {
+            name: overrides.pop(name) for name in vars(services).keys() & overrides
+        }
+        app = create_app(
+            settings.model_copy(update=overrides), replace(services, **service_overrides)
+        )
+        return stack.enter_context(TestClient(app))
+
+    with ExitStack() as stack:
+        yield start
 
 
 @pytest.fixture

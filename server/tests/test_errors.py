@@ -1,5 +1,57 @@
-def test_unknown_route_gets_a_coded_error(client):
-    response = client.get("/unknown")
+import pytest
 
-    assert response.status_code == 404
-    assert response.json()["code"] == "not_found"
+from creel.database import create_session_factory
+from dev.smtp_sink import find_free_port
+from tests.api_calls import get_error
+
+JSON_HEADERS = {"Content-Type": "application/json"}
+
+
+@pytest.fixture
+def client_without_database(start_client):
+    database_url = f"postgresql://postgres@127.0.0.1:{find_free_port()}/creel"
+    return start_client(session_factory=create_session_factory(database_url))
+
+
+def test_unknown_route_gets_a_coded_error(client):
+    assert get_error(client.get("/unknown")) == (404, "not_found")
+
+
+def test_validation_error_names_the_field(client):
+    assert client.post("/auth/code", json={}).json() == {
+        "code": "invalid_request",
+        "message": "body.email: Field required",
+    }
+
+
+@pytest.mark.parametrize(
+    "body",
+    [b"{", b"\xff", b"[" * 50_000, b'{"email": "\\ud800"}'],
+    ids=lambda body: repr(body[:12]),
+)
+def test_malformed_json_is_a_client_error(client, body):
+    response = client.post("/auth/code", content=body, headers=JSON_HEADERS)
+
+    assert get_error(response) in [(400, "malformed_request"), (422, "invalid_request")]
+
+
+def test_body_over_the_default_limit_is_refused(client):
+    response = client.post("/auth/code", json={"email": "a" * 70_000})
+
+    assert get_error(response) == (413, "body_too_large")
+
+
+def test_unreachable_database_is_a_503(client_without_database, create_auth_headers):
+    response = client_without_database.get("/quota", headers=create_auth_headers())
+
+    assert get_error(response) == (503, "database_unavailable")
+
+
+def test_health_reports_an_unreachable_database(client_without_database):
+    assert client_without_database.get("/health").json()["database"] == "unavailable"
+
+
+def test_health_reports_a_missing_model_and_weather(start_client):
+    health = start_client(classifier=None).get("/health").json()
+
+    assert (health["model"], health["weather"]["state"]) == ("missing", "empty")

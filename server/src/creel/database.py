@@ -48,7 +48,11 @@ def create_session_factory(database_url: str) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
 
 
-def migrate_database(database_url: str) -> None:
+def create_alembic_config(database_url: str) -> Config:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", "creel:migrations")
-    command.upgrade(config, "head")
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")

@@ -53,7 +53,7 @@ class DatabaseUnavailableError(ApiError):
     code = "database_unavailable"
 
 
-COMMON_ERRORS = (
+COMMON_ERRORS: tuple[type[ApiError], ...] = (
     MalformedRequestError,
     BodyTooLargeError,
     InvalidRequestError,

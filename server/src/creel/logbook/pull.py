@@ -54,7 +54,9 @@ def read_superseding_rows(session: Session, user_id: UUID, request: SyncRequest)
 
     The device has skipped such a row, because it had an unsent change when the row arrived.
     """
-    ids = {record.id for record in (*request.catches, *request.waypoints, *request.tombstones)}
+    ids = {catch.id for catch in request.catches}
+    ids |= {waypoint.id for waypoint in request.waypoints}
+    ids |= {tombstone.id for tombstone in request.tombstones}
     ids |= {snapshot.catch_id for snapshot in request.snapshots}
     if not ids:
         return []

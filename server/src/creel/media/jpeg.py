@@ -50,7 +50,7 @@ def strip_metadata(photo: bytes) -> bytes:
 
 def build_orientation_segment(photo: bytes) -> bytes:
     """An EXIF segment with only the orientation of `photo`, or nothing if it is upright."""
-    orientation = Image.open(BytesIO(photo)).getexif().get(ExifTags.Base.Orientation)
+    orientation = Image.open(BytesIO(photo)).getexif().get(ExifTags.Base.Orientation, 1)
     if orientation not in range(2, 9):
         return b""
     exif = Image.Exif()

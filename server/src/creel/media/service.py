@@ -48,6 +48,8 @@ def publish_photo(
             raise PhotoLimitReachedError(f"An account holds {settings.photos_per_account} photos.")
         purge_at = services.clock.now() + UNREFERENCED_PHOTO_LIFETIME
         session.merge(Photo(user_id=user_id, key=key, purge_at=purge_at))
+        # A failed insert must not leave a file that no purge job knows of.
+        session.flush()
         services.media_store.publish_file(staged_path, user_id, key)
 
 

@@ -1,0 +1,109 @@
+from sqlalchemy import select
+
+from creel.account.jobs import purge_deleted_accounts
+from creel.tables import metadata
+from dev.records import build_catch, build_snapshot, build_tombstone, build_waypoint
+from tests.api_calls import (
+    bearer,
+    get_error,
+    identify,
+    list_files,
+    sign_in_by_email,
+    submit_receipt,
+    sync,
+    upload_photo,
+)
+
+EMAIL = "angler@example.com"
+
+
+def fill_account(client, clock):
+    catch = build_catch(photoKey=upload_photo(client))
+    sync(
+        client,
+        catches=[catch],
+        snapshots=[build_snapshot(catch)],
+        waypoints=[build_waypoint()],
+        tombstones=[build_tombstone(build_catch())],
+    )
+    submit_receipt(client, clock.now())
+    identify(client)
+
+
+def find_tables_containing(session_factory, *values):
+    with session_factory.begin() as session:
+        return {
+            table.name
+            for table in metadata.sorted_tables
+            for row in session.execute(select(table))
+            if any(value in str(row) for value in values)
+        }
+
+
+def test_units_are_unset_at_first(angler):
+    assert angler.get("/account").json()["units"] is None
+
+
+def test_chosen_units_are_stored(angler):
+    angler.patch("/account", json={"units": "imperial"})
+
+    assert angler.get("/account").json()["units"] == "imperial"
+
+
+def test_second_account_has_nothing_of_the_first(angler, clock, create_auth_headers):
+    fill_account(angler, clock)
+    angler.headers.update(create_auth_headers())
+
+    account = angler.get("/account").json()
+
+    assert (account["entitlement"]["status"], account["quota"]["used"]) == ("free", 0)
+    assert sync(angler)["catches"] == []
+
+
+def test_deletion_revokes_every_session_at_once(client, smtp_sink):
+    first, second = (sign_in_by_email(client, smtp_sink, EMAIL) for _ in range(2))
+
+    client.delete("/account", headers=bearer(first["token"]))
+
+    response = client.post("/sync", json={"cursor": 0}, headers=bearer(second["token"]))
+    assert get_error(response) == (401, "unauthorized")
+
+
+def test_address_of_a_deleted_account_starts_a_new_one(client, smtp_sink):
+    client.delete("/account", headers=bearer(sign_in_by_email(client, smtp_sink, EMAIL)["token"]))
+
+    assert sign_in_by_email(client, smtp_sink, EMAIL)["isNewAccount"]
+
+
+def test_purge_leaves_no_row_of_the_account_in_any_table(client, smtp_sink, services, clock):
+    sign_in = sign_in_by_email(client, smtp_sink, EMAIL)
+    client.headers.update(bearer(sign_in["token"]))
+    fill_account(client, clock)
+    traces = (services.session_factory, sign_in["userId"], EMAIL)
+    # Fails for a new table with a user_id until fill_account writes to it.
+    user_tables = {table.name for table in metadata.sorted_tables if "user_id" in table.columns}
+    assert find_tables_containing(*traces) >= user_tables
+
+    client.delete("/account")
+    purge_deleted_accounts(services)
+
+    assert find_tables_containing(*traces) == set()
+
+
+def test_purge_leaves_no_file_of_the_account(angler, services, settings, clock):
+    fill_account(angler, clock)
+    assert len(list_files(settings.media_directory)) == 2
+
+    angler.delete("/account")
+    purge_deleted_accounts(services)
+
+    assert list_files(settings.media_directory) == []
+
+
+def test_purge_keeps_other_accounts(angler, create_auth_headers, services):
+    key = upload_photo(angler)
+
+    angler.delete("/account", headers=create_auth_headers())
+    purge_deleted_accounts(services)
+
+    assert angler.get(f"/media/{key}").status_code == 200

@@ -1,0 +1,86 @@
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+
+from dev.server_process import wait_until
+from tests.api_calls import get_error, get_used_count, identify, list_files
+
+
+@contextmanager
+def hold_identification(client, classifier, key=None):
+    """Keeps one request inside the classifier until the block ends. Yields its future."""
+    expected_call_count = classifier.call_count + 1
+    classifier.may_finish.clear()
+    with ThreadPoolExecutor() as pool:
+        future = pool.submit(identify, client, key=key)
+        try:
+            wait_until(lambda: classifier.call_count == expected_call_count)
+            yield future
+        finally:
+            classifier.may_finish.set()
+
+
+def use_all_but_one(client):
+    identify(client)
+    identify(client)
+
+
+def test_ten_parallel_requests_with_one_left_yield_one_result(angler):
+    use_all_but_one(angler)
+
+    with ThreadPoolExecutor(10) as pool:
+        statuses = list(pool.map(lambda _: identify(angler).status_code, range(10)))
+
+    assert sorted(statuses) == [200] + [402] * 9
+
+
+def test_parallel_requests_with_one_key_share_one_result(angler):
+    with ThreadPoolExecutor(5) as pool:
+        ids = set(pool.map(lambda _: identify(angler, key="key-1").json()["id"], range(5)))
+
+    assert (len(ids), get_used_count(angler)) == (1, 1)
+
+
+def test_running_request_is_not_counted_yet(angler, classifier):
+    with hold_identification(angler, classifier):
+        assert get_used_count(angler) == 0
+
+
+def test_lookup_of_a_running_request_says_so(angler, classifier):
+    with hold_identification(angler, classifier, "key-1"):
+        response = angler.get("/identifications/key-1")
+
+    assert get_error(response) == (409, "identification_in_progress")
+
+
+def test_abandoned_reservation_expires_and_cannot_count_later(angler, classifier, clock):
+    use_all_but_one(angler)
+
+    with ThreadPoolExecutor() as pool, hold_identification(angler, classifier) as abandoned:
+        clock.advance(seconds=90)
+        later = pool.submit(identify, angler)
+        wait_until(lambda: classifier.call_count == 4)
+
+    assert (abandoned.result().status_code, later.result().status_code) == (503, 200)
+    assert get_used_count(angler) == 3
+
+
+def test_request_past_the_queue_gets_a_503_and_counts_nothing(
+    start_client, create_auth_headers, classifier
+):
+    client = start_client(inference_queue_size=1)
+    client.headers.update(create_auth_headers())
+
+    with hold_identification(client, classifier):
+        response = identify(client)
+
+    assert get_error(response) == (503, "server_busy")
+    assert response.headers["Retry-After"] == "5"
+    assert get_used_count(client) == 1
+
+
+def test_account_deleted_during_inference_gets_no_photo_file(angler, classifier, settings):
+    with hold_identification(angler, classifier) as request:
+        angler.delete("/account")
+
+    assert get_error(request.result()) == (401, "unauthorized")
+    assert list_files(settings.media_directory) == []

@@ -1,0 +1,61 @@
+"""Kills a real server process in the middle of a request, which a table lock holds there."""
+
+from concurrent.futures import ThreadPoolExecutor
+
+import httpx
+import pytest
+from sqlalchemy import text
+
+from dev.records import build_catch, build_snapshot, create_photo_key
+from dev.server_process import start_server_process, wait_until
+from tests.api_calls import PHOTO, sync
+
+pytestmark = pytest.mark.usefixtures("real_time")
+
+
+@pytest.fixture
+def kill_server_during(angler, settings, session_factory):
+    """Sends a request, and kills the server when that request first needs `table_name`."""
+
+    def send_request(table_name, method, path, **options):
+        waiter_query = text(
+            "SELECT count(*) FROM pg_locks WHERE NOT granted AND relation = to_regclass(:name)"
+            " AND database = (SELECT oid FROM pg_database WHERE datname = current_database())"
+        )
+        with (
+            ThreadPoolExecutor() as pool,
+            start_server_process(settings) as server,
+            session_factory.begin() as session,
+        ):
+            session.execute(text(f"LOCK TABLE {table_name} IN EXCLUSIVE MODE"))
+            url = server.url + path
+            request = pool.submit(
+                httpx.request, method, url, headers=angler.headers, timeout=60, **options
+            )
+            wait_until(lambda: session.scalar(waiter_query, {"name": table_name}))
+            server.kill()
+        assert isinstance(request.exception(), httpx.TransportError)
+
+    return send_request
+
+
+def test_killed_push_stores_nothing_and_can_be_repeated(angler, kill_server_during):
+    catch = build_catch()
+    batches = {"catches": [catch], "snapshots": [build_snapshot(catch)]}
+
+    # The catch is already written when the push reaches the snapshots.
+    kill_server_during("snapshots", "POST", "/sync", json={"cursor": 0, **batches})
+
+    assert sync(angler)["catches"] == []
+    assert sync(angler, **batches)["catches"] == [catch]
+
+
+def test_killed_upload_shows_no_photo_and_can_be_repeated(angler, kill_server_during):
+    path = f"/media/{create_photo_key()}"
+
+    # The file is already staged when the upload reaches its row.
+    kill_server_during("photos", "PUT", path, content=PHOTO)
+
+    assert angler.get(path).status_code == 404
+    angler.put(path, content=PHOTO)
+    assert angler.get(path).content == PHOTO

@@ -1,0 +1,99 @@
+import pytest
+
+from creel.logbook.jobs import fill_pending_snapshots
+from dev.records import build_catch, build_snapshot, build_tombstone
+from dev.weather import add_sample_weather
+from tests.api_calls import sync
+
+LATER = "2026-06-15T11:00:00.000Z"
+
+
+def push_pending_catch(client, **fields):
+    catch = build_catch(**fields)
+    page = sync(client, catches=[catch], snapshots=[build_snapshot(catch)])
+    return catch, page["cursor"]
+
+
+def test_filled_snapshot_replaces_a_pending_one(angler):
+    catch, _ = push_pending_catch(angler)
+    filled = build_snapshot(catch, status="ok", pressureMb=1008)
+
+    assert sync(angler, snapshots=[filled])["snapshots"] == [filled]
+
+
+def test_pending_snapshot_does_not_replace_a_filled_one(angler):
+    catch, _ = push_pending_catch(angler)
+    filled = build_snapshot(catch, status="ok", pressureMb=1008)
+    cursor = sync(angler, snapshots=[filled])["cursor"]
+
+    assert sync(angler, cursor, snapshots=[build_snapshot(catch)])["snapshots"] == [filled]
+
+
+@pytest.mark.parametrize("change", [{"caughtAt": LATER}, {"lat": 10}, {"lon": 10}], ids=list)
+def test_editing_time_or_position_removes_the_snapshot(angler, change):
+    catch, _ = push_pending_catch(angler)
+
+    page = sync(angler, catches=[{**catch, **change, "updatedAt": LATER}])
+
+    assert page["snapshots"] == []
+
+
+def test_snapshot_follows_its_edited_catch_in_the_pull(angler):
+    catch, cursor = push_pending_catch(angler)
+
+    page = sync(angler, cursor, catches=[{**catch, "bait": "worm", "updatedAt": LATER}])
+
+    assert page["snapshots"] == [build_snapshot(catch)]
+
+
+def test_snapshot_for_another_time_is_rejected(angler):
+    catch, _ = push_pending_catch(angler)
+
+    page = sync(angler, snapshots=[build_snapshot(catch, status="ok", caughtAt=LATER)])
+
+    assert page["rejections"][0]["code"] == "snapshot_mismatch"
+
+
+def test_deleting_a_catch_deletes_its_snapshot(angler):
+    catch, _ = push_pending_catch(angler)
+
+    assert sync(angler, tombstones=[build_tombstone(catch)])["snapshots"] == []
+
+
+def test_job_fills_a_snapshot_with_the_weather_of_the_catch(angler, start_client, services):
+    services = add_sample_weather(services)
+    catch, cursor = push_pending_catch(angler)
+    query = {"lat": catch["lat"], "lon": catch["lon"], "at": catch["caughtAt"]}
+    report = start_client(weather_store=services.weather_store).get("/weather", params=query).json()
+
+    fill_pending_snapshots(services)
+
+    [snapshot] = sync(angler, cursor)["snapshots"]
+    assert (snapshot["status"], snapshot["pressureMb"]) == (
+        "ok",
+        report["conditions"]["pressureMb"],
+    )
+
+
+def test_job_does_not_change_the_catch(angler, services):
+    _, cursor = push_pending_catch(angler)
+
+    fill_pending_snapshots(add_sample_weather(services))
+
+    assert sync(angler, cursor)["catches"] == []
+
+
+def test_job_marks_a_catch_before_the_history_unavailable(angler, services):
+    push_pending_catch(angler, caughtAt="1999-01-01T00:00:00.000Z")
+
+    fill_pending_snapshots(add_sample_weather(services))
+
+    assert sync(angler)["snapshots"][0]["status"] == "unavailable"
+
+
+def test_job_leaves_a_snapshot_pending_without_weather_data(angler, services):
+    push_pending_catch(angler)
+
+    fill_pending_snapshots(services)
+
+    assert sync(angler)["snapshots"][0]["status"] == "pending"

@@ -1,0 +1,158 @@
+import os
+
+import pytest
+
+from creel.logbook.jobs import purge_unreferenced_photos
+from creel.media.jobs import purge_staged_files
+from dev.records import build_catch, build_tombstone, create_photo, create_photo_key
+from tests.api_calls import PHOTO, get_error, list_files, sync, upload_photo
+
+LATER = "2026-06-15T11:00:00.000Z"
+
+
+def has_photo(client, key):
+    return client.get(f"/media/{key}").status_code == 200
+
+
+def test_uploaded_photo_is_returned_to_its_owner(angler):
+    response = angler.get(f"/media/{upload_photo(angler)}")
+
+    assert (response.content, response.headers["Content-Type"]) == (PHOTO, "image/jpeg")
+
+
+def test_uploaded_photo_loses_its_metadata(angler):
+    key = upload_photo(angler, create_photo(comment="private"))
+
+    assert angler.get(f"/media/{key}").content == PHOTO
+
+
+def test_photo_of_another_account_looks_like_a_missing_one(angler, create_auth_headers):
+    key = upload_photo(angler)
+    angler.headers.update(create_auth_headers())
+
+    existing, missing = (angler.get(f"/media/{name}") for name in (key, create_photo_key()))
+
+    assert (existing.status_code, existing.content) == (404, missing.content)
+
+
+def test_another_account_cannot_overwrite_a_photo(angler, create_auth_headers):
+    key = upload_photo(angler)
+
+    angler.put(f"/media/{key}", content=create_photo((8, 8)), headers=create_auth_headers())
+
+    assert angler.get(f"/media/{key}").content == PHOTO
+
+
+@pytest.mark.parametrize("key", ["photo.jpg", "%2E%2E", "..%2Fphoto.jpg", "videos/clip.jpg"])
+def test_upload_needs_a_photo_key(angler, settings, key):
+    assert angler.put(f"/media/{key}", content=PHOTO).is_client_error
+    assert list_files(settings.media_directory) == []
+
+
+@pytest.mark.parametrize(
+    "photo", [b"", create_photo(format="PNG"), PHOTO[:-200]], ids=["empty", "png", "truncated"]
+)
+def test_upload_takes_only_a_whole_jpeg(angler, photo):
+    response = angler.put(f"/media/{create_photo_key()}", content=photo)
+
+    assert get_error(response) == (422, "invalid_photo")
+
+
+@pytest.mark.parametrize(("excess", "expected_status"), [(0, 204), (1, 413)])
+def test_upload_limit_is_2_mb(angler, excess, expected_status):
+    photo = PHOTO.ljust(2 * 1024 * 1024 + excess, b"\0")
+
+    assert angler.put(f"/media/{create_photo_key()}", content=photo).status_code == expected_status
+
+
+def test_body_without_a_declared_length_is_limited_too(angler):
+    chunks = (bytes(1024 * 1024) for _ in range(3))
+
+    response = angler.put(f"/media/{create_photo_key()}", content=chunks)
+
+    assert get_error(response) == (413, "body_too_large")
+
+
+def test_full_account_can_repeat_an_upload_but_not_add_one(start_client, create_auth_headers):
+    client = start_client(photos_per_account=1)
+    client.headers.update(create_auth_headers())
+    key = upload_photo(client)
+
+    repeated = client.put(f"/media/{key}", content=PHOTO)
+    added = client.put(f"/media/{create_photo_key()}", content=PHOTO)
+
+    assert (repeated.status_code, get_error(added)) == (204, (403, "photo_limit_reached"))
+
+
+def test_video_is_public_and_supports_ranges(client, services):
+    path = services.media_store.get_video_path("clip.mp4")
+    path.parent.mkdir(parents=True)
+    path.write_bytes(b"0123456789" * 1000)
+
+    response = client.get("/media/videos/clip.mp4", headers={"Range": "bytes=2-5"})
+
+    assert (response.status_code, response.content) == (206, b"2345")
+
+
+def test_photo_of_a_deleted_catch_is_purged(angler, services, settings):
+    catch = build_catch(photoKey=upload_photo(angler))
+    sync(angler, catches=[catch])
+    sync(angler, tombstones=[build_tombstone(catch)])
+
+    purge_unreferenced_photos(services)
+
+    assert list_files(settings.media_directory) == []
+
+
+def test_replaced_photo_is_purged(angler, services):
+    old_key, new_key = upload_photo(angler), upload_photo(angler)
+    catch = build_catch(photoKey=old_key)
+    sync(angler, catches=[catch])
+    sync(angler, catches=[{**catch, "photoKey": new_key, "updatedAt": LATER}])
+
+    purge_unreferenced_photos(services)
+
+    assert (has_photo(angler, old_key), has_photo(angler, new_key)) == (False, True)
+
+
+def test_photo_that_another_catch_shares_is_kept(angler, services):
+    key = upload_photo(angler)
+    catches = [build_catch(photoKey=key), build_catch(photoKey=key)]
+    sync(angler, catches=catches)
+    sync(angler, tombstones=[build_tombstone(catches[0])])
+
+    purge_unreferenced_photos(services)
+
+    assert has_photo(angler, key)
+
+
+def test_photo_of_a_catch_is_kept_for_good(angler, services, clock):
+    key = upload_photo(angler)
+    sync(angler, catches=[build_catch(photoKey=key)])
+    clock.advance(days=300)
+
+    purge_unreferenced_photos(services)
+
+    assert has_photo(angler, key)
+
+
+@pytest.mark.parametrize(("day_count", "is_kept"), [(29, True), (30, False)])
+def test_photo_waits_30_days_for_its_catch(angler, services, clock, day_count, is_kept):
+    key = upload_photo(angler)
+    clock.advance(days=day_count)
+
+    purge_unreferenced_photos(services)
+
+    assert has_photo(angler, key) is is_kept
+
+
+@pytest.mark.parametrize(("age_seconds", "is_kept"), [(5, True), (3600, False)])
+def test_only_an_old_staged_file_is_purged(services, clock, age_seconds, is_kept):
+    path = services.media_store.staging_directory / "upload"
+    path.parent.mkdir(parents=True)
+    path.touch()
+    os.utime(path, (0, clock.now().timestamp() - age_seconds))
+
+    purge_staged_files(services)
+
+    assert path.exists() is is_kept
