@@ -1,7 +1,9 @@
+import { useAccountSync } from './hooks/useAccountSync';
 import { useSnapshotFetching } from './hooks/useSnapshotFetching';
 
 /** Work that runs for the current account whichever screen is open. */
 export function BackgroundTasks() {
+  useAccountSync();
   useSnapshotFetching();
   return null;
 }

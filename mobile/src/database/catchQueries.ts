@@ -15,6 +15,17 @@ export async function getCatch(database: Database, id: string): Promise<Catch | 
   return record ?? null;
 }
 
+export async function getLatestCatch(database: Database): Promise<Catch | null> {
+  const [record] = await database.read((queries) =>
+    queries
+      .select()
+      .from(catches)
+      .orderBy(...NEWEST_FIRST)
+      .limit(1),
+  );
+  return record ?? null;
+}
+
 /** Newest first; at most 32,766 `ids`, which is SQLite's limit on parameters. */
 export function listCatchesByIds(database: Database, ids: string[]): Promise<Catch[]> {
   return database.read((queries) =>

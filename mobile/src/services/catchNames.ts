@@ -1,7 +1,7 @@
-import { type CatchSpecies, UNIDENTIFIED_SPECIES_TEXT } from '@/domain/catch';
+import { type CatchSpecies, getTextKey, UNIDENTIFIED_SPECIES_TEXT } from '@/domain/catch';
 import type { Species } from '@/domain/species';
 
-import { getSpecies } from './speciesLibrary';
+import { getSpecies, searchSpecies } from './speciesLibrary';
 
 /** Undefined for a typed species, and for an id from a newer release of the library. */
 export function getCatchSpecies({ speciesId }: CatchSpecies): Species | undefined {
@@ -10,4 +10,14 @@ export function getCatchSpecies({ speciesId }: CatchSpecies): Species | undefine
 
 export function getCatchName(record: CatchSpecies): string {
   return getCatchSpecies(record)?.commonName ?? record.speciesText ?? UNIDENTIFIED_SPECIES_TEXT;
+}
+
+/** A typed name that is a library species' common name becomes that species. */
+export function resolveTypedSpecies(text: string): CatchSpecies {
+  const species = searchSpecies(text).find(
+    ({ commonName }) => getTextKey(commonName) === getTextKey(text),
+  );
+  return species
+    ? { speciesId: species.id, speciesText: null }
+    : { speciesId: null, speciesText: text };
 }

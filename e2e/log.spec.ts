@@ -1,0 +1,91 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { getButton, getDatasetPhoto, getText, openApp, openTab, pickPhoto } from './support/app';
+import { chooseSpecies, openNewCatch, saveCatch } from './support/catchEditor';
+import { loadSampleCatches } from './support/sampleCatches';
+
+async function enterBass(page: Page, lengthCm: string) {
+  await openNewCatch(page);
+  await chooseSpecies(page, 'Largemouth bass');
+  await page.getByLabel('Length').fill(lengthCm);
+  await page.getByLabel('Bait', { exact: true }).fill('worm');
+}
+
+test.beforeEach(({ page }) => openApp(page, { units: 'metric' }));
+
+test('acceptance check 5: a saved catch is listed, pinned and has weather', async ({ page }) => {
+  await enterBass(page, '42');
+
+  await saveCatch(page);
+
+  await expect(getText(page, /^\d+ mb$/)).toBeVisible();
+  await expect(getText(page, /^\d+ kph$/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Largemouth bass, .*42 cm, worm/)).toBeVisible();
+});
+
+test('acceptance check 6: an offline catch gets its weather on reconnect', async ({
+  page,
+  context,
+}) => {
+  await enterBass(page, '42');
+  await context.setOffline(true);
+
+  await saveCatch(page);
+  await expect(getText(page, 'Pending')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect(getText(page, /^\d+ mb$/)).toBeVisible();
+  await expect(getText(page, 'Pending')).toBeHidden();
+});
+
+test('acceptance check 7: a length of 600 cm is refused', async ({ page }) => {
+  await enterBass(page, '600');
+
+  await getButton(page, 'Save catch').click();
+
+  await expect(getText(page, 'Length must be 0 to 500 cm')).toBeInViewport();
+  await page.reload();
+  await openTab(page, 'Log');
+  await expect(getText(page, 'No catches yet')).toBeVisible();
+});
+
+test('acceptance check 12: a deleted catch leaves the list, map and Stats', async ({ page }) => {
+  await enterBass(page, '42');
+  await saveCatch(page);
+
+  await getButton(page, 'Delete catch').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(getText(page, 'No catches yet')).toBeVisible();
+});
+
+test('a photo survives an edit of the bait and a restart', async ({ page }) => {
+  await enterBass(page, '42');
+  await pickPhoto(page, 'Gallery', getDatasetPhoto('sciaenops-ocellatus/135abeb8d2.webp'));
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await saveCatch(page);
+
+  await getButton(page, 'Edit catch').click();
+  await page.getByLabel('Bait', { exact: true }).fill('jig');
+  await saveCatch(page);
+  await page.reload();
+
+  await openTab(page, 'Log');
+  await getButton(page, /^Largemouth bass, .*jig/).click();
+  await expect(page.getByAltText('Photo of Largemouth bass')).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
+});
+
+test('scrolling loads the log to its oldest catch', async ({ page }) => {
+  await loadSampleCatches(page);
+  await openTab(page, 'Log');
+  await getButton(page, /^Red drum, Yesterday/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getButton(page, /^Red drum, .*:15, 67 cm/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

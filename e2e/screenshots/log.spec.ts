@@ -1,0 +1,123 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { getButton, getDatasetPhoto, getText, openApp, openTab, pickPhoto } from '../support/app';
+import { chooseSpecies, openNewCatch, saveCatch } from '../support/catchEditor';
+import { loadSampleCatches } from '../support/sampleCatches';
+import { saveScreenshot } from '../support/screenshot';
+
+const RED_DRUM_PHOTO = 'sciaenops-ocellatus/135abeb8d2.webp';
+
+function scrollToCenter(page: Page, label: string) {
+  return page.getByLabel(label).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+test('list and detail', async ({ page }) => {
+  await openApp(page, { units: 'metric' });
+  await openTab(page, 'Log');
+  await expect(getText(page, 'No catches yet')).toBeVisible();
+  await saveScreenshot(page, 'log-empty');
+
+  await loadSampleCatches(page);
+  await expect(getText(page, '48 catches')).toBeVisible();
+  await saveScreenshot(page, 'log-list');
+
+  await page.getByRole('searchbox').fill('shrimp');
+  await saveScreenshot(page, 'log-search');
+  await page.getByRole('searchbox').fill('marlin');
+  await saveScreenshot(page, 'log-no-results');
+  await getButton(page, 'Show all catches').click();
+
+  await getButton(page, /^Red drum, Yesterday/).click();
+  await saveScreenshot(page, 'log-detail-illustration');
+  await getButton(page, 'Delete catch').click();
+  await saveScreenshot(page, 'log-detail-delete');
+});
+
+test('a catch with a photo', async ({ page, context }) => {
+  const photoPath = getDatasetPhoto(RED_DRUM_PHOTO);
+  await openApp(page, { units: 'metric', login: 'premium' });
+  await loadSampleCatches(page);
+  await openNewCatch(page);
+  await pickPhoto(page, 'Gallery', photoPath);
+  await chooseSpecies(page, 'Red drum');
+  await page.getByLabel('Length').fill('78');
+  await page.getByLabel('Weight').fill('4,9');
+  await saveScreenshot(page, 'log-editor-photo');
+
+  await getButton(page, 'Shrimp').click();
+  await page.getByLabel('Notes').fill('Tailing by the oyster bar as the tide dropped.');
+  await page.getByRole('radio', { name: 'Approximate' }).click();
+  await scrollToCenter(page, 'Notes');
+  await saveScreenshot(page, 'log-editor-premium-privacy');
+
+  await saveCatch(page);
+  await expect(getText(page, 'Air')).toBeVisible();
+  await saveScreenshot(page, 'log-detail');
+  await getButton(page, 'View photo').click();
+  await saveScreenshot(page, 'log-detail-photo');
+  await getButton(page, 'Close photo').click();
+  await getButton(page, 'Back').click();
+  await saveScreenshot(page, 'log-list-premium');
+
+  await openNewCatch(page);
+  await pickPhoto(page, 'Gallery', photoPath);
+  await getButton(page, 'Choose species').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('Spotted puppy drum from the creek');
+  await getButton(page, /^Use “/).click();
+  await context.setOffline(true);
+  await saveCatch(page);
+  await saveScreenshot(page, 'log-detail-pending');
+});
+
+test('editor states', async ({ page }) => {
+  await openApp(page, { units: 'imperial' });
+  await openNewCatch(page);
+  await saveScreenshot(page, 'log-editor-empty');
+
+  await page.getByLabel('Length').fill('600');
+  await page.getByLabel('Weight').fill('1,000');
+  await getButton(page, 'Save catch').click();
+  await saveScreenshot(page, 'log-editor-errors');
+  await getButton(page, 'Back').click();
+  await saveScreenshot(page, 'log-editor-discard');
+  await getButton(page, 'Keep editing').click();
+
+  await page.getByLabel('Length').fill('18.5');
+  await page.getByLabel('Weight').fill('7.5');
+  await page
+    .getByLabel('Bait', { exact: true })
+    .fill('Chartreuse paddle tail on a quarter ounce jig');
+  await getButton(page, 'Choose species').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('Bream');
+  await saveScreenshot(page, 'log-editor-species');
+  await getButton(page, /^Use “/).click();
+
+  await page.getByLabel('Coordinates').fill('-33.8523, 151.2108');
+  await getButton(page, /^Date: /).click();
+  await page.getByLabel('Date picker').fill('2019-11-11');
+  await saveScreenshot(page, 'log-editor-date');
+  await getButton(page, 'Done').click();
+  await scrollToCenter(page, 'Notes');
+  await saveScreenshot(page, 'log-editor-locked-privacy');
+
+  await saveCatch(page);
+  await expect(getText(page, 'Unavailable')).toBeVisible();
+  await saveScreenshot(page, 'log-detail-unavailable');
+  await getButton(page, 'Back').click();
+  await saveScreenshot(page, 'log-list-imperial');
+});
+
+test('permissions denied', async ({ page, context }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await openApp(page, { units: 'metric' });
+  await openTab(page, 'Log');
+  await getButton(page, 'Add catch').click();
+  await getButton(page, 'Camera').click();
+  await expect(getText(page, 'The camera is off for Creel')).toBeVisible();
+  await saveScreenshot(page, 'log-editor-camera-denied');
+
+  await chooseSpecies(page, 'Red drum');
+  await getButton(page, 'Save catch').click();
+  await saveScreenshot(page, 'log-editor-location-denied');
+});

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { SectionTitle } from '@/components/Card';
+import { CatchRow } from '@/components/catch/CatchRow';
+import { ScreenBody } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { formatMonth } from '@/domain/catchTime';
+import { usePersonalBests } from '@/hooks/useCatches';
+import { useNow } from '@/hooks/useNow';
+
+import { formatCatchCount, type LogItem } from './logItems';
+import { EmptyLog, NoSearchResults, ReadError } from './LogStates';
+import { useLogItems } from './useLogItems';
+
+interface LogListProps {
+  query: string;
+  onClearSearch: () => void;
+}
+
+export function LogList({ query, onClearSearch }: LogListProps) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const log = useLogItems(query);
+  const { data: personalBests = [] } = usePersonalBests();
+  const listRef = useRef<FlashListRef<LogItem>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  function addCatch() {
+    navigation.navigate('CatchEditor');
+  }
+
+  function loadNextPage() {
+    // Fetching a page during a refresh would cancel that refresh and leave stale rows.
+    if (log.hasNextPage) void log.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderItem({ item, index }: { item: LogItem; index: number }) {
+    if (item.type === 'month') {
+      return (
+        <View className="pb-2.5 pl-1 pt-3">
+          <SectionTitle
+            title={formatMonth(item.monthIndex, now)}
+            detail={formatCatchCount(item.catchCount)}
+          >
+            {index === 0 && <Button isCompact icon="add" label="Add catch" onPress={addCatch} />}
+          </SectionTitle>
+        </View>
+      );
+    }
+    const catchId = item.record.id;
+    return (
+      <View className="pb-2">
+        <CatchRow
+          record={item.record}
+          isPersonalBest={personalBests.some(({ id }) => id === catchId)}
+          onPress={() => navigation.navigate('CatchDetail', { catchId })}
+        />
+      </View>
+    );
+  }
+
+  if (log.isError) return <ReadError onRetry={() => void log.refetch()} />;
+  if (!log.data || (log.data.length === 0 && log.isPlaceholderData && query === '')) {
+    return (
+      <ScreenBody>
+        <Skeleton label="Loading your log" heights={[44, 84, 84, 84, 84]} />
+      </ScreenBody>
+    );
+  }
+  if (log.data.length === 0) {
+    return query === '' ? (
+      <EmptyLog onAdd={addCatch} />
+    ) : (
+      <NoSearchResults query={query} onClearSearch={onClearSearch} />
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={log.data}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1.5}
+      // The default would keep a newly added catch above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FadeIn } from '@/components/FadeIn';
+import { IconButton } from '@/components/IconButton';
+import { PhotoHeader } from '@/components/PhotoHeader';
+import { Screen, useBottomPadding } from '@/components/Screen';
+import { useCatch } from '@/hooks/useCatches';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { CatchFallbackScreen } from '../LogStates';
+import { CatchHero } from './CatchHero';
+import { DeleteCatchDialog } from './DeleteCatchDialog';
+import { LocationCard } from './LocationCard';
+import { SnapshotCard } from './SnapshotCard';
+import { SummaryCard } from './SummaryCard';
+
+export function CatchDetailScreen({ navigation, route }: ScreenProps<'CatchDetail'>) {
+  const { catchId } = route.params;
+  const result = useCatch(catchId);
+  const paddingBottom = useBottomPadding();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const record = result.data;
+
+  if (!record) return <CatchFallbackScreen result={result} />;
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={{ paddingBottom }}>
+        <CatchHero record={record} />
+        <View className="-mt-6 gap-2.5 px-4">
+          <SummaryCard record={record} />
+          <FadeIn index={1}>
+            <SnapshotCard record={record} />
+          </FadeIn>
+          <FadeIn index={2}>
+            <LocationCard record={record} />
+          </FadeIn>
+          <Button
+            icon="share-outline"
+            label="Share catch"
+            onPress={() => navigation.navigate('ShareCatch', { catchId })}
+          />
+        </View>
+      </ScrollView>
+      <PhotoHeader
+        actions={
+          <>
+            <IconButton
+              icon="create-outline"
+              label="Edit catch"
+              onPress={() => navigation.navigate('CatchEditor', { catchId })}
+            />
+            <IconButton
+              icon="trash-outline"
+              color="error"
+              label="Delete catch"
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          </>
+        }
+      />
+      <DeleteCatchDialog
+        catchId={catchId}
+        isVisible={isConfirmingDeletion}
+        onCancel={() => setIsConfirmingDeletion(false)}
+        onDeleted={navigation.goBack}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Notice } from '@/components/Notice';
+import { showToast } from '@/components/Toast';
+import { deleteCatchAndPhoto } from '@/services/catches';
+import { describeError } from '@/services/errorDescriptions';
+
+import { useCatchContext } from '../useCatchContext';
+
+interface DeleteCatchDialogProps {
+  catchId: string;
+  isVisible: boolean;
+  onCancel: () => void;
+  onDeleted: () => void;
+}
+
+export function DeleteCatchDialog({
+  catchId,
+  isVisible,
+  onCancel,
+  onDeleted,
+}: DeleteCatchDialogProps) {
+  const context = useCatchContext();
+  const deletion = useMutation({
+    mutationFn: () => deleteCatchAndPhoto(context, catchId),
+    onSuccess() {
+      showToast('Catch deleted');
+      onDeleted();
+    },
+  });
+  return (
+    <ConfirmDialog
+      isDestructive
+      isVisible={isVisible}
+      title="Delete this catch?"
+      message="Its photo, weather and map pin go with it. This can’t be undone."
+      confirmLabel="Delete"
+      isLoading={deletion.isPending}
+      onConfirm={() => deletion.mutate()}
+      onCancel={onCancel}
+    >
+      {deletion.isError && (
+        <Notice tone="error" title="Not deleted" message={describeError(deletion.error).message} />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+
+import { Button } from '@/components/Button';
+import { showToast } from '@/components/Toast';
+import type { Catch } from '@/domain/catch';
+import { MAX_PHOTO_SIDE_PX } from '@/domain/photo';
+import { useCatchPhoto } from '@/hooks/useCatchPhoto';
+import { describeError } from '@/services/errorDescriptions';
+import { useServices } from '@/services/ServicesContext';
+
+/** Renders nothing while the catch has no photo on this phone. */
+export function IdentifyCatchButton({ record }: { record: Catch }) {
+  const navigation = useNavigation();
+  const { imageProcessor } = useServices();
+  const photoUri = useCatchPhoto(record.photoKey, 'full');
+  const preparation = useMutation({
+    mutationFn: (uri: string) => imageProcessor.createJpeg(uri, { maxSide: MAX_PHOTO_SIDE_PX }),
+    onSuccess(jpeg) {
+      const position = { lat: record.lat, lon: record.lon };
+      navigation.navigate('IdentifyCrop', {
+        photo: { ...jpeg, source: 'gallery', position, captureTime: null },
+        catchId: record.id,
+      });
+    },
+    onError: (error) => showToast(describeError(error).message, 'error'),
+  });
+  if (photoUri === null) return null;
+  return (
+    <Button
+      isCompact
+      variant="tinted"
+      icon="scan"
+      label="Identify this fish"
+      isLoading={preparation.isPending}
+      onPress={() => preparation.mutate(photoUri)}
+    />
+  );
+}

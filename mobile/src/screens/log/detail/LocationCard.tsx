@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { MiniMap } from '@/components/map/MiniMap';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import type { Catch } from '@/domain/catch';
+import { formatCoordinates } from '@/domain/geo';
+import { useIsPremium } from '@/hooks/useAccount';
+
+import { PRIVACY_OPTIONS } from '../privacyOptions';
+
+export function LocationCard({ record }: { record: Catch }) {
+  const navigation = useNavigation();
+  const { label, icon } = PRIVACY_OPTIONS[useIsPremium() ? record.privacy : 'hidden'];
+
+  function showOnMap() {
+    navigation.navigate('Tabs', { screen: 'Map', params: { catchId: record.id } }, { pop: true });
+  }
+
+  return (
+    <Card className="">
+      <Pressable
+        role="button"
+        aria-label="Show on map"
+        className="h-28 overflow-hidden rounded-t-card active:opacity-70"
+        onPress={showOnMap}
+      >
+        <MiniMap coordinates={record} />
+      </Pressable>
+      <View className="flex-row flex-wrap items-center justify-between gap-2 py-2.5 pl-4 pr-3">
+        <Text selectable variant="caption" color="body">
+          {formatCoordinates(record)}
+        </Text>
+        <Pill icon={icon} label={`${label} when shared`} />
+      </View>
+    </Card>
+  );
+}

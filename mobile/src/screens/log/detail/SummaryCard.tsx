@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import type { Catch } from '@/domain/catch';
+import { formatQuantity, formatWeight } from '@/domain/units';
+import { usePersonalBests } from '@/hooks/useCatches';
+import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import { useUnits } from '@/hooks/useUnits';
+import { getCatchName, getCatchSpecies } from '@/services/catchNames';
+
+import { IdentifyCatchButton } from './IdentifyCatchButton';
+
+function FactTile({ label, value }: { label: string; value: string }) {
+  return (
+    <View className="max-w-full grow rounded-thumbnail bg-primaryWash px-3 py-2">
+      <Text variant="caption">{label}</Text>
+      <Text variant="heading" color="primaryDark">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** Opens the library's page when the species has one. */
+function CatchTitle({ record }: { record: Catch }) {
+  const navigation = useNavigation();
+  const formatCatchTime = useCatchTimeFormatter();
+  const species = getCatchSpecies(record);
+  const content = (
+    <>
+      <View className="flex-row items-center gap-1">
+        <Text variant="title" role="heading" className="shrink">
+          {getCatchName(record)}
+        </Text>
+        {species && <Icon name="chevron-forward" size={16} color="chevron" />}
+      </View>
+      <Text color="secondary">{formatCatchTime(record)}</Text>
+    </>
+  );
+  if (!species) return <View className="max-w-full">{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Opens the species page"
+      className="max-w-full active:opacity-70"
+      onPress={() => navigation.navigate('SpeciesDetail', { speciesId: species.id })}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+export function SummaryCard({ record }: { record: Catch }) {
+  const units = useUnits();
+  const isPersonalBest = usePersonalBests().data?.some(({ id }) => id === record.id);
+  const { lengthCm, weightKg, bait, notes } = record;
+  return (
+    <Card shadow="overPhoto" className="gap-2.5 px-4 py-3.5">
+      <View className="flex-row flex-wrap items-start justify-between gap-2">
+        <CatchTitle record={record} />
+        {isPersonalBest && <Pill tint="amber" icon="trophy" label="Personal best" />}
+      </View>
+      {[lengthCm, weightKg, bait].some((value) => value !== null) && (
+        <View className="flex-row flex-wrap gap-2">
+          {lengthCm !== null && (
+            <FactTile label="Length" value={formatQuantity('length', lengthCm, units)} />
+          )}
+          {weightKg !== null && <FactTile label="Weight" value={formatWeight(weightKg, units)} />}
+          {bait !== null && <FactTile label="Bait" value={bait} />}
+        </View>
+      )}
+      {notes !== '' && <Text selectable>{notes}</Text>}
+      {record.speciesId === null && <IdentifyCatchButton record={record} />}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useController } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { TextField } from '@/components/TextField';
+import { listRecentBaits } from '@/database/catchQueries';
+import { useLiveQuery } from '@/database/useLiveQuery';
+import { getTextKey } from '@/domain/catch';
+
+import type { CatchFormProps } from './useCatchForm';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+export function BaitField({ form }: CatchFormProps) {
+  const { field, fieldState } = useController({ control: form.control, name: 'bait' });
+  const { data: recentBaits = [] } = useLiveQuery(['recentBaits'], listRecentBaits);
+  const typedKey = getTextKey(field.value);
+  const suggestions = recentBaits
+    .filter((bait) => bait !== field.value && getTextKey(bait).includes(typedKey))
+    .slice(0, MAX_SUGGESTION_COUNT);
+  return (
+    <View className="gap-2">
+      <TextField
+        label="Bait"
+        placeholder="Bait, lure or fly"
+        returnKeyType="done"
+        value={field.value}
+        onChangeText={field.onChange}
+        error={fieldState.error?.message}
+      />
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          className="-mx-4"
+          contentContainerClassName="gap-2 px-4"
+        >
+          {suggestions.map((bait) => (
+            <Chip key={bait} label={bait} onPress={() => field.onChange(bait)} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,128 @@
+import { useRef, useState } from 'react';
+import { Controller, type FieldErrors, useFormState } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/Button';
+import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
+import { Header } from '@/components/Header';
+import { Notice } from '@/components/Notice';
+import { Screen, useBottomPadding } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import type { Catch } from '@/domain/catch';
+import type { CatchFormValues } from '@/domain/catchForm';
+import { describeError } from '@/services/errorDescriptions';
+
+import type { CatchEditorParams } from '../routes';
+import { BaitField } from './BaitField';
+import { CatchLocationField } from './CatchLocationField';
+import { PhotoField } from './PhotoField';
+import { PrivacyField } from './PrivacyField';
+import { SizeFields } from './SizeFields';
+import { SpeciesField } from './SpeciesField';
+import { TimeField } from './TimeField';
+import { type CatchFormProps, useCatchForm } from './useCatchForm';
+import { useSaveCatch } from './useSaveCatch';
+
+const GAP = 16;
+
+function NotesField({ form }: CatchFormProps) {
+  return (
+    <Controller
+      control={form.control}
+      name="notes"
+      render={({ field, fieldState }) => (
+        <TextField
+          multiline
+          label="Notes"
+          placeholder="Depth, retrieve, water colour…"
+          value={field.value}
+          onChangeText={field.onChange}
+          error={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}
+
+/** Top to bottom, each with the form values that it shows. */
+const SECTIONS = [
+  { Section: PhotoField, names: ['photo'] },
+  { Section: SpeciesField, names: ['species'] },
+  { Section: SizeFields, names: ['length', 'weight'] },
+  { Section: BaitField, names: ['bait'] },
+  { Section: TimeField, names: ['time'] },
+  { Section: CatchLocationField, names: ['location'] },
+  { Section: NotesField, names: ['notes'] },
+  { Section: PrivacyField, names: ['privacy'] },
+];
+
+interface CatchEditorProps {
+  /** Null for a new catch. */
+  original: Catch | null;
+  params: CatchEditorParams;
+}
+
+export function CatchEditor({ original, params }: CatchEditorProps) {
+  const form = useCatchForm(original, params);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const saving = useSaveCatch(original);
+  const bottomPadding = useBottomPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const sectionOffsetsRef = useRef<number[]>([]);
+
+  function scrollToFirstError(errors: FieldErrors<CatchFormValues>) {
+    const index = SECTIONS.findIndex(({ names }) => names.some((name) => name in errors));
+    scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current[index] - GAP });
+  }
+
+  function submitForm() {
+    Keyboard.dismiss();
+    void form.handleSubmit((draft) => saving.mutate(draft), scrollToFirstError)();
+  }
+
+  return (
+    <Screen>
+      <Header title={original ? 'Edit catch' : 'New catch'} />
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={footerHeight + GAP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ gap: GAP, padding: GAP }}
+      >
+        {SECTIONS.map(({ Section, names }, index) => (
+          <View
+            key={names[0]}
+            onLayout={({ nativeEvent }) => {
+              sectionOffsetsRef.current[index] = nativeEvent.layout.y;
+            }}
+          >
+            <Section form={form} />
+          </View>
+        ))}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottomPadding - 12 }}>
+        <View
+          className="gap-3 border-t border-divider bg-white px-4 pt-3"
+          style={{ paddingBottom: bottomPadding }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {saving.isError && (
+            <Notice tone="error" title="Not saved" message={describeError(saving.error).message} />
+          )}
+          <Button
+            label="Save catch"
+            isLoading={isSubmitting || saving.isPending || saving.isSuccess}
+            onPress={submitForm}
+          />
+        </View>
+      </KeyboardStickyView>
+      <DiscardChangesDialog hasChanges={isDirty && !saving.isSuccess} />
+    </Screen>
+  );
+}

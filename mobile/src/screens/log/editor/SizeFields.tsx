@@ -1,0 +1,56 @@
+import { useController, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { TextField } from '@/components/TextField';
+import { WEIGHT_SYMBOLS } from '@/domain/measurementInput';
+import { DISPLAY_UNITS } from '@/domain/units';
+import { useUnits } from '@/hooks/useUnits';
+
+import type { CatchFormProps } from './useCatchForm';
+
+const NUMBER_INPUT_PROPS = { inputMode: 'decimal', maxLength: 20 } as const;
+
+export function SizeFields({ form: { control } }: CatchFormProps) {
+  const units = useUnits();
+  const { field: length } = useController({ control, name: 'length' });
+  const { field: weight } = useController({ control, name: 'weight' });
+  const { errors } = useFormState({ control, name: ['length', 'weight'] });
+  return (
+    <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+      <View className="min-w-[100px] flex-1">
+        <TextField
+          {...NUMBER_INPUT_PROPS}
+          label="Length"
+          suffix={DISPLAY_UNITS.length[units].symbol}
+          value={length.value}
+          onChangeText={length.onChange}
+          error={errors.length?.message}
+        />
+      </View>
+      <View className={`flex-1 flex-row gap-2 ${units === 'imperial' ? 'min-w-[220px]' : ''}`}>
+        <View className="flex-1">
+          <TextField
+            {...NUMBER_INPUT_PROPS}
+            label="Weight"
+            suffix={WEIGHT_SYMBOLS[units]}
+            value={weight.value.amount}
+            onChangeText={(amount) => weight.onChange({ ...weight.value, amount })}
+            error={errors.weight?.message ?? errors.weight?.amount?.message}
+          />
+        </View>
+        {units === 'imperial' && (
+          <View className="flex-1">
+            <TextField
+              {...NUMBER_INPUT_PROPS}
+              label="Ounces"
+              suffix="oz"
+              value={weight.value.ounces}
+              onChangeText={(ounces) => weight.onChange({ ...weight.value, ounces })}
+              error={errors.weight?.ounces?.message}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { FieldError } from '@/components/TextField';
+import { getFormTimeZone } from '@/domain/catchForm';
+import { formatCatchClock, formatCatchDay, resolveTimeInput } from '@/domain/catchTime';
+import { toEpochMs, toLocalTime } from '@/domain/dateTime';
+import { useNow } from '@/hooks/useNow';
+import type { DateTimePickerProps } from '@/services/dateTimePicker';
+import { useServices } from '@/services/ServicesContext';
+
+import { FieldButton } from './FieldButton';
+import type { CatchFormProps } from './useCatchForm';
+
+export function TimeField({ form: { control } }: CatchFormProps) {
+  const { DateTimePicker, locale } = useServices();
+  const now = useNow();
+  const { field, fieldState } = useController({ control, name: 'time' });
+  const timeZone = getFormTimeZone(useWatch({ control, name: 'location' }));
+  const [pickerMode, setPickerMode] = useState<DateTimePickerProps['mode'] | null>(null);
+
+  const time = { caughtAt: resolveTimeInput(field.value, timeZone), timeZone };
+  const day = formatCatchDay(time, now);
+  const clock = formatCatchClock(time, locale.uses24HourClock());
+  const pickerValue = new Date(toEpochMs(toLocalTime(time.caughtAt, timeZone), 'UTC'));
+
+  function confirmSelection(selection: Date) {
+    setPickerMode(null);
+    // Confirming the value shown must not drop the stored seconds.
+    if (selection.getTime() !== pickerValue.getTime())
+      field.onChange(toLocalTime(selection.getTime(), 'UTC'));
+  }
+
+  return (
+    <View className="gap-1.5">
+      <Text variant="link" color="body">
+        Caught at
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <FieldButton
+          label={`Date: ${day}`}
+          hasError={fieldState.invalid}
+          onPress={() => setPickerMode('date')}
+        >
+          <Icon name="calendar-outline" />
+          <Text color="title">{day}</Text>
+        </FieldButton>
+        <FieldButton
+          label={`Time: ${clock}`}
+          hasError={fieldState.invalid}
+          onPress={() => setPickerMode('time')}
+        >
+          <Icon name="time-outline" />
+          <Text color="title">{clock}</Text>
+        </FieldButton>
+      </View>
+      <FieldError message={fieldState.error?.message} />
+      {pickerMode && (
+        <DateTimePicker
+          mode={pickerMode}
+          value={pickerValue}
+          uses24HourClock={locale.uses24HourClock()}
+          onConfirm={confirmSelection}
+          onCancel={() => setPickerMode(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { type Catch, type CatchSpecies, UNIDENTIFIED_SPECIES_TEXT } from '@/domain/catch';
+import {
+  type CatchDraft,
+  type CatchFormValues,
+  createCatchSchema,
+  toCatchFormValues,
+} from '@/domain/catchForm';
+import { useUnits } from '@/hooks/useUnits';
+import { useServices } from '@/services/ServicesContext';
+
+import type { CatchEditorParams } from '../routes';
+
+export type CatchForm = UseFormReturn<CatchFormValues, unknown, CatchDraft>;
+
+export interface CatchFormProps {
+  form: CatchForm;
+}
+
+function getParamSpecies(params: CatchEditorParams): CatchSpecies | null {
+  if (params.speciesId) return { speciesId: params.speciesId, speciesText: null };
+  const speciesText = params.isUnidentified ? UNIDENTIFIED_SPECIES_TEXT : params.speciesText;
+  return speciesText ? { speciesId: null, speciesText } : null;
+}
+
+export function useCatchForm(original: Catch | null, params: CatchEditorParams): CatchForm {
+  const units = useUnits();
+  const { clock } = useServices();
+  const getContext = () => ({ units, original, now: clock.now() });
+  const initial = toCatchFormValues(getContext());
+  return useForm<CatchFormValues, unknown, CatchDraft>({
+    // Read once, on mount.
+    defaultValues: {
+      ...initial,
+      species: getParamSpecies(params) ?? initial.species,
+      photo: original ? initial.photo : { photoKey: null, newPhoto: params.photo ?? null },
+    },
+    resolver: (values, context, options) =>
+      zodResolver(createCatchSchema(values, getContext()))(values, context, options),
+    // The editor scrolls to the first error, which may be in a field without a text input.
+    shouldFocusError: false,
+  });
+}
