@@ -7,6 +7,7 @@ import { startApp } from '@/startApp';
 
 import { createDevAccountServices } from './accounts/createDevAccountServices';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { exposeSampleCatches } from './sampleCatches/exposeSampleCatches';
 
 /** The API runs on the machine that serves the bundle, unless EXPO_PUBLIC_API_URL says otherwise. */
 function getApiUrl(bundlerHostname: string): string {
@@ -14,6 +15,7 @@ function getApiUrl(bundlerHostname: string): string {
 }
 
 function startDevApp(services: Services): void {
+  exposeSampleCatches(services);
   startApp({ ...services, ...createDevAccountServices(services) });
 }
 
