@@ -71,16 +71,12 @@ function PreviewMarker({ marker, viewport }: { marker: MapMarker; viewport: View
 
 /** Draws the map as SVG, since react-native-maps has no web build. The wheel zooms. */
 export function PreviewMap(props: MapSurfaceProps) {
-  const { size, requestedCamera, shapes, userPosition } = props;
-  const [moved, setMoved] = useState({ from: requestedCamera, to: requestedCamera });
-  const camera = moved.from === requestedCamera ? moved.to : requestedCamera;
+  const { size, camera, shapes, userPosition } = props;
   const viewport = useMemo(() => ({ ...camera, ...size }), [camera, size]);
 
   function moveCamera(dx: number, dy: number, zoomDelta: number) {
     const center = fromScreenPoint(viewport, size.width / 2 - dx, size.height / 2 - dy);
-    const to = { center, zoom: clamp(camera.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM) };
-    setMoved({ from: requestedCamera, to });
-    props.onCameraChange(to);
+    props.onCameraChange({ center, zoom: clamp(camera.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM) });
   }
 
   const drag = useDragGesture((dx, dy) => moveCamera(dx, dy, 0));

@@ -49,7 +49,7 @@ DETAIL_LEVELS = [
     DetailLevel(2, "i", 10, 2000, ()),
     DetailLevel(3, "i", 4, 400, (Kind.COUNTRY_BORDER,)),
     DetailLevel(5, "h", 4, 200, tuple(LINE_LAYERS)),
-    DetailLevel(7, "f", 3, 100, tuple(LINE_LAYERS)),
+    DetailLevel(7, "f", 5, 200, tuple(LINE_LAYERS)),
     DetailLevel(9, "f", 2, 16, tuple(LINE_LAYERS)),
 ]
 

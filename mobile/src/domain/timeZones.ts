@@ -11,7 +11,7 @@ interface TimeZoneTable {
 
 /** The table replaces Intl, whose time zone support on Hermes depends on the phone's OS version. */
 function loadTable(): TimeZoneTable {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- defers evaluation to first use
+  // Unlike an import, `require` defers the table's evaluation to its first use.
   return require('../../assets/data/timeZones.json') as TimeZoneTable;
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import type { Coordinates } from '@/domain/geo';
 import { getTileZoom } from '@/domain/map/baseMap';
 import { selectLabels } from '@/domain/map/labels';
 import { MIN_ZOOM, type RenderArea, type Size } from '@/domain/map/viewport';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import type { MapMarker, MapSurfaceProps } from '@/services/map/mapSurface';
 import { useTileArchive } from '@/services/map/useTileArchive';
 import { usePlaces } from '@/services/places';
@@ -44,6 +46,8 @@ function useBaseShapes(area: RenderArea) {
 function MeasuredMap(props: MapCanvasProps & { size: Size; area: RenderArea }) {
   const { view, size, area, markers, destination, userPosition = null } = props;
   const { Map } = useServices();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const { data: places } = usePlaces();
   const { shapes: baseShapes, failedQuery } = useBaseShapes(area);
 
@@ -63,11 +67,13 @@ function MeasuredMap(props: MapCanvasProps & { size: Size; area: RenderArea }) {
     <>
       <Map
         size={size}
+        camera={view.camera}
         requestedCamera={view.requestedCamera}
         shapes={shapes}
         markers={[...labelMarkers, ...markers]}
         userPosition={userPosition}
         isInteractive={props.isInteractive ?? true}
+        isActive={isFocused && isForeground}
         verticalInset={props.verticalInset ?? 0}
         onCameraChange={view.reportCamera}
         onPress={props.onPress}

@@ -1,5 +1,5 @@
 import type { Coordinates } from '../geo';
-import { MIN_ZOOM, type MapCamera } from './viewport';
+import { isInViewport, MIN_ZOOM, type MapCamera, type Viewport } from './viewport';
 
 /** About 12 km across a phone: the scale up to which the bundled shorelines are sharp. */
 export const SPOT_ZOOM = 12;
@@ -20,4 +20,13 @@ export function getStartCamera(
 ): MapCamera {
   const center = position ?? newestPin;
   return center ? getSpotCamera(center) : WORLD_CAMERA;
+}
+
+/** The angler's position when it is in view; else the middle of a close view; else their position. */
+export function getNewWaypointPosition(
+  viewport: Viewport | null,
+  position: Coordinates | null,
+): Coordinates | null {
+  if (!viewport || (position && isInViewport(viewport, position))) return position;
+  return viewport.zoom >= MIN_PRECISE_ZOOM ? viewport.center : position;
 }

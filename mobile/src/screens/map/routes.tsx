@@ -1,4 +1,21 @@
-export type MapRoutes = { WaypointEditor: undefined };
+import type { Coordinates } from '@/domain/geo';
+import { Stack, Tab } from '@/navigation/navigators';
 
-export const mapTab = null;
-export const mapScreens = null;
+import { MapCreditsScreen } from './MapCreditsScreen';
+import { MapScreen } from './MapScreen';
+import { WaypointEditorScreen } from './WaypointEditorScreen';
+
+export type MapRoutes = {
+  /** Edits `waypointId`, or adds a waypoint, at `position` if there is one. */
+  WaypointEditor: { waypointId?: string; position?: Coordinates | null };
+  MapCredits: undefined;
+};
+
+export const mapTab = <Tab.Screen name="Map" component={MapScreen} />;
+
+export const mapScreens = (
+  <Stack.Group>
+    <Stack.Screen name="WaypointEditor" component={WaypointEditorScreen} />
+    <Stack.Screen name="MapCredits" component={MapCreditsScreen} />
+  </Stack.Group>
+);

@@ -27,7 +27,9 @@ const COORDINATE = { latitude: 32.77, longitude: -79.89 };
 const SHAPE = { key: 'shape', path: [COORDINATE], strokeColor: 'blue', strokeWidth: 1 };
 const DEFAULT_PROPS = {
   size: { width: 256, height: 500 },
+  camera: { center: CENTER, zoom: 10 },
   requestedCamera: { center: CENTER, zoom: 10 },
+  isActive: true,
   shapes: [],
   markers: [],
   userPosition: null,
@@ -129,6 +131,35 @@ test.each([45, 45 - 360])(
     expect(onCameraChange).toHaveBeenCalledWith({ center: CENTER, zoom: 3 });
   },
 );
+
+test('the map is covered until it is ready', () => {
+  render(createMap());
+  expect(screen.getByTestId('mapCover')).toBeOnTheScreen();
+
+  fireEvent(getNode('MapView'), 'mapReady');
+
+  expect(screen.queryByTestId('mapCover')).toBeNull();
+});
+
+test('an inactive map keeps its children', () => {
+  render(createMap({ markers: [createMarker('old')] }));
+
+  screen.rerender(createMap({ isActive: false, markers: [createMarker('new')] }));
+
+  expect(getNode('Marker').props.accessibilityLabel).toBe('old');
+});
+
+test('only Android gets a new map, at the last camera, when it is active again', () => {
+  const camera = { center: { lat: 60, lon: 20 }, zoom: 12 };
+  render(createMap());
+  screen.rerender(createMap({ camera, isActive: false }));
+
+  screen.rerender(createMap({ camera }));
+
+  expect(getNode('MapView').props.initialRegion.latitude).toBe(
+    Platform.select({ android: 60, ios: CENTER.lat }),
+  );
+});
 
 test('a filled shape is a polygon and an unfilled one a polyline', () => {
   render(

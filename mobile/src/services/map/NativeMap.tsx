@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   type LatLng,
@@ -102,18 +102,22 @@ function NativeMarker({ marker }: { marker: MapMarker }) {
   );
 }
 
-export function NativeMap(props: MapSurfaceProps) {
+function MapInstance(props: MapSurfaceProps) {
   const { requestedCamera, isInteractive, verticalInset, onPress, onLongPress } = props;
   const { width } = props.size;
   const mapRef = useRef<MapView>(null);
-  const [initialRegion] = useState(() => toRegion(requestedCamera, width));
+  const [initialRegion] = useState(() => toRegion(props.camera, width));
+  const [initialRequest] = useState(requestedCamera);
   const [isReady, setIsReady] = useState(false);
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
+  const moveMap = useEffectEvent(() =>
+    mapRef.current?.animateToRegion(toRegion(requestedCamera, width), duration),
+  );
   // A move that is requested before the map is ready would be dropped.
   useEffect(() => {
-    if (isReady) mapRef.current?.animateToRegion(toRegion(requestedCamera, width), duration);
-  }, [isReady, requestedCamera, width, duration]);
+    if (isReady && requestedCamera !== initialRequest) moveMap();
+  }, [isReady, requestedCamera, initialRequest]);
 
   // No child has a zIndex: React Native sorts children by it, which would undo this order.
   const children = useAppendOnlyOrder([...props.shapes, ...props.markers]);
@@ -123,34 +127,53 @@ export function NativeMap(props: MapSurfaceProps) {
   }
 
   return (
-    <MapView
-      {...PLATFORM_PROPS}
-      ref={mapRef}
-      style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
-      mapPadding={{ top: verticalInset, bottom: verticalInset, left: 0, right: 0 }}
-      userInterfaceStyle="light"
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      showsMyLocationButton={false}
-      showsUserLocation={props.userPosition !== null}
-      onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={(region) => props.onCameraChange(toCamera(region, width))}
-      onPress={handlePress}
-      onLongPress={(event) => onLongPress?.(toCoordinates(event.nativeEvent.coordinate))}
-    >
-      {Platform.OS === 'ios' && <BlankTileLayer />}
-      {children.map((child) =>
-        'path' in child ? (
-          <NativeShape key={child.key} shape={child} />
-        ) : (
-          <NativeMarker key={child.key} marker={child} />
-        ),
-      )}
-    </MapView>
+    <>
+      <MapView
+        {...PLATFORM_PROPS}
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        initialRegion={initialRegion}
+        mapPadding={{ top: verticalInset, bottom: verticalInset, left: 0, right: 0 }}
+        userInterfaceStyle="light"
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsMyLocationButton={false}
+        showsUserLocation={props.userPosition !== null}
+        onMapReady={() => setIsReady(true)}
+        onRegionChangeComplete={(region) => props.onCameraChange(toCamera(region, width))}
+        onPress={handlePress}
+        onLongPress={(event) => onLongPress?.(toCoordinates(event.nativeEvent.coordinate))}
+      >
+        {Platform.OS === 'ios' && <BlankTileLayer />}
+        {children.map((child) =>
+          'path' in child ? (
+            <NativeShape key={child.key} shape={child} />
+          ) : (
+            <NativeMarker key={child.key} marker={child} />
+          ),
+        )}
+      </MapView>
+      {/* Children mount only once the map is ready; until then MapKit draws Apple's own map. */}
+      {!isReady && <View testID="mapCover" className="absolute inset-0 bg-mapShore" />}
+    </>
   );
+}
+
+const ActiveMapInstance = memo(MapInstance, (_previous, next) => !next.isActive);
+
+/**
+ * On Android, react-native-maps 1.27 loses track of children that change while its view is detached
+ * or paused. So an inactive map takes no updates, and Android gets a new one when it is active again.
+ */
+export function NativeMap(props: MapSurfaceProps) {
+  const { isActive } = props;
+  const [activation, setActivation] = useState({ isActive, count: 0 });
+  if (isActive !== activation.isActive) {
+    setActivation({ isActive, count: activation.count + Number(isActive) });
+  }
+  return <ActiveMapInstance key={Platform.OS === 'android' ? activation.count : 0} {...props} />;
 }

@@ -31,13 +31,17 @@ export interface MapMarker extends Size {
 
 export interface MapSurfaceProps {
   size: Size;
-  /** The map starts here and moves whenever this is a new object. */
+  /** The camera that was last reported or requested; a map that mounts starts here. */
+  camera: MapCamera;
+  /** The map moves here whenever this is a new object. */
   requestedCamera: MapCamera;
   /** Bottom first. A shape that is added is drawn over all that are already shown. */
   shapes: MapShape[];
   markers: MapMarker[];
   userPosition: Coordinates | null;
   isInteractive: boolean;
+  /** False while another screen covers the map or the app is in the background. */
+  isActive: boolean;
   /** The height that other views cover at both the top and the bottom edge. */
   verticalInset: number;
   /** Called when a gesture or an animation ends. */

@@ -1,0 +1,50 @@
+import { getDistanceKm, type Coordinates } from '../geo';
+import { SPOT_ZOOM } from './centering';
+import { SAME_POSITION_KM, type Pin } from './clustering';
+import { fromScreenPoint, toScreenPoint, type MapCamera, type Viewport } from './viewport';
+
+/** One id opens a pin's card; several open a list. */
+export interface PinSelection {
+  catchIds: string[];
+  waypointIds: string[];
+}
+
+/** The band of the map's height that neither the controls nor a card covers. */
+const CLEAR_TOP = 0.22;
+const CLEAR_BOTTOM = 0.55;
+const SIDE_MARGIN = 30;
+
+/** Selects `pins` and every other pin at their position, which their marker would hide. */
+export function selectPinsAt(
+  position: Coordinates,
+  pins: Pin[],
+  catchPins: Pin[],
+  waypoints: Pin[],
+): PinSelection {
+  const ids = new Set(pins.map((pin) => pin.id));
+  const getSelectedIds = (candidates: Pin[]) =>
+    candidates
+      .filter((pin) => ids.has(pin.id) || getDistanceKm(pin, position) <= SAME_POSITION_KM)
+      .map((pin) => pin.id);
+  return { catchIds: getSelectedIds(catchPins), waypointIds: getSelectedIds(waypoints) };
+}
+
+/** A camera that shows `position` clear of the card, or null when the viewport already does. */
+export function getRevealCamera(
+  viewport: Viewport,
+  position: Coordinates,
+  shouldZoomIn: boolean,
+): MapCamera | null {
+  const { width, height } = viewport;
+  const { x, y } = toScreenPoint(viewport, position);
+  const zoom = shouldZoomIn ? Math.max(viewport.zoom, SPOT_ZOOM) : viewport.zoom;
+  const isClear =
+    x >= SIDE_MARGIN &&
+    x <= width - SIDE_MARGIN &&
+    y >= height * CLEAR_TOP &&
+    y <= height * CLEAR_BOTTOM;
+  if (isClear && zoom === viewport.zoom) return null;
+  const centered = { ...viewport, center: position, zoom };
+  const targetY = (height * (CLEAR_TOP + CLEAR_BOTTOM)) / 2;
+  return { center: fromScreenPoint(centered, width / 2, height - targetY), zoom };
+}

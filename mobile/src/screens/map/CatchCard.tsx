@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { CatchThumbnail } from '@/components/catch/CatchThumbnail';
+import { Text } from '@/components/Text';
+import type { Catch } from '@/domain/catch';
+import type { Coordinates } from '@/domain/geo';
+import { formatQuantity, formatWeight } from '@/domain/units';
+import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import { useUnits } from '@/hooks/useUnits';
+import { getCatchName } from '@/services/catchNames';
+
+import { appendOffset } from './appendOffset';
+import { MapCard, PinActions } from './MapCard';
+
+interface CatchCardProps {
+  record: Catch;
+  position: Coordinates | null;
+  onClose: () => void;
+}
+
+export function CatchCard({ record, position, onClose }: CatchCardProps) {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const formatCatchTime = useCatchTimeFormatter();
+  const name = getCatchName(record);
+  const details = [
+    formatCatchTime(record),
+    record.lengthCm !== null && formatQuantity('length', record.lengthCm, units),
+    record.weightKg !== null && formatWeight(record.weightKg, units),
+    record.bait,
+  ];
+  return (
+    <MapCard
+      picture={<CatchThumbnail record={record} width={60} height={48} />}
+      title={name}
+      subtitle={appendOffset('Catch', position, record, units)}
+      onClose={onClose}
+    >
+      <Text numberOfLines={2}>{details.filter(Boolean).join(' · ')}</Text>
+      <PinActions
+        position={record}
+        name={name}
+        onOpen={() => navigation.navigate('CatchDetail', { catchId: record.id })}
+      />
+    </MapCard>
+  );
+}

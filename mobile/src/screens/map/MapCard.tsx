@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FadeIn } from '@/components/FadeIn';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
+import type { Coordinates } from '@/domain/geo';
+import { getMapsAppUrl } from '@/services/map/mapsAppUrl';
+import { useServices } from '@/services/ServicesContext';
+
+interface MapCardProps {
+  picture?: ReactNode;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** The card over the bottom of the map. */
+export function MapCard({ picture, title, subtitle, onClose, children }: MapCardProps) {
+  return (
+    <FadeIn>
+      <Card shadow="overMap">
+        <View className="flex-row items-center gap-3">
+          {picture}
+          <View className="flex-1" aria-live="polite">
+            <Text variant="heading" role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+          </View>
+          <IconButton icon="close" label="Close" variant="muted" onPress={onClose} />
+        </View>
+        {children}
+      </Card>
+    </FadeIn>
+  );
+}
+
+export function WaypointDisc() {
+  return (
+    <View className="h-12 w-12 items-center justify-center rounded-full bg-waypointTint">
+      <Icon name="flag" size={22} color="waypoint" />
+    </View>
+  );
+}
+
+interface PinActionsProps {
+  position: Coordinates;
+  /** The pin's name in the maps app. */
+  name: string;
+  onOpen: () => void;
+  onDelete?: () => void;
+}
+
+export function PinActions({ position, name, onOpen, onDelete }: PinActionsProps) {
+  const { links } = useServices();
+
+  function openMapsApp() {
+    links
+      .openUrl(getMapsAppUrl(position, name))
+      .catch(() => showToast('No maps app could be opened', 'error'));
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button isCompact label="Navigate" icon="navigate" className="grow" onPress={openMapsApp} />
+      <Button isCompact label="Open" variant="tinted" className="grow" onPress={onOpen} />
+      {onDelete && (
+        <Button isCompact label="Delete" variant="danger" className="grow" onPress={onDelete} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
+import { useWriteContext } from '@/database/DatabaseProvider';
+import { deleteWaypoint } from '@/database/waypoints';
+import type { Coordinates } from '@/domain/geo';
+import type { Waypoint } from '@/domain/waypoint';
+import { useUnits } from '@/hooks/useUnits';
+import { describeError } from '@/services/errorDescriptions';
+
+import { appendOffset } from './appendOffset';
+import { MapCard, PinActions, WaypointDisc } from './MapCard';
+
+interface WaypointCardProps {
+  waypoint: Waypoint;
+  position: Coordinates | null;
+  onClose: () => void;
+}
+
+export function WaypointCard({ waypoint, position, onClose }: WaypointCardProps) {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const context = useWriteContext();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () => deleteWaypoint(context, waypoint.id),
+    onSuccess() {
+      showToast('Waypoint deleted');
+      onClose();
+    },
+  });
+
+  return (
+    <MapCard
+      picture={<WaypointDisc />}
+      title={waypoint.name}
+      subtitle={appendOffset('Waypoint', position, waypoint, units)}
+      onClose={onClose}
+    >
+      {waypoint.note !== '' && <Text numberOfLines={2}>{waypoint.note}</Text>}
+      <PinActions
+        position={waypoint}
+        name={waypoint.name}
+        onOpen={() => navigation.navigate('WaypointEditor', { waypointId: waypoint.id })}
+        onDelete={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirming}
+        title="Delete this waypoint?"
+        message={`“${waypoint.name}” will be removed from your map. This cannot be undone.`}
+        confirmLabel="Delete waypoint"
+        isLoading={deletion.isPending}
+        onConfirm={() => deletion.mutate()}
+        onCancel={() => setIsConfirming(false)}
+      >
+        {deletion.isError && (
+          <Notice
+            tone="error"
+            title="Not deleted"
+            message={describeError(deletion.error).message}
+          />
+        )}
+      </ConfirmDialog>
+    </MapCard>
+  );
+}

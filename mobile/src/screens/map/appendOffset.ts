@@ -1,0 +1,17 @@
+import { type Coordinates, getBearingDegrees, getCompassPoint, getDistanceKm } from '@/domain/geo';
+import { SAME_POSITION_KM } from '@/domain/map/clustering';
+import { formatDistance, type UnitSystem } from '@/domain/units';
+
+/** Appends where `target` lies, as in "Waypoint · 1.2 km SE of you", when `position` is known. */
+export function appendOffset(
+  text: string,
+  position: Coordinates | null,
+  target: Coordinates,
+  units: UnitSystem,
+): string {
+  if (!position) return text;
+  const distanceKm = getDistanceKm(position, target);
+  if (distanceKm <= SAME_POSITION_KM) return `${text} · Where you are`;
+  const direction = getCompassPoint(getBearingDegrees(position, target));
+  return `${text} · ${formatDistance(distanceKm, units)} ${direction} of you`;
+}

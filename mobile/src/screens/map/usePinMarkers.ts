@@ -1,0 +1,83 @@
+import { useMemo } from 'react';
+
+import { createClusterMarker, createPinMarker, type PinKind } from '@/components/map/markers';
+import type { MapView } from '@/components/map/useMapView';
+import type { CatchPin } from '@/domain/catch';
+import { createPinIndex, type Pin, type PinCluster } from '@/domain/map/clustering';
+import { type PinSelection, selectPinsAt } from '@/domain/map/selection';
+import type { Waypoint } from '@/domain/waypoint';
+import type { MapMarker } from '@/services/map/mapSurface';
+
+import type { SelectedPin } from './usePinSelection';
+
+interface PinMarkerOptions {
+  view: MapView;
+  catchPins: CatchPin[];
+  waypoints: Waypoint[];
+  selectedPin: SelectedPin | undefined;
+  onSelect: (selection: PinSelection) => void;
+}
+
+const PLURAL_NAMES = { catch: 'catches', waypoint: 'waypoints' };
+
+function getPinLabel(pin: Pin | Waypoint): string {
+  return 'name' in pin ? `Waypoint ${pin.name}` : 'Catch';
+}
+
+function useClusters(pins: Pin[], { area }: MapView): PinCluster<Pin>[] {
+  const index = useMemo(() => createPinIndex(pins), [pins]);
+  return useMemo(() => (area ? index.getClusters(area) : []), [index, area]);
+}
+
+export function usePinMarkers({
+  view,
+  catchPins,
+  waypoints,
+  selectedPin,
+  onSelect,
+}: PinMarkerOptions): MapMarker[] {
+  const catchClusters = useClusters(catchPins, view);
+  const waypointClusters = useClusters(waypoints, view);
+
+  function openCluster(cluster: PinCluster<Pin>) {
+    const zoom = cluster.getExpansionZoom();
+    if (zoom === null) onSelect(selectPinsAt(cluster, cluster.getPins(), catchPins, waypoints));
+    else view.moveCamera({ center: { lat: cluster.lat, lon: cluster.lon }, zoom });
+  }
+
+  function createMarkers(kind: PinKind, clusters: PinCluster<Pin>[]): MapMarker[] {
+    return clusters
+      .filter((cluster) => cluster.key !== selectedPin?.pin.id)
+      .map((cluster) => {
+        const identity = {
+          key: cluster.key,
+          coordinates: cluster,
+          onPress: () => openCluster(cluster),
+        };
+        return cluster.count === 1
+          ? createPinMarker(kind, { ...identity, label: getPinLabel(cluster.getPins()[0]) })
+          : createClusterMarker(
+              kind,
+              { ...identity, label: `${cluster.count} ${PLURAL_NAMES[kind]}` },
+              cluster.count,
+            );
+      });
+  }
+
+  const markers = [
+    ...createMarkers('catch', catchClusters),
+    ...createMarkers('waypoint', waypointClusters),
+  ];
+  if (selectedPin) {
+    const { kind, pin } = selectedPin;
+    const onPress = () => onSelect(selectPinsAt(pin, [pin], catchPins, waypoints));
+    markers.push(
+      createPinMarker(
+        kind,
+        { key: pin.id, coordinates: pin, label: getPinLabel(pin), onPress },
+        true,
+      ),
+    );
+  }
+  return markers;
+}
