@@ -14,6 +14,8 @@ WORKING_SIDE_PX = 640
 MAX_JPEG_PIXEL_COUNT = 25_000_000
 # PNG and WebP cannot be decoded at a reduced size, so a pixel costs more memory.
 MAX_OTHER_PIXEL_COUNT = 13_000_000
+# Pillow raises all of these for corrupt pixel data or EXIF blocks.
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
 
 
 def decode_photo(photo: bytes) -> Image.Image:
@@ -29,7 +31,7 @@ def decode_photo(photo: bytes) -> Image.Image:
         raise PhotoTooLargeError(f"photo has more than {MAX_JPEG_PIXEL_COUNT} pixels") from error
     except UnidentifiedImageError as error:
         raise InvalidPhotoError("photo is not a JPEG, PNG or WebP image") from error
-    except (OSError, SyntaxError, ValueError, struct.error) as error:
+    except DECODING_ERRORS as error:
         raise InvalidPhotoError(f"photo is truncated or corrupt: {error}") from error
     rgb_image.thumbnail((WORKING_SIDE_PX, WORKING_SIDE_PX))
     return rgb_image
