@@ -1,0 +1,122 @@
+"""Turns a photo into features: locates the fish, lays it level, and pools several views of it."""
+
+import math
+from dataclasses import dataclass, replace
+
+import numpy as np
+from PIL import Image, ImageOps
+
+from creel.classifier.arrays import FloatArray, apply_probe, compute_softmax
+from creel.classifier.backbone import IMAGENET_FISH_CLASSES, Activations, Backbone
+from creel.classifier.geometry import Crop, Ellipse, choose_input_size, fit_ellipse, render_crop
+from creel.classifier.segmentation import estimate_mask, pool_feature_map
+
+# Input areas in cells; a 288 px square has 81. Larger inputs measured no better.
+SCENE_CELL_COUNT = 64
+LOOSE_CELL_COUNT = 60
+TIGHT_CELL_COUNT = 48
+SQUARE_SIZE = (224, 224)
+POOLED_OUTPUTS = ("block_20_expanded", "block_22_depthwise", "block_26_depthwise", "head")
+
+
+@dataclass(frozen=True)
+class View:
+    """One pass of the backbone."""
+
+    activations: Activations
+    mask: FloatArray
+
+    def pool_features(self) -> FloatArray:
+        pairs = [pool_feature_map(self.activations[name], self.mask) for name in POOLED_OUTPUTS]
+        return np.concatenate([statistic for pair in pairs for statistic in pair])
+
+    def pool_upright_features(self) -> FloatArray:
+        """The upright probe's input. The last layers are nearly blind to a half turn."""
+        mean, _ = pool_feature_map(self.activations["block_22_depthwise"], self.mask)
+        return mean
+
+    def compute_fish_log_probability(self) -> float:
+        probabilities = compute_softmax(self.activations["logits"])
+        return math.log(probabilities[IMAGENET_FISH_CLASSES].sum() + 1e-9)
+
+
+@dataclass(frozen=True)
+class PhotoFeatures:
+    """Both arrays have one row for each view."""
+
+    pooled_features: FloatArray
+    fish_log_probabilities: FloatArray
+
+    def get_species_features(self) -> FloatArray:
+        return np.asarray(self.pooled_features.mean(axis=0))
+
+    def get_detection_features(self) -> FloatArray:
+        return self.fish_log_probabilities
+
+
+@dataclass(frozen=True)
+class FishLocator:
+    backbone: Backbone
+    mask_probe: FloatArray
+
+    def compute_view(self, backbone_input: Image.Image) -> View:
+        activations = self.backbone.compute_activations(backbone_input)
+        return View(activations, estimate_mask(activations, self.mask_probe))
+
+    def locate_fish(self, image: Image.Image) -> tuple[View, Crop]:
+        """The view of the whole photo, and a loose crop along the fish, which may be belly up."""
+        scene_view = self.compute_view(render_scene(image))
+        fish = fit_ellipse(scene_view.mask, *image.size)
+        return scene_view, frame_fish(fish, length_in_radii=4.8, max_aspect_ratio=2.6)
+
+
+def render_scene(image: Image.Image) -> Image.Image:
+    return image.resize(choose_input_size(*image.size, SCENE_CELL_COUNT), Image.Resampling.BICUBIC)
+
+
+def render_fish(image: Image.Image, crop: Crop, cell_count: int) -> Image.Image:
+    return render_crop(image, crop, choose_input_size(crop.width, crop.height, cell_count))
+
+
+def frame_fish(fish: Ellipse, length_in_radii: float, max_aspect_ratio: float) -> Crop:
+    """A filled ellipse is 4 radii long; the excess leaves room for the fins."""
+    width = length_in_radii * fish.major_radius
+    height = max(length_in_radii * fish.minor_radius, width / max_aspect_ratio)
+    return Crop(fish.center, fish.angle, width, height)
+
+
+def refine_pose(view: View, crop: Crop, upright_probe: FloatArray) -> Ellipse:
+    """The fish in the `view` of `crop`, in the photo's coordinates, with its back upwards."""
+    fish = fit_ellipse(view.mask, crop.width, crop.height)
+    is_belly_up = apply_probe(upright_probe, view.pool_upright_features()) < 0
+    angle = crop.angle + fish.angle + (math.pi if is_belly_up else 0)
+    return replace(fish, center=crop.convert_to_image_point(fish.center), angle=angle)
+
+
+def extract_features(
+    image: Image.Image, locator: FishLocator, upright_probe: FloatArray
+) -> PhotoFeatures:
+    scene_view, loose_crop = locator.locate_fish(image)
+    loose_view = locator.compute_view(render_fish(image, loose_crop, LOOSE_CELL_COUNT))
+    fish = refine_pose(loose_view, loose_crop, upright_probe)
+
+    # A fish held by the lip, or a photo on its side: the scene is seen again with the fish level.
+    quarter_turn_count = round(fish.angle / (math.pi / 2)) % 4
+    if quarter_turn_count:
+        turned_image = image.rotate(90 * quarter_turn_count, expand=True)
+        scene_view = locator.compute_view(render_scene(turned_image))
+
+    tight_crop = frame_fish(fish, length_in_radii=4.6, max_aspect_ratio=2.6)
+    mirrored_input = ImageOps.mirror(render_fish(image, tight_crop, TIGHT_CELL_COUNT))
+    # Stretching the fish to a square magnifies the markings across its flank.
+    square_crop = frame_fish(fish, length_in_radii=4.3, max_aspect_ratio=2.9)
+    views = [
+        scene_view,
+        loose_view,
+        locator.compute_view(mirrored_input),
+        locator.compute_view(render_crop(image, square_crop, SQUARE_SIZE)),
+    ]
+    return PhotoFeatures(
+        np.stack([view.pool_features() for view in views]),
+        np.array([view.compute_fish_log_probability() for view in views], np.float32),
+    )
