@@ -10,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { BackgroundTasks } from './BackgroundTasks';
 import { colors } from './constants/theme';
 import { DatabaseProvider } from './database/DatabaseProvider';
+import { SyncProvider } from './hooks/useSync';
 import { RootNavigator } from './navigation/RootNavigator';
 
 const NAVIGATION_THEME = {
@@ -40,14 +41,16 @@ export function AccountRoot({ initialState, onStateChange }: AccountRootProps) {
     <QueryClientProvider client={queryClient}>
       <DatabaseProvider>
         <BackgroundTasks />
-        <NavigationContainer
-          theme={NAVIGATION_THEME}
-          documentTitle={{ enabled: false }}
-          initialState={initialState}
-          onStateChange={onStateChange}
-        >
-          <RootNavigator />
-        </NavigationContainer>
+        <SyncProvider>
+          <NavigationContainer
+            theme={NAVIGATION_THEME}
+            documentTitle={{ enabled: false }}
+            initialState={initialState}
+            onStateChange={onStateChange}
+          >
+            <RootNavigator />
+          </NavigationContainer>
+        </SyncProvider>
       </DatabaseProvider>
     </QueryClientProvider>
   );

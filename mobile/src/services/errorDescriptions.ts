@@ -43,6 +43,8 @@ const FINAL_MESSAGES: Record<string, string> = {
   receipt_in_use: 'That plan belongs to another Creel account. Sign in to that one.',
   trial_used: 'This account has already had its free trial.',
   photo_limit_reached: 'Your account has no room for more photos.',
+  caught_in_future: 'A catch is dated in the future. Check its time and your phone’s clock.',
+  invalid_record: 'The server refused an entry. Edit it and save it again.',
   catch_deleted: 'This catch was deleted on another device.',
   waypoint_deleted: 'This waypoint was deleted on another device.',
   database_too_new: 'Your log was saved by a newer Creel. Update the app to open it.',

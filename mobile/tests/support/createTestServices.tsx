@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { useEffect, useImperativeHandle } from 'react';
 
 import { fitWithin } from '@/domain/photo';
-import type { CameraPreviewProps, FileStore, PermissionStatus, Services } from '@/services/types';
+import type { CameraPreviewProps, PermissionStatus, Services } from '@/services/types';
 
 import { createDevAccountServices } from '../../dev/accounts/createDevAccountServices';
 import { createFakeApi, type FakeApi } from '../../dev/fakeApi/createFakeApi';
@@ -11,6 +11,7 @@ import { PreviewMap } from '../../dev/preview/PreviewMap';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeShareSheet } from './fakeShareSheet';
 import { createMemoryDatabaseOpener } from './memoryDatabase';
+import { createMemoryFileStore } from './memoryFileStore';
 
 export const TEST_NOW = Date.parse('2027-05-11T11:41:00Z');
 /** Charleston Harbor, in America/New_York. */
@@ -25,30 +26,6 @@ export function createFakePermission(initialStatus: PermissionStatus) {
       async () => (status = status === 'undetermined' ? 'granted' : status),
     ),
   };
-}
-
-/** An imported file's content is the text of its source URI. */
-export function createMemoryFileStore(baseUri = 'file:///documents') {
-  const contents = new Map<string, Uint8Array<ArrayBuffer>>();
-  function getContent(path: string) {
-    const bytes = contents.get(path);
-    if (!bytes) throw new Error(`No file at path "${path}".`);
-    return bytes;
-  }
-  const store: FileStore = {
-    getUri: (path) => `${baseUri}/${path}`,
-    hasFile: (path) => contents.has(path),
-    importFile: async (uri, path) => void contents.set(path, new TextEncoder().encode(uri)),
-    readBytes: async (path) => getContent(path),
-    writeBytes: async (path, bytes) => void contents.set(path, bytes),
-    getUploadPart: (path) => new Blob([getContent(path)], { type: 'image/jpeg' }),
-    deleteFile: async (path) => void contents.delete(path),
-    async deleteDirectory(directory) {
-      for (const path of contents.keys())
-        if (path.startsWith(`${directory}/`)) contents.delete(path);
-    },
-  };
-  return { ...store, contents };
 }
 
 function FakeCameraPreview({ ref, onReady }: CameraPreviewProps) {

@@ -1,0 +1,28 @@
+import type { Catch, SyncStatus } from '@/domain/catch';
+import type { Snapshot } from '@/domain/snapshot';
+import type { Waypoint } from '@/domain/waypoint';
+
+import type { tombstones } from '../schema';
+
+/** The fields that travel between phones, without this phone's own bookkeeping. */
+export type CatchChange = Omit<Catch, keyof SyncStatus | 'uploadedPhotoKey'>;
+export type SnapshotChange = Omit<Snapshot, keyof SyncStatus>;
+export type WaypointChange = Omit<Waypoint, keyof SyncStatus>;
+export type Tombstone = typeof tombstones.$inferSelect;
+
+export interface Changes {
+  catches: CatchChange[];
+  snapshots: SnapshotChange[];
+  waypoints: WaypointChange[];
+  tombstones: Tombstone[];
+}
+
+export interface Rejection {
+  kind: 'catch' | 'snapshot' | 'waypoint';
+  id: string;
+  code: string;
+}
+
+export function isEmpty({ catches, snapshots, waypoints, tombstones }: Changes): boolean {
+  return [catches, snapshots, waypoints, tombstones].every((records) => records.length === 0);
+}

@@ -1,0 +1,77 @@
+import { createContext, type ReactNode, use, useEffect, useMemo, useRef, useState } from 'react';
+
+import { useDatabase } from '@/database/DatabaseProvider';
+import { getCursor } from '@/database/sync/outbox';
+import { useServices } from '@/services/ServicesContext';
+import { listenForPullEvents } from '@/services/sync/pullEvents';
+import { createScheduler, type Scheduler } from '@/services/sync/scheduler';
+import { synchronize } from '@/services/sync/synchronize';
+import { markSessionExpired, useOwnerId, useSession } from '@/stores/sessionStore';
+
+import { useApi } from './useApi';
+import { useIsForeground } from './useIsForeground';
+import { useIsOnline } from './useIsOnline';
+
+interface Sync {
+  /** Why the last sync failed; null after a success. */
+  error: unknown;
+  /** Resolves when the sync has ended, and at once when none can run. Never rejects. */
+  requestSync: () => Promise<void>;
+}
+
+const SyncContext = createContext<Sync | null>(null);
+
+/** Syncs on start, foreground and reconnect, after each local change, and when the server says so. */
+export function SyncProvider({ children }: { children: ReactNode }) {
+  const { files, transport } = useServices();
+  const database = useDatabase();
+  const api = useApi();
+  const ownerId = useOwnerId();
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const schedulerRef = useRef<Scheduler>(null);
+  const [error, setError] = useState<unknown>(null);
+  const token = session && !session.isExpired && isOnline ? session.token : null;
+
+  useEffect(() => {
+    if (token === null) return;
+    const scheduler = createScheduler(
+      (signal) => synchronize({ api, database, files, ownerId, signal }),
+      setError,
+    );
+    schedulerRef.current = scheduler;
+    const unsubscribe = database.subscribe(
+      (origin) => origin === 'local' && scheduler.requestRun(),
+    );
+    return () => {
+      unsubscribe();
+      scheduler.stop();
+    };
+  }, [api, database, files, ownerId, token]);
+
+  useEffect(() => {
+    const scheduler = schedulerRef.current;
+    if (token === null || !isForeground || !scheduler) return;
+    const firstSync = scheduler.requestRun();
+    return listenForPullEvents(transport, token, {
+      async onPull(cursor) {
+        await firstSync;
+        if (cursor !== (await database.read(getCursor))) void scheduler.requestRun();
+      },
+      onUnauthorized: () => markSessionExpired(token),
+    });
+  }, [database, isForeground, token, transport]);
+
+  const sync = useMemo(
+    () => ({ error, requestSync: async () => schedulerRef.current?.requestRun() }),
+    [error],
+  );
+  return <SyncContext value={sync}>{children}</SyncContext>;
+}
+
+export function useSync(): Sync {
+  const sync = use(SyncContext);
+  if (!sync) throw new Error('useSync must be called inside SyncProvider.');
+  return sync;
+}

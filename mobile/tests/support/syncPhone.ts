@@ -1,0 +1,29 @@
+import { catches, snapshots, waypoints } from '@/database/schema';
+import { createApiClient } from '@/services/api/client';
+import { synchronize } from '@/services/sync/synchronize';
+import type { Clock, Transport } from '@/services/types';
+
+import { createMemoryWriteContext } from './memoryDatabase';
+import { createMemoryFileStore } from './memoryFileStore';
+
+/** A phone's database, files and sync engine, without the screens. */
+export async function createPhone(transport: Transport, token: string, clock: Clock) {
+  const context = {
+    ...(await createMemoryWriteContext(clock)),
+    api: createApiClient(transport, { token }),
+    files: createMemoryFileStore(),
+    ownerId: 'owner',
+  };
+  return {
+    ...context,
+    synchronize: () => synchronize(context),
+    readRows: () =>
+      context.database.read(async (queries) => ({
+        catches: await queries.select().from(catches).orderBy(catches.id),
+        snapshots: await queries.select().from(snapshots).orderBy(snapshots.catchId),
+        waypoints: await queries.select().from(waypoints).orderBy(waypoints.id),
+      })),
+  };
+}
+
+export type Phone = Awaited<ReturnType<typeof createPhone>>;
