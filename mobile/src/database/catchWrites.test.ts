@@ -1,0 +1,133 @@
+import { createCatchFields } from '../../tests/support/catchFields';
+import { createMemoryWriteContext } from '../../tests/support/memoryDatabase';
+import { PENDING_WEATHER } from '../domain/snapshot';
+import { getCatch } from './catchQueries';
+import { createCatch, deleteCatch, updateCatch } from './catchWrites';
+import { catches, tombstones } from './schema';
+import { fillSnapshot, getSnapshot } from './snapshots';
+import { createWaypoint, deleteWaypoint, listWaypoints, updateWaypoint } from './waypoints';
+
+const WEATHER = { ...PENDING_WEATHER, status: 'ok', pressureMb: 1008 } as const;
+const SYDNEY = { lat: -33.8523, lon: 151.2108 };
+
+async function arrangeCatch(overrides = {}) {
+  const clock = { now: jest.fn(() => 5000) };
+  const context = await createMemoryWriteContext(clock);
+  const record = await createCatch(context, createCatchFields(overrides));
+  const { database } = context;
+  return {
+    clock,
+    context,
+    database,
+    record,
+    readCatch: async () => (await getCatch(database, record.id))!,
+    readSnapshot: async () => (await getSnapshot(database, record.id))!,
+    readTombstones: () => database.read((queries) => queries.select().from(tombstones)),
+  };
+}
+
+test('a catch takes the time zone of its position, also after a move', async () => {
+  const { context, record, readCatch } = await arrangeCatch();
+  await updateCatch(context, record.id, SYDNEY);
+  expect(record.timeZone).toBe('America/New_York');
+  expect((await readCatch()).timeZone).toBe('Australia/Sydney');
+});
+
+test('an edit is later than the previous version when the clock was set back', async () => {
+  const { clock, context, record, readCatch } = await arrangeCatch();
+  clock.now.mockReturnValue(1000);
+  await updateCatch(context, record.id, { bait: 'Jig' });
+  expect((await readCatch()).updatedAt).toBe(5001);
+});
+
+test('an edit marks a synced catch dirty and clears its rejection', async () => {
+  const { context, database, record, readCatch } = await arrangeCatch();
+  await database.write((transaction) =>
+    transaction.update(catches).set({ syncState: 'synced', rejectionCode: 'invalid_row' }),
+  );
+  await updateCatch(context, record.id, { bait: 'Jig' });
+  expect(await readCatch()).toMatchObject({ syncState: 'dirty', rejectionCode: null });
+});
+
+test('an edit of a deleted catch is refused', async () => {
+  const { context, record } = await arrangeCatch();
+  await deleteCatch(context, record.id);
+  await expect(updateCatch(context, record.id, { bait: 'Jig' })).rejects.toThrow('catch_deleted');
+});
+
+test('a deletion leaves only an id and a time', async () => {
+  const { context, record, readCatch, readSnapshot, readTombstones } = await arrangeCatch();
+  await deleteCatch(context, record.id);
+  expect([await readCatch(), await readSnapshot()]).toEqual([null, null]);
+  expect(await readTombstones()).toEqual([{ recordType: 'catch', id: record.id, updatedAt: 5001 }]);
+});
+
+describe('snapshots', () => {
+  test('filling one leaves the catch unchanged', async () => {
+    const { database, record, readCatch, readSnapshot } = await arrangeCatch();
+    await fillSnapshot(database, await readSnapshot(), WEATHER);
+    expect(await readSnapshot()).toMatchObject(WEATHER);
+    expect(await readCatch()).toEqual(record);
+  });
+
+  test.each([
+    [{ caughtAt: 1 }, 'pending'],
+    [SYDNEY, 'pending'],
+    [{ bait: 'Jig' }, 'ok'],
+  ])('after an edit of %j the status is %s', async (changes, expectedStatus) => {
+    const { context, database, record, readSnapshot } = await arrangeCatch();
+    await fillSnapshot(database, await readSnapshot(), WEATHER);
+    await updateCatch(context, record.id, changes);
+    expect((await readSnapshot()).status).toBe(expectedStatus);
+  });
+
+  test('a reply for an earlier time of the catch is discarded', async () => {
+    const { context, database, record, readSnapshot } = await arrangeCatch();
+    const requested = await readSnapshot();
+    await updateCatch(context, record.id, { caughtAt: 1 });
+    await fillSnapshot(database, requested, WEATHER);
+    expect(await readSnapshot()).toMatchObject(PENDING_WEATHER);
+  });
+});
+
+describe('the approximate point', () => {
+  test('survives toggling the privacy', async () => {
+    const { context, record, readCatch } = await arrangeCatch({ privacy: 'approximate' });
+    await updateCatch(context, record.id, { privacy: 'hidden' });
+    await updateCatch(context, record.id, { privacy: 'approximate' });
+    expect((await readCatch()).approximateLat).toBeCloseTo(record.approximateLat!, 9);
+  });
+
+  test('is shared with a catch 40 m away', async () => {
+    const { context, record } = await arrangeCatch({ privacy: 'approximate' });
+    const fields = createCatchFields({ privacy: 'approximate', lat: record.lat + 0.00036 });
+    const neighbour = await createCatch(context, fields);
+    expect(neighbour.approximateLon).toBeCloseTo(record.approximateLon!, 9);
+  });
+
+  test('follows a pin that was moved while hidden', async () => {
+    const { context, record, readCatch } = await arrangeCatch({ privacy: 'approximate' });
+    await updateCatch(context, record.id, { ...SYDNEY, privacy: 'hidden' });
+    await updateCatch(context, record.id, { privacy: 'approximate' });
+    expect((await readCatch()).approximateLat).toBeCloseTo(SYDNEY.lat, 1);
+  });
+});
+
+describe('waypoints', () => {
+  const fields = { name: 'Reed bay', note: '', ...SYDNEY };
+
+  test('renaming one advances updatedAt', async () => {
+    const { context, database } = await arrangeCatch();
+    const { id } = await createWaypoint(context, fields);
+    await updateWaypoint(context, id, { name: 'Point' });
+    expect(await listWaypoints(database)).toMatchObject([{ name: 'Point', updatedAt: 5001 }]);
+  });
+
+  test('deleting one leaves a tombstone', async () => {
+    const { context, database, readTombstones } = await arrangeCatch();
+    const { id } = await createWaypoint(context, fields);
+    await deleteWaypoint(context, id);
+    expect(await listWaypoints(database)).toEqual([]);
+    expect(await readTombstones()).toMatchObject([{ recordType: 'waypoint', id }]);
+  });
+});
