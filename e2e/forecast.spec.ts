@@ -73,3 +73,24 @@ test('a whole forecast is two requests and under 30 kB, without the place file',
   expect(paths.sort()).toEqual(['/tides', '/weather']);
   expect(byteCount).toBeLessThan(MAX_FORECAST_BYTES);
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a vertical swipe on a chart scrolls the page and picks no hour', async ({ page }) => {
+    await openApp(page);
+    await openTidesWeather(page);
+    const chart = getChart(page, 'Wind');
+    const { x, y } = (await chart.boundingBox())!;
+    const session = await page.context().newCDPSession(page);
+
+    for (const [index, type] of (['touchStart', 'touchMove', 'touchMove'] as const).entries()) {
+      const touchPoints = [{ x: x + 100 + 2 * index, y: y + 40 - 40 * index }];
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect.poll(async () => (await chart.boundingBox())?.y).toBeLessThan(y - 30);
+    await expect(chart).toHaveAttribute('aria-valuetext', /^Now/);
+  });
+});

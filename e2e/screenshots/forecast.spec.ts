@@ -40,6 +40,8 @@ async function scrollToEnd(page: Page) {
 }
 
 test('free plan', async ({ page }) => {
+  // Morning in Charleston, on a day that the dev server has weather for.
+  await page.clock.setSystemTime(new Date().setUTCHours(12, 41));
   await overrideWeather(page, addShowers);
   await openApp(page);
   await expect(getScoreButton(page)).toBeVisible();
@@ -128,7 +130,7 @@ function createDeferred() {
 }
 
 test.describe('in the United States', () => {
-  test.use({ locale: 'en-US' });
+  test.use({ locale: 'en-US-u-hc-h12' });
 
   test('imperial units, a 12-hour clock and strong wind', async ({ page }) => {
     await overrideWeather(page, (hour) => ({

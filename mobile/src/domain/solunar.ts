@@ -26,9 +26,9 @@ export interface SkyEvents {
 const WINDOW_DURATIONS_MS = { major: 2 * HOUR_MS, minor: HOUR_MS };
 /**
  * suncalc reports one event of a kind in 24 hours, but two can fall within them, as moonrises do
- * at high latitudes. Scans that overlap by half find both.
+ * at high latitudes. Scans that overlap find both.
  */
-const SCAN_STEP_MS = DAY_MS / 2;
+const SCAN_STEP_MS = 20 * HOUR_MS;
 /** Events of one kind that are closer than this are one event found by two scans. */
 const DUPLICATE_TOLERANCE_MS = 10 * MINUTE_MS;
 

@@ -65,7 +65,7 @@ export function DayChart(props: DayChartProps) {
   );
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
         role="slider"

@@ -22,13 +22,13 @@ const toY = createScale([20, 100], [CURVE_BOTTOM, BAND_TOP]);
 const PILL_CLEARANCE = 52;
 
 /** The hourly score over the day's windows; only the windows where there is no weather. */
-export function BiteChart({ forecast: { day, format }, cursor }: DayViewProps) {
+export function BiteChart({ forecast: { day, format, isLoading }, cursor }: DayViewProps) {
   const majorWindows = day.windows.filter(({ kind }) => kind === 'major');
   const minorWindows = day.windows.filter(({ kind }) => kind === 'minor');
   const peaks = majorWindows.flatMap(
     (window) => findBestHour(day.hours.filter(({ time }) => isInRange(time, window))) ?? [],
   );
-  const curveBottom = day.bestHour ? CURVE_BOTTOM : BAND_TOP + 16;
+  const curveBottom = day.bestHour || isLoading ? CURVE_BOTTOM : BAND_TOP + 16;
   const track = { y: curveBottom + TRACK_GAP, height: TRACK_HEIGHT };
 
   function renderSeries(plot: Plot) {

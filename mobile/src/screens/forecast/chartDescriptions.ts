@@ -1,5 +1,5 @@
 /** The charts' text alternatives. */
-import { type ForecastDay, type ForecastHour } from '@/domain/forecast';
+import type { ForecastDay, ForecastHour } from '@/domain/forecast';
 import type { TideExtreme, Weather } from '@/domain/forecastData';
 import { getCompassPoint } from '@/domain/geo';
 import type { BiteWindow } from '@/domain/solunar';

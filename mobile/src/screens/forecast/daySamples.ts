@@ -1,7 +1,6 @@
 import type { Sample } from '@/components/charts/series';
 import type { ForecastDay } from '@/domain/forecast';
-import type { ForecastData, Weather } from '@/domain/forecastData';
-import { getTideHeightAt } from '@/domain/forecastData';
+import { type ForecastData, getTideHeightAt, type Weather } from '@/domain/forecastData';
 
 /** One sample for each hour of `day` and for its closing midnight. */
 export function getHourlySamples(day: ForecastDay, name: keyof Weather | 'score'): Sample[] {

@@ -48,6 +48,7 @@ export function useDayCursor(forecast: Forecast, initialTime?: number) {
     hour,
     time,
     isNow,
+    isPicked: pickedHour !== undefined && !isNow,
     timeLabel,
     timeline,
     /** "Now · 93", or the time alone where there is no reading. */

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { MINUTE_MS } from '@/domain/dateTime';
 import { addToCache, findCachedForecast, type ForecastData, isStale } from '@/domain/forecastData';
 import type { Coordinates } from '@/domain/geo';
 import { useApi } from '@/hooks/useApi';
@@ -12,6 +13,8 @@ const FORECAST_CACHE: StoredValueDefinition<ForecastData[]> = {
   name: 'forecastCache.v1',
   defaultValue: [],
 };
+
+const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 
 export function useForecastCache() {
   return useStoredValue(FORECAST_CACHE);
@@ -34,6 +37,8 @@ export function useForecastData({ lat, lon }: Coordinates, now: number) {
       return null;
     },
     enabled: isOnline && !cache.isLoading && isDownloadDue,
+    // Without data the screen offers a retry; a stale forecast retries by itself.
+    refetchInterval: data ? RETRY_INTERVAL_MS : false,
     gcTime: 0,
   });
 
@@ -43,6 +48,8 @@ export function useForecastData({ lat, lon }: Coordinates, now: number) {
     isLoading: !data && (cache.isLoading || (isOnline && !download.isError)),
     isDownloading: download.isFetching,
     error: download.error,
-    refresh: download.refetch,
+    async refresh() {
+      if (isOnline) await download.refetch();
+    },
   };
 }

@@ -77,8 +77,8 @@ function HourScore(props: DayViewProps) {
             </Text>
             <Text variant="caption">
               {hour === day.bestHour
-                ? 'The best hour, which sets the day’s score'
-                : 'The day’s score is that of its best hour'}
+                ? 'The best hour sets the day’s score'
+                : 'The score of this hour'}
             </Text>
           </View>
         </View>

@@ -9,6 +9,7 @@ import { Screen, useBottomPadding } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { getTextKey } from '@/domain/catch';
 import { formatCoordinates } from '@/domain/geo';
 import type { Waypoint } from '@/domain/waypoint';
 import { usePermission } from '@/hooks/usePermission';
@@ -41,15 +42,6 @@ function toWaypointOption(waypoint: Waypoint): LocationOption {
   };
 }
 
-/** Ignores case and accents. */
-function toSearchKey(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim();
-}
-
 function NoResults({ places }: { places: ReturnType<typeof usePlaces> }) {
   if (places.isPending) return <Skeleton label="Loading places" heights={[62, 62, 62]} />;
   if (places.isError) {
@@ -76,7 +68,7 @@ export function ForecastLocationScreen({ navigation }: ScreenProps<'ForecastLoca
   const places = usePlaces();
   const paddingBottom = useBottomPadding();
 
-  const searchKey = toSearchKey(query);
+  const searchKey = getTextKey(query);
   const currentOption: LocationOption = {
     choice: { kind: 'current' },
     name: CURRENT_LOCATION_NAME,
@@ -85,7 +77,7 @@ export function ForecastLocationScreen({ navigation }: ScreenProps<'ForecastLoca
   const waypointSection = {
     title: 'Your waypoints',
     data: waypoints
-      .filter(({ name }) => toSearchKey(name).includes(searchKey))
+      .filter(({ name }) => getTextKey(name).includes(searchKey))
       .map(toWaypointOption),
   };
   const sections =

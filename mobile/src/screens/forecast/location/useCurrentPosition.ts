@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { FIX_TIMEOUT_MS } from '@/components/map/usePositionRequest';
 import { MINUTE_MS } from '@/domain/dateTime';
 import type { Coordinates } from '@/domain/geo';
 import { useServices } from '@/services/ServicesContext';
 import type { LocationService } from '@/services/types';
 
-const FIX_TIMEOUT_MS = 10_000;
 const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
 
 /** Null when location is off or no fix arrives within FIX_TIMEOUT_MS. */

@@ -36,11 +36,10 @@ function WindowTimes({ forecast, kind }: { forecast: Forecast; kind: BiteWindow[
   );
 }
 
-/** Follows a picked hour, and tells the reader that the tiles below are for that hour too. */
 function PickedHourActions({ forecast, cursor }: DayViewProps) {
   const navigation = useNavigation();
   const { score, time } = cursor.hour;
-  if (cursor.isNow || score === null) return null;
+  if (!cursor.isPicked || score === null) return null;
   return (
     <View className="mt-1 flex-row flex-wrap gap-2">
       <Button

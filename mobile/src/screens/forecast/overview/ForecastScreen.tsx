@@ -62,16 +62,11 @@ function SpotForecast({ spot, onRefresh }: SpotForecastProps) {
       >
         <DayStrip forecast={forecast} onSelect={selectDay} />
         <ForecastStatus forecast={forecast} />
-        {forecast.isLoading ? (
-          <Skeleton label="Loading forecast" heights={[212, 56, 52, 52]} />
-        ) : (
-          <>
-            <BiteWindowsCard {...view} />
-            {forecast.day.bestHour && <WeatherTiles {...view} />}
-            <SkyTiles {...view} />
-            <TideTile {...view} />
-          </>
-        )}
+        <BiteWindowsCard {...view} />
+        {forecast.isLoading && <Skeleton label="Loading forecast" heights={[58]} />}
+        {forecast.day.bestHour && <WeatherTiles {...view} />}
+        <SkyTiles {...view} />
+        <TideTile {...view} />
       </ScreenBody>
     </>
   );

@@ -36,7 +36,7 @@ function WeatherTile(props: WeatherTileProps) {
       onPress={openTidesWeather}
       className="min-w-[104px] grow gap-0.5 px-3 py-2"
     >
-      <View className="flex-row items-center gap-1.5">
+      <View className="min-h-[18px] flex-row items-center gap-1.5">
         {icon}
         <Text variant="caption">{name}</Text>
       </View>

@@ -107,7 +107,7 @@ export function TideCard({ forecast: { data, day, format }, cursor }: DayViewPro
         {renderSeries}
       </DayChart>
       <Text variant="caption">
-        {`${name} station, ${formatDistance(distanceKm, format.units)} away. Not for navigation.`}
+        {`Station: ${name}, ${formatDistance(distanceKm, format.units)}. Not for navigation.`}
       </Text>
     </ChartCard>
   );
