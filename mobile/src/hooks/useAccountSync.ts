@@ -1,8 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { showToast } from '@/components/Toast';
 import { submitReceipt } from '@/services/accounts/accountApi';
 import { cachedAccount } from '@/services/accounts/accountStorage';
+import { runPendingGuestTransfer } from '@/services/accounts/guestTransfer';
 import { useServices } from '@/services/ServicesContext';
 import { useOwnerId, useSession } from '@/stores/sessionStore';
 
@@ -49,6 +51,20 @@ function useReceiptUpload(hasWindowEnded: boolean): void {
   });
 }
 
+function useGuestTransfer(): void {
+  const services = useServices();
+  const ownerId = useOwnerId();
+  const { isError } = useQuery({
+    queryKey: ['guestTransfer'],
+    queryFn: () => runPendingGuestTransfer(services, ownerId).then(() => null),
+    // A failed transfer has no result, so it runs again in the foreground.
+    staleTime: Infinity,
+  });
+  useEffect(() => {
+    if (isError) showToast('Your guest log couldn’t be added yet. Free up some space on this phone.', 'error');
+  }, [isError]);
+}
+
 /** Keeps the account on this phone current. Mounted once, in BackgroundTasks. */
 export function useAccountSync(): void {
   const queryClient = useQueryClient();
@@ -57,6 +73,7 @@ export function useAccountSync(): void {
   const hasWindowEnded = account !== undefined && quota === undefined;
 
   useAccountCache();
+  useGuestTransfer();
   useReceiptUpload(hasWindowEnded);
   useEffect(() => {
     if (hasWindowEnded) void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });

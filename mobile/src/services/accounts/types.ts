@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { PlanId, PlanOffer } from '@/domain/plans';
+import type { PlanOffer } from '@/domain/plans';
 
 import type { ApiClient, Schemas } from '../api/client';
 

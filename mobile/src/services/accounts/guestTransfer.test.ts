@@ -1,0 +1,97 @@
+import { createCatch } from '@/database/catchWrites';
+import { getOwnerDatabase } from '@/database/database';
+import type { OpenDatabase } from '@/database/driver';
+import { countRecords } from '@/database/recordCounts';
+import { catches, snapshots, waypoints } from '@/database/schema';
+import { createWaypoint } from '@/database/waypoints';
+
+import { createCatchFields } from '../../../tests/support/catchFields';
+import { createTestServices } from '../../../tests/support/createTestServices';
+import { getPhotoPath } from '../catchPhotos';
+import type { Services } from '../types';
+import { isGuestTransferPending } from './accountStorage';
+import { runPendingGuestTransfer } from './guestTransfer';
+
+const USER_ID = 'user-1';
+const PHOTO_KEY = 'redfish.jpg';
+
+/** A guest with a waypoint and `catchCount` catches, the first of which has a photo. */
+async function createGuestLog(services: Services, catchCount = 2) {
+  const database = await getOwnerDatabase(services.openDatabase, 'guest');
+  const context = { ...services, database };
+  for (let index = 0; index < catchCount; index++) {
+    await createCatch(context, createCatchFields({ photoKey: index === 0 ? PHOTO_KEY : null }));
+  }
+  await createWaypoint(context, { name: 'Reed bay', note: '', lat: 32.7, lon: -79.9 });
+  await services.files.importFile('file:///photo.jpg', getPhotoPath('guest', PHOTO_KEY));
+  await isGuestTransferPending.write(USER_ID, true);
+}
+
+async function readRows(services: Services, ownerId: string) {
+  const database = await getOwnerDatabase(services.openDatabase, ownerId);
+  return database.read(async (queries) => [
+    ...(await queries.select().from(catches).orderBy(catches.id)),
+    ...(await queries.select().from(snapshots).orderBy(snapshots.catchId)),
+    ...(await queries.select().from(waypoints)),
+  ]);
+}
+
+test('moves every row to the account unchanged', async () => {
+  const services = createTestServices();
+  await createGuestLog(services);
+  const guestRows = await readRows(services, 'guest');
+
+  await runPendingGuestTransfer(services, USER_ID);
+
+  expect(await readRows(services, USER_ID)).toEqual(guestRows);
+  expect(await readRows(services, 'guest')).toEqual([]);
+});
+
+test('moves a log that is larger than one batch', async () => {
+  const services = createTestServices();
+  await createGuestLog(services, 201);
+
+  await runPendingGuestTransfer(services, USER_ID);
+
+  const database = await getOwnerDatabase(services.openDatabase, USER_ID);
+  expect(await countRecords(database)).toEqual({ catchCount: 201, waypointCount: 1 });
+});
+
+test('does not take records that the guest saves after the transfer', async () => {
+  const services = createTestServices();
+  await createGuestLog(services);
+  await runPendingGuestTransfer(services, USER_ID);
+  const database = await getOwnerDatabase(services.openDatabase, 'guest');
+  await createCatch({ ...services, database }, createCatchFields());
+
+  await runPendingGuestTransfer(services, USER_ID);
+
+  expect((await countRecords(database)).catchCount).toBe(1);
+});
+
+// Each SQL statement, file write and file deletion of one transfer is a step.
+const STEP_NUMBERS = Array.from({ length: 19 }, (_, index) => index + 1);
+
+test.each(STEP_NUMBERS)('the next run completes a transfer that failed at step %i', async (failingStep) => {
+    const base = createTestServices();
+    let remainingStepCount = Infinity;
+    function failOnce<Args extends unknown[], Result>(run: (...args: Args) => Promise<Result>) {
+      return (...args: Args) =>
+        --remainingStepCount === 0 ? Promise.reject(new Error('Interrupted.')) : run(...args);
+    }
+    const openDatabase: OpenDatabase = async (name) => failOnce(await base.openDatabase(name));
+    const { writeBytes, deleteFile } = base.files;
+    const files = { ...base.files, writeBytes: failOnce(writeBytes), deleteFile: failOnce(deleteFile) };
+    const services = { ...base, openDatabase, files };
+    await createGuestLog(services);
+    const guestRows = await readRows(services, 'guest');
+    await getOwnerDatabase(openDatabase, USER_ID);
+
+    remainingStepCount = failingStep;
+    await expect(runPendingGuestTransfer(services, USER_ID)).rejects.toThrow();
+    await runPendingGuestTransfer(services, USER_ID);
+
+    expect(await readRows(services, USER_ID)).toEqual(guestRows);
+    expect(await readRows(services, 'guest')).toEqual([]);
+    expect([...files.contents.keys()]).toEqual([getPhotoPath(USER_ID, PHOTO_KEY)]);
+});

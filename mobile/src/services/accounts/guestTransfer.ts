@@ -1,0 +1,73 @@
+import { inArray } from 'drizzle-orm';
+
+import { type Database, getOwnerDatabase } from '@/database/database';
+import { catches, snapshots, waypoints } from '@/database/schema';
+import { GUEST_OWNER_ID } from '@/stores/sessionStore';
+
+import { deletePhoto, getPhotoPath } from '../catchPhotos';
+import type { Services } from '../types';
+import { isGuestTransferPending } from './accountStorage';
+
+/** Bounds the parameters of one statement, and the photos that exist twice at one time. */
+const BATCH_SIZE = 100;
+
+interface Transfer {
+  services: Pick<Services, 'files'>;
+  userId: string;
+  source: Database;
+  target: Database;
+}
+
+function splitIntoBatches<Row>(rows: Row[]): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, index) =>
+    rows.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
+async function copyPhoto({ services: { files }, userId }: Transfer, photoKey: string) {
+  const sourcePath = getPhotoPath(GUEST_OWNER_ID, photoKey);
+  // An interrupted transfer may have moved it already.
+  if (!files.hasFile(sourcePath)) return;
+  await files.writeBytes(getPhotoPath(userId, photoKey), await files.readBytes(sourcePath));
+}
+
+async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelect)[]) {
+  const { services, source, target } = transfer;
+  const ids = rows.map((row) => row.id);
+  const photoKeys = rows.flatMap((row) => row.photoKey ?? []);
+  const snapshotRows = await source.read((queries) =>
+    queries.select().from(snapshots).where(inArray(snapshots.catchId, ids)),
+  );
+  for (const photoKey of photoKeys) await copyPhoto(transfer, photoKey);
+  await target.write(async (transaction) => {
+    await transaction.insert(catches).values(rows).onConflictDoNothing();
+    await transaction.insert(snapshots).values(snapshotRows).onConflictDoNothing();
+  });
+  for (const photoKey of photoKeys) await deletePhoto(services, GUEST_OWNER_ID, photoKey);
+  await source.write((transaction) => transaction.delete(catches).where(inArray(catches.id, ids)));
+}
+
+async function moveWaypoints({ source, target }: Transfer, rows: (typeof waypoints.$inferSelect)[]) {
+  const ids = rows.map((row) => row.id);
+  await target.write((transaction) => transaction.insert(waypoints).values(rows).onConflictDoNothing());
+  await source.write((transaction) => transaction.delete(waypoints).where(inArray(waypoints.id, ids)));
+}
+
+/**
+ * Moves the guest's records into the account, if its sign-in claimed them. Every step can be
+ * repeated and deletes only what the account already holds, so an interruption loses nothing.
+ */
+export async function runPendingGuestTransfer(
+  services: Pick<Services, 'files' | 'openDatabase'>,
+  userId: string,
+): Promise<void> {
+  if (!(await isGuestTransferPending.read(userId))) return;
+  const source = await getOwnerDatabase(services.openDatabase, GUEST_OWNER_ID);
+  const target = await getOwnerDatabase(services.openDatabase, userId);
+  const transfer = { services, userId, source, target };
+  const catchRows = await source.read((queries) => queries.select().from(catches));
+  const waypointRows = await source.read((queries) => queries.select().from(waypoints));
+  for (const batch of splitIntoBatches(catchRows)) await moveCatches(transfer, batch);
+  for (const batch of splitIntoBatches(waypointRows)) await moveWaypoints(transfer, batch);
+  await isGuestTransferPending.remove(userId);
+}
