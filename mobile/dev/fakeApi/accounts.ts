@@ -4,7 +4,7 @@ import type { Login } from '@/services/accounts/types';
 import type { Clock } from '@/services/types';
 
 import { FakeAccount } from './FakeAccount';
-import { FakeApiError, type FakeRoutes } from './types';
+import { FakeApiError, type FakeRequest, type FakeRoutes } from './types';
 
 export type TestLoginKind = 'free' | 'free_exhausted' | 'premium';
 
@@ -152,14 +152,25 @@ export function createFakeAccounts(clock: Clock) {
     },
   };
 
+  /** The newest code that was sent to `email`. */
+  function getLoginCode(email: string): string | undefined {
+    return codesByEmail.get(email)?.code;
+  }
+
+  // The dev server's own route, which the OpenAPI file does not describe.
+  const devRoutes = {
+    '/dev/login-code': {
+      get: ({ url }: FakeRequest) => ({ code: getLoginCode(url.searchParams.get('email') ?? '') }),
+    },
+  };
+
   return {
-    routes,
+    routes: { ...routes, ...devRoutes },
     authenticate,
     createTestLogin,
     getAccount,
     revokeSessions,
-    /** The newest code that was sent to `email`. */
-    getLoginCode: (email: string) => codesByEmail.get(email)?.code,
+    getLoginCode,
   };
 }
 

@@ -1,0 +1,127 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { getButton, getText, openApp } from '../support/app';
+import { runDeveloperTool } from '../support/developerTools';
+import { API_URL } from '../support/environment';
+import { saveScreenshot } from '../support/screenshot';
+import { createEmail, requestCode } from '../support/signIn';
+
+/** Saves the screen once it shows `text`, scrolled into view. */
+async function saveState(page: Page, name: string, text: string | RegExp) {
+  await getText(page, text).first().scrollIntoViewIfNeeded();
+  await expect(getText(page, /^Done: /)).not.toBeInViewport();
+  await saveScreenshot(page, `account-${name}`);
+}
+
+async function openPaywallAfter(page: Page, toolLabel: string) {
+  await getButton(page, 'Close').click();
+  await runDeveloperTool(page, toolLabel);
+  await getButton(page, /^(Get Premium|See plans)$/).click();
+}
+
+test.describe('before any permission', () => {
+  test.use({ permissions: [] });
+
+  test('onboarding and sign-in', async ({ page, context }) => {
+    await openApp(page, { isFirstLaunch: true });
+    await saveState(page, 'onboarding', 'Creel');
+    await context.grantPermissions(['geolocation']);
+    await page.reload();
+    await saveState(page, 'onboarding-location-allowed', 'On');
+
+    await getButton(page, 'Continue with e-mail').click();
+    await saveState(page, 'sign-in', 'What’s your e-mail?');
+    await page.getByRole('textbox', { name: 'E-mail' }).fill('angler@example');
+    await getButton(page, 'Send me a code').click();
+    await saveState(page, 'sign-in-invalid', /^Enter an e-mail address/);
+
+    await requestCode(page, createEmail());
+    await page.getByLabel('Sign-in code').fill('482');
+    await saveState(page, 'code', 'Check your e-mail');
+    await page.getByLabel('Sign-in code').fill('000000');
+    await saveState(page, 'code-wrong', /^That code isn’t right/);
+    await getButton(page, 'Use a different e-mail').click();
+    await getButton(page, 'Send me a code').click();
+    await saveState(page, 'sign-in-rate-limited', /^Too many codes/);
+  });
+});
+
+test('guest', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Profile').click();
+  await saveState(page, 'profile-guest', 'Guest');
+  for (const [name, title] of Object.entries({ credits: 'Data credits', privacy: 'Privacy', terms: 'Terms' })) {
+    await getText(page, title).click();
+    await saveState(page, name, title);
+    await getButton(page, 'Back').click();
+  }
+});
+
+test('buying', async ({ page }) => {
+  await openApp(page, { login: 'free' });
+  await getButton(page, 'Profile').click();
+  await saveState(page, 'profile-free', 'Free plan');
+  await getButton(page, 'Get Premium').click();
+  await saveState(page, 'paywall', 'Start my free trial');
+  await getButton(page, 'Restore purchases').click();
+  await saveState(page, 'paywall-nothing-to-restore', 'Nothing to restore');
+
+  for (const [toolLabel, name, text] of [
+    ['Never finish', 'purchasing', 'Waiting for the store'],
+    ['Cancel purchase', 'cancelled', 'Purchase cancelled'],
+    ['Fail', 'failed', 'That didn’t work'],
+  ]) {
+    await openPaywallAfter(page, toolLabel);
+    await getButton(page, 'Start my free trial').click();
+    await saveState(page, `paywall-${name}`, text);
+  }
+
+  await openPaywallAfter(page, 'Succeed');
+  await getButton(page, 'Start my free trial').click();
+  await saveState(page, 'profile-trial', 'Annual plan');
+  await getButton(page, 'See plans').click();
+  await expect(getText(page, 'Welcome to Premium')).not.toBeInViewport();
+  await saveState(page, 'paywall-premium', 'Switch to the weekly plan');
+  await getButton(page, 'Restore purchases').click();
+  await saveState(page, 'paywall-restored', 'Purchase restored');
+  await getButton(page, 'Close').click();
+  await runDeveloperTool(page, 'Expire plan');
+  await saveState(page, 'developer-tools', 'Expire plan');
+  await saveState(page, 'profile-plan-expired', /^Premium ended/);
+});
+
+test('no identifications left, and no plans', async ({ page }) => {
+  await openApp(page, { login: 'free_exhausted' });
+  await getButton(page, 'Profile').click();
+  await getButton(page, 'Get Premium').click();
+  await saveState(page, 'paywall-none-left', 'All 3 identifications used');
+  await openPaywallAfter(page, 'Never load');
+  await saveState(page, 'paywall-loading', 'No ads');
+  await openPaywallAfter(page, 'Unreachable');
+  await saveState(page, 'paywall-error', 'Plans couldn’t load');
+  await openPaywallAfter(page, 'No plans');
+  await saveState(page, 'paywall-unavailable', 'Plans are unavailable');
+});
+
+test('leaving an account', async ({ page, request }) => {
+  await page.route('**/account', (route) => route.abort());
+  const { token } = (await openApp(page, { login: 'premium' }))!;
+  await getButton(page, 'Profile').click();
+  await saveState(page, 'profile-offline', 'Your plan couldn’t load');
+  await getButton(page, 'Delete account').click();
+  await saveState(page, 'delete', 'Delete your account?');
+  await getButton(page, 'Delete everything').click();
+  await saveState(page, 'delete-failed', 'That didn’t work');
+  await getButton(page, 'Cancel').click();
+
+  await page.unroute('**/account');
+  await getButton(page, 'Try again').click();
+  await saveState(page, 'profile-premium', 'Annual plan');
+  await getButton(page, 'Sign out').click();
+  await saveState(page, 'sign-out', 'Sign out?');
+
+  await request.post(`${API_URL}/auth/sign-out`, { headers: { Authorization: `Bearer ${token}` } });
+  await page.reload();
+  await getButton(page, 'Profile').click();
+  await saveState(page, 'profile-session-expired', 'Your session has expired');
+});
