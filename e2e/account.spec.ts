@@ -5,7 +5,9 @@ import { runDeveloperTool } from './support/developerTools';
 import { API_URL } from './support/environment';
 import { signInByEmail } from './support/signIn';
 
-test('acceptance check 11: buying the annual plan removes ads, unlocks Stats and gives 25', async ({ page }) => {
+test('acceptance check 11: buying the annual plan removes ads, unlocks Stats and gives 25', async ({
+  page,
+}) => {
   await openApp(page, { login: 'free' });
   await getButton(page, 'Profile').click();
   await getButton(page, 'Get Premium').click();
@@ -46,7 +48,9 @@ test('deleting the account revokes its session and clears the phone', async ({ p
   await getButton(page, 'Delete everything').click();
 
   await expect(getText(page, 'Account deleted')).toBeVisible();
-  const response = await request.get(`${API_URL}/account`, { headers: { Authorization: `Bearer ${token}` } });
+  const response = await request.get(`${API_URL}/account`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
   expect(response.status()).toBe(401);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(userId);
 });

@@ -30,7 +30,9 @@ function createTrialReceipt(startDayOffset: number): string {
 }
 
 async function getLoginCode({ transport }: Backend, email: string): Promise<string> {
-  const request = new Request(`${transport.baseUrl}/dev/login-code?${new URLSearchParams({ email })}`);
+  const request = new Request(
+    `${transport.baseUrl}/dev/login-code?${new URLSearchParams({ email })}`,
+  );
   const response = await transport.fetch(request, { signal: AbortSignal.timeout(10_000) });
   return (await response.json()).code;
 }
@@ -63,7 +65,9 @@ testContract('five wrong codes lock the right one', async (backend) => {
     await expect(verifyLoginCode(api, email, '0')).rejects.toMatchObject({ code: 'code_wrong' });
   }
 
-  await expect(verifyLoginCode(api, email, code)).rejects.toMatchObject({ code: 'too_many_attempts' });
+  await expect(verifyLoginCode(api, email, code)).rejects.toMatchObject({
+    code: 'too_many_attempts',
+  });
 });
 
 testContract('an immediate second code is refused with the time to wait', async (backend) => {
@@ -113,7 +117,9 @@ testContract('a second trial is refused', async (backend) => {
   const api = await createClient(backend, 'free');
   await submitReceipt(api, createTrialReceipt(-8));
 
-  await expect(submitReceipt(api, createTrialReceipt(0))).rejects.toMatchObject({ code: 'trial_used' });
+  await expect(submitReceipt(api, createTrialReceipt(0))).rejects.toMatchObject({
+    code: 'trial_used',
+  });
 });
 
 testContract('a malformed receipt is refused', async (backend) => {

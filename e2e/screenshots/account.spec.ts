@@ -50,7 +50,11 @@ test('guest', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Profile').click();
   await saveState(page, 'profile-guest', 'Guest');
-  for (const [name, title] of Object.entries({ credits: 'Data credits', privacy: 'Privacy', terms: 'Terms' })) {
+  for (const [name, title] of Object.entries({
+    credits: 'Data credits',
+    privacy: 'Privacy',
+    terms: 'Terms',
+  })) {
     await getText(page, title).click();
     await saveState(page, name, title);
     await getButton(page, 'Back').click();

@@ -8,9 +8,10 @@ import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { useServices } from '@/services/ServicesContext';
-import { saveSession, useSession } from '@/stores/sessionStore';
+import { saveSession, useOwnerId, useSession } from '@/stores/sessionStore';
 
 import type { TestLoginKind } from '../fakeApi/accounts';
+import { addSampleCatches } from '../sampleCatches/addSampleCatches';
 import { expirePlan, requestTestLogin } from './devApi';
 import type { FakeBilling, PurchaseOutcome, StoreState } from './fakeBilling';
 
@@ -42,7 +43,9 @@ function ToolGroup({ title, children }: { title: string; children: ReactNode }) 
 }
 
 export function DeveloperTools({ billing }: { billing: FakeBilling }) {
-  const { transport, secureStore } = useServices();
+  const services = useServices();
+  const { transport, secureStore } = services;
+  const ownerId = useOwnerId();
   const session = useSession();
   const queryClient = useQueryClient();
   const [isOpen, setIsOpen] = useState(false);
@@ -81,6 +84,9 @@ export function DeveloperTools({ billing }: { billing: FakeBilling }) {
         {renderTools(PURCHASE_LABELS, billing.setPurchaseOutcome)}
       </ToolGroup>
       <ToolGroup title="Store">{renderTools(STORE_LABELS, billing.setStoreState)}</ToolGroup>
+      <ToolGroup title="Log">
+        {renderTool('Load sample catches', () => addSampleCatches(services, ownerId))}
+      </ToolGroup>
       {session && (
         <ToolGroup title="This account’s plan">
           {renderTool('Stop renewal', () => billing.cancelRenewal(session.userId))}

@@ -1,4 +1,10 @@
-import { type Entitlement, formatOfferTerms, getActivePlan, getEligibleOffers, type PlanOffer } from './plans';
+import {
+  type Entitlement,
+  formatOfferTerms,
+  getActivePlan,
+  getEligibleOffers,
+  type PlanOffer,
+} from './plans';
 
 const PERIOD_END = '2027-05-18T00:00:00Z';
 const TRIAL: Entitlement = {
@@ -13,7 +19,10 @@ const ANNUAL: PlanOffer = { id: 'annual', price: '$39.99', trialDayCount: 7 };
 const WEEKLY: PlanOffer = { id: 'weekly', price: '$3.99', trialDayCount: 0 };
 
 test('a trial is an active plan', () => {
-  expect(getActivePlan(TRIAL, Date.parse(PERIOD_END) - 1)).toMatchObject({ id: 'annual', isTrial: true });
+  expect(getActivePlan(TRIAL, Date.parse(PERIOD_END) - 1)).toMatchObject({
+    id: 'annual',
+    isTrial: true,
+  });
 });
 
 test('a cached plan lapses at periodEnd', () => {

@@ -1,6 +1,11 @@
 import { formatAllowance, getRemainingCount, hasWindowEnded } from './quota';
 
-const QUOTA = { used: 1, limit: 3, windowStart: '2027-05-01T00:00:00Z', windowEnd: '2027-06-01T00:00:00Z' };
+const QUOTA = {
+  used: 1,
+  limit: 3,
+  windowStart: '2027-05-01T00:00:00Z',
+  windowEnd: '2027-06-01T00:00:00Z',
+};
 
 test('a free allowance is counted by the month', () => {
   expect(formatAllowance(QUOTA, false)).toBe('2 of 3 left this month');

@@ -61,7 +61,8 @@ function useGuestTransfer(): void {
     staleTime: Infinity,
   });
   useEffect(() => {
-    if (isError) showToast('Your guest log couldn’t be added yet. Free up some space on this phone.', 'error');
+    if (isError)
+      showToast('Your guest log couldn’t be added yet. Free up some space on this phone.', 'error');
   }, [isError]);
 }
 

@@ -72,7 +72,9 @@ test('does not take records that the guest saves after the transfer', async () =
 // Each SQL statement, file write and file deletion of one transfer is a step.
 const STEP_NUMBERS = Array.from({ length: 19 }, (_, index) => index + 1);
 
-test.each(STEP_NUMBERS)('the next run completes a transfer that failed at step %i', async (failingStep) => {
+test.each(STEP_NUMBERS)(
+  'the next run completes a transfer that failed at step %i',
+  async (failingStep) => {
     const base = createTestServices();
     let remainingStepCount = Infinity;
     function failOnce<Args extends unknown[], Result>(run: (...args: Args) => Promise<Result>) {
@@ -81,7 +83,11 @@ test.each(STEP_NUMBERS)('the next run completes a transfer that failed at step %
     }
     const openDatabase: OpenDatabase = async (name) => failOnce(await base.openDatabase(name));
     const { writeBytes, deleteFile } = base.files;
-    const files = { ...base.files, writeBytes: failOnce(writeBytes), deleteFile: failOnce(deleteFile) };
+    const files = {
+      ...base.files,
+      writeBytes: failOnce(writeBytes),
+      deleteFile: failOnce(deleteFile),
+    };
     const services = { ...base, openDatabase, files };
     await createGuestLog(services);
     const guestRows = await readRows(services, 'guest');
@@ -94,4 +100,5 @@ test.each(STEP_NUMBERS)('the next run completes a transfer that failed at step %
     expect(await readRows(services, USER_ID)).toEqual(guestRows);
     expect(await readRows(services, 'guest')).toEqual([]);
     expect([...files.contents.keys()]).toEqual([getPhotoPath(USER_ID, PHOTO_KEY)]);
-});
+  },
+);

@@ -47,10 +47,17 @@ async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelec
   await source.write((transaction) => transaction.delete(catches).where(inArray(catches.id, ids)));
 }
 
-async function moveWaypoints({ source, target }: Transfer, rows: (typeof waypoints.$inferSelect)[]) {
+async function moveWaypoints(
+  { source, target }: Transfer,
+  rows: (typeof waypoints.$inferSelect)[],
+) {
   const ids = rows.map((row) => row.id);
-  await target.write((transaction) => transaction.insert(waypoints).values(rows).onConflictDoNothing());
-  await source.write((transaction) => transaction.delete(waypoints).where(inArray(waypoints.id, ids)));
+  await target.write((transaction) =>
+    transaction.insert(waypoints).values(rows).onConflictDoNothing(),
+  );
+  await source.write((transaction) =>
+    transaction.delete(waypoints).where(inArray(waypoints.id, ids)),
+  );
 }
 
 /**
