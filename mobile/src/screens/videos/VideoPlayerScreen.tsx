@@ -53,7 +53,7 @@ function Playback({ url, onRetry }: { url: string; onRetry: () => void }) {
         onFirstFrameRender={() => setHasFirstFrame(true)}
         style={{ width: '100%', height: '100%' }}
       />
-      {!hasFirstFrame && (
+      {!hasFirstFrame && status !== 'readyToPlay' && (
         <View className="absolute inset-0 items-center justify-center bg-black">
           <ActivityIndicator aria-label="Loading video" size="large" color={colors.white} />
         </View>
