@@ -19,6 +19,12 @@ def connect_to_cluster(url: URL) -> Connection:
     ).connect()
 
 
+def create_database(connection: Connection, name: str) -> None:
+    connection.exec_driver_sql(
+        f"CREATE DATABASE {connection.dialect.identifier_preparer.quote(name)}"
+    )
+
+
 def prepare_database(database_url: str) -> None:
     """Creates the database if it is missing, and migrates it."""
     url = parse_database_url(database_url)
@@ -27,19 +33,22 @@ def prepare_database(database_url: str) -> None:
         connection.execute(text("SELECT pg_advisory_lock(hashtext(:name))"), {"name": url.database})
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if connection.scalar(query, {"name": url.database}) is None:
-            quoted_name = connection.dialect.identifier_preparer.quote(str(url.database))
-            connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
+            create_database(connection, str(url.database))
         migrate_database(database_url)
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yields the URL of a new, migrated database in the cluster of DATABASE_URL."""
-    url = parse_database_url(DATABASE_URL).set(database=f"creel_temporary_{uuid4().hex}")
+def create_temporary_database(*, is_migrated: bool = True) -> Iterator[str]:
+    """Yields the URL of a new database in the cluster of DATABASE_URL."""
+    name = f"creel_temporary_{uuid4().hex}"
+    url = parse_database_url(DATABASE_URL).set(database=name)
     database_url = url.render_as_string(hide_password=False)
+    with connect_to_cluster(url) as connection:
+        create_database(connection, name)
     try:
-        prepare_database(database_url)
+        if is_migrated:
+            migrate_database(database_url)
         yield database_url
     finally:
         with connect_to_cluster(url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {url.database} WITH (FORCE)")
+            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")

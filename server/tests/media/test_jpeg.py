@@ -1,3 +1,4 @@
+from contextlib import suppress
 from io import BytesIO
 
 import pytest
@@ -5,8 +6,9 @@ from hypothesis import given
 from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageOps
 
-from creel.classifier.errors import InvalidPhotoError
+from creel.classifier.errors import PHOTO_ERRORS, InvalidPhotoError
 from creel.media.jpeg import strip_metadata
+from creel.media.service import sanitize_photo
 from dev.records import create_photo
 
 
@@ -56,3 +58,14 @@ def test_excessive_segment_count_is_refused():
 
     with pytest.raises(InvalidPhotoError, match="segments"):
         strip_metadata(photo[:2] + b"\xff\xfe\x00\x02" * 1000 + photo[2:])
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@given(st.dictionaries(st.integers(2, 800), st.integers(0, 255), max_size=4))
+def test_corrupt_photo_is_refused_or_stays_decodable(bytes_by_offset):
+    photo = bytearray(create_photo(exif=build_exif(6)))
+    for offset, value in bytes_by_offset.items():
+        photo[offset] = value
+
+    with suppress(*PHOTO_ERRORS):
+        assert Image.open(BytesIO(sanitize_photo(bytes(photo)))).format == "JPEG"

@@ -13,6 +13,12 @@ Privacy = Literal["exact", "approximate", "hidden"]
 DeletableKind = Literal["catch", "waypoint"]
 
 
+def create_revision_index() -> Index:
+    # The predicate holds for every row. It keeps the planner from using this index for a lookup by
+    # id, which it does for a log that is newer than the table statistics, scanning the whole log.
+    return Index(None, "user_id", "revision", postgresql_where=text("revision IS NOT NULL"))
+
+
 class SyncedRow(UserOwned):
     __abstract__ = True
 
@@ -22,7 +28,7 @@ class SyncedRow(UserOwned):
 
 class Catch(SyncedRow):
     __tablename__ = "catches"
-    __table_args__ = (Index(None, "user_id", "revision"), Index(None, "photo_key"))
+    __table_args__ = (create_revision_index(), Index(None, "photo_key"))
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     species_id: Mapped[str | None]
@@ -50,7 +56,7 @@ class Snapshot(SyncedRow):
         ForeignKeyConstraint(
             ["user_id", "catch_id"], [Catch.user_id, Catch.id], ondelete="CASCADE"
         ),
-        Index(None, "user_id", "revision"),
+        create_revision_index(),
         Index(None, "user_id", postgresql_where=text("status = 'pending'")),
     )
 
@@ -71,7 +77,7 @@ class Snapshot(SyncedRow):
 
 class Waypoint(SyncedRow):
     __tablename__ = "waypoints"
-    __table_args__ = (Index(None, "user_id", "revision"),)
+    __table_args__ = (create_revision_index(),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     name: Mapped[str]
@@ -84,7 +90,7 @@ class Waypoint(SyncedRow):
 
 class Tombstone(SyncedRow):
     __tablename__ = "tombstones"
-    __table_args__ = (Index(None, "user_id", "revision"),)
+    __table_args__ = (create_revision_index(),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     kind: Mapped[DeletableKind] = mapped_column(primary_key=True)

@@ -3,6 +3,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from pydantic_core import to_json
+from sqlalchemy import JSON, cast, func, literal, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -10,6 +12,20 @@ from creel.auth.models import User
 from creel.logbook.models import SyncedRow
 from creel.logbook.records import Record, normalize_timestamp
 from creel.notifications import notify_devices
+
+
+def upsert_rows(session: Session, model: type[SyncedRow], rows: list[dict[str, Any]]) -> None:
+    """Sends `rows` as one JSON parameter, which is several times faster than a statement a row."""
+    column_names = model.__table__.columns.keys()
+    source = func.json_populate_recordset(
+        literal_column(f"NULL::{model.__tablename__}"), cast(literal(to_json(rows).decode()), JSON)
+    ).table_valued(*column_names)
+    statement = insert(model).from_select(column_names, select(source))
+    session.execute(
+        statement.on_conflict_do_update(
+            index_elements=model.__table__.primary_key, set_=dict(statement.excluded)
+        )
+    )
 
 
 class LogbookWriter:
@@ -37,14 +53,6 @@ class LogbookWriter:
             {**record.model_dump(), "user_id": self.user_id, "revision": revision}
             for revision, record in enumerate(records, first_revision)
         ]
-        statement = insert(model)
-        self.session.execute(
-            statement.on_conflict_do_update(
-                index_elements=model.__table__.primary_key, set_=dict(statement.excluded)
-            ),
-            rows,
-            # Without this, rows are grouped by their null columns into many statements.
-            execution_options={"render_nulls": True},
-        )
+        upsert_rows(self.session, model, rows)
         self.user.sync_revision = rows[-1]["revision"]
         notify_devices(self.session, self.user_id)

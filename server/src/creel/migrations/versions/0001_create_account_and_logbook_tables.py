@@ -85,7 +85,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_catches_photo_key"), "catches", ["photo_key"], unique=False)
     op.create_index(
-        op.f("ix_catches_user_id_revision"), "catches", ["user_id", "revision"], unique=False
+        op.f("ix_catches_user_id_revision"),
+        "catches",
+        ["user_id", "revision"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
     op.create_table(
         "identification_requests",
@@ -161,7 +165,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", "kind", name=op.f("pk_tombstones")),
     )
     op.create_index(
-        op.f("ix_tombstones_user_id_revision"), "tombstones", ["user_id", "revision"], unique=False
+        op.f("ix_tombstones_user_id_revision"),
+        "tombstones",
+        ["user_id", "revision"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
     op.create_table(
         "waypoints",
@@ -180,7 +188,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_waypoints")),
     )
     op.create_index(
-        op.f("ix_waypoints_user_id_revision"), "waypoints", ["user_id", "revision"], unique=False
+        op.f("ix_waypoints_user_id_revision"),
+        "waypoints",
+        ["user_id", "revision"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
     op.create_table(
         "snapshots",
@@ -218,7 +230,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
-        op.f("ix_snapshots_user_id_revision"), "snapshots", ["user_id", "revision"], unique=False
+        op.f("ix_snapshots_user_id_revision"),
+        "snapshots",
+        ["user_id", "revision"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
 
 
