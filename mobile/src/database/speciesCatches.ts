@@ -6,7 +6,7 @@ import { countCatches, listCatchesBySpecies } from './catchQueries';
 import type { Database } from './database';
 import { catches } from './schema';
 
-const RECENT_CATCH_COUNT = 4;
+const RECENT_CATCH_COUNT = 2;
 
 export interface SpeciesCatches {
   totalCount: number;

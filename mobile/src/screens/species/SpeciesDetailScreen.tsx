@@ -9,17 +9,24 @@ import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { getSpeciesCatches } from '@/database/speciesCatches';
+import { useLiveQuery } from '@/database/useLiveQuery';
 import { WATER_LABELS } from '@/domain/species';
 import type { ScreenProps } from '@/navigation/routes';
 import { getSpecies } from '@/services/speciesLibrary';
 
 import { LookAlikes } from './LookAlikes';
+import { MyCatches } from './MyCatches';
 import { SizeCard } from './SizeCard';
 import { SpeciesFacts } from './SpeciesFacts';
 import { SpeciesHero } from './SpeciesHero';
 
 export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesDetail'>) {
-  const species = getSpecies(route.params.speciesId);
+  const { speciesId } = route.params;
+  const species = getSpecies(speciesId);
+  const { data: catches, isError } = useLiveQuery(['speciesCatches', speciesId], (database) =>
+    getSpeciesCatches(database, speciesId),
+  );
 
   // A newer server or a synced catch can name a species that this release does not have.
   if (!species) {
@@ -58,7 +65,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
           <Pill label={WATER_LABELS[species.water]} tint="teal" />
         </View>
         <FadeIn>
-          <SizeCard species={species} bestLengthCm={null} />
+          <SizeCard species={species} bestLengthCm={catches?.bestLengthCm ?? null} />
         </FadeIn>
         <Text>{species.description}</Text>
         {species.warning !== null && (
@@ -77,6 +84,8 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
             onSelect={({ id }) => navigation.push('SpeciesDetail', { speciesId: id })}
           />
         </FadeIn>
+        {catches && <MyCatches species={species} catches={catches} />}
+        {isError && <Notice tone="error" title="Your catches could not be loaded" />}
         <FadeIn index={2}>
           <SpeciesFacts species={species} />
         </FadeIn>

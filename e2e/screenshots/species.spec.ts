@@ -1,0 +1,45 @@
+import { expect, test } from '@playwright/test';
+
+import { getButton, getText, openApp } from '../support/app';
+import { loadSampleCatches } from '../support/sampleCatches';
+import { saveScreenshot } from '../support/screenshot';
+import { openSpecies, openSpeciesLibrary, searchSpecies } from '../support/species';
+
+test('species search', async ({ page }) => {
+  await openApp(page);
+  await openSpeciesLibrary(page);
+  await saveScreenshot(page, 'species-search');
+
+  await searchSpecies(page, 'dorado');
+  await saveScreenshot(page, 'species-search-other-names');
+
+  await searchSpecies(page, 'kraken');
+  await expect(getText(page, 'No species found')).toBeVisible();
+  await saveScreenshot(page, 'species-search-empty');
+});
+
+test('species detail with catches', async ({ page }) => {
+  await openApp(page, { units: 'metric' });
+  await loadSampleCatches(page);
+  await openSpeciesLibrary(page);
+  await openSpecies(page, 'Largemouth bass');
+  await expect(getText(page, /^Your best/)).toBeVisible();
+  await saveScreenshot(page, 'species-detail');
+
+  await getText(page, 'Family').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'species-detail-scrolled');
+});
+
+test('species detail with notices and a long name', async ({ page }) => {
+  await openApp(page, { units: 'imperial' });
+  await openSpeciesLibrary(page);
+  await openSpecies(page, 'Narrow-barred Spanish mackerel');
+  await saveScreenshot(page, 'species-detail-warning');
+
+  await getText(page, 'Family').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'species-detail-no-catches');
+
+  await getButton(page, 'Back').click();
+  await openSpecies(page, 'Blue parrotfish');
+  await saveScreenshot(page, 'species-detail-unrecognised');
+});

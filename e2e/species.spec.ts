@@ -1,0 +1,28 @@
+import { expect, test } from '@playwright/test';
+
+import { getButton, getText, openApp } from './support/app';
+import { openSpeciesLibrary, searchSpecies } from './support/species';
+
+test('a guest finds a species by another name and reads about it offline', async ({ page }) => {
+  await openApp(page, { units: 'metric' });
+  await openSpeciesLibrary(page);
+  await page.context().setOffline(true);
+
+  await searchSpecies(page, 'Walleyed-Pike');
+  await getButton(page, 'Walleye').click();
+
+  await expect(getText(page, 'Sander vitreus')).toBeVisible();
+  await expect(getText(page, /^\d+–\d+ cm$/)).toBeVisible();
+});
+
+test('a new search shows its best match after the list was scrolled', async ({ page }) => {
+  await openApp(page);
+  await openSpeciesLibrary(page);
+  await getButton(page, 'Bluegill').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(getButton(page, 'Bluegill')).not.toBeInViewport();
+
+  await searchSpecies(page, 'snapper');
+
+  await expect(getButton(page, 'Red snapper')).toBeInViewport();
+});

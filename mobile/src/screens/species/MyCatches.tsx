@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card, SectionTitle } from '@/components/Card';
+import { CatchThumbnail } from '@/components/catch/CatchThumbnail';
+import { Text } from '@/components/Text';
+import type { SpeciesCatches } from '@/database/speciesCatches';
+import type { Catch } from '@/domain/catch';
+import { formatDate, toLocalTime } from '@/domain/dateTime';
+import type { Species } from '@/domain/species';
+import { formatQuantity, formatWeight, type UnitSystem } from '@/domain/units';
+import { useNow } from '@/hooks/useNow';
+import { useUnits } from '@/hooks/useUnits';
+
+interface MyCatchesProps {
+  species: Species;
+  catches: SpeciesCatches;
+}
+
+export function MyCatches({ species, catches: { totalCount, recentCatches } }: MyCatchesProps) {
+  const navigation = useNavigation();
+  const openLog = () =>
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Log', params: { query: species.commonName } },
+      { pop: true },
+    );
+  return (
+    <View className="gap-2">
+      <SectionTitle title="My catches">
+        {totalCount > recentCatches.length && (
+          <Button
+            variant="link"
+            label={`See all ${totalCount}`}
+            onPress={openLog}
+            className="-my-2 -mr-3"
+          />
+        )}
+      </SectionTitle>
+      {totalCount === 0 ? (
+        <Text color="secondary">You have not logged this species yet.</Text>
+      ) : (
+        <View className="flex-row flex-wrap gap-2">
+          {recentCatches.map((record) => (
+            <CatchTile
+              key={record.id}
+              record={record}
+              onPress={() => navigation.navigate('CatchDetail', { catchId: record.id })}
+            />
+          ))}
+        </View>
+      )}
+      <Button
+        variant="tinted"
+        icon="add-circle"
+        label="Log a catch"
+        isCompact
+        onPress={() => navigation.navigate('CatchEditor', { speciesId: species.id })}
+      />
+    </View>
+  );
+}
+
+function CatchTile({ record, onPress }: { record: Catch; onPress: () => void }) {
+  const size = formatSize(record, useUnits());
+  const currentYear = toLocalTime(useNow()).year;
+  const date = formatDate(toLocalTime(record.caughtAt, record.timeZone), currentYear);
+  return (
+    <Card
+      label={`${size}, ${date}`}
+      onPress={onPress}
+      className="min-w-[160px] flex-1 flex-row items-center gap-2.5 p-2"
+    >
+      <CatchThumbnail record={record} width={72} height={60} />
+      <View className="flex-1">
+        <Text variant="rowTitle">{size}</Text>
+        <Text variant="caption">{date}</Text>
+      </View>
+    </Card>
+  );
+}
+
+function formatSize({ lengthCm, weightKg }: Catch, units: UnitSystem): string {
+  if (lengthCm !== null) return formatQuantity('length', lengthCm, units);
+  return weightKg === null ? 'No size' : formatWeight(weightKg, units);
+}
