@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { getButton, getDatasetPhoto, getText, openApp, openTab, pickPhoto } from './support/app';
 import { chooseSpecies, openNewCatch, saveCatch } from './support/catchEditor';
+import { openMap } from './support/map';
 import { loadSampleCatches } from './support/sampleCatches';
 
 async function enterBass(page: Page, lengthCm: string) {
@@ -22,6 +23,8 @@ test('acceptance check 5: a saved catch is listed, pinned and has weather', asyn
   await expect(getText(page, /^\d+ kph$/)).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^Largemouth bass, .*42 cm, worm/)).toBeVisible();
+  await openMap(page);
+  await expect(getButton(page, 'Catch')).toBeVisible();
 });
 
 test('acceptance check 6: an offline catch gets its weather on reconnect', async ({
@@ -53,11 +56,18 @@ test('acceptance check 7: a length of 600 cm is refused', async ({ page }) => {
 test('acceptance check 12: a deleted catch leaves the list, map and Stats', async ({ page }) => {
   await enterBass(page, '42');
   await saveCatch(page);
+  await getButton(page, 'Back').click();
+  await openMap(page);
+  await expect(getButton(page, 'Catch')).toBeVisible();
+  await openTab(page, 'Log');
+  await getButton(page, /^Largemouth bass,/).click();
 
   await getButton(page, 'Delete catch').click();
   await getButton(page, 'Delete').click();
 
   await expect(getText(page, 'No catches yet')).toBeVisible();
+  await openMap(page);
+  await expect(getButton(page, 'Catch')).toBeHidden();
 });
 
 test('a photo survives an edit of the bait and a restart', async ({ page }) => {

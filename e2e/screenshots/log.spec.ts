@@ -67,6 +67,8 @@ test('a catch with a photo', async ({ page, context }) => {
   await context.setOffline(true);
   await saveCatch(page);
   await saveScreenshot(page, 'log-detail-pending');
+  await getButton(page, 'Back').click();
+  await saveScreenshot(page, 'log-list-offline');
 });
 
 test('editor states', async ({ page }) => {

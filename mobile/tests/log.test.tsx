@@ -242,6 +242,56 @@ describe('editor', () => {
   });
 });
 
+describe('from Identify', () => {
+  async function openIdentifyWithPhoto(options: Parameters<typeof renderApp>[0] = {}) {
+    const services = await renderApp({ login: 'free', ...options });
+    await openTab('Identify');
+    await pressButton('Gallery');
+    return services;
+  }
+
+  test('a match is saved with its species and photo in two taps', async () => {
+    await openIdentifyWithPhoto();
+    await pressButton('Identify');
+
+    await pressButton('Log this catch');
+    await screen.findByDisplayValue('32.7712, -79.8946');
+    await saveCatch();
+
+    expect(await screen.findByLabelText('Photo of Largemouth bass')).toBeOnTheScreen();
+  });
+
+  test('Back from the saved catch returns to the tabs', async () => {
+    await openIdentifyWithPhoto();
+    await pressButton('Identify');
+    await pressButton('Log this catch');
+    await screen.findByDisplayValue('32.7712, -79.8946');
+    await saveCatch();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Identify' })).toBeOnTheScreen();
+  });
+
+  test('a catch logged offline is identified later without a second catch', async () => {
+    const services = await openIdentifyWithPhoto({ isOnline: false });
+    await pressButton('Log now, identify later');
+    await screen.findByDisplayValue('32.7712, -79.8946');
+    await saveCatch();
+    act(() => services.network.setOnline(true));
+
+    await pressButton('Identify this fish');
+    await pressButton('Identify');
+    await pressButton(/^(Log this catch|Use this species|Save to .*|Update .*)$/);
+    await saveCatch();
+
+    await screen.findByLabelText('Photo of Largemouth bass');
+    await pressButton('Back');
+    await openTab('Log');
+    expect(await screen.findAllByText('1 catch')).toHaveLength(2);
+  });
+});
+
 describe('list', () => {
   test('a typed species without a photo has a placeholder in detail and list', async () => {
     await openNewCatch();

@@ -37,6 +37,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX catches_by_bait ON catches (bait, caught_at)',
     'CREATE INDEX catches_shifted_by_lat ON catches (lat) WHERE approximate_lat IS NOT NULL',
     'CREATE INDEX catches_by_sync_state ON catches (sync_state)',
+    `CREATE INDEX catches_with_unsent_photo ON catches (caught_at)
+      WHERE photo_key IS NOT uploaded_photo_key AND photo_key IS NOT NULL`,
     `CREATE TABLE snapshots (
       catch_id TEXT PRIMARY KEY NOT NULL REFERENCES catches (id) ON DELETE CASCADE,
       caught_at INTEGER NOT NULL,

@@ -2,29 +2,46 @@ import { useQuery } from '@tanstack/react-query';
 
 import { createThumbnail, getPhotoPath, type PhotoSize } from '@/services/catchPhotos';
 import { useServices } from '@/services/ServicesContext';
-import { useOwnerId } from '@/stores/sessionStore';
+import { downloadPhoto } from '@/services/sync/photoTransfer';
+import { useOwnerId, useSession } from '@/stores/sessionStore';
 
-/** The URI of a catch's photo; null while there is no file. A thumbnail is made on first use. */
+import { useApi } from './useApi';
+
+/** The phone that took a photo may still be uploading it. */
+const RETRY_INTERVAL_MS = 15_000;
+
+/**
+ * The URI of a catch's photo; null while this phone has no file for it. A photo from another
+ * phone is downloaded, and a thumbnail is made, on first use.
+ */
 export function useCatchPhoto(photoKey: string | null, size: PhotoSize): string | null {
   const services = useServices();
+  const api = useApi();
   const ownerId = useOwnerId();
+  const session = useSession();
+  const canDownload = session !== null && !session.isExpired;
+  const { files } = services;
 
   function findStoredUri(key: string): string | undefined {
     const path = getPhotoPath(ownerId, key, size);
-    return services.files.hasFile(path) ? services.files.getUri(path) : undefined;
+    return files.hasFile(path) ? files.getUri(path) : undefined;
   }
 
-  async function loadUri(key: string): Promise<string> {
+  async function loadUri(key: string): Promise<string | null> {
+    if (!files.hasFile(getPhotoPath(ownerId, key))) {
+      if (!canDownload) return null;
+      await downloadPhoto({ api, files, ownerId }, key);
+    }
     if (size === 'thumbnail') await createThumbnail(services, ownerId, key);
-    const uri = findStoredUri(key);
-    if (uri === undefined) throw new Error(`No file for photoKey "${key}".`);
-    return uri;
+    return files.getUri(getPhotoPath(ownerId, key, size));
   }
 
   const { data: uri } = useQuery({
-    queryKey: ['catchPhoto', photoKey, size],
+    queryKey: ['catchPhoto', photoKey, size, canDownload],
     queryFn: () => (photoKey === null ? null : loadUri(photoKey)),
     initialData: () => (photoKey === null ? null : findStoredUri(photoKey)),
+    retry: 3,
+    refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
     staleTime: Infinity,
     gcTime: 0,
   });

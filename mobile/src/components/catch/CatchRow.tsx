@@ -26,7 +26,15 @@ export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowPr
     lengthCm === null ? null : formatQuantity('length', lengthCm, units),
     weightKg === null ? null : formatWeight(weightKg, units),
   ].filter((size) => size !== null);
-  const label = [name, time, ...sizes, bait, isPersonalBest && 'personal best'].filter(Boolean);
+  const isRejected = record.rejectionCode !== null;
+  const label = [
+    name,
+    time,
+    ...sizes,
+    bait,
+    isPersonalBest && 'personal best',
+    isRejected && 'not synced',
+  ].filter(Boolean);
 
   return (
     <Card
@@ -60,6 +68,11 @@ export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowPr
                 <Pill size="small" tint="amber" icon="trophy" label="Best" />
               </View>
             )}
+          </View>
+        )}
+        {isRejected && (
+          <View className="flex-row">
+            <Pill size="small" tint="amber" icon="cloud-offline" label="Not synced" />
           </View>
         )}
       </View>

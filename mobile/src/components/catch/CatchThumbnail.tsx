@@ -22,7 +22,7 @@ export function CatchThumbnail({ record, width = 84, height = 68 }: CatchThumbna
     <Image
       source={{ uri }}
       recyclingKey={record.photoKey}
-      alt=""
+      accessibilityLabel=""
       style={{ width, height, borderRadius: 12, backgroundColor: colors.tileEnd }}
     />
   );

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SectionTitle } from '@/components/Card';
 import { CatchRow } from '@/components/catch/CatchRow';
 import { ScreenBody } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
+import { colors } from '@/constants/theme';
 import { formatMonth } from '@/domain/catchTime';
 import { usePersonalBests } from '@/hooks/useCatches';
 import { useNow } from '@/hooks/useNow';
+import { useSync } from '@/hooks/useSync';
 
 import { formatCatchCount, type LogItem } from './logItems';
 import { EmptyLog, NoSearchResults, ReadError } from './LogStates';
@@ -29,6 +33,16 @@ export function LogList({ query, onClearSearch }: LogListProps) {
   const listRef = useRef<FlashListRef<LogItem>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
+  const refresh = useMutation({ mutationFn: useSync().requestSync });
+  const refreshControl = (
+    <RefreshControl
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+      colors={[colors.primary]}
+      tintColor={colors.primary}
+    />
+  );
+
   function addCatch() {
     navigation.navigate('CatchEditor');
   }
@@ -41,7 +55,7 @@ export function LogList({ query, onClearSearch }: LogListProps) {
   function renderItem({ item, index }: { item: LogItem; index: number }) {
     if (item.type === 'month') {
       return (
-        <View className="pb-2.5 pl-1 pt-3">
+        <View className="pb-2.5 pl-1 pt-2">
           <SectionTitle
             title={formatMonth(item.monthIndex, now)}
             detail={formatCatchCount(item.catchCount)}
@@ -73,7 +87,7 @@ export function LogList({ query, onClearSearch }: LogListProps) {
   }
   if (log.data.length === 0) {
     return query === '' ? (
-      <EmptyLog onAdd={addCatch} />
+      <EmptyLog refreshControl={refreshControl} onAdd={addCatch} />
     ) : (
       <NoSearchResults query={query} onClearSearch={onClearSearch} />
     );
@@ -85,13 +99,15 @@ export function LogList({ query, onClearSearch }: LogListProps) {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      ListHeaderComponent={SyncStatusLine}
+      refreshControl={refreshControl}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
       // The default would keep a newly added catch above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 8 }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { ScrollViewProps } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -7,11 +8,17 @@ import { FishIllustration } from '@/components/fish/FishIllustration';
 import { Header } from '@/components/Header';
 import { Screen, ScreenBody } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
 import { getSpecies } from '@/services/speciesLibrary';
 
-export function EmptyLog({ onAdd }: { onAdd: () => void }) {
+interface EmptyLogProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  onAdd: () => void;
+}
+
+export function EmptyLog({ refreshControl, onAdd }: EmptyLogProps) {
   return (
-    <ScreenBody>
+    <ScreenBody refreshControl={refreshControl}>
+      <SyncStatusLine />
       <EmptyState
         picture={<FishIllustration species={getSpecies('micropterus-nigricans')} width={150} />}
         title="No catches yet"

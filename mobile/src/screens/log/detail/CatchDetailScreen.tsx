@@ -4,10 +4,13 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FadeIn } from '@/components/FadeIn';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { PhotoHeader } from '@/components/PhotoHeader';
 import { Screen, useBottomPadding } from '@/components/Screen';
 import { useCatch } from '@/hooks/useCatches';
 import type { ScreenProps } from '@/navigation/routes';
+import { describeError } from '@/services/errorDescriptions';
+import { AppError } from '@/services/errors';
 
 import { CatchFallbackScreen } from '../LogStates';
 import { CatchHero } from './CatchHero';
@@ -30,6 +33,14 @@ export function CatchDetailScreen({ navigation, route }: ScreenProps<'CatchDetai
         <CatchHero record={record} />
         <View className="-mt-6 gap-2.5 px-4">
           <SummaryCard record={record} />
+          {record.rejectionCode !== null && (
+            <Notice
+              tone="caution"
+              icon="cloud-offline"
+              title="Not synced"
+              message={describeError(new AppError(record.rejectionCode)).message}
+            />
+          )}
           <FadeIn index={1}>
             <SnapshotCard record={record} />
           </FadeIn>

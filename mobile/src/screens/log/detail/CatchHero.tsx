@@ -30,7 +30,9 @@ export function CatchHero({ record }: { record: Catch }) {
         style={{ height }}
       >
         <BrandGradient />
-        <FishIllustration species={getCatchSpecies(record)} width={Math.min(width - 64, 280)} />
+        <View>
+          <FishIllustration species={getCatchSpecies(record)} width={Math.min(width - 64, 280)} />
+        </View>
       </View>
     );
   }
@@ -45,7 +47,7 @@ export function CatchHero({ record }: { record: Catch }) {
         style={{ height }}
         onPress={() => setIsEnlarged(true)}
       >
-        <Image source={{ uri }} alt={description} style={StyleSheet.absoluteFill} />
+        <Image source={{ uri }} accessibilityLabel={description} style={StyleSheet.absoluteFill} />
       </Pressable>
       <Modal
         statusBarTranslucent
@@ -56,7 +58,7 @@ export function CatchHero({ record }: { record: Catch }) {
         <View className="flex-1 bg-night px-4" style={{ paddingTop: insets.top + 4 }}>
           <Image
             source={{ uri }}
-            alt={description}
+            accessibilityLabel={description}
             contentFit="contain"
             style={StyleSheet.absoluteFill}
           />

@@ -29,6 +29,7 @@ function FactTile({ label, value }: { label: string; value: string }) {
 function CatchTitle({ record }: { record: Catch }) {
   const navigation = useNavigation();
   const formatCatchTime = useCatchTimeFormatter();
+  const isPersonalBest = usePersonalBests().data?.some(({ id }) => id === record.id);
   const species = getCatchSpecies(record);
   const content = (
     <>
@@ -38,15 +39,18 @@ function CatchTitle({ record }: { record: Catch }) {
         </Text>
         {species && <Icon name="chevron-forward" size={16} color="chevron" />}
       </View>
-      <Text color="secondary">{formatCatchTime(record)}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text color="secondary">{formatCatchTime(record)}</Text>
+        {isPersonalBest && <Pill tint="amber" icon="trophy" label="Personal best" />}
+      </View>
     </>
   );
-  if (!species) return <View className="max-w-full">{content}</View>;
+  if (!species) return <View>{content}</View>;
   return (
     <Pressable
       role="button"
       accessibilityHint="Opens the species page"
-      className="max-w-full active:opacity-70"
+      className="active:opacity-70"
       onPress={() => navigation.navigate('SpeciesDetail', { speciesId: species.id })}
     >
       {content}
@@ -56,14 +60,10 @@ function CatchTitle({ record }: { record: Catch }) {
 
 export function SummaryCard({ record }: { record: Catch }) {
   const units = useUnits();
-  const isPersonalBest = usePersonalBests().data?.some(({ id }) => id === record.id);
   const { lengthCm, weightKg, bait, notes } = record;
   return (
     <Card shadow="overPhoto" className="gap-2.5 px-4 py-3.5">
-      <View className="flex-row flex-wrap items-start justify-between gap-2">
-        <CatchTitle record={record} />
-        {isPersonalBest && <Pill tint="amber" icon="trophy" label="Personal best" />}
-      </View>
+      <CatchTitle record={record} />
       {[lengthCm, weightKg, bait].some((value) => value !== null) && (
         <View className="flex-row flex-wrap gap-2">
           {lengthCm !== null && (

@@ -12,7 +12,7 @@ import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
 import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { Screen, useBottomPadding } from '@/components/Screen';
-import { TextField } from '@/components/TextField';
+import { FieldError, TextField } from '@/components/TextField';
 import type { Catch } from '@/domain/catch';
 import type { CatchFormValues } from '@/domain/catchForm';
 import { describeError } from '@/services/errorDescriptions';
@@ -49,7 +49,7 @@ function NotesField({ form }: CatchFormProps) {
   );
 }
 
-/** Top to bottom, each with the form values that it shows. */
+/** Top to bottom, each with the names of its form values, which the error summary shows as they are. */
 const SECTIONS = [
   { Section: PhotoField, names: ['photo'] },
   { Section: SpeciesField, names: ['species'] },
@@ -69,15 +69,16 @@ interface CatchEditorProps {
 
 export function CatchEditor({ original, params }: CatchEditorProps) {
   const form = useCatchForm(original, params);
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const invalidNames = SECTIONS.flatMap(({ names }) => names).filter((name) => name in errors);
   const saving = useSaveCatch(original);
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsetsRef = useRef<number[]>([]);
 
-  function scrollToFirstError(errors: FieldErrors<CatchFormValues>) {
-    const index = SECTIONS.findIndex(({ names }) => names.some((name) => name in errors));
+  function scrollToFirstError(newErrors: FieldErrors<CatchFormValues>) {
+    const index = SECTIONS.findIndex(({ names }) => names.some((name) => name in newErrors));
     scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current[index] - GAP });
   }
 
@@ -108,10 +109,13 @@ export function CatchEditor({ original, params }: CatchEditorProps) {
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottomPadding - 12 }}>
         <View
-          className="gap-3 border-t border-divider bg-white px-4 pt-3"
+          className="gap-2 border-t border-divider bg-white px-4 pt-3"
           style={{ paddingBottom: bottomPadding }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
+          {invalidNames.length > 0 && (
+            <FieldError message={`Not saved yet. Check the ${invalidNames.join(', ')}.`} />
+          )}
           {saving.isError && (
             <Notice tone="error" title="Not saved" message={describeError(saving.error).message} />
           )}

@@ -65,7 +65,11 @@ export function PhotoField({ form }: CatchFormProps) {
       ) : (
         <View className="h-44 flex-row justify-end gap-2 overflow-hidden rounded-card bg-border p-2">
           {uri !== null && (
-            <Image source={{ uri }} alt="Photo of the catch" style={StyleSheet.absoluteFill} />
+            <Image
+              source={{ uri }}
+              accessibilityLabel="Photo of the catch"
+              style={StyleSheet.absoluteFill}
+            />
           )}
           <IconButton icon="camera" label="Retake photo" onPress={() => picking.mutate('camera')} />
           <IconButton
