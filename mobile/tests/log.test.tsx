@@ -11,6 +11,7 @@ import { HOUR_MS } from '@/domain/dateTime';
 import { createCatchFields } from './support/catchFields';
 import {
   createTestServices,
+  TEST_NOW,
   type TestServiceOptions,
   type TestServices,
 } from './support/createTestServices';
@@ -280,9 +281,10 @@ describe('from Identify', () => {
     await saveCatch();
     act(() => services.network.setOnline(true));
 
+    services.clock.setNow(TEST_NOW + HOUR_MS);
     await pressButton('Identify this fish');
     await pressButton('Identify');
-    await pressButton(/^(Log this catch|Use this species|Save to .*|Update .*)$/);
+    await pressButton('Use this species');
     await saveCatch();
 
     await screen.findByLabelText('Photo of Largemouth bass');
