@@ -47,7 +47,8 @@ export async function restartApp(services: TestServices) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  // Finding and pressing in one step leaves no gap in which the button could be remounted.
+  await waitFor(() => fireEvent.press(screen.getByRole('button', { name, disabled: false })));
 }
 
 export async function openTab(name: string) {
