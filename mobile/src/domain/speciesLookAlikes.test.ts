@@ -13,19 +13,29 @@ function createSpecies(id, overrides = {}) {
   };
 }
 
+const CICHLID = createSpecies('cichlid', { scientificName: 'Cichla a', family: 'Cichlidae' });
+
 function findIds(species, others) {
   return findLookAlikes(species, [species, ...others]).map(({ id }) => id);
 }
 
-it('lists confusions in their order before relatives, each once', () => {
-  const species = createSpecies('subject', { confusedIds: ['cichlid', 'second'] });
-  const others = [
-    createSpecies('first'),
-    createSpecies('second'),
-    createSpecies('cichlid', { family: 'Cichlidae' }),
-  ];
+it('lists confused relatives in their order before other relatives, each once', () => {
+  const species = createSpecies('subject', { confusedIds: ['third', 'second'] });
+  const others = ['first', 'second', 'third'].map((id) => createSpecies(id));
 
-  expect(findIds(species, others)).toEqual(['cichlid', 'second', 'first']);
+  expect(findIds(species, others)).toEqual(['third', 'second', 'first']);
+});
+
+it('ranks a member of the genus above a confusion from another family', () => {
+  const species = createSpecies('subject', { confusedIds: ['cichlid'] });
+
+  expect(findIds(species, [CICHLID, createSpecies('relative')])).toEqual(['relative', 'cichlid']);
+});
+
+it('leaves out a confusion that shares neither family nor region', () => {
+  const species = createSpecies('subject', { confusedIds: ['cichlid'] });
+
+  expect(findIds(species, [{ ...CICHLID, regions: ['inland-africa'] }])).toEqual([]);
 });
 
 it('leaves out a relative with another body shape', () => {

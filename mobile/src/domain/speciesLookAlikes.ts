@@ -4,31 +4,40 @@ import { comparePopularity } from './speciesPopularity';
 const MAX_LOOK_ALIKE_COUNT = 6;
 
 /**
- * Returns the classifier's confusions, then relatives of the same genus or body shape. Those from
- * the same region come first, since an angler can only mistake a fish for one that lives nearby.
+ * Region weighs most, since an angler can only mistake a fish for one that lives nearby. Taxonomy
+ * outweighs a confusion, since the classifier also confuses fish that share a photo's setting.
  */
+const WEIGHTS = { sameRegion: 3, sameGenus: 2, sameFamily: 1, confused: 2 };
+/** A confusion alone is not enough. */
+const MIN_SCORE = 3;
+
+/** Ranks the classifier's confusions together with relatives of the same genus or body shape. */
 export function findLookAlikes(species: Species, library: readonly Species[]): Species[] {
   const confused = species.confusedIds.flatMap((id) => library.filter((other) => other.id === id));
-  const relatives = library
-    .filter(
-      (other) =>
-        other.id !== species.id &&
-        other.family === species.family &&
-        (getGenus(other) === getGenus(species) ||
-          other.illustration.shape === species.illustration.shape),
-    )
-    .sort(
-      (first, second) =>
-        scoreRelative(species, second) - scoreRelative(species, first) ||
-        comparePopularity(first, second),
-    );
-  return [...new Set([...confused, ...relatives])].slice(0, MAX_LOOK_ALIKE_COUNT);
+  const relatives = library.filter((other) => isSimilarRelative(species, other));
+  return [...new Set([...confused, ...relatives.sort(comparePopularity)])]
+    .map((candidate) => ({ candidate, score: scoreCandidate(species, candidate) }))
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_LOOK_ALIKE_COUNT)
+    .map(({ candidate }) => candidate);
 }
 
-function scoreRelative(species: Species, relative: Species): number {
-  const sharesRegion = relative.regions.some((region) => species.regions.includes(region));
-  const sharesGenus = getGenus(relative) === getGenus(species);
-  return (sharesRegion ? 2 : 0) + (sharesGenus ? 1 : 0);
+function isSimilarRelative(species: Species, other: Species): boolean {
+  if (other.id === species.id || other.family !== species.family) return false;
+  return (
+    getGenus(other) === getGenus(species) || other.illustration.shape === species.illustration.shape
+  );
+}
+
+function scoreCandidate(species: Species, candidate: Species): number {
+  const sharesRegion = candidate.regions.some((region) => species.regions.includes(region));
+  return (
+    (sharesRegion ? WEIGHTS.sameRegion : 0) +
+    (getGenus(candidate) === getGenus(species) ? WEIGHTS.sameGenus : 0) +
+    (candidate.family === species.family ? WEIGHTS.sameFamily : 0) +
+    (species.confusedIds.includes(candidate.id) ? WEIGHTS.confused : 0)
+  );
 }
 
 function getGenus({ scientificName }: Species): string {

@@ -28,9 +28,9 @@ export function LookAlikes({ species, onSelect }: LookAlikesProps) {
             key={lookAlike.id}
             label={lookAlike.commonName}
             onPress={() => onSelect(lookAlike)}
-            className="min-w-[128px] max-w-[168px] items-center gap-1 p-2"
+            className="w-[140px] items-center gap-1 p-2"
           >
-            <FishIllustration species={lookAlike} width={112} />
+            <FishIllustration species={lookAlike} width={120} />
             <Text variant="label" font="label" className="text-center">
               {lookAlike.commonName}
             </Text>

@@ -19,7 +19,7 @@ export function SpeciesHero({ species }: { species: Species }) {
         <Svg width={width * 1.2} height={width * 1.2} viewBox="-200 -200 400 400" aria-hidden>
           <G fill={colors.white}>
             <Circle r={140} opacity={0.07} />
-            <Circle r={98} opacity={0.16} />
+            <Circle r={98} opacity={0.22} />
             <G fillOpacity={0.2} stroke={colors.white} strokeOpacity={0.45}>
               <Circle cx={-166} cy={-34} r={4} />
               <Circle cx={-158} cy={-54} r={6} />
