@@ -294,6 +294,23 @@ describe('from Identify', () => {
   });
 });
 
+describe('deletion', () => {
+  test('a confirmed deletion empties the log', async () => {
+    await openStoredCatch(createTestServices(), {});
+    await pressButton('Delete catch');
+    await pressButton('Delete');
+    expect(await screen.findByText('No catches yet')).toBeOnTheScreen();
+  });
+
+  test('a cancelled deletion keeps the catch', async () => {
+    const services = createTestServices();
+    await openStoredCatch(services, {});
+    await pressButton('Delete catch');
+    await pressButton('Cancel');
+    expect(await countCatches(await getGuestDatabase(services))).toBe(1);
+  });
+});
+
 describe('list', () => {
   test('a typed species without a photo has a placeholder in detail and list', async () => {
     await openNewCatch();

@@ -105,6 +105,17 @@ describe('the approximate point', () => {
     expect(neighbour.approximateLon).toBeCloseTo(record.approximateLon!, 9);
   });
 
+  test('is taken from the catch that a pin is moved onto', async () => {
+    const { context, record } = await arrangeCatch({ privacy: 'approximate' });
+    const fields = createCatchFields({ privacy: 'approximate', lat: record.lat + 0.0006 });
+    const { id } = await createCatch(context, fields);
+    await updateCatch(context, id, { lat: record.lat });
+    expect(await getCatch(context.database, id)).toMatchObject({
+      approximateLat: record.approximateLat,
+      approximateLon: record.approximateLon,
+    });
+  });
+
   test('follows a pin that was moved while hidden', async () => {
     const { context, record, readCatch } = await arrangeCatch({ privacy: 'approximate' });
     await updateCatch(context, record.id, { ...SYDNEY, privacy: 'hidden' });

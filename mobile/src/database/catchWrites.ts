@@ -26,8 +26,10 @@ async function addApproximatePoint(
   transaction: Queries,
   random: RandomSource,
   record: Catch,
+  isMoved: boolean,
 ): Promise<Catch> {
-  if (record.privacy !== 'approximate') return record;
+  const needsPoint = record.approximateLat === null ? record.privacy === 'approximate' : isMoved;
+  if (!needsPoint) return record;
   const { id, lat, lon, approximateLat, approximateLon } = catches;
   const nearbyPins = await transaction
     .selectDistinct({ lat, lon, approximateLat, approximateLon })
@@ -53,7 +55,7 @@ export function createCatch(
   fields: CatchFields,
 ): Promise<Catch> {
   return database.write(async (transaction) => {
-    const record = await addApproximatePoint(transaction, random, {
+    const created: Catch = {
       ...fields,
       id: random.createUuid(),
       timeZone: findTimeZone(fields),
@@ -63,7 +65,8 @@ export function createCatch(
       updatedAt: clock.now(),
       syncState: 'local',
       rejectionCode: null,
-    });
+    };
+    const record = await addApproximatePoint(transaction, random, created, false);
     await transaction.insert(catches).values(record);
     await resetSnapshot(transaction, record);
     return record;
@@ -81,12 +84,13 @@ export function updateCatch(
     if (!previous) throw new AppError('catch_deleted');
     const changed = { ...previous, ...changes };
     const isMoved = changed.lat !== previous.lat || changed.lon !== previous.lon;
-    const record = await addApproximatePoint(transaction, random, {
+    const updated: Catch = {
       ...changed,
       ...getSyncStatusAfterEdit(previous),
       timeZone: isMoved ? findTimeZone(changed) : previous.timeZone,
       updatedAt: getNextUpdatedAt(previous.updatedAt, clock.now()),
-    });
+    };
+    const record = await addApproximatePoint(transaction, random, updated, isMoved);
     await transaction.update(catches).set(record).where(eq(catches.id, id));
     if (!isSameSubject(previous, record)) await resetSnapshot(transaction, record);
     return previous;

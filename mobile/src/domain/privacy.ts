@@ -28,8 +28,8 @@ function isValidShift(position: Coordinates, point: Coordinates): boolean {
 }
 
 /**
- * The point to store for `pin`: the first that is 1 to 3 km away of its current point and the
- * points of `otherPins` within 50 m, nearest first; failing that, a new one.
+ * The point to store for a new or moved `pin`. It is the first candidate 1 to 3 km away: the points
+ * of `otherPins` within 50 m, nearest first, then the pin's own. Failing that, a new one is drawn.
  */
 export function chooseApproximatePoint(
   pin: ShiftedPin,
@@ -39,7 +39,7 @@ export function chooseApproximatePoint(
   const neighbours = otherPins
     .filter((other) => getDistanceKm(pin, other) <= SHARED_POINT_RADIUS_KM)
     .sort((first, second) => getDistanceKm(pin, first) - getDistanceKm(pin, second));
-  const reusablePoint = [pin, ...neighbours]
+  const reusablePoint = [...neighbours, pin]
     .map(getApproximatePoint)
     .find((point) => point !== null && isValidShift(pin, point));
   return reusablePoint ?? drawApproximatePoint(pin, getRandomFraction);

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { PhotoHeader } from '@/components/PhotoHeader';
 import { Screen, useBottomPadding } from '@/components/Screen';
+import type { Catch } from '@/domain/catch';
 import { useCatch } from '@/hooks/useCatches';
 import type { ScreenProps } from '@/navigation/routes';
 import { describeError } from '@/services/errorDescriptions';
@@ -23,8 +24,9 @@ export function CatchDetailScreen({ navigation, route }: ScreenProps<'CatchDetai
   const { catchId } = route.params;
   const result = useCatch(catchId);
   const paddingBottom = useBottomPadding();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const record = result.data;
+  const [recordToDelete, setRecordToDelete] = useState<Catch | null>(null);
+  // A catch that is deleted here stays on screen for the closing animation.
+  const record = result.data ?? recordToDelete;
 
   if (!record) return <CatchFallbackScreen result={result} />;
   return (
@@ -66,15 +68,15 @@ export function CatchDetailScreen({ navigation, route }: ScreenProps<'CatchDetai
               icon="trash-outline"
               color="error"
               label="Delete catch"
-              onPress={() => setIsConfirmingDeletion(true)}
+              onPress={() => setRecordToDelete(record)}
             />
           </>
         }
       />
       <DeleteCatchDialog
         catchId={catchId}
-        isVisible={isConfirmingDeletion}
-        onCancel={() => setIsConfirmingDeletion(false)}
+        isVisible={recordToDelete !== null}
+        onCancel={() => setRecordToDelete(null)}
         onDeleted={navigation.goBack}
       />
     </Screen>

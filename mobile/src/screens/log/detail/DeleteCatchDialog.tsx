@@ -32,7 +32,7 @@ export function DeleteCatchDialog({
   return (
     <ConfirmDialog
       isDestructive
-      isVisible={isVisible}
+      isVisible={isVisible && !deletion.isSuccess}
       title="Delete this catch?"
       message="Its photo, weather and map pin go with it. This can’t be undone."
       confirmLabel="Delete"
