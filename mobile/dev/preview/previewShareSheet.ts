@@ -1,1 +1,13 @@
-export const previewShareSheet = {};
+import { captureRef } from 'react-native-view-shot';
+
+import type { ShareSheet } from '@/services/shareSheet';
+
+/** Downloads the picture. */
+export const previewShareSheet: ShareSheet = {
+  async shareView(view) {
+    const link = document.createElement('a');
+    link.href = await captureRef(view, { format: 'png', result: 'data-uri' });
+    link.download = 'catch.png';
+    link.click();
+  },
+};

@@ -17,6 +17,7 @@ const RETRYABLE_MESSAGES: Record<string, string> = {
   store_unreachable: 'Creel can’t reach the store. Check your signal and try again.',
   activation_delayed:
     'Your purchase went through. Premium starts once Creel reaches its server; Restore purchases tries again.',
+  share_failed: 'The card couldn’t be shared. Try again.',
   server_busy: 'Creel is very busy right now. Try again in a moment.',
   database_unavailable: 'Creel’s server is having trouble. Try again in a few minutes.',
   model_unavailable: 'Identifying is unavailable right now. Try again later.',

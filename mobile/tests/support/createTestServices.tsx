@@ -9,7 +9,6 @@ import { createDevAccountServices } from '../../dev/accounts/createDevAccountSer
 import { createFakeApi, type FakeApi } from '../../dev/fakeApi/createFakeApi';
 import { PreviewMap } from '../../dev/preview/PreviewMap';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
-import { createFakeShareSheet } from './fakeShareSheet';
 import { createMemoryDatabaseOpener } from './memoryDatabase';
 import { createMemoryFileStore } from './memoryFileStore';
 
@@ -110,7 +109,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
     random: { createUuid: randomUUID, getRandomFraction: Math.random },
     openDatabase: createMemoryDatabaseOpener(),
     DateTimePicker: FakeDateTimePicker,
-    shareSheet: createFakeShareSheet(),
+    shareSheet: { shareView: jest.fn(async () => {}) },
     Map: PreviewMap,
   } satisfies Services & { api: FakeApi };
 }

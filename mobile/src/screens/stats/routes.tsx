@@ -1,3 +1,19 @@
-export type StatsRoutes = { Stats: undefined; ShareCatch: { catchId: string } };
+import { Stack } from '@/navigation/navigators';
 
-export const statsScreens = null;
+import { PersonalBestsScreen } from './PersonalBestsScreen';
+import { ShareCatchScreen } from './share/ShareCatchScreen';
+import { StatsScreen } from './StatsScreen';
+
+export type StatsRoutes = {
+  Stats: undefined;
+  PersonalBests: undefined;
+  ShareCatch: { catchId: string };
+};
+
+export const statsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Stats" component={StatsScreen} />
+    <Stack.Screen name="PersonalBests" component={PersonalBestsScreen} />
+    <Stack.Screen name="ShareCatch" component={ShareCatchScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,32 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+import { CatchRow } from '@/components/catch/CatchRow';
+import { Header } from '@/components/Header';
+import { Screen, useBottomPadding } from '@/components/Screen';
+import { usePersonalBests } from '@/hooks/useCatches';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function PersonalBestsScreen({ navigation }: ScreenProps<'PersonalBests'>) {
+  const { data: bests } = usePersonalBests();
+  const paddingBottom = useBottomPadding();
+  return (
+    <Screen>
+      <Header title="Personal bests" />
+      <FlashList
+        data={bests}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={{ paddingTop: 16, paddingBottom }}
+        renderItem={({ item }) => (
+          <View className="px-4 pb-2.5">
+            <CatchRow
+              record={item}
+              isPersonalBest
+              onPress={() => navigation.navigate('CatchDetail', { catchId: item.id })}
+            />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}

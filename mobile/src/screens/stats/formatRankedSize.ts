@@ -1,0 +1,7 @@
+import type { CatchSize } from '@/domain/catch';
+import { formatQuantity, formatWeight, type UnitSystem } from '@/domain/units';
+
+/** The measurement by which a catch is ranked: its weight, else its length. */
+export function formatRankedSize({ weightKg, lengthCm }: CatchSize, units: UnitSystem): string {
+  return weightKg ? formatWeight(weightKg, units) : formatQuantity('length', lengthCm ?? 0, units);
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DetailRow } from '@/components/DetailRow';
+import { Header } from '@/components/Header';
+import { Notice } from '@/components/Notice';
+import { Screen, ScreenBody, useBottomPadding } from '@/components/Screen';
+import { showToast } from '@/components/Toast';
+import type { Catch } from '@/domain/catch';
+import { getShareCardContent, type ShareCardContent } from '@/domain/shareCard';
+import { useIsPremium } from '@/hooks/useAccount';
+import { useCatch } from '@/hooks/useCatches';
+import { useCatchPhoto } from '@/hooks/useCatchPhoto';
+import { useUnits } from '@/hooks/useUnits';
+import type { ScreenProps } from '@/navigation/routes';
+import { describeError } from '@/services/errorDescriptions';
+import { AppError } from '@/services/errors';
+import { useServices } from '@/services/ServicesContext';
+
+import { CatchFallbackScreen } from '../../log/LogStates';
+import { PRIVACY_OPTIONS } from '../../log/privacyOptions';
+import { ShareCard } from './ShareCard';
+
+const PAGE_MARGINS = 32;
+
+function PrivacySummary({ catchId, content }: { catchId: string; content: ShareCardContent }) {
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const { icon, label, description } = PRIVACY_OPTIONS[content.privacy];
+  return (
+    <Card className="p-3">
+      <DetailRow
+        icon={icon}
+        tint={content.privacy === 'exact' ? 'amber' : 'green'}
+        title={`Location: ${label.toLowerCase()}`}
+        detail={
+          isPremium
+            ? description
+            : 'Only species and date are on the card. Premium adds size, bait and, if you choose, the spot.'
+        }
+        onPress={() =>
+          isPremium
+            ? navigation.navigate('CatchEditor', { catchId })
+            : navigation.navigate('Paywall')
+        }
+      />
+    </Card>
+  );
+}
+
+function SharePreview({ record }: { record: Catch }) {
+  const { shareSheet } = useServices();
+  const content = getShareCardContent(record, useIsPremium(), useUnits());
+  const storedPhotoUri = useCatchPhoto(record.photoKey, 'full');
+  const width = useWindowDimensions().width - PAGE_MARGINS;
+  const paddingBottom = useBottomPadding();
+  const cardRef = useRef<View>(null);
+  const [photoAspectRatio, setPhotoAspectRatio] = useState<number>();
+  const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
+  const photoUri = hasPhotoFailed ? null : storedPhotoUri;
+
+  const sharing = useMutation({
+    mutationFn: async () => cardRef.current && shareSheet.shareView(cardRef.current),
+    onError: () => showToast(describeError(new AppError('share_failed')).message, 'error'),
+  });
+
+  return (
+    <Screen>
+      <Header title="Share catch" />
+      <ScreenBody contentContainerStyle={{ paddingBottom: 12 }}>
+        <PrivacySummary catchId={record.id} content={content} />
+        <View className="overflow-hidden rounded-card">
+          <ShareCard
+            ref={cardRef}
+            record={record}
+            content={content}
+            width={width}
+            photoUri={photoUri}
+            photoAspectRatio={photoAspectRatio}
+            onPhotoLoad={setPhotoAspectRatio}
+            onPhotoError={() => setHasPhotoFailed(true)}
+          />
+        </View>
+        {record.photoKey !== null && photoUri === null && (
+          <Notice
+            title="The photo isn’t on this phone yet"
+            message="The card shows a drawing until it arrives."
+          />
+        )}
+      </ScreenBody>
+      <View className="px-4 pt-2" style={{ paddingBottom }}>
+        <Button
+          label="Share this card"
+          icon="share-outline"
+          // A capture before the photo has loaded would show an empty frame.
+          isDisabled={photoUri !== null && photoAspectRatio === undefined}
+          isLoading={sharing.isPending}
+          onPress={() => sharing.mutate()}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+export function ShareCatchScreen({ route }: ScreenProps<'ShareCatch'>) {
+  const result = useCatch(route.params.catchId);
+  if (!result.data) return <CatchFallbackScreen result={result} />;
+  return <SharePreview key={result.data.photoKey} record={result.data} />;
+}
