@@ -1,20 +1,55 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getText, openApp } from './support/app';
+import { getButton, getText, openApp, openTab } from './support/app';
 import { runDeveloperTool } from './support/developerTools';
 import { API_URL } from './support/environment';
+import { loadSampleCatches } from './support/sampleCatches';
 import { signInByEmail } from './support/signIn';
+
+const AD_TEXT = 'Banner 320 × 50';
 
 test('acceptance check 11: buying the annual plan removes ads, unlocks Stats and gives 25', async ({
   page,
 }) => {
   await openApp(page, { login: 'free' });
+  await loadSampleCatches(page);
+  await expect(getText(page, AD_TEXT)).toBeVisible();
   await getButton(page, 'Profile').click();
   await getButton(page, 'Get Premium').click();
 
   await getButton(page, 'Start my free trial').click();
 
   await expect(getText(page, '25 of 25 left this period')).toBeVisible();
+  await getButton(page, 'Back').click();
+  for (const tabName of ['Forecast', 'Videos', 'Log']) {
+    await openTab(page, tabName);
+    await expect(page.getByText(AD_TEXT)).toHaveCount(0);
+  }
+});
+
+test('a guest who signs up from the paywall returns to it and keeps the log', async ({ page }) => {
+  await openApp(page);
+  await loadSampleCatches(page);
+  await getButton(page, /locked, needs Premium/)
+    .first()
+    .click();
+  await getButton(page, 'Sign in to continue').click();
+
+  await signInByEmail(page);
+
+  await expect(getButton(page, 'Start my free trial')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await openTab(page, 'Log');
+  await expect(getText(page, /\d+ catch/).first()).toBeVisible();
+});
+
+test('the fake Apple sign-in leads from onboarding to an account', async ({ page }) => {
+  await openApp(page, { isFirstLaunch: true });
+
+  await getButton(page, 'Continue with Apple').click();
+
+  await getButton(page, 'Profile').click();
+  await expect(getText(page, 'Free plan')).toBeVisible();
 });
 
 test('signing in by e-mail from onboarding survives a restart', async ({ page }) => {

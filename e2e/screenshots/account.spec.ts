@@ -1,10 +1,11 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getButton, getText, openApp } from '../support/app';
+import { createLogin, getButton, getText, openApp } from '../support/app';
 import { runDeveloperTool } from '../support/developerTools';
 import { API_URL } from '../support/environment';
+import { loadSampleCatches } from '../support/sampleCatches';
 import { saveScreenshot } from '../support/screenshot';
-import { createEmail, requestCode } from '../support/signIn';
+import { createEmail, requestCode, signInByEmail } from '../support/signIn';
 
 /** Saves the screen once it shows `text`, scrolled into view. */
 async function saveState(page: Page, name: string, text: string | RegExp) {
@@ -61,6 +62,19 @@ test('guest', async ({ page }) => {
   }
 });
 
+test('a guest with a log signs in to an existing account', async ({ page }) => {
+  const { email } = await createLogin('free');
+  await openApp(page);
+  await loadSampleCatches(page);
+  await getButton(page, /locked, needs Premium/)
+    .first()
+    .click();
+  await saveState(page, 'paywall-guest', 'Sign in to continue');
+  await getButton(page, 'Sign in to continue').click();
+  await signInByEmail(page, email);
+  await saveState(page, 'guest-log-question', 'Add your guest log?');
+});
+
 test('buying', async ({ page }) => {
   await openApp(page, { login: 'free' });
   await getButton(page, 'Profile').click();
@@ -98,7 +112,7 @@ test('no identifications left, and no plans', async ({ page }) => {
   await openApp(page, { login: 'free_exhausted' });
   await getButton(page, 'Profile').click();
   await getButton(page, 'Get Premium').click();
-  await saveState(page, 'paywall-none-left', 'All 3 identifications used');
+  await saveState(page, 'paywall-none-left', 'You’ve used all 3 identifications');
   await openPaywallAfter(page, 'Never load');
   await saveState(page, 'paywall-loading', 'No ads');
   await openPaywallAfter(page, 'Unreachable');

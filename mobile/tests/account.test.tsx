@@ -231,7 +231,7 @@ describe('sessions', () => {
 
     await enterCode(services.api.accounts.getLoginCode(email!));
 
-    expect(await screen.findByText('Signed in')).toBeOnTheScreen();
+    expect(await screen.findByText('Free plan')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Sign-in code')).toBeNull();
   });
 

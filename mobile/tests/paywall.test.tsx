@@ -110,7 +110,7 @@ describe('offers', () => {
 
     await pressButton('See plans');
 
-    await screen.findByText('All 25 identifications used');
+    await screen.findByText('You’ve used all 25 identifications');
     expect(screen.getByText(/^Resets on 1[01] May 2028/)).toBeOnTheScreen();
     expect(screen.getByText('Annual plan')).toBeOnTheScreen();
     await screen.findByRole('radio', { name: /Weekly/ });

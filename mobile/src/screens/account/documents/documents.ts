@@ -94,7 +94,7 @@ const credits: TextDocument = {
     {
       icon: 'fish',
       heading: 'Species',
-      text: 'Written by a language model. Names, water and sizes were checked against FishBase, FAO’s ASFIS list and Fishial’s species list.',
+      text: 'Descriptions, sizes and warnings were written by a language model. Families, regions and scientific names from FishBase (2021, CC BY-NC), modified, with names from FAO’s ASFIS list and Fishial’s species list.',
     },
     {
       icon: 'scan',

@@ -33,7 +33,7 @@ export function OnboardingBanner() {
           <FishIllustration species={getSpecies('perca-flavescens')} width={troutWidth * 0.32} />
         </View>
         <View className="absolute bottom-0 left-0">
-          <FishIllustration species={getSpecies('lepomis-macrochirus')} width={troutWidth * 0.28} />
+          <FishIllustration species={getSpecies('lepomis-gibbosus')} width={troutWidth * 0.28} />
         </View>
         <View style={{ transform: [{ rotate: '7deg' }] }}>
           <FishIllustration species={getSpecies('oncorhynchus-mykiss')} width={troutWidth} />

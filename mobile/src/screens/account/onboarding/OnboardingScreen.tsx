@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSettingsStore } from '@/stores/settingsStore';
 
+import { BannerPage } from '../BannerPage';
 import { AppleButton } from '../signIn/AppleButton';
 import { useSignInCompletion } from '../signIn/useSignInCompletion';
 import { LocationRow } from './LocationRow';
@@ -16,7 +17,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const paddingBottom = useBottomPadding();
   const { completeSignIn, guestRecordsDialog } = useSignInCompletion();
   return (
-    <ScrollView bounces={false} className="bg-white" contentContainerClassName="grow">
+    <BannerPage>
       <OnboardingBanner />
       <View className="gap-2.5 px-6 pt-4" style={{ paddingBottom }}>
         <Text variant="display" role="heading" className="mb-2">
@@ -51,6 +52,6 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         </View>
       </View>
       {guestRecordsDialog}
-    </ScrollView>
+    </BannerPage>
   );
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -14,16 +14,16 @@ import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/stores/sessionStore';
 
 import { ActivePlanRow } from '../ActivePlanRow';
+import { BannerPage } from '../BannerPage';
 import { LegalLinks } from '../documents/LegalLinks';
 import { BenefitList } from './BenefitList';
-import { ExhaustedQuotaNotice } from './ExhaustedQuotaNotice';
 import { PaywallBanner } from './PaywallBanner';
 import { PlanPicker } from './PlanPicker';
 import { PlansUnavailable } from './PlansUnavailable';
 import { PurchaseNotice } from './PurchaseNotice';
 import { usePurchase } from './usePurchase';
 
-export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { billing } = useServices();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
@@ -31,7 +31,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const accountQuery = useAccountQuery();
   const activePlan = useActivePlan();
   const { purchase, restore, isPurchasing, isRestoring, result, error } = usePurchase();
-  const plans = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
+  // Keyed by the route, so that reopening asks the store again even if it never answered.
+  const plans = useQuery({ queryKey: ['plans', route.key], queryFn: () => billing.getPlans() });
 
   const needsSignIn = session === null || session.isExpired === true;
   const openSignIn = () => navigation.navigate('SignIn');
@@ -41,7 +42,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
 
   function renderOffers() {
     if (missingQueries.some((query) => query.isFetching)) {
-      return <Skeleton heights={[70, 70, 52]} label="Loading plans" />;
+      return <Skeleton heights={[82, 70, 80]} label="Loading plans" />;
     }
     if (missingQueries.length > 0) {
       return (
@@ -71,13 +72,12 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   }
 
   return (
-    <View className="flex-1 bg-white">
-      <ScrollView bounces={false} contentContainerClassName="grow">
-        <PaywallBanner title={activePlan ? 'You’re on\nPremium' : 'Plan the\nwhole week'} />
-        <View className="grow gap-3 px-6 pt-1" style={{ paddingBottom: paddingBottom - 8 }}>
-          <ExhaustedQuotaNotice />
+    <View className="flex-1">
+      <BannerPage>
+        <PaywallBanner isPremium={activePlan !== null} />
+        <View className="gap-3 px-6 pt-1" style={{ paddingBottom: paddingBottom - 8 }}>
           <BenefitList />
-          <View className="mt-auto gap-3">
+          <View className="gap-3">
             {activePlan && (
               <View className="rounded-card border border-cautionBorder bg-cautionTint p-3">
                 <ActivePlanRow plan={activePlan} />
@@ -97,7 +97,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             <LegalLinks />
           </View>
         </View>
-      </ScrollView>
+      </BannerPage>
       <View className="absolute right-4" style={{ top: insets.top + 4 }}>
         <IconButton icon="close" label="Close" onPress={navigation.goBack} />
       </View>

@@ -29,27 +29,24 @@ const DOCUMENT_ROWS = [
 
 function Identity({ session }: { session: Session | null }) {
   const isPremium = useIsPremium();
+  const accountName = isPremium ? 'Creel Premium' : 'Your account';
   return (
     <View className="flex-row items-center gap-3.5 px-1 pb-2 pt-1">
-      <IconDisc name="person" tint="white" size={64} />
-      <View className="flex-1 items-start gap-1.5">
-        <Text
-          variant="heading"
-          color="white"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          className="w-full"
-        >
-          {session ? (session.email ?? 'Apple account') : 'Guest'}
+      <IconDisc
+        name={isPremium ? 'star' : 'person'}
+        tint={isPremium ? 'amber' : 'white'}
+        size={64}
+      />
+      <View className="flex-1 gap-1.5">
+        <Text variant="heading" color="white">
+          {session ? accountName : 'Guest'}
         </Text>
-        {isPremium ? (
-          <Pill label="Creel Premium" tint="amber" icon="star" />
-        ) : (
+        <View className="flex-row">
           <Pill
-            label={session && !session.isExpired ? 'Signed in' : 'Not signed in'}
+            label={session ? (session.email ?? 'Signed in with Apple') : 'Not signed in'}
             tint="white"
           />
-        )}
+        </View>
       </View>
     </View>
   );
