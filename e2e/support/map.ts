@@ -24,8 +24,10 @@ export async function longPressMap(page: Page, position: { x: number; y: number 
 
 /** A positive `zoomDelta` zooms in. */
 export async function zoomMap(page: Page, zoomDelta: number): Promise<void> {
-  await getMap(page).hover({ position: { x: 10, y: 130 } });
-  await page.mouse.wheel(0, -200 * zoomDelta);
+  await getMap(page)
+    .locator('svg')
+    .first()
+    .dispatchEvent('wheel', { deltaY: -200 * zoomDelta, bubbles: true });
 }
 
 export async function saveWaypoint(page: Page, name: string): Promise<void> {

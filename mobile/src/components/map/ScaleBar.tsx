@@ -12,10 +12,11 @@ export function ScaleBar({ camera }: { camera: MapCamera }) {
     <View
       accessible
       role="img"
+      className="rounded-md bg-white/80 px-1.5 pb-1"
       aria-label={`Map scale: ${label}`}
       style={{ pointerEvents: 'none' }}
     >
-      <Text variant="caption" font="label" color="title" className="pl-1">
+      <Text variant="caption" font="label" color="title">
         {label}
       </Text>
       <View className="h-1.5 border-[1.5px] border-t-0 border-body" style={{ width }} />

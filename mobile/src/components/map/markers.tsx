@@ -9,9 +9,10 @@ import type { MapMarker } from '@/services/map/mapSurface';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+/** `countColor` is dark enough for white digits. */
 export const PIN_STYLES = {
-  catch: { icon: 'fish', color: 'primary', clusterColor: 'primaryDark' },
-  waypoint: { icon: 'flag', color: 'waypoint', clusterColor: 'cautionText' },
+  catch: { icon: 'fish', color: 'primary', countColor: 'primaryDark' },
+  waypoint: { icon: 'flag', color: 'waypoint', countColor: 'cautionText' },
 } as const;
 
 export type PinKind = keyof typeof PIN_STYLES;
@@ -22,8 +23,16 @@ const PIN_MARGIN = 4;
 const TIP_HEIGHT = 8;
 const CLUSTER_HALO_WIDTH = 7;
 
+function CountText({ count }: { count: number }) {
+  return (
+    <Text variant={count < 100 ? 'heading' : 'rowTitle'} color="white" allowFontScaling={false}>
+      {count < 1000 ? count : `${Math.floor(count / 1000)}k`}
+    </Text>
+  );
+}
+
 /** Shadows are drawn in SVG, because Android omits view shadows from a marker's bitmap. */
-function PinGlyph({ kind, radius }: { kind: PinKind; radius: number }) {
+function PinGlyph({ kind, radius, count }: { kind: PinKind; radius: number; count: number }) {
   const center = radius + PIN_MARGIN;
   const height = center + radius + TIP_HEIGHT;
   const shadow = { fill: colors.title, opacity: 0.14 };
@@ -38,33 +47,35 @@ function PinGlyph({ kind, radius }: { kind: PinKind; radius: number }) {
           cx={center}
           cy={center}
           r={radius - RIM_WIDTH}
-          fill={colors[PIN_STYLES[kind].color]}
+          fill={colors[count > 1 ? PIN_STYLES[kind].countColor : PIN_STYLES[kind].color]}
         />
       </Svg>
       <View
         className="absolute items-center justify-center"
         style={{ width: center * 2, height: center * 2 }}
       >
-        <Icon name={PIN_STYLES[kind].icon} size={radius} color="white" />
+        {count > 1 ? (
+          <CountText count={count} />
+        ) : (
+          <Icon name={PIN_STYLES[kind].icon} size={radius} color="white" />
+        )}
       </View>
     </>
   );
 }
 
-function ClusterGlyph({ kind, count, radius }: { kind: PinKind; count: number; radius: number }) {
+function ClusterGlyph({ count, radius }: { count: number; radius: number }) {
   const center = radius + CLUSTER_HALO_WIDTH;
-  const { color, clusterColor } = PIN_STYLES[kind];
+  const { color, countColor } = PIN_STYLES.catch;
   return (
     <>
       <Svg width={center * 2} height={center * 2}>
         <Circle cx={center} cy={center} r={center} fill={colors[color]} opacity={0.2} />
         <Circle cx={center} cy={center} r={radius} fill={colors.white} />
-        <Circle cx={center} cy={center} r={radius - RIM_WIDTH} fill={colors[clusterColor]} />
+        <Circle cx={center} cy={center} r={radius - RIM_WIDTH} fill={colors[countColor]} />
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
-        <Text variant={count < 100 ? 'heading' : 'rowTitle'} color="white" allowFontScaling={false}>
-          {count < 1000 ? count : `${Math.floor(count / 1000)}k`}
-        </Text>
+        <CountText count={count} />
       </View>
     </>
   );
@@ -75,7 +86,7 @@ type MarkerIdentity = Pick<MapMarker, 'key' | 'coordinates' | 'label' | 'onPress
 export function createPinMarker(
   kind: PinKind,
   identity: MarkerIdentity,
-  isSelected = false,
+  { isSelected = false, count = 1 } = {},
 ): MapMarker {
   const radius = isSelected ? 25 : 18;
   return {
@@ -84,24 +95,20 @@ export function createPinMarker(
     anchor: 'bottom',
     width: 2 * (radius + PIN_MARGIN),
     height: 2 * radius + PIN_MARGIN + TIP_HEIGHT,
-    content: <PinGlyph kind={kind} radius={radius} />,
+    content: <PinGlyph kind={kind} radius={radius} count={count} />,
   };
 }
 
-export function createClusterMarker(
-  kind: PinKind,
-  identity: MarkerIdentity,
-  count: number,
-): MapMarker {
+export function createCatchClusterMarker(identity: MarkerIdentity, count: number): MapMarker {
   const radius = count < 10 ? 22 : 24;
   const side = 2 * (radius + CLUSTER_HALO_WIDTH);
   return {
     ...identity,
-    key: `${kind}Cluster:${identity.key}`,
+    key: `catchCluster:${identity.key}`,
     anchor: 'center',
     width: side,
     height: side,
-    content: <ClusterGlyph kind={kind} count={count} radius={radius} />,
+    content: <ClusterGlyph count={count} radius={radius} />,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../geo';
 import type { Place, Places } from '../places';
-import { getWorldSize, projectCoordinates } from './projection';
+import { getWorldSize, projectCoordinates, unprojectPoint } from './projection';
 import { getBounds, type RenderArea } from './viewport';
 
 export const MAX_LABEL_COUNT = 30;
@@ -11,8 +11,11 @@ const CANDIDATE_COUNT = 150;
 const CHARACTER_WIDTH = 7.5;
 const LABEL_PADDING = 12;
 const LABEL_GAP = 20;
-/** The box of a pin or cluster, which a label must not touch. */
-const OBSTACLE_SIZE = 60;
+/** The box around a pin or cluster, which a label must not touch. */
+const OBSTACLE_WIDTH = 44;
+const OBSTACLE_HEIGHT = 76;
+/** Vertical offsets to try, in points. */
+const LABEL_SHIFTS = [0, 16, -16, 32, -32, 48, -48];
 
 interface Box {
   x: number;
@@ -32,7 +35,10 @@ function hasOverlap(first: Box, second: Box): boolean {
   );
 }
 
-/** The most populous places of the area whose labels touch neither each other nor an obstacle. */
+/**
+ * The most populous places of the area whose labels touch neither each other nor an obstacle. A
+ * label that an obstacle covers is moved above or below it, and has those coordinates.
+ */
 export function selectLabels(places: Places, area: RenderArea, obstacles: Coordinates[]): Place[] {
   const worldSize = getWorldSize(area.zoomLevel);
   function createBox(coordinates: Coordinates, width: number, height: number): Box {
@@ -40,13 +46,26 @@ export function selectLabels(places: Places, area: RenderArea, obstacles: Coordi
     return { x: x * worldSize, y: y * worldSize, width, height };
   }
 
-  const boxes = obstacles.map((position) => createBox(position, OBSTACLE_SIZE, OBSTACLE_SIZE));
+  const obstacleBoxes = obstacles.map((position) =>
+    createBox(position, OBSTACLE_WIDTH, OBSTACLE_HEIGHT),
+  );
+  const labelBoxes: Box[] = [];
+  const isFree = (box: Box, others: Box[]) => !others.some((other) => hasOverlap(box, other));
   const labels: Place[] = [];
   for (const place of places.findInBounds(getBounds(area), CANDIDATE_COUNT)) {
-    const box = createBox(place, getLabelWidth(place.name), LABEL_HEIGHT);
-    if (boxes.some((other) => hasOverlap(box, other))) continue;
-    boxes.push({ ...box, width: box.width + 2 * LABEL_GAP, height: box.height + 3 * LABEL_GAP });
-    if (labels.push(place) === MAX_LABEL_COUNT) break;
+    const exactBox = createBox(place, getLabelWidth(place.name), LABEL_HEIGHT);
+    if (!isFree(exactBox, labelBoxes)) continue;
+    const box = LABEL_SHIFTS.map((shift) => ({ ...exactBox, y: exactBox.y + shift })).find(
+      (shifted) => isFree(shifted, obstacleBoxes) && isFree(shifted, labelBoxes),
+    );
+    if (!box) continue;
+    labelBoxes.push({
+      ...box,
+      width: box.width + 2 * LABEL_GAP,
+      height: box.height + 3 * LABEL_GAP,
+    });
+    const position = unprojectPoint({ x: box.x / worldSize, y: box.y / worldSize });
+    if (labels.push({ ...place, ...position }) === MAX_LABEL_COUNT) break;
   }
   return labels;
 }

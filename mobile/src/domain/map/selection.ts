@@ -9,9 +9,9 @@ export interface PinSelection {
   waypointIds: string[];
 }
 
-/** The band of the map's height that neither the controls nor a card covers. */
-const CLEAR_TOP = 0.22;
-const CLEAR_BOTTOM = 0.55;
+/** In points from the map's edges: room for the legend and the pin itself, and for a card. */
+const TOP_MARGIN = 130;
+const BOTTOM_MARGIN = 310;
 const SIDE_MARGIN = 30;
 
 /** Selects `pins` and every other pin at their position, which their marker would hide. */
@@ -39,12 +39,9 @@ export function getRevealCamera(
   const { x, y } = toScreenPoint(viewport, position);
   const zoom = shouldZoomIn ? Math.max(viewport.zoom, SPOT_ZOOM) : viewport.zoom;
   const isClear =
-    x >= SIDE_MARGIN &&
-    x <= width - SIDE_MARGIN &&
-    y >= height * CLEAR_TOP &&
-    y <= height * CLEAR_BOTTOM;
+    x >= SIDE_MARGIN && x <= width - SIDE_MARGIN && y >= TOP_MARGIN && y <= height - BOTTOM_MARGIN;
   if (isClear && zoom === viewport.zoom) return null;
   const centered = { ...viewport, center: position, zoom };
-  const targetY = (height * (CLEAR_TOP + CLEAR_BOTTOM)) / 2;
+  const targetY = (TOP_MARGIN + height - BOTTOM_MARGIN) / 2;
   return { center: fromScreenPoint(centered, width / 2, height - targetY), zoom };
 }

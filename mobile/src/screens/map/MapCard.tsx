@@ -12,6 +12,8 @@ import type { Coordinates } from '@/domain/geo';
 import { getMapsAppUrl } from '@/services/map/mapsAppUrl';
 import { useServices } from '@/services/ServicesContext';
 
+import { useIsSmallScreen } from './useIsSmallScreen';
+
 interface MapCardProps {
   picture?: ReactNode;
   title: string;
@@ -22,11 +24,12 @@ interface MapCardProps {
 
 /** The card over the bottom of the map. */
 export function MapCard({ picture, title, subtitle, onClose, children }: MapCardProps) {
+  const isSmallScreen = useIsSmallScreen();
   return (
     <FadeIn>
       <Card shadow="overMap">
         <View className="flex-row items-center gap-3">
-          {picture}
+          {!isSmallScreen && picture}
           <View className="flex-1" aria-live="polite">
             <Text variant="heading" role="heading" numberOfLines={2}>
               {title}

@@ -93,7 +93,7 @@ export function CreditsLink({ onPress }: { onPress: () => void }) {
       onPress={onPress}
       className="h-11 justify-center active:opacity-70"
     >
-      <View className="flex-row items-center gap-1 rounded-full bg-white/80 px-2 py-0.5">
+      <View className="flex-row items-center gap-1 rounded-full bg-white px-2 py-0.5">
         <Icon name="information-circle-outline" size={14} color="body" />
         <Text variant="caption" color="body" maxFontSizeMultiplier={1.2}>
           Map data

@@ -19,6 +19,7 @@ import { CreditsLink, MapButtons, PinFilters, type PinVisibility } from './MapCo
 import { LocationHint, PinsHint } from './MapHints';
 import { SelectionCard } from './SelectionCard';
 import { useAutoCentering } from './useAutoCentering';
+import { useIsSmallScreen } from './useIsSmallScreen';
 import { type MapPins, NO_PINS, useMapPins } from './useMapPins';
 import { type OwnPosition, useOwnPosition } from './useOwnPosition';
 import { usePinMarkers } from './usePinMarkers';
@@ -41,6 +42,7 @@ interface LoadedMapProps {
 
 function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: LoadedMapProps) {
   const navigation = useNavigation();
+  const isSmallScreen = useIsSmallScreen();
   const permission = usePermission('location');
   const positionRequest = usePositionRequest();
   const view = useMapView(getStartCamera(position, pins.newestPin));
@@ -112,17 +114,19 @@ function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: Loa
           onLongPress={addWaypoint}
         />
       </View>
-      <View pointerEvents="box-none" className="flex-row items-start gap-2 px-4 pt-3">
-        <PinFilters visibility={visibility} onChange={setVisibility} />
-        <MapButtons
-          isLocating={positionRequest.status === 'locating'}
-          onLocate={showOwnPosition}
-          onAdd={() => addWaypoint(getNewWaypointPosition(view.viewport, position))}
-          onList={pins.waypoints.length > 0 ? showAllWaypoints : undefined}
-        />
-      </View>
+      {!(isSmallScreen && selection) && (
+        <View pointerEvents="box-none" className="flex-row items-start gap-2 px-4 pt-3">
+          <PinFilters visibility={visibility} onChange={setVisibility} />
+          <MapButtons
+            isLocating={positionRequest.status === 'locating'}
+            onLocate={showOwnPosition}
+            onAdd={() => addWaypoint(getNewWaypointPosition(view.viewport, position))}
+            onList={pins.waypoints.length > 0 ? showAllWaypoints : undefined}
+          />
+        </View>
+      )}
       <View pointerEvents="box-none" className="absolute inset-x-4 bottom-2.5">
-        <View pointerEvents="box-none" className="flex-row items-center justify-between pl-1">
+        <View pointerEvents="box-none" className="flex-row items-center justify-between">
           <ScaleBar camera={view.camera} />
           <CreditsLink onPress={() => navigation.navigate('MapCredits')} />
         </View>

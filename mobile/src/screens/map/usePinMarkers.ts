@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { createClusterMarker, createPinMarker, type PinKind } from '@/components/map/markers';
+import { createCatchClusterMarker, createPinMarker, type PinKind } from '@/components/map/markers';
 import type { MapView } from '@/components/map/useMapView';
 import type { CatchPin } from '@/domain/catch';
 import { createPinIndex, type Pin, type PinCluster } from '@/domain/map/clustering';
@@ -49,18 +49,14 @@ export function usePinMarkers({
     return clusters
       .filter((cluster) => cluster.key !== selectedPin?.pin.id)
       .map((cluster) => {
-        const identity = {
-          key: cluster.key,
-          coordinates: cluster,
-          onPress: () => openCluster(cluster),
-        };
-        return cluster.count === 1
-          ? createPinMarker(kind, { ...identity, label: getPinLabel(cluster.getPins()[0]) })
-          : createClusterMarker(
-              kind,
-              { ...identity, label: `${cluster.count} ${PLURAL_NAMES[kind]}` },
-              cluster.count,
-            );
+        const { key, count } = cluster;
+        const label =
+          count === 1 ? getPinLabel(cluster.getPins()[0]) : `${count} ${PLURAL_NAMES[kind]}`;
+        const identity = { key, label, coordinates: cluster, onPress: () => openCluster(cluster) };
+        // A waypoint cluster keeps the pin's shape, so it stands above a catch cluster at the same spot.
+        return kind === 'catch' && count > 1
+          ? createCatchClusterMarker(identity, count)
+          : createPinMarker(kind, identity, { count });
       });
   }
 
@@ -75,7 +71,7 @@ export function usePinMarkers({
       createPinMarker(
         kind,
         { key: pin.id, coordinates: pin, label: getPinLabel(pin), onPress },
-        true,
+        { isSelected: true },
       ),
     );
   }

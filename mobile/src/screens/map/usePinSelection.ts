@@ -28,6 +28,16 @@ export function selectOnePin(kind: PinKind, id: string): Selection {
   };
 }
 
+/** False once all the selected pins have been deleted, as on another screen or by sync. */
+function hasExistingPin(
+  { catchIds, waypointIds }: Selection,
+  { catchPins, waypoints }: MapPins,
+): boolean {
+  const ids = new Set([...catchIds, ...waypointIds]);
+  const isSelected = ({ id }: Pin) => ids.has(id);
+  return waypoints.some(isSelected) || catchPins.some(isSelected);
+}
+
 function findSelectedPin(
   selection: Selection | null,
   { catchPins, waypoints }: MapPins,
@@ -42,7 +52,7 @@ function findSelectedPin(
 
 /** Holds the selection, follows the route's parameters, and keeps a selected pin clear of its card. */
 export function usePinSelection(view: MapView, pins: MapPins, params: TabRoutes['Map']) {
-  const [selection, setSelection] = useState<Selection | null>(null);
+  const [storedSelection, setSelection] = useState<Selection | null>(null);
   const [appliedParams, setAppliedParams] = useState<TabRoutes['Map']>();
   if (params !== appliedParams) {
     setAppliedParams(params);
@@ -50,6 +60,8 @@ export function usePinSelection(view: MapView, pins: MapPins, params: TabRoutes[
     if (params?.waypointId) setSelection(selectOnePin('waypoint', params.waypointId));
   }
 
+  const selection =
+    storedSelection && hasExistingPin(storedSelection, pins) ? storedSelection : null;
   const selectedPin = findSelectedPin(selection, pins);
   const revealPin = useEffectEvent(() => {
     if (!selectedPin || !view.viewport) return;
