@@ -12,10 +12,10 @@ test('map with pins', async ({ page }) => {
   await expect(getButton(page, 'List waypoints')).toBeVisible();
   await saveScreenshot(page, 'map-pins');
 
+  await zoomMap(page, 1);
   await getButton(page, 'List waypoints').click();
   await saveScreenshot(page, 'map-waypoint-list');
   await getButton(page, /^Oyster bar,/).click();
-  await zoomMap(page, 1);
   await saveScreenshot(page, 'map-waypoint');
   await getButton(page, 'Delete').click();
   await saveScreenshot(page, 'map-waypoint-delete');
@@ -43,6 +43,7 @@ test('map with pins at one position', async ({ page }) => {
     'Channel marker',
     'The long oyster bar behind the old coastguard station dock',
   ]) {
+    await getButton(page, 'Close').click();
     await getButton(page, 'Add waypoint').click();
     await saveWaypoint(page, name);
     await expect(getButton(page, 'Navigate')).toBeVisible();
