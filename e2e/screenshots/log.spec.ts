@@ -123,3 +123,15 @@ test('permissions denied', async ({ page, context }) => {
   await getButton(page, 'Save catch').click();
   await saveScreenshot(page, 'log-editor-location-denied');
 });
+
+test('a catch that the server refuses', async ({ page }) => {
+  await page.clock.setSystemTime(Date.now() + 3_600_000);
+  await openApp(page, { units: 'metric', login: 'free' });
+  await openNewCatch(page);
+  await chooseSpecies(page, 'Red drum');
+  await saveCatch(page);
+  await expect(getText(page, 'Not synced')).toBeVisible();
+  await saveScreenshot(page, 'log-detail-not-synced');
+  await getButton(page, 'Back').click();
+  await saveScreenshot(page, 'log-list-not-synced');
+});

@@ -29,8 +29,9 @@ async function listDistinctValues(queries: Queries, column: SQLiteColumn): Promi
   return rows.map(([value]) => value);
 }
 
-/** One JSON parameter, because the count of `values` has no bound. */
-function isOneOf(column: SQLiteColumn, values: string[]): SQL {
+/** One JSON parameter, because the count of `values` has no bound. Undefined for no values. */
+function isOneOf(column: SQLiteColumn, values: string[]): SQL | undefined {
+  if (values.length === 0) return undefined;
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
@@ -68,6 +69,7 @@ async function buildSearchFilter(queries: Queries, query: string): Promise<SQL |
         isOneOf(catches.bait, baits.filter(containsWord)),
       );
     });
+  if (wordFilters.includes(undefined)) return sql`FALSE`;
   // The unary plus makes SQLite walk `catches_by_time` in order, in place of sorting every match.
   return sql`+(${and(...wordFilters)})`;
 }
