@@ -11,7 +11,7 @@ from creel.app import create_app
 from creel.cli import run_commands
 from creel.server import run_server
 from creel.services import create_services
-from creel.settings import Settings, StorageSettings
+from creel.settings import DatabaseSettings, Settings
 from creel.worker import create_worker, run_worker
 from dev.classifier import load_dev_classifier
 from dev.database import prepare_database
@@ -79,7 +79,7 @@ def start_api(context: typer.Context) -> None:
 @commands.command("prepare")
 def prepare_dev_database() -> None:
     """Creates and migrates the database, and does nothing else."""
-    prepare_database(StorageSettings().database_url)
+    prepare_database(DatabaseSettings().database_url)
 
 
 @commands.command("worker")

@@ -12,7 +12,7 @@ from creel.classifier.commands import commands as classifier_commands
 from creel.classifier.loader import load_classifier
 from creel.server import run_server
 from creel.services import create_services
-from creel.settings import Settings, StorageSettings
+from creel.settings import DatabaseSettings, Settings
 from creel.videos.commands import commands as video_commands
 from creel.weather.commands import commands as weather_commands
 from creel.worker import create_worker, run_worker
@@ -31,7 +31,7 @@ commands.add_typer(video_commands)
 @commands.command()
 def migrate_database() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
-    database.migrate_database(StorageSettings().database_url)
+    database.migrate_database(DatabaseSettings().database_url)
     typer.echo("The database schema is up to date.")
 
 

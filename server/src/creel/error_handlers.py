@@ -9,6 +9,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from creel.errors import (
     ApiError,
@@ -52,6 +53,10 @@ def add_error_handlers(app: FastAPI) -> None:
         return JSONResponse(
             {"code": code, "message": error.detail}, error.status_code, error.headers
         )
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_client_disconnect(request: Request, error: ClientDisconnect) -> JSONResponse:
+        return create_error_response(MalformedRequestError("The request body ended early."))
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)

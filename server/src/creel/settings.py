@@ -15,13 +15,17 @@ MIN_SECRET_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_PATTERN = re.compile("change|example|placeholder|replace|secret", re.IGNORECASE)
 
 
-class StorageSettings(BaseSettings):
-    """All that an operator command needs to change rows and media files."""
-
+class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
-    media_directory: Path = Path("var/media")
+
+
+class StorageSettings(DatabaseSettings):
+    """All that an operator command needs to change rows and media files."""
+
+    # No default: processes that disagree on it would lose photos or fail to delete them.
+    media_directory: Path
 
 
 class Settings(StorageSettings, ModelSettings, WeatherSettings):

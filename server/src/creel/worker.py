@@ -1,10 +1,10 @@
 """Assembles the Celery worker and its beat schedule."""
 
 from datetime import timedelta
-from pathlib import Path
-from tempfile import TemporaryDirectory
+from typing import Any
 
 from celery import Celery
+from celery.beat import ScheduleEntry, Scheduler
 from sqlalchemy import text
 
 from creel.account.jobs import JOBS as ACCOUNT_JOBS
@@ -36,6 +36,20 @@ def prune_broker_messages(services: Services) -> None:
         session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
 
 
+class ReconnectingScheduler(Scheduler):
+    """Keeps the schedule in memory, and connects for each message.
+
+    Celery's own scheduler keeps one producer, which stays broken after an outage of the database
+    broker, so that no job would run again.
+    """
+
+    def apply_async(
+        self, entry: ScheduleEntry, producer: Any = None, advance: bool = True, **kwargs: Any
+    ) -> Any:
+        with self.app.connection_for_write() as connection:
+            return super().apply_async(entry, connection.Producer(), advance, **kwargs)
+
+
 def register_job(worker: Celery, job: Job, services: Services) -> None:
     name = job.run.__name__
 
@@ -43,40 +57,35 @@ def register_job(worker: Celery, job: Job, services: Services) -> None:
     def run_job() -> None:
         job.run(services)
 
-    # An expiry keeps runs from piling up behind a slow one.
-    options = {"expires": job.interval.total_seconds()}
-    worker.conf.beat_schedule[name] = {"task": name, "schedule": job.interval, "options": options}
+    worker.conf.beat_schedule[name] = {
+        "task": name,
+        "schedule": job.interval,
+        # Makes the job due at start.
+        "last_run_at": worker.now() - job.interval,
+        # Keeps runs from piling up while no worker takes them.
+        "options": {"expires": job.interval.total_seconds()},
+    }
 
 
 def create_worker(settings: Settings, services: Services) -> Celery:
-    jobs = list(JOBS)
-    broker_url = settings.celery_broker_url
-    if broker_url is None:
-        database_url = parse_database_url(settings.database_url)
-        broker_url = f"sqla+{database_url.render_as_string(hide_password=False)}"
-        jobs.append(Job(prune_broker_messages, timedelta(hours=1)))
-
-    worker = Celery("creel", broker=broker_url)
+    worker = Celery("creel", broker=settings.celery_broker_url)
     worker.conf.update(
-        beat_schedule={}, task_ignore_result=True, broker_connection_max_retries=None
+        beat_schedule={},
+        beat_scheduler=ReconnectingScheduler,
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
     )
-    for job in jobs:
+    if settings.celery_broker_url is None:
+        database_url = parse_database_url(settings.database_url)
+        worker.conf.update(
+            broker_url=f"sqla+{database_url.render_as_string(hide_password=False)}",
+            broker_transport_options={"pool_pre_ping": True},
+        )
+        register_job(worker, Job(prune_broker_messages, timedelta(hours=1)), services)
+    for job in JOBS:
         register_job(worker, job, services)
     return worker
 
 
 def run_worker(worker: Celery) -> None:
-    for name in worker.conf.beat_schedule:
-        worker.send_task(name)
-    with TemporaryDirectory() as directory:
-        schedule_path = Path(directory, "schedule")
-        worker.worker_main(
-            [
-                "--quiet",
-                "worker",
-                "--beat",
-                f"--schedule={schedule_path}",
-                "--pool=threads",
-                "--concurrency=4",
-            ]
-        )
+    worker.worker_main(["--quiet", "worker", "--beat", "--pool=threads", "--concurrency=4"])

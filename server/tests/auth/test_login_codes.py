@@ -60,7 +60,10 @@ def test_full_width_digits_are_accepted(client, code):
     assert verify(client, full_width_code).status_code == 200
 
 
-@pytest.mark.parametrize("email", ["", "angler", "a@example.com\r\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email",
+    ["", "angler", "a@example.com\r\nBcc: b@example.com", "=?utf-8?q?a=0D=0Ab?=@example.com"],
+)
 def test_malformed_address_is_refused(client, email):
     assert get_error(request_code(client, email)) == (422, "invalid_request")
 

@@ -1,7 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import delete, update
 
+from creel.auth.models import User
+from creel.logbook.models import Catch
 from creel.logbook.pull import PAGE_SIZE
 from creel.logbook.schemas import MAX_BATCH_SIZE
 from dev.records import (
@@ -229,3 +232,15 @@ def test_push_names_the_photos_that_the_server_lacks(angler):
     catches = [build_catch(photoKey=upload_photo(angler)), build_catch(photoKey=missing_key)]
 
     assert sync(angler, catches=catches)["missingPhotoKeys"] == [missing_key]
+
+
+def test_write_after_a_restore_is_ahead_of_earlier_cursors(angler, session_factory, clock):
+    old_cursor = sync(angler, catches=[build_catch(), build_catch()])["cursor"]
+    with session_factory.begin() as session:
+        session.execute(delete(Catch))
+        session.execute(update(User).values(sync_revision=0))
+    clock.advance(minutes=1)
+    catch = build_catch()
+    sync(angler, catches=[catch])
+
+    assert sync(angler, old_cursor)["catches"] == [catch]

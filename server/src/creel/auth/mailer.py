@@ -35,8 +35,6 @@ class SmtpMailer:
         try:
             await aiosmtplib.send(
                 message,
-                # Parsing the header back would decode an address that looks like an encoded word.
-                recipients=[recipient],
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
                 username=settings.smtp_username,

@@ -5,7 +5,15 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from creel.schemas import ApiModel
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # In a mail header this starts an encoded word, which would decode to another address.
+    if "=?" in email:
+        raise ValueError("an address must not contain '=?'")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class CodeRequest(ApiModel):

@@ -2,7 +2,7 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine
 
 from creel.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
-from creel.settings import StorageSettings
+from creel.settings import DatabaseSettings
 from creel.tables import metadata
 
 
@@ -11,7 +11,7 @@ def include_name(name: str | None, kind: str, parent_names: object) -> bool:
     return not (kind == "table" and str(name).startswith("kombu_"))
 
 
-database_url = context.config.attributes.get("database_url") or StorageSettings().database_url
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 engine = create_engine(
     parse_database_url(database_url),
     poolclass=NullPool,
