@@ -81,7 +81,7 @@ export function ShareCard({
             {content.details.map(({ label, value }) => (
               <View
                 key={label}
-                className={`rounded-thumbnail bg-white/10 px-3 py-2 ${label === 'Bait' ? 'flex-1' : 'grow'}`}
+                className={`rounded-thumbnail bg-white/10 px-3 py-2 ${label === 'Bait' ? 'shrink grow' : 'grow'}`}
               >
                 <CardText variant="caption" color="chartGust">
                   {label}
