@@ -68,6 +68,9 @@ test('acceptance check 12: a deleted catch leaves the list, map and Stats', asyn
   await expect(getText(page, 'No catches yet')).toBeVisible();
   await openMap(page);
   await expect(getButton(page, 'Catch')).toBeHidden();
+  await openTab(page, 'Log');
+  await getButton(page, 'Stats').click();
+  await expect(page.getByLabel('Total catches: 0')).toBeVisible();
 });
 
 test('a photo survives an edit of the bait and a restart', async ({ page }) => {

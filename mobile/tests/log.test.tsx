@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FishTile } from '@/components/fish/FishTile';
 import { countCatches, getLatestCatch } from '@/database/catchQueries';
@@ -188,6 +188,20 @@ describe('editor', () => {
     await openTab('Log');
     await pressButton(/^Mystery fish,/);
     expect(await findPhotoUri()).toMatch(/^file:\/\/\/new-container\/guest\/photos\//);
+  });
+
+  test('an unsent photo uploads after the app’s base directory changes', async () => {
+    const services = await openNewCatch({ login: 'free', isOnline: false });
+    await attachGalleryPhoto(services);
+    await saveCatch();
+
+    services.files.getUri = (path) => `file:///new-container/${path}`;
+    await restartApp(services);
+    act(() => services.network.setOnline(true));
+
+    await waitFor(() =>
+      expect(services.api.requestLog).toContainEqual(expect.stringMatching(/^PUT \/media\//)),
+    );
   });
 
   test('with location denied a position must be entered', async () => {
