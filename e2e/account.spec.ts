@@ -25,6 +25,9 @@ test('acceptance check 11: buying the annual plan removes ads, unlocks Stats and
     await openTab(page, tabName);
     await expect(page.getByText(AD_TEXT)).toHaveCount(0);
   }
+  await getButton(page, 'Stats').click();
+  await expect(page.getByLabel(/^Red drum: \d+$/)).toBeVisible();
+  await expect(getButton(page, 'Unlock with Premium')).toHaveCount(0);
 });
 
 test('a guest who signs up from the paywall returns to it and keeps the log', async ({ page }) => {
