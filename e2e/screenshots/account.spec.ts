@@ -31,14 +31,14 @@ test.describe('before any permission', () => {
     await saveState(page, 'onboarding-location-allowed', 'On');
 
     await getButton(page, 'Continue with e-mail').click();
-    await saveState(page, 'sign-in', 'What’s your e-mail?');
+    await saveState(page, 'sign-in', 'Welcome aboard');
     await page.getByRole('textbox', { name: 'E-mail' }).fill('angler@example');
     await getButton(page, 'Send me a code').click();
     await saveState(page, 'sign-in-invalid', /^Enter an e-mail address/);
 
     await requestCode(page, createEmail());
     await page.getByLabel('Sign-in code').fill('482');
-    await saveState(page, 'code', 'Check your e-mail');
+    await saveState(page, 'code', 'Check your inbox');
     await page.getByLabel('Sign-in code').fill('000000');
     await saveState(page, 'code-wrong', /^That code isn’t right/);
     await getButton(page, 'Use a different e-mail').click();

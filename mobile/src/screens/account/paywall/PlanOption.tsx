@@ -21,7 +21,7 @@ export function PlanOption({ offer, isSelected, isDisabled, onPress }: PlanOptio
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-[70px] flex-row items-center gap-3 rounded-card border-2 px-4 py-3 active:opacity-70 ${isSelected ? 'border-primary bg-primaryWash' : 'border-border bg-white'} ${hasTrial ? 'mt-3' : ''}`}
+      className={`min-h-[70px] flex-row items-center gap-3 rounded-card border-2 px-4 py-3.5 active:opacity-70 ${isSelected ? 'border-primary bg-primaryWash' : 'border-border bg-white'} ${hasTrial ? 'mt-3' : ''}`}
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -31,9 +31,7 @@ export function DeleteAccountButton({ userId }: { userId: string }) {
       <ConfirmDialog
         isVisible={isConfirming}
         title="Delete your account?"
-        message={
-          'Your catches, photos and waypoints will be erased from this phone and from Creel’s server. This can’t be undone.\n\nIt doesn’t cancel a Premium plan. Cancel that in your phone’s app store.'
-        }
+        message="This erases your log and photos for good, here and on Creel’s server. A Premium plan must be cancelled in your phone’s app store."
         confirmLabel="Delete everything"
         isDestructive
         isLoading={deletion.isPending}

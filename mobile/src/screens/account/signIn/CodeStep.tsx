@@ -49,7 +49,7 @@ export function CodeStep({ delivery, onDelivery, onLogin, onChangeEmail }: CodeS
 
   return (
     <>
-      <StepIntro picture={<Icon name="mail-unread" size={44} />} title="Check your e-mail">
+      <StepIntro picture={<Icon name="mail-unread" size={44} />} title="Check your inbox">
         Enter the {LOGIN_CODE_LENGTH}-digit code we sent to{'\n'}
         <Text variant="rowTitle">{delivery.email}</Text>
       </StepIntro>

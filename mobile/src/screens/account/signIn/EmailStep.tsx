@@ -31,7 +31,7 @@ export function EmailStep({ emailText, onChangeEmailText, onDelivery, onLogin }:
     <>
       <StepIntro
         picture={<FishIllustration species={getSpecies('perca-flavescens')} width={140} />}
-        title="What’s your e-mail?"
+        title="Welcome aboard"
       >
         Sign in or create an account to identify fish and back up your log. No password needed.
       </StepIntro>
