@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import type { Coordinates } from '@/domain/geo';
@@ -33,7 +33,14 @@ interface MapCanvasProps extends Partial<
 function useBaseShapes(area: RenderArea) {
   const world = useTileArchive(getTileZoom(MIN_ZOOM));
   const detail = useTileArchive(getTileZoom(area.zoomLevel));
-  const backdrop = useMemo(() => world.data && createBackdropShapes(world.data), [world.data]);
+  // The backdrop alone would flash a crude coast while the first detail loads.
+  const [hasLoadedDetail, setHasLoadedDetail] = useState(false);
+  if (detail.data && !hasLoadedDetail) setHasLoadedDetail(true);
+  const worldArchive = hasLoadedDetail ? world.data : undefined;
+  const backdrop = useMemo(
+    () => worldArchive && createBackdropShapes(worldArchive),
+    [worldArchive],
+  );
   // The detail waits for the backdrop, because a shape that is added later is drawn on top.
   const shapes = useMemo(
     () =>

@@ -13,9 +13,9 @@ const LABEL_PADDING = 12;
 const LABEL_GAP = 20;
 /** The box around a pin or cluster, which a label must not touch. */
 const OBSTACLE_WIDTH = 44;
-const OBSTACLE_HEIGHT = 76;
+const OBSTACLE_HEIGHT = 96;
 /** Vertical offsets to try, in points. */
-const LABEL_SHIFTS = [0, 16, -16, 32, -32, 48, -48];
+const LABEL_SHIFTS = [0, 20, -20, 40, -40, 60, -60];
 
 interface Box {
   x: number;
