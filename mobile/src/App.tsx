@@ -20,8 +20,8 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/Toast';
 import { getStateAfterSignIn } from './navigation/stateAfterSignIn';
 import { ServicesContext } from './services/ServicesContext';
-import type { Services } from './services/types';
-import { loadSession, useOwnerId, useSessionStore } from './stores/sessionStore';
+import type { SecureStore, Services } from './services/types';
+import { loadSession, saveSession, useOwnerId, useSessionStore } from './stores/sessionStore';
 import { useSettingsStore } from './stores/settingsStore';
 
 const FONTS = {
@@ -32,6 +32,14 @@ const FONTS = {
   Poppins_700Bold,
   ...Ionicons.font,
 };
+
+async function loadStoredState(secureStore: SecureStore): Promise<void> {
+  await useSettingsStore.persist.rehydrate();
+  const isFirstLaunch =
+    useSettingsStore.persist.hasHydrated() && !useSettingsStore.getState().hasCompletedOnboarding;
+  // The iOS keychain outlives the app, so a new install can find the session of an earlier one.
+  await (isFirstLaunch ? saveSession(secureStore, null) : loadSession(secureStore));
+}
 
 /** Loads fonts, settings and the session. A part that fails leaves its default in place. */
 function useStartup({ network, secureStore }: Services): boolean {
@@ -44,11 +52,7 @@ function useStartup({ network, secureStore }: Services): boolean {
       );
       return () => subscription.remove();
     });
-    void Promise.allSettled([
-      loadFonts(FONTS),
-      useSettingsStore.persist.rehydrate(),
-      loadSession(secureStore),
-    ]).then(() => {
+    void Promise.allSettled([loadFonts(FONTS), loadStoredState(secureStore)]).then(() => {
       setIsReady(true);
       return hideSplashScreen();
     });

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { Component, type ReactNode } from 'react';
 
 import { Button } from './Button';
@@ -16,6 +17,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen>
+        <StatusBar style="dark" />
         <EmptyState
           picture="help-buoy"
           title="Creel hit a snag"

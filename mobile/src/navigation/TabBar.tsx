@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -15,6 +15,9 @@ const TAB_ICONS = {
   Videos: 'play-circle',
 } as const satisfies Record<keyof TabRoutes, string>;
 
+/** The top of iOS's home indicator area is empty; Android's inset can be filled with buttons. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 12;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
@@ -22,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="flex-row rounded-t-bar bg-white px-2 pt-1.5"
       style={[
         shadows.tabBar,
-        { marginTop: -BAR_RADIUS, paddingBottom: Math.max(insets.bottom - 12, 6) },
+        { marginTop: -BAR_RADIUS, paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 6) },
       ]}
     >
       {state.routes.map((route, index) => {

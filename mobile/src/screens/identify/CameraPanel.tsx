@@ -19,9 +19,10 @@ import { usePhotoSelection } from './usePhotoSelection';
 /** Dims all but the square parent, with a border wide enough to reach every edge of the screen. */
 function DimmedSurround() {
   const { height } = useWindowDimensions();
+  // Without `overflow-hidden`, iOS draws the border into a bitmap of about 100 MB.
   return (
     <View
-      className="pointer-events-none absolute border-night/70"
+      className="pointer-events-none absolute overflow-hidden border-night/70"
       style={{ inset: -height, borderWidth: height, borderRadius: height + FRAME_RADIUS }}
     />
   );

@@ -47,7 +47,7 @@ export function CropFrame({ photo, size, view }: CropFrameProps) {
         <Animated.View style={[photoStyle, { pointerEvents: 'none' }]}>
           <Image
             source={photo.uri}
-            alt="Your photo"
+            accessibilityLabel="Your photo"
             contentFit="contain"
             allowDownscaling={false}
             style={{ width: size, height: size }}

@@ -14,7 +14,12 @@ export function FittedPhoto({ uri, height }: { uri: string; height: number }) {
         blurRadius={30}
         style={{ position: 'absolute', inset: -24, opacity: 0.7 }}
       />
-      <Image source={uri} alt="Your photo" contentFit="contain" style={{ flex: 1 }} />
+      <Image
+        source={uri}
+        accessibilityLabel="Your photo"
+        contentFit="contain"
+        style={{ flex: 1 }}
+      />
     </View>
   );
 }

@@ -19,6 +19,8 @@ function CameraPreview({ ref, isFlashOn, onReady, onError }: CameraPreviewProps)
       style={StyleSheet.absoluteFill}
       facing="back"
       flash={isFlashOn ? 'on' : 'off'}
+      // The app is portrait only; without this, iOS saves a landscape photo on its side.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}
     />

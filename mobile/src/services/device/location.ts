@@ -16,9 +16,12 @@ export const deviceLocation: LocationService = {
     Location.requestForegroundPermissionsAsync,
   ),
   async getCurrentPosition() {
-    return toCoordinates(
-      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
-    );
+    const position = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Android's dialog pauses the app, so declining it would refetch the position and reopen it.
+      mayShowUserSettingsDialog: false,
+    });
+    return toCoordinates(position);
   },
   async getLastKnownPosition() {
     const position = await Location.getLastKnownPositionAsync({ maxAge: HOUR_MS });

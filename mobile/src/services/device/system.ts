@@ -3,6 +3,7 @@ import { openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { AppState } from 'react-native';
 
 import type { Links, Locale, Network, RandomSource, SecureStore } from '../types';
 
@@ -17,9 +18,14 @@ export const deviceLocale: Locale = {
 export const deviceNetwork: Network = {
   subscribe(listener) {
     const reportState = (state: NetworkState) => listener(state.isConnected !== false);
-    void getNetworkStateAsync().then(reportState);
-    const subscription = addNetworkStateListener(reportState);
-    return () => subscription.remove();
+    const readState = () => void getNetworkStateAsync().then(reportState);
+    readState();
+    const subscriptions = [
+      addNetworkStateListener(reportState),
+      // Android blocks a background app's network, and expo-network sends no event when that ends.
+      AppState.addEventListener('change', (appState) => appState === 'active' && readState()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
 

@@ -55,8 +55,10 @@ export async function downloadPhoto(
   { api, files, ownerId }: PhotoContext,
   key: string,
 ): Promise<void> {
-  const buffer = await getResponseData(
-    api.GET('/media/{key}', { params: { path: { key } }, parseAs: 'arrayBuffer' }),
-  );
+  const request = api.GET('/media/{key}', { params: { path: { key } }, parseAs: 'arrayBuffer' });
+  const buffer = await getResponseData(request);
+  const expectedByteCount = Number((await request).response.headers.get('Content-Length'));
+  // On Android, expo/fetch resolves a body that was cut off with the bytes received so far.
+  if (buffer.byteLength < expectedByteCount) throw new AppError('network');
   await files.writeBytes(getPhotoPath(ownerId, key), new Uint8Array(buffer));
 }
