@@ -11,6 +11,7 @@ import {
   openTidesWeather,
   searchPlaces,
 } from '../support/forecast';
+import { loadSampleCatches } from '../support/sampleCatches';
 import { saveScreenshot } from '../support/screenshot';
 
 const FORECAST_URL = /\/(weather|tides)\?/;
@@ -78,6 +79,7 @@ test('premium plan on sample weather', async ({ page }) => {
 test('other places', async ({ page }) => {
   await overrideWeather(page, () => ({}));
   await openApp(page);
+  await loadSampleCatches(page);
   await choosePlace(page, 'Denver');
   await saveScreenshot(page, 'forecast-inland');
   await openTidesWeather(page);
@@ -99,7 +101,8 @@ test('other places', async ({ page }) => {
 });
 
 test('loading, server error and missing weather', async ({ page }) => {
-  const { promise: failure, resolve: failRequests } = createDeferred();
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
   await page.route(FORECAST_URL, async (route) => {
     await failure;
     await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
@@ -123,29 +126,29 @@ test('loading, server error and missing weather', async ({ page }) => {
   await saveScreenshot(page, 'tides-missing-weather');
 });
 
-function createDeferred() {
-  let resolve = () => {};
-  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
-
-test.describe('in the United States', () => {
-  test.use({ locale: 'en-US-u-hc-h12' });
-
-  test('imperial units, a 12-hour clock and strong wind', async ({ page }) => {
-    await overrideWeather(page, (hour) => ({
-      ...addShowers(hour),
-      windKph: hour.windKph! + 36,
-      gustKph: hour.gustKph! + 50,
-    }));
-    await openApp(page, { units: 'imperial' });
-    await expect(getText(page, 'Strong wind now')).toBeVisible();
-    await saveScreenshot(page, 'forecast-imperial-wind-warning');
-    await openTidesWeather(page);
-    await saveScreenshot(page, 'tides-imperial');
-    await scrollToEnd(page);
-    await saveScreenshot(page, 'tides-imperial-end');
+test('imperial units, a 12-hour clock and strong wind', async ({ page }) => {
+  // In a browser, expo-localization reads the clock setting from here.
+  await page.addInitScript(() => {
+    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+      return { ...resolvedOptions.call(this), hourCycle: 'h12' };
+    };
   });
+  await overrideWeather(page, (hour) => ({
+    ...addShowers(hour),
+    windKph: hour.windKph! + 36,
+    gustKph: hour.gustKph! + 50,
+  }));
+  await openApp(page, { units: 'imperial' });
+  await expect(getText(page, 'Strong wind now')).toBeVisible();
+  await saveScreenshot(page, 'forecast-imperial-wind-warning');
+  await openTidesWeather(page);
+  await saveScreenshot(page, 'tides-imperial');
+  await scrollToEnd(page);
+  await saveScreenshot(page, 'tides-imperial-end');
+  await getButton(page, 'Back').click();
+  await getText(page, 'Air').evaluate((tile) => tile.scrollIntoView());
+  await saveScreenshot(page, 'forecast-imperial-end');
 });
 
 test('polar day or night', async ({ page }) => {

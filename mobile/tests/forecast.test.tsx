@@ -15,7 +15,7 @@ function findScore(name = SCORE_NAME) {
 }
 
 function findChart(name: string) {
-  return screen.findByRole('slider', { name: new RegExp(`^${name} chart`) });
+  return screen.findByRole('adjustable', { name: new RegExp(`^${name} chart`) });
 }
 
 function countRequests({ api }: TestServices): number {

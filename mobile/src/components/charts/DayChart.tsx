@@ -68,7 +68,8 @@ export function DayChart(props: DayChartProps) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not set the trait that enables VoiceOver's swipes.
+        accessibilityRole="adjustable"
         aria-label={description}
         aria-valuetext={cursorLabel}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

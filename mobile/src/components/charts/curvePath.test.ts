@@ -10,7 +10,7 @@ const pointLists = fc
 test('the curve passes through every point', () => {
   fc.assert(
     fc.property(pointLists, (points) => {
-      expect(points.map(({ x }) => getCurveY(points, x))).toEqual(points.map(({ y }) => y));
+      expect(points.map(({ x }) => getCurveY([points], x))).toEqual(points.map(({ y }) => y));
     }),
   );
 });
@@ -18,7 +18,7 @@ test('the curve passes through every point', () => {
 test('the curve stays between its neighbouring points', () => {
   fc.assert(
     fc.property(pointLists, fc.double({ min: 1, max: 2, noNaN: true }), (points, x) => {
-      const y = getCurveY(points, x);
+      const y = getCurveY([points], x);
 
       expect(y).toBeGreaterThanOrEqual(Math.min(points[1].y, points[2].y) - 1e-9);
       expect(y).toBeLessThanOrEqual(Math.max(points[1].y, points[2].y) + 1e-9);

@@ -46,10 +46,12 @@ export function createAreaPath(points: Point[], baselineY: number): string {
   return `${createLinePath(points)}V${baselineY}H${points[0].x}Z`;
 }
 
-/** The curve's `y` at `x`, or undefined outside it. */
-export function getCurveY(points: Point[], x: number): number | undefined {
+/** The `y` at `x` of a curve made of `runs`; undefined in a gap between them. */
+export function getCurveY(runs: Point[][], x: number): number | undefined {
+  const points = runs.find((run) => run[0].x <= x && x <= run[run.length - 1].x);
+  if (!points) return undefined;
   const index = points.findIndex((point) => point.x >= x);
-  if (index <= 0) return points[0].x === x ? points[0].y : undefined;
+  if (index === 0) return points[0].y;
   const from = points[index - 1];
   const [first, second, to] = getSegment(points, index);
   const t = (x - from.x) / (to.x - from.x);

@@ -48,7 +48,7 @@ export function ChartDot({ x, y, color }: Point & { color: ColorName }) {
 
 /** A dot on the curve at `x`; nothing in a gap. */
 export function CurveDot({ runs, x }: { runs: Point[][]; x: number }) {
-  const y = runs.map((points) => getCurveY(points, x)).find((value) => value !== undefined);
+  const y = getCurveY(runs, x);
   return y === undefined ? null : <ChartDot x={x} y={y} color="title" />;
 }
 
@@ -61,6 +61,7 @@ export function CursorLine({ x, bottomY }: { x: number; bottomY: number }) {
       y2={bottomY}
       stroke={colors.title}
       strokeWidth={1.5}
+      strokeOpacity={0.6}
       strokeDasharray="2 3"
     />
   );

@@ -28,7 +28,7 @@ export function ScoreRing({ score, size, isLoading = false }: ScoreRingProps) {
       className="items-center justify-center rounded-full bg-white"
       style={{ width: size, height: size }}
     >
-      <Svg viewBox="-48 -48 96 96" style={StyleSheet.absoluteFill}>
+      <Svg width={size} height={size} viewBox="-48 -48 96 96" style={StyleSheet.absoluteFill}>
         <Circle {...ring} stroke={colors[track]} />
         {score !== null && (
           <Circle

@@ -1,6 +1,7 @@
 import type { Sample } from '@/components/charts/series';
 import type { ForecastDay } from '@/domain/forecast';
 import { type ForecastData, getTideHeightAt, type Weather } from '@/domain/forecastData';
+import { isInRange } from '@/domain/solunar';
 
 /** One sample for each hour of `day` and for its closing midnight. */
 export function getHourlySamples(day: ForecastDay, name: keyof Weather | 'score'): Sample[] {
@@ -9,9 +10,13 @@ export function getHourlySamples(day: ForecastDay, name: keyof Weather | 'score'
 
 /** The hourly heights with the highs and lows between them, so that the curve peaks on time. */
 export function getTideSamples(day: ForecastDay, { tideHeights }: ForecastData): Sample[] {
-  const hourlySamples = [...day.hours, day.closingHour]
-    .filter((hour) => day.tides.every((tide) => tide.time !== hour.time))
-    .map(({ time }) => ({ time, value: getTideHeightAt(tideHeights, time) }));
-  const extremes = day.tides.map(({ time, heightM }) => ({ time, value: heightM }));
-  return [...hourlySamples, ...extremes].sort((first, second) => first.time - second.time);
+  const heightsByTime = new Map([
+    ...[day.start, day.end].map((time) => [time, getTideHeightAt(tideHeights, time)] as const),
+    ...[...tideHeights.filter(({ time }) => isInRange(time, day)), ...day.tides].map(
+      ({ time, heightM }) => [time, heightM] as const,
+    ),
+  ]);
+  return [...heightsByTime]
+    .map(([time, value]) => ({ time, value }))
+    .sort((first, second) => first.time - second.time);
 }

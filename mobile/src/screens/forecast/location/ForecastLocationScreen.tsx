@@ -102,7 +102,7 @@ export function ForecastLocationScreen({ navigation }: ScreenProps<'ForecastLoca
     <Screen>
       <Header title="Forecast location">
         <SearchField
-          label="Search towns and waypoints"
+          label="Town or waypoint"
           value={query}
           onChangeText={setQuery}
           autoFocus={permission !== 'granted'}

@@ -22,11 +22,13 @@ export function MissingSpot({ reason, onRetry }: MissingSpotProps) {
   const navigation = useNavigation();
   const { links } = useServices();
   const { requestPermission } = usePermission('location');
+  if (reason === 'loading') return <ScreenBody />;
+
   const permissionAction = { label: 'Use my location', onPress: () => void requestPermission() };
   const { title, message, action } = {
     locating: {
       title: 'Finding your position…',
-      message: 'Bite times, tides and weather depend on the spot.',
+      message: 'This can take a few seconds. You can also pick a place yourself.',
       action: { label: 'Locating', isLoading: true, onPress: onRetry },
     },
     undetermined: {

@@ -35,7 +35,8 @@ export function useCurrentPosition(isEnabled: boolean) {
   });
   return {
     position: fresh.data ?? lastKnown.data ?? undefined,
-    isLocating: fresh.isPending || fresh.isFetching || lastKnown.isPending,
+    isReadingLastKnown: lastKnown.isPending,
+    isLocating: fresh.isPending || fresh.isFetching,
     requestPosition: () => void fresh.refetch(),
   };
 }

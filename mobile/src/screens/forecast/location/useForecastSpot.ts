@@ -12,8 +12,9 @@ import { useLocationSettings } from './useLocationSettings';
 
 export const CURRENT_LOCATION_NAME = 'Current location';
 
-/** Why there is no spot to forecast for. */
-export type MissingSpotReason = 'locating' | 'undetermined' | 'denied' | 'blocked' | 'noFix';
+/** Why there is no spot: `loading` reads the device's storage, `locating` waits for a GPS fix. */
+export type MissingSpotReason =
+  'loading' | 'locating' | 'undetermined' | 'denied' | 'blocked' | 'noFix';
 
 /** The chosen place or waypoint; a waypoint that was deleted counts as no choice. */
 function useChosenLocation() {
@@ -36,7 +37,8 @@ export function useForecastSpot() {
   const { status: permission } = usePermission('location');
   const isLoading = chosen.isLoading || cache.isLoading;
   const usesPosition = !isLoading && !chosen.location && permission === 'granted';
-  const { position, isLocating, requestPosition } = useCurrentPosition(usesPosition);
+  const { position, isReadingLastKnown, isLocating, requestPosition } =
+    useCurrentPosition(usesPosition);
 
   function resolveLocation(): ForecastSpot | undefined {
     if (chosen.location) return chosen.location;
@@ -49,8 +51,9 @@ export function useForecastSpot() {
   }
 
   function getMissingReason(): MissingSpotReason {
-    if (isLoading || permission === undefined) return 'locating';
+    if (isLoading || permission === undefined) return 'loading';
     if (permission !== 'granted') return permission;
+    if (isReadingLastKnown) return 'loading';
     return isLocating ? 'locating' : 'noFix';
   }
 

@@ -38,9 +38,11 @@ function describeSun({ day, format }: Forecast): Omit<SkyTileProps, 'icon'> {
       ? { caption: 'Polar night', value: 'Sun stays down' }
       : { caption: 'Midnight sun', value: 'Sun stays up' };
   }
+  const value = events.map(({ text }) => text).join(' · ');
   return {
     caption: events.map(({ name }) => name).join(' · '),
-    value: events.map(({ text }) => text).join(' · '),
+    // A morning sunrise and an evening sunset need no suffixes, which would not fit the tile.
+    value: value.replace(/ am( · .+) pm$/, '$1'),
   };
 }
 

@@ -2,6 +2,7 @@ import { G } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
 import { AreaCurve } from '@/components/charts/AreaCurve';
+import { getCurveY } from '@/components/charts/curvePath';
 import { DayChart, type Plot } from '@/components/charts/DayChart';
 import { ChartDot, ChartLabel, CurveDot } from '@/components/charts/marks';
 import { RangeBand } from '@/components/charts/RangeBand';
@@ -9,7 +10,7 @@ import { createScale, getDomain, getValues, toPointRuns } from '@/components/cha
 import { DetailRow } from '@/components/DetailRow';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { findNextTides, getTideHeightAt } from '@/domain/forecastData';
+import { findNextTides } from '@/domain/forecastData';
 import { formatDistance } from '@/domain/units';
 
 import { describeTideChart } from '../chartDescriptions';
@@ -42,7 +43,7 @@ export function TideCard({ forecast: { data, day, format }, cursor }: DayViewPro
   if (getValues(samples).length === 0) return <EmptyChartCard title="Tide" />;
 
   const { name, distanceKm, datum } = data.tideStation;
-  const heightM = getTideHeightAt(data.tideHeights, cursor.time);
+  const heightM = getCurveY(toPointRuns(samples, Number, Number), cursor.time);
   const nextTide = findNextTides(data.tideExtremes, cursor.time).at(0);
   const toY = createScale(getDomain(samples, MIN_TIDE_SPAN_M), [
     PLOT_HEIGHT - LABEL_HEIGHT,
@@ -101,7 +102,7 @@ export function TideCard({ forecast: { data, day, format }, cursor }: DayViewPro
         plotHeight={PLOT_HEIGHT}
         description={describeTideChart(day, format)}
         cursorLabel={cursor.formatReading(
-          heightM === null ? null : format.quantity('height', heightM),
+          heightM === undefined ? null : format.quantity('height', heightM),
         )}
       >
         {renderSeries}
