@@ -31,9 +31,6 @@ const SEA_NAMES: [name: string, regions: string[]][] = [
   ['South-west Pacific', ['pacific-sw']],
   ['South-east Pacific', ['pacific-se']],
   ['Arctic Ocean', ['arctic']],
-  ['Southern Ocean', ['antarctic-atlantic', 'antarctic-indian']],
-  ['Southern Ocean', ['antarctic-atlantic']],
-  ['Southern Ocean', ['antarctic-indian']],
 ];
 
 const CONTINENT_NAMES: [name: string, regions: string[]][] = [

@@ -23,6 +23,12 @@ MAX_LENGTH_EXCEPTIONS = {
     "Parapercis colias",
     "Platycephalus caeruleopunctatus",
 }
+# The reference has no regions for these invertebrates.
+REGION_EXCEPTIONS = {
+    "Loligo vulgaris",
+    "Panulirus argus",
+    "Sepia officinalis",
+}
 MIN_NAME_AGREEMENT = 0.99
 
 
@@ -77,6 +83,16 @@ def test_water_matches(species_with_reference):
     }
 
     assert mismatches == WATER_EXCEPTIONS
+
+
+def test_every_species_shares_a_region_with_the_reference(species_with_reference):
+    mismatches = {
+        species.scientific_name
+        for species, row in species_with_reference
+        if set(species.regions).isdisjoint(row["regions"].split("|"))
+    }
+
+    assert mismatches == REGION_EXCEPTIONS
 
 
 def test_typical_length_does_not_exceed_the_maximum(species_with_reference):

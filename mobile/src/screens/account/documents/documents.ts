@@ -94,7 +94,7 @@ const credits: TextDocument = {
     {
       icon: 'fish',
       heading: 'Species',
-      text: 'Descriptions, sizes and warnings were written by a language model. Families, regions and scientific names from FishBase (2021, CC BY-NC), modified, with names from FAO’s ASFIS list and Fishial’s species list.',
+      text: 'Descriptions, sizes, regions and warnings were written by a language model. The library was checked against FishBase (2021, CC BY-NC), with names from FAO’s ASFIS list and Fishial’s species list. Families and scientific names are standard taxonomy.',
     },
     {
       icon: 'scan',
