@@ -6,9 +6,7 @@ const CAMERA_PERMISSION = 'Creel uses the camera to identify fish and photograph
 
 function requireProductionApiUrl(): void {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-  const isProductionBuild =
-    process.env.NODE_ENV === 'production' || process.env.EAS_BUILD_PROFILE === 'production';
-  if (isProductionBuild && !/^https:\/\/[^/\s]+\S*$/.test(apiUrl)) {
+  if (process.env.NODE_ENV === 'production' && !/^https:\/\/[^/\s]+\S*$/.test(apiUrl)) {
     throw new Error(
       `A production build needs an https:// address in EXPO_PUBLIC_API_URL, got "${apiUrl}".`,
     );
