@@ -36,7 +36,14 @@ function Tabs() {
 export function RootNavigator() {
   const hasCompletedOnboarding = useSettingsStore((settings) => settings.hasCompletedOnboarding);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: PAGE_STYLE }}>
+    <Stack.Navigator
+      // iOS 26 goes back on a swipe from anywhere, which would take drags from charts and maps.
+      screenOptions={{
+        headerShown: false,
+        contentStyle: PAGE_STYLE,
+        fullScreenGestureEnabled: false,
+      }}
+    >
       {hasCompletedOnboarding ? <Stack.Screen name="Tabs" component={Tabs} /> : onboardingScreen}
       {accountScreens}
       {forecastScreens}
