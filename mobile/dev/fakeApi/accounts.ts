@@ -23,6 +23,7 @@ export function createFakeAccounts(clock: Clock) {
   const accountsByEmail = new Map<string, FakeAccount>();
   const accountsByToken = new Map<string, FakeAccount>();
   const codesByEmail = new Map<string, LoginCode>();
+  const deletedAccountTokens = new Set<string>();
   let codeCount = 0;
 
   function startSession(email: string): Login {
@@ -136,7 +137,11 @@ export function createFakeAccounts(clock: Clock) {
         return account.toResponse();
       },
       delete({ request }) {
+        if (deletedAccountTokens.has(getToken(request))) return;
         const account = authenticate(request);
+        for (const [token, owner] of accountsByToken) {
+          if (owner === account) deletedAccountTokens.add(token);
+        }
         revokeSessions(account.userId);
         accountsByEmail.delete(account.email);
       },

@@ -69,6 +69,25 @@ def test_deletion_revokes_every_session_at_once(client, smtp_sink):
     assert get_error(response) == (401, "unauthorized")
 
 
+def test_deletion_can_be_repeated(angler):
+    angler.delete("/account")
+
+    assert angler.delete("/account").status_code == 204
+
+
+def test_deletion_can_be_repeated_after_the_purge(angler, services):
+    angler.delete("/account")
+    purge_deleted_accounts(services)
+
+    assert angler.delete("/account").status_code == 204
+
+
+def test_revoked_session_cannot_delete_the_account(angler):
+    angler.post("/auth/sign-out")
+
+    assert get_error(angler.delete("/account")) == (401, "unauthorized")
+
+
 def test_address_of_a_deleted_account_starts_a_new_one(client, smtp_sink):
     client.delete("/account", headers=bearer(sign_in_by_email(client, smtp_sink, EMAIL)["token"]))
 

@@ -2,9 +2,9 @@ from fastapi import APIRouter
 
 from creel.account import service
 from creel.account.schemas import Account, AccountUpdate
-from creel.auth.dependencies import CallerDependency
+from creel.auth.dependencies import CallerDependency, TokenDependency
 from creel.auth.errors import UnauthorizedError
-from creel.dependencies import ServicesDependency
+from creel.dependencies import ServicesDependency, SettingsDependency
 from creel.errors import document_errors
 
 router = APIRouter(
@@ -25,6 +25,12 @@ def update_account(
 
 
 @router.delete("", status_code=204)
-def delete_account(caller: CallerDependency, services: ServicesDependency) -> None:
-    """Revokes every session at once. The worker then erases all rows and photos."""
-    service.delete_account(services, caller.user.id)
+def delete_account(
+    token: TokenDependency, settings: SettingsDependency, services: ServicesDependency
+) -> None:
+    """Revokes every session at once. The worker then erases all rows and photos.
+
+    The token of a deleted account gets 204 again, so that a request whose reply was lost can be
+    repeated.
+    """
+    service.delete_account(settings, services, token)

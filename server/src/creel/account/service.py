@@ -4,12 +4,13 @@ from sqlalchemy import delete
 
 from creel.account.schemas import Account
 from creel.auth.models import AuthSession, LoginCode, Units, User
-from creel.auth.service import lock_user
+from creel.auth.service import find_and_lock_user, get_session_user, lock_user, parse_token
 from creel.entitlements.models import Subscription
 from creel.entitlements.service import get_entitlement
 from creel.identification.quota import get_quota
 from creel.notifications import notify_devices
 from creel.services import Services
+from creel.settings import Settings
 
 
 def get_account(services: Services, user: User) -> Account:
@@ -31,13 +32,16 @@ def set_units(services: Services, user_id: UUID, units: Units) -> User:
         return user
 
 
-def delete_account(services: Services, user_id: UUID) -> None:
+def delete_account(settings: Settings, services: Services, token: str) -> None:
     """Revokes the sessions and frees the address and store plan for a new account.
 
     `purge_deleted_accounts` removes the remaining rows and the files.
     """
+    user_id, session_id = parse_token(settings, token)
     with services.session_factory.begin() as session:
-        user = lock_user(session, user_id)
+        if find_and_lock_user(session, id=user_id) is None:
+            return
+        user = get_session_user(session, user_id, session_id, services.clock.now())
         session.execute(delete(LoginCode).filter_by(email=user.email))
         session.execute(delete(AuthSession).filter_by(user_id=user_id))
         session.execute(delete(Subscription).filter_by(user_id=user_id))

@@ -10,14 +10,21 @@ from creel.dependencies import ServicesDependency, SettingsDependency
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-def get_caller(
+async def get_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    settings: SettingsDependency,
-    services: ServicesDependency,
-) -> Caller:
+) -> str:
     if credentials is None:
         raise UnauthorizedError("The Authorization header holds no bearer token.")
-    return authenticate_token(settings, services, credentials.credentials)
+    return credentials.credentials
+
+
+TokenDependency = Annotated[str, Depends(get_token)]
+
+
+def get_caller(
+    token: TokenDependency, settings: SettingsDependency, services: ServicesDependency
+) -> Caller:
+    return authenticate_token(settings, services, token)
 
 
 CallerDependency = Annotated[Caller, Depends(get_caller)]

@@ -42,24 +42,30 @@ def start_session(session: Session, settings: Settings, user: User, now: datetim
     )
 
 
-def authenticate_token(settings: Settings, services: Services, token: str) -> Caller:
+def parse_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
+    """Returns the user id and the session id, without checking that either still exists."""
     try:
         claims = verify_claims(token, SESSION_AUDIENCE, settings.secret_key)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The bearer token is invalid.") from error
-    session_id = UUID(claims["sid"])
-    with services.session_factory.begin() as session:
-        user = session.scalar(
-            select(User)
-            .join(AuthSession)
-            .where(
-                User.id == UUID(claims["sub"]),
-                AuthSession.id == session_id,
-                AuthSession.expires_at > services.clock.now(),
-            )
-        )
+    return UUID(claims["sub"]), UUID(claims["sid"])
+
+
+def get_session_user(session: Session, user_id: UUID, session_id: UUID, now: datetime) -> User:
+    user = session.scalar(
+        select(User)
+        .join(AuthSession)
+        .where(User.id == user_id, AuthSession.id == session_id, AuthSession.expires_at > now)
+    )
     if user is None:
         raise UnauthorizedError("The session has expired or was revoked.")
+    return user
+
+
+def authenticate_token(settings: Settings, services: Services, token: str) -> Caller:
+    user_id, session_id = parse_token(settings, token)
+    with services.session_factory.begin() as session:
+        user = get_session_user(session, user_id, session_id, services.clock.now())
     return Caller(user, session_id)
 
 
