@@ -18,12 +18,14 @@ from creel.errors import (
     InternalError,
     InvalidRequestError,
     MalformedRequestError,
+    RangeNotSatisfiableError,
 )
 
 logger = logging.getLogger(__name__)
 
 CODES_BY_STATUS = {
-    error.status_code: error.code for error in (MalformedRequestError, BodyTooLargeError)
+    error.status_code: error.code
+    for error in (MalformedRequestError, BodyTooLargeError, RangeNotSatisfiableError)
 }
 
 

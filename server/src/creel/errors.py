@@ -33,6 +33,11 @@ class BodyTooLargeError(ApiError):
     code = "body_too_large"
 
 
+class RangeNotSatisfiableError(ApiError):
+    status_code = 416
+    code = "range_not_satisfiable"
+
+
 class InvalidRequestError(ApiError):
     status_code = 422
     code = "invalid_request"

@@ -84,14 +84,32 @@ def test_full_account_can_repeat_an_upload_but_not_add_one(start_client, create_
     assert (repeated.status_code, get_error(added)) == (204, (403, "photo_limit_reached"))
 
 
-def test_video_is_public_and_supports_ranges(client, services):
+@pytest.fixture
+def video_url(services):
     path = services.media_store.get_video_path("clip.mp4")
     path.parent.mkdir(parents=True)
     path.write_bytes(b"0123456789" * 1000)
+    return "/media/videos/clip.mp4"
 
-    response = client.get("/media/videos/clip.mp4", headers={"Range": "bytes=2-5"})
+
+def test_video_is_public_and_supports_ranges(client, video_url):
+    response = client.get(video_url, headers={"Range": "bytes=2-5"})
 
     assert (response.status_code, response.content) == (206, b"2345")
+
+
+@pytest.mark.parametrize(
+    ("byte_range", "error"),
+    [("bytes=20000-", (416, "range_not_satisfiable")), ("10-", (400, "malformed_request"))],
+)
+def test_invalid_range_gets_a_coded_error(client, video_url, byte_range, error):
+    assert get_error(client.get(video_url, headers={"Range": byte_range})) == error
+
+
+def test_range_past_the_end_gets_the_file_size(client, video_url):
+    response = client.get(video_url, headers={"Range": "bytes=20000-"})
+
+    assert response.headers["Content-Range"] == "bytes */10000"
 
 
 def test_photo_of_a_deleted_catch_is_purged(angler, services, settings):

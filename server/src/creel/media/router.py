@@ -1,4 +1,3 @@
-import pathlib
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Path, Request
@@ -8,8 +7,9 @@ from creel.auth.dependencies import CallerDependency
 from creel.auth.errors import UnauthorizedError
 from creel.classifier.errors import PHOTO_ERRORS
 from creel.dependencies import ServicesDependency, SettingsDependency
-from creel.errors import NotFoundError, document_errors
+from creel.errors import NotFoundError, RangeNotSatisfiableError, document_errors
 from creel.media.errors import PhotoLimitReachedError
+from creel.media.responses import create_file_response
 from creel.media.schemas import PHOTO_KEY_PATTERN, VIDEO_NAME_PATTERN
 from creel.media.service import store_photo
 
@@ -25,15 +25,7 @@ def document_file(*media_types: str) -> dict[int | str, dict[str, Any]]:
     return {
         200: {"content": content},
         206: {"description": "The requested range", "content": content},
-        416: {"description": "The range is outside the file"},
     }
-
-
-def create_file_response(path: pathlib.Path, cache_control: str) -> FileResponse:
-    try:
-        return FileResponse(path, stat_result=path.stat(), headers={"Cache-Control": cache_control})
-    except FileNotFoundError as error:
-        raise NotFoundError("No file has this key.") from error
 
 
 @router.put(
@@ -56,7 +48,8 @@ async def upload_photo(
 @router.get(
     "/{key}",
     response_class=FileResponse,
-    responses=document_file("image/jpeg") | document_errors(UnauthorizedError, NotFoundError),
+    responses=document_file("image/jpeg")
+    | document_errors(UnauthorizedError, NotFoundError, RangeNotSatisfiableError),
 )
 def download_photo(
     key: PhotoKey, caller: CallerDependency, services: ServicesDependency
@@ -69,7 +62,8 @@ def download_photo(
 @router.get(
     "/videos/{name}",
     response_class=FileResponse,
-    responses=document_file("video/mp4", "image/jpeg") | document_errors(NotFoundError),
+    responses=document_file("video/mp4", "image/jpeg")
+    | document_errors(NotFoundError, RangeNotSatisfiableError),
 )
 def download_video_file(
     name: Annotated[str, Path(pattern=VIDEO_NAME_PATTERN)], services: ServicesDependency

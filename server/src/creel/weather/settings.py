@@ -7,7 +7,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 class WeatherSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    weather_directory: Path = Path("var/weather")
+    weather_directory: Path
+    """No default: the API must read the directory that the worker and the import write."""
     weather_source: str | None = None
     """A file, a directory or a URL template that the worker imports repeatedly."""
     weather_retention_days: int = Field(default=30, ge=1)
