@@ -7,6 +7,9 @@ import { findPersonalBests } from '../domain/personalBests';
 import { getLargestCatch, listPersonalBests, listRecentBaits } from './catchQueries';
 import { createCatch } from './catchWrites';
 import { getLogPage, LOG_PAGE_SIZE } from './logPages';
+import { countUnsyncedChanges } from './recordCounts';
+import { catches } from './schema';
+import { getSpeciesCatches } from './speciesCatches';
 
 async function arrangeLog(overrideList: Partial<CatchFields>[]) {
   const context = await createMemoryWriteContext({ now: () => 0 });
@@ -113,4 +116,18 @@ test('recent baits are listed once each, newest first', async () => {
     ['cut bait', 'Jig', null, 'Cut Bait'].map((bait, caughtAt) => ({ bait, caughtAt })),
   );
   expect(await listRecentBaits(database)).toEqual(['Cut Bait', 'Jig']);
+});
+
+test('a length of zero is not the best of its species', async () => {
+  const { database, records } = await arrangeLog([{ lengthCm: 0 }]);
+  expect(await getSpeciesCatches(database, records[0].speciesId)).toMatchObject({
+    totalCount: 1,
+    bestLengthCm: null,
+  });
+});
+
+test('a synced catch whose photo is not uploaded counts as unsynced', async () => {
+  const { database } = await arrangeLog([{ photoKey: 'photo.jpg' }]);
+  await database.write((transaction) => transaction.update(catches).set({ syncState: 'synced' }));
+  expect(await countUnsyncedChanges(database)).toBe(1);
 });

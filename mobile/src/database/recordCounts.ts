@@ -1,7 +1,6 @@
-import { ne } from 'drizzle-orm';
-
 import type { Database } from './database';
-import { catches, tombstones, waypoints } from './schema';
+import { catches, waypoints } from './schema';
+import { getSyncSummary } from './sync/syncSummary';
 
 export interface RecordCounts {
   catchCount: number;
@@ -15,12 +14,6 @@ export function countRecords(database: Database): Promise<RecordCounts> {
   }));
 }
 
-/** Catches, waypoints and deletions that the server has not acknowledged. */
-export function countUnsyncedChanges(database: Database): Promise<number> {
-  return database.read(
-    async (queries) =>
-      (await queries.$count(catches, ne(catches.syncState, 'synced'))) +
-      (await queries.$count(waypoints, ne(waypoints.syncState, 'synced'))) +
-      (await queries.$count(tombstones)),
-  );
+export async function countUnsyncedChanges(database: Database): Promise<number> {
+  return (await getSyncSummary(database)).unsyncedCount;
 }

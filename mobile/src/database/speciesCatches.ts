@@ -1,4 +1,4 @@
-import { eq, max } from 'drizzle-orm';
+import { and, eq, gt, max } from 'drizzle-orm';
 
 import type { Catch } from '@/domain/catch';
 
@@ -12,7 +12,7 @@ export interface SpeciesCatches {
   totalCount: number;
   /** Newest first. */
   recentCatches: Catch[];
-  /** Null when no catch has a length. */
+  /** Null when no catch has a length above zero. */
   bestLengthCm: number | null;
 }
 
@@ -27,7 +27,7 @@ export async function getSpeciesCatches(
       queries
         .select({ bestLengthCm: max(catches.lengthCm) })
         .from(catches)
-        .where(eq(catches.speciesId, speciesId)),
+        .where(and(eq(catches.speciesId, speciesId), gt(catches.lengthCm, 0))),
     ),
   ]);
   return { totalCount, recentCatches, bestLengthCm };
