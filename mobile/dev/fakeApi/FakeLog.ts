@@ -19,7 +19,18 @@ export class FakeLog {
   revision = 0;
   readonly photos = new Map<string, ArrayBuffer>();
   /** By `<kind>/<id>`, in revision order. */
-  private readonly entries = new Map<string, Entry>();
+  private entries = new Map<string, Entry>();
+  private issuedRevisions = new Set([0]);
+  /** Survives a restore, as the server's clock does, so that no revision is issued twice. */
+  private highestRevision = 0;
+
+  /** Returns the function that restores the records as they are now. */
+  createBackup(): () => void {
+    const { revision } = this;
+    const entries = new Map(this.entries);
+    const issuedRevisions = new Set(this.issuedRevisions);
+    return () => Object.assign(this, { revision, entries, issuedRevisions });
+  }
 
   listCatches(): Catch[] {
     return [...this.entries.values()].flatMap((entry) =>
@@ -28,7 +39,7 @@ export class FakeLog {
   }
 
   sync(request: Schemas['SyncRequest'], now: number, pageSize: number): Schemas['SyncResponse'] {
-    if (request.cursor > this.revision) throw new FakeApiError(409, 'cursor_ahead');
+    if (!this.issuedRevisions.has(request.cursor)) throw new FakeApiError(409, 'cursor_unknown');
     const { catches = [], snapshots = [], waypoints = [], tombstones = [] } = request;
     const rejections: Schemas['Rejection'][] = [];
     const rejectRecord = (
@@ -79,8 +90,10 @@ export class FakeLog {
   }
 
   private writeEntry(key: string, entry: Omit<Entry, 'revision'>): void {
+    this.revision = ++this.highestRevision;
+    this.issuedRevisions.add(this.revision);
     this.entries.delete(key);
-    this.entries.set(key, { ...entry, revision: ++this.revision } as Entry);
+    this.entries.set(key, { ...entry, revision: this.revision } as Entry);
   }
 
   private matchesCatch({ catchId, caughtAt, lat, lon }: Snapshot): boolean {

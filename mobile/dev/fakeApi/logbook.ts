@@ -76,8 +76,6 @@ export function createFakeLogbook({ accounts, clock }: FakeContext) {
     routes,
     openSocket,
     getLog,
-    /** Forgets the account's records, as a restore from an old backup would. */
-    clearLog: (userId: string): void => void logsByUserId.delete(userId),
     setPageSize: (size: number): void => void (pageSize = size),
   };
 }

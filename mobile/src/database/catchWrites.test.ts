@@ -59,7 +59,15 @@ test('a deletion leaves only an id and a time', async () => {
   const { context, record, readCatch, readSnapshot, readTombstones } = await arrangeCatch();
   await deleteCatch(context, record.id);
   expect([await readCatch(), await readSnapshot()]).toEqual([null, null]);
-  expect(await readTombstones()).toEqual([{ recordType: 'catch', id: record.id, updatedAt: 5001 }]);
+  expect(await readTombstones()).toEqual([
+    {
+      recordType: 'catch',
+      id: record.id,
+      updatedAt: 5001,
+      syncState: 'local',
+      rejectionCode: null,
+    },
+  ]);
 });
 
 describe('snapshots', () => {

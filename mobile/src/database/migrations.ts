@@ -74,8 +74,11 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       record_type TEXT NOT NULL,
       id TEXT NOT NULL,
       updated_at INTEGER NOT NULL,
+      sync_state TEXT NOT NULL,
+      rejection_code TEXT,
       PRIMARY KEY (record_type, id)
     )`,
+    'CREATE INDEX tombstones_by_sync_state ON tombstones (sync_state)',
     'CREATE TABLE sync_cursors (name TEXT PRIMARY KEY NOT NULL, cursor TEXT NOT NULL)',
   ],
 ];

@@ -58,13 +58,14 @@ export const waypoints = sqliteTable('waypoints', {
   ...syncColumns,
 });
 
-/** Deletions that the server has not acknowledged: the `deleted` sync state. */
+/** This phone's deletions. A synced one stays, to be sent again if the server is restored. */
 export const tombstones = sqliteTable(
   'tombstones',
   {
     recordType: text('record_type').$type<'catch' | 'waypoint'>().notNull(),
     id: text('id').notNull(),
     updatedAt: integer('updated_at').notNull(),
+    ...syncColumns,
   },
   (table) => [primaryKey({ columns: [table.recordType, table.id] })],
 );

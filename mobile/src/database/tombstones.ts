@@ -1,11 +1,10 @@
 import type { Queries } from './database';
 import { tombstones } from './schema';
+import type { Tombstone } from './sync/changes';
 
 /** Written for unsent rows too: the server may hold a row whose acknowledgement was lost. */
-export async function saveTombstone(
-  transaction: Queries,
-  tombstone: typeof tombstones.$inferInsert,
-): Promise<void> {
+export async function saveTombstone(transaction: Queries, deletion: Tombstone): Promise<void> {
+  const tombstone = { ...deletion, syncState: 'local', rejectionCode: null } as const;
   await transaction
     .insert(tombstones)
     .values(tombstone)

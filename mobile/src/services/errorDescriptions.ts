@@ -43,6 +43,7 @@ const FINAL_MESSAGES: Record<string, string> = {
   receipt_invalid: 'The store’s receipt couldn’t be confirmed. Try Restore purchases.',
   receipt_in_use: 'That plan belongs to another Creel account. Sign in to that one.',
   trial_used: 'This account has already had its free trial.',
+  record_limit_reached: 'Your account has no room for more catches or waypoints.',
   photo_limit_reached: 'Your account has no room for more photos.',
   caught_in_future: 'A catch is dated in the future. Check its time and your phone’s clock.',
   invalid_record: 'The server refused an entry. Edit it and save it again.',

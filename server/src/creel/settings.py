@@ -46,6 +46,7 @@ class Settings(StorageSettings, ModelSettings, WeatherSettings):
     codes_per_email_per_day: int = Field(default=20, ge=1)
     codes_per_ip_per_hour: int = Field(default=100, ge=1)
     identifications_per_account_per_hour: int = Field(default=60, ge=1)
+    records_per_account: int = Field(default=100_000, ge=1)
     photos_per_account: int = Field(default=20_000, ge=1)
     inference_threads: int = Field(default=2, ge=1)
     inference_queue_size: int = Field(default=32, ge=1)

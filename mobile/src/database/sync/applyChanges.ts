@@ -23,24 +23,20 @@ function getInsertedValues(table: SQLiteTable): Record<string, SQL> {
   );
 }
 
-async function omitLocallyDeleted<Row extends { id: string }>(
+/** Omits the rows with an unsent deletion. A row outdates its synced tombstone, which is removed. */
+async function resolveDeletions<Row extends { id: string }>(
   transaction: Queries,
   recordType: Tombstone['recordType'],
   rows: Row[],
 ): Promise<Row[]> {
   if (rows.length === 0) return rows;
+  const ids = rows.map(({ id }) => id);
+  const isForRows = and(eq(tombstones.recordType, recordType), inArray(tombstones.id, ids));
+  await transaction.delete(tombstones).where(and(isForRows, eq(tombstones.syncState, 'synced')));
   const deletions = await transaction
     .select({ id: tombstones.id })
     .from(tombstones)
-    .where(
-      and(
-        eq(tombstones.recordType, recordType),
-        inArray(
-          tombstones.id,
-          rows.map(({ id }) => id),
-        ),
-      ),
-    );
+    .where(isForRows);
   const deletedIds = new Set(deletions.map(({ id }) => id));
   return rows.filter(({ id }) => !deletedIds.has(id));
 }
@@ -158,7 +154,7 @@ async function applyTombstones(
 
 /** Resolves to the keys of the photos that no catch uses any more. */
 export async function applyChanges(transaction: Queries, changes: Changes): Promise<string[]> {
-  const catchChanges = await omitLocallyDeleted(transaction, 'catch', changes.catches);
+  const catchChanges = await resolveDeletions(transaction, 'catch', changes.catches);
   const replacedPhotoKeys = await applyCatches(transaction, catchChanges);
   await applySnapshots(
     transaction,
@@ -167,7 +163,7 @@ export async function applyChanges(transaction: Queries, changes: Changes): Prom
   );
   await applyWaypoints(
     transaction,
-    await omitLocallyDeleted(transaction, 'waypoint', changes.waypoints),
+    await resolveDeletions(transaction, 'waypoint', changes.waypoints),
   );
   const deletedPhotoKeys = await applyTombstones(transaction, changes.tombstones);
   return [...replacedPhotoKeys, ...deletedPhotoKeys].filter((key) => key !== null);

@@ -8,7 +8,7 @@ import type { tombstones } from '../schema';
 export type CatchChange = Omit<Catch, keyof SyncStatus | 'uploadedPhotoKey'>;
 export type SnapshotChange = Omit<Snapshot, keyof SyncStatus>;
 export type WaypointChange = Omit<Waypoint, keyof SyncStatus>;
-export type Tombstone = typeof tombstones.$inferSelect;
+export type Tombstone = Omit<typeof tombstones.$inferSelect, keyof SyncStatus>;
 
 export interface Changes {
   catches: CatchChange[];

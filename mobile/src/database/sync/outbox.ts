@@ -9,10 +9,10 @@ import type { Changes, Rejection } from './changes';
 /** The server's limit for each kind of record in one request. */
 const BATCH_SIZE = 250;
 const CURSOR_NAME = 'logbook';
-/** Rejections that can pass without an edit, by time or by a later push. */
-const TRANSIENT_REJECTION_CODES = ['caught_in_future', 'snapshot_mismatch'];
+/** Rejections that can pass without an edit, by time, a raised limit or a later push. */
+const TRANSIENT_REJECTION_CODES = ['caught_in_future', 'record_limit_reached', 'snapshot_mismatch'];
 
-const SYNCED_TABLES = [catches, snapshots, waypoints];
+const SYNCED_TABLES = [catches, snapshots, waypoints, tombstones];
 type SyncedTable = (typeof SYNCED_TABLES)[number];
 
 export function isUnsynced(table: SyncedTable): SQL {
@@ -64,7 +64,11 @@ export async function getNextBatch(queries: Queries): Promise<Changes> {
       .from(waypoints)
       .where(isSendable(waypoints))
       .limit(BATCH_SIZE),
-    tombstones: await queries.select().from(tombstones).limit(BATCH_SIZE),
+    tombstones: await queries
+      .select()
+      .from(tombstones)
+      .where(isSendable(tombstones))
+      .limit(BATCH_SIZE),
   };
 }
 
@@ -131,13 +135,13 @@ export async function markBatchSent(
     batch.snapshots.map((row) => [row.catchId, row.caughtAt, row.lat, row.lon, row.status]),
     getRejections('snapshot'),
   );
-  if (batch.tombstones.length === 0) return;
-  const tombstoneVersions = batch.tombstones.map((row) => [row.recordType, row.id, row.updatedAt]);
-  await transaction
-    .delete(tombstones)
-    .where(
-      hasVersion([tombstones.recordType, tombstones.id, tombstones.updatedAt], tombstoneVersions),
-    );
+  await markSentRows(
+    transaction,
+    tombstones,
+    [tombstones.id, tombstones.recordType, tombstones.updatedAt],
+    batch.tombstones.map((row) => [row.id, row.recordType, row.updatedAt]),
+    [],
+  );
 }
 
 function hasTransientRejection(table: SyncedTable): SQL | undefined {

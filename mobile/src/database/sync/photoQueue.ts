@@ -24,18 +24,24 @@ export async function getNextUnsentPhoto(database: Database): Promise<UnsentPhot
   return photo;
 }
 
-/** Does nothing if the catch has got another photo meanwhile. */
+/**
+ * Does nothing if the catch has got another photo meanwhile. A rejection is not stored on a catch
+ * with an unsent edit, which it would hold back; the photo is tried again after that edit.
+ */
 export async function markPhotoSent(
   database: Database,
   { catchId, photoKey }: UnsentPhoto,
   rejectionCode: string | null,
 ): Promise<void> {
+  const hasPhoto = and(eq(catches.id, catchId), eq(catches.photoKey, photoKey));
   await database.write(
     (transaction) =>
-      transaction
-        .update(catches)
-        .set(rejectionCode === null ? { uploadedPhotoKey: photoKey } : { rejectionCode })
-        .where(and(eq(catches.id, catchId), eq(catches.photoKey, photoKey))),
+      rejectionCode === null
+        ? transaction.update(catches).set({ uploadedPhotoKey: photoKey }).where(hasPhoto)
+        : transaction
+            .update(catches)
+            .set({ rejectionCode })
+            .where(and(hasPhoto, eq(catches.syncState, 'synced'))),
     'sync',
   );
 }

@@ -17,12 +17,10 @@ export function getSyncSummary(database: Database): Promise<SyncSummary> {
     { table: catches, filter: isUnsynced(catches) },
     { table: catches, filter: and(HAS_UNSENT_PHOTO, not(isUnsynced(catches))) },
     { table: waypoints, filter: isUnsynced(waypoints) },
+    { table: tombstones, filter: isUnsynced(tombstones) },
   ];
   return database.read(async (queries) => {
-    const summary: SyncSummary = {
-      unsyncedCount: await queries.$count(tombstones),
-      rejectionCode: null,
-    };
+    const summary: SyncSummary = { unsyncedCount: 0, rejectionCode: null };
     for (const { table, filter } of backlogs) {
       summary.unsyncedCount += await queries.$count(table, filter);
       const [rejected] = await queries

@@ -1,5 +1,6 @@
 /** Converts between the database's epoch milliseconds and the API's ISO 8601 records. */
 import type { Changes } from '@/database/sync/changes';
+import { findTimeZone, isKnownTimeZone } from '@/domain/timeZones';
 
 import type { Schemas } from '../api/client';
 
@@ -48,6 +49,8 @@ export function toChanges({ catches, snapshots, waypoints, tombstones }: Records
   return {
     catches: catches.map((record) => ({
       ...record,
+      // A newer release on another phone may name a zone that this one's table lacks.
+      timeZone: isKnownTimeZone(record.timeZone) ? record.timeZone : findTimeZone(record),
       caughtAt: Date.parse(record.caughtAt),
       updatedAt: Date.parse(record.updatedAt),
     })),

@@ -1,4 +1,6 @@
+import { getCatch } from '@/database/catchQueries';
 import { createCatch, deleteCatch, updateCatch } from '@/database/catchWrites';
+import { catches } from '@/database/schema';
 import { fillSnapshot } from '@/database/snapshots';
 import { getSyncSummary } from '@/database/sync/syncSummary';
 import { HOUR_MS, MINUTE_MS } from '@/domain/dateTime';
@@ -147,13 +149,70 @@ describe('rows', () => {
     expect((await phoneB.readRows()).snapshots).toMatchObject([{ status: 'ok', pressureMb: 1008 }]);
   });
 
-  test('a server restored from an old backup gets the log again', async () => {
+  test('a zone that this release does not know is replaced by the zone at the position', async () => {
+    const record = await createSharedCatch();
+    await phoneA.database.write((transaction) =>
+      transaction.update(catches).set({ timeZone: 'America/Atlantis' }),
+    );
+    await updateCatch(phoneA, record.id, { bait: 'Worm' });
+    await phoneA.synchronize();
+
+    await phoneB.synchronize();
+
+    expect(await getCatch(phoneB.database, record.id)).toMatchObject({ timeZone: record.timeZone });
+  });
+});
+
+describe('after the server is restored from a backup', () => {
+  test('a lost catch is sent again', async () => {
+    const restoreBackup = api.logbook.getLog(userId).createBackup();
     await createSharedCatch();
-    api.logbook.clearLog(userId);
+    restoreBackup();
 
     await phoneA.synchronize();
 
     expect(listServerCatches()).toHaveLength(1);
+  });
+
+  test('a lost catch is sent again although another phone has pushed first', async () => {
+    const restoreBackup = api.logbook.getLog(userId).createBackup();
+    await createCatch(phoneA, createCatchFields());
+    await phoneA.synchronize();
+    restoreBackup();
+    await createCatch(phoneB, createCatchFields());
+    await phoneB.synchronize();
+
+    await phoneA.synchronize();
+
+    expect(listServerCatches()).toHaveLength(2);
+  });
+
+  test('a lost deletion is sent again', async () => {
+    const { id } = await createSharedCatch();
+    const restoreBackup = api.logbook.getLog(userId).createBackup();
+    await deleteCatch(phoneA, id);
+    await phoneA.synchronize();
+    restoreBackup();
+
+    await phoneA.synchronize();
+
+    expect([await listCatchIds(phoneA), listServerCatches()]).toEqual([[], []]);
+  });
+
+  test('a deletion that an edit has beaten is not sent again', async () => {
+    const restoreBackup = api.logbook.getLog(userId).createBackup();
+    const { id } = await createSharedCatch();
+    await deleteCatch({ ...phoneA, clock: { now: () => now + HOUR_MS } }, id);
+    await phoneA.synchronize();
+    now += MINUTE_MS;
+    await updateCatch(phoneB, id, { bait: 'Worm' });
+    await phoneB.synchronize();
+    await phoneA.synchronize();
+    restoreBackup();
+
+    await phoneA.synchronize();
+
+    expect(listServerCatches()).toMatchObject([{ id }]);
   });
 });
 
@@ -192,6 +251,21 @@ describe('photos', () => {
       unsyncedCount: 1,
       rejectionCode: 'body_too_large',
     });
+  });
+
+  test('an edit made while its photo is refused still uploads', async () => {
+    const { id } = await createCatchWithPhoto(new Uint8Array(3_000_000));
+    api.setInterceptor(async (request, respond) => {
+      if (request.method !== 'PUT') return respond();
+      api.setInterceptor(null);
+      now += 1000;
+      await updateCatch(phoneA, id, { bait: 'Shrimp' });
+      return respond();
+    });
+
+    await phoneA.synchronize();
+
+    expect(listServerCatches()).toMatchObject([{ bait: 'Shrimp' }]);
   });
 
   test('a deletion on another phone removes the file', async () => {

@@ -57,7 +57,7 @@ async function exchangeBatch(context: SyncContext, batch: Changes): Promise<bool
     if (hasNews && !signal?.aborted) await storeResponse(context, batch, response);
     return response.hasMore;
   } catch (error) {
-    if (!hasErrorCode(error, 'cursor_ahead')) throw error;
+    if (!hasErrorCode(error, 'cursor_unknown')) throw error;
     await database.write(resetSyncState, 'sync');
     return true;
   }

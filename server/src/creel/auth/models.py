@@ -19,6 +19,8 @@ class User(Base):
     units: Mapped[Units | None]
     # The highest revision among the user's logbook rows.
     sync_revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The catches and waypoints, deleted ones included, since each leaves a tombstone.
+    record_count: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None] = mapped_column(index=True)
 

@@ -1,6 +1,6 @@
 from creel.errors import ApiError
 
 
-class CursorAheadError(ApiError):
+class CursorUnknownError(ApiError):
     status_code = 409
-    code = "cursor_ahead"
+    code = "cursor_unknown"

@@ -6,8 +6,8 @@ from sqlalchemy import exists, select
 from creel.auth.service import find_and_lock_user
 from creel.jobs import Job
 from creel.logbook.models import Catch, Snapshot
-from creel.logbook.push import merge_snapshots
 from creel.logbook.records import SnapshotRecord
+from creel.logbook.snapshots import merge_snapshots
 from creel.logbook.writer import LogbookWriter
 from creel.media.models import Photo
 from creel.services import Services

@@ -95,3 +95,12 @@ class Tombstone(SyncedRow):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     kind: Mapped[DeletableKind] = mapped_column(primary_key=True)
     updated_at: Mapped[datetime]
+
+
+class RevisionRange(UserOwned):
+    """The revisions of one write. A restore from a backup loses the ranges of the lost writes."""
+
+    __tablename__ = "revision_ranges"
+
+    last_revision: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    first_revision: Mapped[int] = mapped_column(BigInteger)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from creel.logbook.models import Catch, Snapshot, SyncedRow, Tombstone, Waypoint
+from creel.logbook.models import Catch, RevisionRange, Snapshot, SyncedRow, Tombstone, Waypoint
 from creel.logbook.schemas import SyncRequest
 
 PAGE_SIZE = 1000
@@ -16,6 +16,16 @@ ID_COLUMNS_BY_MODEL = {
     Waypoint: Waypoint.id,
     Tombstone: Tombstone.id,
 }
+
+
+def is_issued_revision(session: Session, user_id: UUID, revision: int) -> bool:
+    first_revision = session.scalar(
+        select(RevisionRange.first_revision)
+        .where(RevisionRange.user_id == user_id, RevisionRange.last_revision >= revision)
+        .order_by(RevisionRange.last_revision)
+        .limit(1)
+    )
+    return first_revision is not None and first_revision <= revision
 
 
 def read_page(

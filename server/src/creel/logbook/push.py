@@ -7,14 +7,14 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from creel.logbook.models import Catch, DeletableKind, Snapshot, Tombstone, Waypoint
-from creel.logbook.records import CatchRecord, SnapshotRecord, TombstoneRecord, WaypointRecord
+from creel.logbook.models import Catch, DeletableKind, Tombstone, Waypoint
+from creel.logbook.records import CatchRecord, TombstoneRecord, WaypointRecord
 from creel.logbook.schemas import Rejection, SyncRequest
+from creel.logbook.snapshots import merge_snapshots
 from creel.logbook.writer import LogbookWriter
 from creel.media.service import release_photos
 
 CLOCK_TOLERANCE = timedelta(minutes=5)
-SNAPSHOT_STATUS_RANKS = {"pending": 0, "unavailable": 1, "ok": 2}
 
 Change = CatchRecord | WaypointRecord | TombstoneRecord
 
@@ -26,7 +26,9 @@ class Version(NamedTuple):
     is_deletion: bool
 
 
-def push_records(writer: LogbookWriter, request: SyncRequest) -> list[Rejection]:
+def push_records(
+    writer: LogbookWriter, request: SyncRequest, max_record_count: int
+) -> list[Rejection]:
     """`request` must hold valid records only."""
     latest_caught_at = writer.now + CLOCK_TOLERANCE
     rejections = [
@@ -42,28 +44,24 @@ def push_records(writer: LogbookWriter, request: SyncRequest) -> list[Rejection]
     ]
     catches = [record for record in request.catches if record.caught_at <= latest_caught_at]
 
-    catch_changes = select_winners(writer, Catch, "catch", catches, request.tombstones)
+    catch_changes, catch_rejections = select_winners(
+        writer, Catch, "catch", [*catches, *request.tombstones], max_record_count
+    )
     release_replaced_photos(writer, catch_changes)
     write_changes(writer, Catch, "catch", catch_changes)
-    waypoint_changes = select_winners(
-        writer, Waypoint, "waypoint", request.waypoints, request.tombstones
+    waypoint_changes, waypoint_rejections = select_winners(
+        writer, Waypoint, "waypoint", [*request.waypoints, *request.tombstones], max_record_count
     )
     write_changes(writer, Waypoint, "waypoint", waypoint_changes)
-    return rejections + merge_snapshots(writer, request.snapshots, set(catch_changes))
+    snapshot_rejections = merge_snapshots(writer, request.snapshots, set(catch_changes))
+    return rejections + catch_rejections + waypoint_rejections + snapshot_rejections
 
 
-def select_winners(
-    writer: LogbookWriter,
-    model: type[Catch | Waypoint],
-    kind: DeletableKind,
-    records: Sequence[Change],
-    tombstones: Sequence[TombstoneRecord],
-) -> dict[UUID, Change]:
-    """The changes of one kind that beat the stored version, with future times clamped."""
-    changes = [*records, *(tombstone for tombstone in tombstones if tombstone.kind == kind)]
-    if not changes:
+def read_versions(
+    writer: LogbookWriter, model: type[Catch | Waypoint], kind: DeletableKind, ids: list[UUID]
+) -> dict[UUID, Version]:
+    if not ids:
         return {}
-    ids = [change.id for change in changes]
     rows = writer.session.execute(
         select(model.id, model.updated_at).where(model.user_id == writer.user_id, model.id.in_(ids))
     )
@@ -72,14 +70,51 @@ def select_winners(
         select(Tombstone).filter_by(user_id=writer.user_id, kind=kind).where(Tombstone.id.in_(ids))
     ):
         versions[tombstone.id] = Version(tombstone.updated_at, is_deletion=True)
+    return versions
 
+
+def select_winners(
+    writer: LogbookWriter,
+    model: type[Catch | Waypoint],
+    kind: DeletableKind,
+    pushed: Sequence[Change],
+    max_record_count: int,
+) -> tuple[dict[UUID, Change], list[Rejection]]:
+    """The changes of `kind` that beat the stored version, with future times clamped.
+
+    Each new id adds to the user's `record_count`. At `max_record_count` a new record is rejected,
+    and the deletion of an unknown id is ignored.
+    """
+    changes = [
+        item for item in pushed if not isinstance(item, TombstoneRecord) or item.kind == kind
+    ]
+    versions = read_versions(writer, model, kind, [change.id for change in changes])
     winners: dict[UUID, Change] = {}
+    rejections = []
     for change in changes:
         version = Version(min(change.updated_at, writer.now), isinstance(change, TombstoneRecord))
-        if change.id not in versions or version > versions[change.id]:
-            versions[change.id] = version
-            winners[change.id] = change.model_copy(update={"updated_at": version.updated_at})
-    return winners
+        if change.id in versions:
+            if version <= versions[change.id]:
+                continue
+        elif writer.user.record_count < max_record_count:
+            writer.user.record_count += 1
+        else:
+            if not version.is_deletion:
+                rejections.append(reject_past_limit(kind, change.id, max_record_count))
+            continue
+        versions[change.id] = version
+        winners[change.id] = change.model_copy(update={"updated_at": version.updated_at})
+    return winners, rejections
+
+
+def reject_past_limit(kind: DeletableKind, record_id: UUID, max_record_count: int) -> Rejection:
+    return Rejection(
+        kind=kind,
+        id=str(record_id),
+        code="record_limit_reached",
+        field=None,
+        message=f"An account holds {max_record_count} catches and waypoints.",
+    )
 
 
 def write_changes(
@@ -114,61 +149,3 @@ def release_replaced_photos(writer: LogbookWriter, catch_changes: dict[UUID, Cha
     new_keys = {item.photo_key for item in catch_changes.values() if isinstance(item, CatchRecord)}
     replaced_keys = {key for key in stored_keys if key is not None and key not in new_keys}
     release_photos(writer.session, writer.user_id, replaced_keys, writer.now)
-
-
-def merge_snapshots(
-    writer: LogbookWriter, pushed: Sequence[SnapshotRecord], changed_catch_ids: set[UUID]
-) -> list[Rejection]:
-    """Keeps, for each catch, the most complete snapshot of its current time and position."""
-    session, user_id = writer.session, writer.user_id
-    catch_ids = changed_catch_ids | {snapshot.catch_id for snapshot in pushed}
-    if not catch_ids:
-        return []
-    catch_targets = {
-        tuple(row)
-        for row in session.execute(
-            select(Catch.id, Catch.caught_at, Catch.lat, Catch.lon).where(
-                Catch.user_id == user_id, Catch.id.in_(catch_ids)
-            )
-        )
-    }
-
-    def matches_catch(snapshot: Snapshot | SnapshotRecord) -> bool:
-        return (snapshot.catch_id, snapshot.caught_at, snapshot.lat, snapshot.lon) in catch_targets
-
-    current: dict[UUID, SnapshotRecord] = {}
-    for row in session.scalars(
-        select(Snapshot).where(Snapshot.user_id == user_id, Snapshot.catch_id.in_(catch_ids))
-    ):
-        if matches_catch(row):
-            current[row.catch_id] = SnapshotRecord.model_validate(row)
-        else:
-            session.delete(row)
-    session.flush()
-
-    # A snapshot is rewritten with its catch, so that a pull never delivers it before the catch.
-    ids_to_write = changed_catch_ids & set(current)
-    rejections = []
-    for snapshot in pushed:
-        stored = current.get(snapshot.catch_id)
-        if not matches_catch(snapshot):
-            rejections.append(reject_snapshot(snapshot))
-        elif stored is None or get_status_rank(snapshot) > get_status_rank(stored):
-            current[snapshot.catch_id] = snapshot
-            ids_to_write.add(snapshot.catch_id)
-    writer.write_records(Snapshot, [current[catch_id] for catch_id in ids_to_write])
-    return rejections
-
-
-def get_status_rank(snapshot: SnapshotRecord) -> int:
-    return SNAPSHOT_STATUS_RANKS[snapshot.status]
-
-
-def reject_snapshot(snapshot: SnapshotRecord) -> Rejection:
-    return Rejection(
-        kind="snapshot",
-        id=str(snapshot.catch_id),
-        code="snapshot_mismatch",
-        field=None,
-        message="The server has no catch with this catchId, caughtAt, lat and lon.",
-    )

@@ -5,19 +5,22 @@ from creel.auth.errors import UnauthorizedError
 from creel.dependencies import ServicesDependency, SettingsDependency
 from creel.errors import document_errors
 from creel.logbook import service
-from creel.logbook.errors import CursorAheadError
+from creel.logbook.errors import CursorUnknownError
 from creel.logbook.events import serve_events
 from creel.logbook.schemas import SyncRequest, SyncResponse
 
 router = APIRouter(prefix="/sync", tags=["logbook"])
 
 
-@router.post("", responses=document_errors(UnauthorizedError, CursorAheadError))
+@router.post("", responses=document_errors(UnauthorizedError, CursorUnknownError))
 def sync_logbook(
-    body: SyncRequest, caller: CallerDependency, services: ServicesDependency
+    body: SyncRequest,
+    caller: CallerDependency,
+    settings: SettingsDependency,
+    services: ServicesDependency,
 ) -> SyncResponse:
     """Pushes the records in one transaction, then pulls one page of changes after `cursor`."""
-    return service.sync_logbook(services, caller.user, body)
+    return service.sync_logbook(settings, services, caller.user, body)
 
 
 @router.websocket("/events")

@@ -16,7 +16,7 @@ Item = TypeVar("Item")
 class Rejection(ApiModel):
     kind: RecordKind
     id: str = Field(description="As it was sent; the `catchId` of a snapshot.")
-    code: Literal["invalid_record", "caught_in_future", "snapshot_mismatch"]
+    code: Literal["invalid_record", "caught_in_future", "record_limit_reached", "snapshot_mismatch"]
     field: str | None = Field(description="The field that broke the rule, where there is one.")
     message: str
 

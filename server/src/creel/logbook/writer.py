@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from creel.auth.models import User
-from creel.logbook.models import SyncedRow
+from creel.logbook.models import RevisionRange, SyncedRow
 from creel.logbook.records import Record, normalize_timestamp
 from creel.notifications import notify_devices
 
@@ -46,8 +46,8 @@ class LogbookWriter:
     def write_records(self, model: type[SyncedRow], records: Collection[Record]) -> None:
         if not records:
             return
-        # Revisions keep up with the clock, in microseconds. After a restore from a backup, a new
-        # revision is thereby still above every cursor that was issued before.
+        # Revisions keep up with the clock, in microseconds, so that those which a restore from a
+        # backup has lost are never issued again.
         first_revision = max(self.user.sync_revision + 1, int(self.now.timestamp() * 1_000_000))
         rows: list[dict[str, Any]] = [
             {**record.model_dump(), "user_id": self.user_id, "revision": revision}
@@ -55,4 +55,11 @@ class LogbookWriter:
         ]
         upsert_rows(self.session, model, rows)
         self.user.sync_revision = rows[-1]["revision"]
+        self.session.add(
+            RevisionRange(
+                user_id=self.user_id,
+                first_revision=first_revision,
+                last_revision=self.user.sync_revision,
+            )
+        )
         notify_devices(self.session, self.user_id)

@@ -1,0 +1,58 @@
+"""Cursors that were issued after the backup from which the database is restored."""
+
+import pytest
+from sqlalchemy import select
+
+from creel.tables import metadata
+from dev.records import build_catch
+from tests.api_calls import get_error, sync
+
+
+def dump_tables(session_factory):
+    with session_factory.begin() as session:
+        return {
+            table: session.execute(select(table)).mappings().all()
+            for table in metadata.sorted_tables
+        }
+
+
+def restore_tables(session_factory, rows_by_table):
+    with session_factory.begin() as session:
+        for table in reversed(rows_by_table):
+            session.execute(table.delete())
+        for table, rows in rows_by_table.items():
+            for row in rows:
+                session.execute(table.insert().values(row))
+
+
+@pytest.fixture
+def cursors(angler, session_factory, clock):
+    """Restores a backup, and returns a cursor from before it and one from after it."""
+    retained_cursor = sync(angler, catches=[build_catch()])["cursor"]
+    backup = dump_tables(session_factory)
+    clock.advance(minutes=1)
+    lost_cursor = sync(angler, catches=[build_catch()])["cursor"]
+    clock.advance(minutes=1)
+    restore_tables(session_factory, backup)
+    return {"retained": retained_cursor, "lost": lost_cursor}
+
+
+def test_lost_cursor_is_refused(angler, cursors):
+    response = angler.post("/sync", json={"cursor": cursors["lost"]})
+
+    assert get_error(response) == (409, "cursor_unknown")
+
+
+def test_lost_cursor_is_refused_after_another_phone_has_pushed(angler, cursors):
+    sync(angler, catches=[build_catch()])
+
+    response = angler.post("/sync", json={"cursor": cursors["lost"]})
+
+    assert get_error(response) == (409, "cursor_unknown")
+
+
+def test_retained_cursor_pulls_what_was_pushed_after_the_restore(angler, cursors):
+    catch = build_catch()
+    sync(angler, catches=[catch])
+
+    assert sync(angler, cursors["retained"])["catches"] == [catch]
