@@ -51,13 +51,6 @@ export function MyCatches({ species, catches: { totalCount, recentCatches } }: M
           ))}
         </View>
       )}
-      <Button
-        variant="tinted"
-        icon="add-circle"
-        label="Log a catch"
-        isCompact
-        onPress={() => navigation.navigate('CatchEditor', { speciesId: species.id })}
-      />
     </View>
   );
 }

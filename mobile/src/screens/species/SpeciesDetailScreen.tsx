@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FadeIn } from '@/components/FadeIn';
@@ -22,7 +23,7 @@ import { SpeciesFacts } from './SpeciesFacts';
 import { SpeciesHero } from './SpeciesHero';
 
 export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesDetail'>) {
-  const { speciesId } = route.params;
+  const { speciesId, subject } = route.params;
   const species = getSpecies(speciesId);
   const { data: catches, isError } = useLiveQuery(['speciesCatches', speciesId], (database) =>
     getSpeciesCatches(database, speciesId),
@@ -47,6 +48,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
     );
   }
 
+  const openEditor = () => navigation.navigate('CatchEditor', { ...subject, speciesId });
   return (
     <Screen>
       <Header title="Species">
@@ -81,15 +83,33 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
         <FadeIn index={1}>
           <LookAlikes
             species={species}
-            onSelect={({ id }) => navigation.push('SpeciesDetail', { speciesId: id })}
+            onSelect={({ id }) => navigation.push('SpeciesDetail', { speciesId: id, subject })}
           />
         </FadeIn>
         {catches && <MyCatches species={species} catches={catches} />}
+        {!subject && (
+          <Button
+            isCompact
+            variant="tinted"
+            icon="add-circle"
+            label="Log a catch"
+            onPress={openEditor}
+          />
+        )}
         {isError && <Notice tone="error" title="Your catches could not be loaded" />}
         <FadeIn index={2}>
           <SpeciesFacts species={species} />
         </FadeIn>
       </ScreenBody>
+      {subject && (
+        <BottomBar>
+          <Button
+            icon="add-circle"
+            label={subject.catchId === undefined ? 'Log this catch' : 'Use this species'}
+            onPress={openEditor}
+          />
+        </BottomBar>
+      )}
     </Screen>
   );
 }

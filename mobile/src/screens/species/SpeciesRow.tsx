@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { FishTile } from '@/components/fish/FishTile';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -14,16 +15,15 @@ interface SpeciesRowProps {
 
 export function SpeciesRow({ species, matchedName, onPress }: SpeciesRowProps) {
   return (
-    <Pressable
-      role="button"
-      aria-label={species.commonName}
+    <Card
+      label={species.commonName}
       onPress={onPress}
-      className="flex-row items-center gap-3 border-b border-divider py-2 active:opacity-70"
+      className="mb-2 flex-row items-center gap-3 p-2"
     >
-      <FishTile species={species} width={84} />
+      <FishTile species={species} />
       <View className="flex-1">
         <Text variant="rowTitle">{species.commonName}</Text>
-        <Text variant="caption" font="slanted" numberOfLines={1}>
+        <Text variant="caption" font="slanted">
           {species.scientificName}
         </Text>
         {matchedName !== undefined && (
@@ -33,6 +33,6 @@ export function SpeciesRow({ species, matchedName, onPress }: SpeciesRowProps) {
         )}
       </View>
       <Icon name="chevron-forward" size={18} color="chevron" />
-    </Pressable>
+    </Card>
   );
 }
