@@ -129,7 +129,7 @@ test('leaving an account', async ({ page, request }) => {
   await getButton(page, 'Delete account').click();
   await saveState(page, 'delete', 'Delete your account?');
   await getButton(page, 'Delete everything').click();
-  await saveState(page, 'delete-failed', 'That didn’t work');
+  await saveState(page, 'delete-failed', /can’t reach the server/);
   await getButton(page, 'Cancel').click();
 
   await page.unroute('**/account');

@@ -3,21 +3,13 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Notice } from '@/components/Notice';
-import { showToast } from '@/components/Toast';
-import { useApi } from '@/hooks/useApi';
-import { eraseAccount } from '@/services/accounts/sessions';
+import { FieldError } from '@/components/TextField';
+import { useDeleteAccount } from '@/hooks/useAccountDeletion';
 import { describeError } from '@/services/errorDescriptions';
-import { useServices } from '@/services/ServicesContext';
 
-export function DeleteAccountButton({ userId }: { userId: string }) {
-  const services = useServices();
-  const api = useApi();
+export function DeleteAccountButton() {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => eraseAccount(services, api, userId),
-    onSuccess: () => showToast('Account deleted'),
-  });
+  const deletion = useMutation({ mutationFn: useDeleteAccount() });
 
   function closeDialog() {
     if (deletion.isPending) return;
@@ -38,13 +30,7 @@ export function DeleteAccountButton({ userId }: { userId: string }) {
         onConfirm={() => deletion.mutate()}
         onCancel={closeDialog}
       >
-        {deletion.isError && (
-          <Notice
-            tone="error"
-            title="That didn’t work"
-            message={describeError(deletion.error).message}
-          />
-        )}
+        {deletion.isError && <FieldError message={describeError(deletion.error).message} />}
       </ConfirmDialog>
     </>
   );

@@ -84,7 +84,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           ))}
         </Card>
         {session && <SignOutButton />}
-        {session && !session.isExpired && <DeleteAccountButton userId={session.userId} />}
+        {session && !session.isExpired && <DeleteAccountButton />}
         {ProfileFooter && <ProfileFooter />}
       </ScreenBody>
     </Screen>
