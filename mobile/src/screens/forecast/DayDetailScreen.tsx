@@ -38,7 +38,7 @@ function DayDetail({ title, time, Content, spot }: DayDetailProps & { spot: Fore
           <View className="shrink flex-row items-center gap-1">
             <Icon name="location" size={16} />
             <Text variant="rowTitle" numberOfLines={1} className="shrink">
-              {spot.name}
+              {forecast.spotName}
             </Text>
           </View>
           <Text variant="caption">{`${format.day(day.start)}, ${format.date(day.start)}`}</Text>

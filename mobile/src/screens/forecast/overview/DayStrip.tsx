@@ -26,7 +26,7 @@ function DayChip({ forecast, day, onSelect }: DayStripProps & { day: ForecastDay
       aria-label={`${name}, ${isLocked ? 'locked, needs Premium' : scoreText}`}
       aria-selected={isSelected}
       onPress={() => (isLocked ? navigation.navigate('Paywall') : onSelect(day.start))}
-      className={`min-h-[52px] min-w-11 grow items-center justify-center rounded-control px-[5px] py-1 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-white'}`}
+      className={`min-h-[52px] min-w-11 grow items-center justify-center rounded-control px-1.5 py-1 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-white'}`}
       style={shadows.card}
     >
       <Text variant="label" font="label" color={isSelected ? 'white' : 'body'}>

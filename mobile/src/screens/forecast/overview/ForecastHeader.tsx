@@ -50,7 +50,7 @@ export function ForecastHeader({ forecast }: { forecast: Forecast }) {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
-  const { spot, day, isLoading, format } = forecast;
+  const { spotName, day, isLoading, format } = forecast;
   const { bestHour } = day;
   const caption = `${format.day(day.start)}’s ${isCompact ? 'score' : 'bite score'}`;
   const missingScoreText = isLoading ? 'Loading…' : 'No score';
@@ -58,7 +58,7 @@ export function ForecastHeader({ forecast }: { forecast: Forecast }) {
   const outlook = describeOutlook(forecast, isCompact);
 
   return (
-    <Header isTab title={<LocationButton name={spot.name} />}>
+    <Header isTab title={<LocationButton name={spotName} />}>
       <Pressable
         role="button"
         aria-label={[caption, bestHour?.score, rating, outlook].filter(Boolean).join(', ')}
