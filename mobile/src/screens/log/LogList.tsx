@@ -55,13 +55,14 @@ export function LogList({ query, onClearSearch }: LogListProps) {
   function renderItem({ item, index }: { item: LogItem; index: number }) {
     if (item.type === 'month') {
       return (
-        <View className="pb-2.5 pl-1 pt-2">
-          <SectionTitle
-            title={formatMonth(item.monthIndex, now)}
-            detail={formatCatchCount(item.catchCount)}
-          >
-            {index === 0 && <Button isCompact icon="add" label="Add catch" onPress={addCatch} />}
-          </SectionTitle>
+        <View className="flex-row items-center gap-2 pb-2.5 pl-1 pt-2">
+          <View className="flex-1">
+            <SectionTitle
+              title={formatMonth(item.monthIndex, now)}
+              detail={formatCatchCount(item.catchCount)}
+            />
+          </View>
+          {index === 0 && <Button isCompact icon="add" label="Add catch" onPress={addCatch} />}
         </View>
       );
     }

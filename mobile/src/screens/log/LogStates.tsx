@@ -22,7 +22,7 @@ export function EmptyLog({ refreshControl, onAdd }: EmptyLogProps) {
       <EmptyState
         picture={<FishIllustration species={getSpecies('micropterus-nigricans')} width={150} />}
         title="No catches yet"
-        message="Log a fish and Creel saves the spot, the weather and the moon with it, even without signal."
+        message="Creel saves the spot and the weather with each fish, even without signal."
       >
         <Button icon="add" label="Add catch" onPress={onAdd} />
       </EmptyState>

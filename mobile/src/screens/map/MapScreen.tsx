@@ -19,6 +19,7 @@ import { CreditsLink, MapButtons, PinFilters, type PinVisibility } from './MapCo
 import { LocationHint, PinsHint } from './MapHints';
 import { SelectionCard } from './SelectionCard';
 import { useAutoCentering } from './useAutoCentering';
+import { useCloseOnBack } from './useCloseOnBack';
 import { useIsSmallScreen } from './useIsSmallScreen';
 import { type MapPins, NO_PINS, useMapPins } from './useMapPins';
 import { type OwnPosition, useOwnPosition } from './useOwnPosition';
@@ -56,6 +57,8 @@ function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: Loa
     selectedPin,
     onSelect: setSelection,
   });
+
+  useCloseOnBack(selection !== null, () => setSelection(null));
 
   function centerOn(center: Coordinates) {
     view.moveCamera({ center, zoom: Math.max(view.camera.zoom, SPOT_ZOOM) });

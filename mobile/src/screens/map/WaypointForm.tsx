@@ -4,14 +4,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
-import { Card, SectionTitle } from '@/components/Card';
 import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
 import { LocationField } from '@/components/map/LocationField';
 import { Notice } from '@/components/Notice';
-import { useBottomPadding } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
 import { useWriteContext } from '@/database/DatabaseProvider';
@@ -24,7 +24,6 @@ import { describeError } from '@/services/errorDescriptions';
 
 /** Keeps the focused field and its error above the Save bar, which rides on the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
-const BAR_PADDING = 12;
 
 interface WaypointFormProps {
   /** Omitted for a new waypoint. */
@@ -44,7 +43,6 @@ export function WaypointForm({
 }: WaypointFormProps) {
   const navigation = useNavigation();
   const context = useWriteContext();
-  const bottomPadding = useBottomPadding();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(waypointFormSchema),
     defaultValues: { name, note, location: toLocationInput(position) },
@@ -78,43 +76,43 @@ export function WaypointForm({
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: 12, padding: 16 }}
+        contentContainerStyle={{ gap: 16, padding: 16 }}
       >
-        <Card>
-          <Controller
-            control={control}
-            name="name"
-            render={({ field, fieldState }) => (
-              <TextField
-                ref={field.ref}
-                label="Name"
-                placeholder="Reed bay, north jetty…"
-                returnKeyType="done"
-                autoFocus={!waypointId && position !== null}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChangeText={field.onChange}
-              />
-            )}
-          />
-          <Controller
-            control={control}
-            name="note"
-            render={({ field, fieldState }) => (
-              <TextField
-                multiline
-                ref={field.ref}
-                label="Note"
-                placeholder="Depth, structure, best tide (optional)"
-                value={field.value}
-                error={fieldState.error?.message}
-                onChangeText={field.onChange}
-              />
-            )}
-          />
-        </Card>
-        <Card>
-          <SectionTitle title="Location" />
+        <Controller
+          control={control}
+          name="name"
+          render={({ field, fieldState }) => (
+            <TextField
+              ref={field.ref}
+              label="Name"
+              placeholder="Reed bay, north jetty…"
+              returnKeyType="done"
+              autoFocus={!waypointId && position !== null}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChangeText={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="note"
+          render={({ field, fieldState }) => (
+            <TextField
+              multiline
+              ref={field.ref}
+              label="Note"
+              placeholder="Depth, structure, best tide (optional)"
+              value={field.value}
+              error={fieldState.error?.message}
+              onChangeText={field.onChange}
+            />
+          )}
+        />
+        <View className="gap-1.5">
+          <Text variant="link" color="body">
+            Location
+          </Text>
           <Controller
             control={control}
             name="location"
@@ -128,23 +126,18 @@ export function WaypointForm({
               />
             )}
           />
-        </Card>
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottomPadding - BAR_PADDING }}>
-        <View
-          className="gap-3 border-t border-divider bg-white px-4"
-          style={{ paddingTop: BAR_PADDING, paddingBottom: bottomPadding }}
-        >
-          {saving.isError && (
-            <Notice tone="error" title="Not saved" message={describeError(saving.error).message} />
-          )}
-          <Button
-            label="Save waypoint"
-            isLoading={saving.isPending || saving.isSuccess}
-            onPress={() => void submit()}
-          />
         </View>
-      </KeyboardStickyView>
+      </KeyboardAwareScrollView>
+      <BottomBar>
+        {saving.isError && (
+          <Notice tone="error" title="Not saved" message={describeError(saving.error).message} />
+        )}
+        <Button
+          label="Save waypoint"
+          isLoading={saving.isPending || saving.isSuccess}
+          onPress={() => void submit()}
+        />
+      </BottomBar>
       <DiscardChangesDialog hasChanges={formState.isDirty && !saving.isSuccess} />
     </>
   );

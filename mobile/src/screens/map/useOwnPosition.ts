@@ -32,7 +32,7 @@ export function useOwnPosition(): OwnPosition {
     queryKey: CURRENT_POSITION_KEY,
     queryFn: () => location.getCurrentPosition(),
     enabled: isGranted && isFocused,
-    // With location services off, Android shows a dialog for each request, so a failure ends polling.
+    // With location services off every request fails, so a failure ends polling.
     refetchInterval: ({ state }) => state.status !== 'error' && REFRESH_INTERVAL_MS,
     refetchOnWindowFocus: false,
   });

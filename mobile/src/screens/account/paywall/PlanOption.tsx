@@ -21,7 +21,7 @@ export function PlanOption({ offer, isSelected, isDisabled, onPress }: PlanOptio
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-[70px] flex-row items-center gap-3 rounded-card border-2 px-4 py-3.5 active:opacity-70 ${isSelected ? 'border-primary bg-primaryWash' : 'border-border bg-white'} ${hasTrial ? 'mt-3' : ''}`}
+      className={`min-h-[70px] flex-row items-center gap-2.5 rounded-card border-2 px-3 py-3.5 active:opacity-70 ${isSelected ? 'border-primary bg-primaryWash' : 'border-border bg-white'} ${hasTrial ? 'mt-3' : ''}`}
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -29,17 +29,19 @@ export function PlanOption({ offer, isSelected, isDisabled, onPress }: PlanOptio
         size={24}
       />
       <View className="flex-1">
-        <Text variant="heading">{name}</Text>
-        <Text variant="caption">
-          {PREMIUM_QUOTA_LIMIT} identifications a {periodName}
-        </Text>
-      </View>
-      <View className="items-end">
-        <Text variant="heading">{offer.price}</Text>
-        <Text variant="caption">per {periodName}</Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text variant="heading">{name}</Text>
+          <Text variant="heading">{offer.price}</Text>
+        </View>
+        <View className="flex-row justify-between gap-2">
+          <Text variant="caption" className="shrink">
+            {PREMIUM_QUOTA_LIMIT} identifications a {periodName}
+          </Text>
+          <Text variant="caption">per {periodName}</Text>
+        </View>
       </View>
       {hasTrial && (
-        <View className="absolute -top-3.5 left-[50px] rounded-full bg-goodText px-2.5 py-1">
+        <View className="absolute -top-3.5 left-11 min-h-6 justify-center rounded-full bg-goodText px-2.5">
           <Text variant="label" color="white">
             {offer.trialDayCount}-day free trial
           </Text>

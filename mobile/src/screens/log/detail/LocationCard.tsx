@@ -9,7 +9,7 @@ import type { Catch } from '@/domain/catch';
 import { formatCoordinates } from '@/domain/geo';
 import { useIsPremium } from '@/hooks/useAccount';
 
-import { PRIVACY_OPTIONS } from '../privacyOptions';
+import { PRIVACY_OPTIONS } from '@/components/catch/privacyOptions';
 
 export function LocationCard({ record }: { record: Catch }) {
   const navigation = useNavigation();

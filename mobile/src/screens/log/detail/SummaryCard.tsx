@@ -10,7 +10,7 @@ import { formatQuantity, formatWeight } from '@/domain/units';
 import { usePersonalBests } from '@/hooks/useCatches';
 import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
 import { useUnits } from '@/hooks/useUnits';
-import { getCatchName, getCatchSpecies } from '@/services/catchNames';
+import { getCatchName } from '@/services/catchNames';
 
 import { IdentifyCatchButton } from './IdentifyCatchButton';
 
@@ -25,19 +25,19 @@ function FactTile({ label, value }: { label: string; value: string }) {
   );
 }
 
-/** Opens the library's page when the species has one. */
+/** Opens the species page, unless the name was typed. */
 function CatchTitle({ record }: { record: Catch }) {
   const navigation = useNavigation();
   const formatCatchTime = useCatchTimeFormatter();
   const isPersonalBest = usePersonalBests().data?.some(({ id }) => id === record.id);
-  const species = getCatchSpecies(record);
+  const { speciesId } = record;
   const content = (
     <>
       <View className="flex-row items-center gap-1">
         <Text variant="title" role="heading" className="shrink">
           {getCatchName(record)}
         </Text>
-        {species && <Icon name="chevron-forward" size={16} color="chevron" />}
+        {speciesId !== null && <Icon name="chevron-forward" size={16} color="chevron" />}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Text color="secondary">{formatCatchTime(record)}</Text>
@@ -45,13 +45,13 @@ function CatchTitle({ record }: { record: Catch }) {
       </View>
     </>
   );
-  if (!species) return <View>{content}</View>;
+  if (speciesId === null) return <View>{content}</View>;
   return (
     <Pressable
       role="button"
       accessibilityHint="Opens the species page"
       className="active:opacity-70"
-      onPress={() => navigation.navigate('SpeciesDetail', { speciesId: species.id })}
+      onPress={() => navigation.navigate('SpeciesDetail', { speciesId })}
     >
       {content}
     </Pressable>

@@ -4,14 +4,14 @@ import { Keyboard, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 
+import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
 import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
-import { Screen, useBottomPadding } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { FieldError, TextField } from '@/components/TextField';
 import type { Catch } from '@/domain/catch';
 import type { CatchFormValues } from '@/domain/catchForm';
@@ -72,7 +72,6 @@ export function CatchEditor({ original, params }: CatchEditorProps) {
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const invalidNames = SECTIONS.flatMap(({ names }) => names).filter((name) => name in errors);
   const saving = useSaveCatch(original);
-  const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsetsRef = useRef<number[]>([]);
@@ -107,25 +106,19 @@ export function CatchEditor({ original, params }: CatchEditorProps) {
           </View>
         ))}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottomPadding - 12 }}>
-        <View
-          className="gap-2 border-t border-divider bg-white px-4 pt-3"
-          style={{ paddingBottom: bottomPadding }}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        >
-          {invalidNames.length > 0 && (
-            <FieldError message={`Not saved yet. Check the ${invalidNames.join(', ')}.`} />
-          )}
-          {saving.isError && (
-            <Notice tone="error" title="Not saved" message={describeError(saving.error).message} />
-          )}
-          <Button
-            label="Save catch"
-            isLoading={isSubmitting || saving.isPending || saving.isSuccess}
-            onPress={submitForm}
-          />
-        </View>
-      </KeyboardStickyView>
+      <BottomBar onHeightChange={setFooterHeight}>
+        {invalidNames.length > 0 && (
+          <FieldError message={`Not saved yet. Check the ${invalidNames.join(', ')}.`} />
+        )}
+        {saving.isError && (
+          <Notice tone="error" title="Not saved" message={describeError(saving.error).message} />
+        )}
+        <Button
+          label="Save catch"
+          isLoading={isSubmitting || saving.isPending || saving.isSuccess}
+          onPress={submitForm}
+        />
+      </BottomBar>
       <DiscardChangesDialog hasChanges={isDirty && !saving.isSuccess} />
     </Screen>
   );

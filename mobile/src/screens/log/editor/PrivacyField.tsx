@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
+import { PrivacyPicker } from '@/components/catch/PrivacyPicker';
 import { DetailRow } from '@/components/DetailRow';
-import { Text } from '@/components/Text';
-import { PRIVACY_LEVELS } from '@/domain/catch';
 import { useIsPremium } from '@/hooks/useAccount';
 import { useSession } from '@/stores/sessionStore';
 
-import { PRIVACY_OPTIONS } from '../privacyOptions';
 import type { CatchFormProps } from './useCatchForm';
 
 function LockedPrivacy() {
@@ -33,28 +29,5 @@ function LockedPrivacy() {
 export function PrivacyField({ form }: CatchFormProps) {
   const { field } = useController({ control: form.control, name: 'privacy' });
   if (!useIsPremium()) return <LockedPrivacy />;
-  return (
-    <View className="gap-1.5">
-      <Text variant="link" color="body">
-        Location when shared
-      </Text>
-      <View
-        role="radiogroup"
-        aria-label="Location when shared"
-        className="flex-row flex-wrap gap-2"
-      >
-        {PRIVACY_LEVELS.map((privacy) => (
-          <Chip
-            key={privacy}
-            label={PRIVACY_OPTIONS[privacy].label}
-            isSelected={privacy === field.value}
-            onPress={() => field.onChange(privacy)}
-          />
-        ))}
-      </View>
-      <Text variant="caption">
-        {PRIVACY_OPTIONS[field.value].description} Your own map always has the exact pin.
-      </Text>
-    </View>
-  );
+  return <PrivacyPicker value={field.value} onChange={field.onChange} />;
 }

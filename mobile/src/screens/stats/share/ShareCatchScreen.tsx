@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
 import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
-import { Screen, ScreenBody, useBottomPadding } from '@/components/Screen';
+import { Screen, ScreenBody } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import type { Catch } from '@/domain/catch';
-import { getShareCardContent, type ShareCardContent } from '@/domain/shareCard';
+import { getShareCardContent } from '@/domain/shareCard';
 import { useIsPremium } from '@/hooks/useAccount';
 import { useCatch } from '@/hooks/useCatches';
 import { useCatchPhoto } from '@/hooks/useCatchPhoto';
@@ -22,42 +20,16 @@ import { AppError } from '@/services/errors';
 import { useServices } from '@/services/ServicesContext';
 
 import { CatchFallbackScreen } from '../../log/LogStates';
-import { PRIVACY_OPTIONS } from '../../log/privacyOptions';
 import { ShareCard } from './ShareCard';
+import { SharePrivacy } from './SharePrivacy';
 
 const PAGE_MARGINS = 32;
-
-function PrivacySummary({ catchId, content }: { catchId: string; content: ShareCardContent }) {
-  const navigation = useNavigation();
-  const isPremium = useIsPremium();
-  const { icon, label, description } = PRIVACY_OPTIONS[content.privacy];
-  return (
-    <Card className="p-3">
-      <DetailRow
-        icon={icon}
-        tint={content.privacy === 'exact' ? 'amber' : 'green'}
-        title={`Location: ${label.toLowerCase()}`}
-        detail={
-          isPremium
-            ? description
-            : 'Only species and date are on the card. Premium adds size, bait and, if you choose, the spot.'
-        }
-        onPress={() =>
-          isPremium
-            ? navigation.navigate('CatchEditor', { catchId })
-            : navigation.navigate('Paywall')
-        }
-      />
-    </Card>
-  );
-}
 
 function SharePreview({ record }: { record: Catch }) {
   const { shareSheet } = useServices();
   const content = getShareCardContent(record, useIsPremium(), useUnits());
   const storedPhotoUri = useCatchPhoto(record.photoKey, 'full');
   const width = useWindowDimensions().width - PAGE_MARGINS;
-  const paddingBottom = useBottomPadding();
   const cardRef = useRef<View>(null);
   const [photoAspectRatio, setPhotoAspectRatio] = useState<number>();
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
@@ -72,7 +44,7 @@ function SharePreview({ record }: { record: Catch }) {
     <Screen>
       <Header title="Share catch" />
       <ScreenBody contentContainerStyle={{ paddingBottom: 12 }}>
-        <PrivacySummary catchId={record.id} content={content} />
+        <SharePrivacy record={record} />
         <View className="overflow-hidden rounded-card">
           <ShareCard
             ref={cardRef}
@@ -92,7 +64,7 @@ function SharePreview({ record }: { record: Catch }) {
           />
         )}
       </ScreenBody>
-      <View className="px-4 pt-2" style={{ paddingBottom }}>
+      <BottomBar>
         <Button
           label="Share this card"
           icon="share-outline"
@@ -101,7 +73,7 @@ function SharePreview({ record }: { record: Catch }) {
           isLoading={sharing.isPending}
           onPress={() => sharing.mutate()}
         />
-      </View>
+      </BottomBar>
     </Screen>
   );
 }

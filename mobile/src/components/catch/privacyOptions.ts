@@ -1,4 +1,4 @@
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '../Icon';
 import type { Privacy } from '@/domain/catch';
 
 interface PrivacyOption {
