@@ -87,5 +87,17 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     return worker
 
 
+def prepare_database_broker(worker: Celery) -> None:
+    """Creates the broker's tables and queue, which worker and beat would otherwise race to do."""
+    with worker.connection_for_write() as connection:
+        channel: Any = connection.default_channel
+        channel.queue_declare(worker.conf.task_default_queue)
+        # The forked beat process must not inherit a pooled connection.
+        channel.session.close()
+        channel.session.bind.dispose()
+
+
 def run_worker(worker: Celery) -> None:
+    if worker.conf.broker_url.startswith("sqla+"):
+        prepare_database_broker(worker)
     worker.worker_main(["--quiet", "worker", "--beat", "--pool=threads", "--concurrency=4"])
