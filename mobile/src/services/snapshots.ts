@@ -1,3 +1,4 @@
+import { roundPosition } from '@/domain/forecastData';
 import { PENDING_WEATHER, type SnapshotSubject, type SnapshotWeather } from '@/domain/snapshot';
 
 import { type ApiClient, getResponseData } from './api/client';
@@ -9,7 +10,8 @@ export async function fetchSnapshotWeather(
   clock: Clock,
   { caughtAt, lat, lon }: SnapshotSubject,
 ): Promise<SnapshotWeather> {
-  const query = { lat, lon, at: new Date(caughtAt).toISOString() };
+  // The exact spot of a guest never leaves the phone.
+  const query = { ...roundPosition({ lat, lon }), at: new Date(caughtAt).toISOString() };
   const { status, conditions, tideState } = await getResponseData(
     api.GET('/weather', { params: { query } }),
   );
