@@ -12,7 +12,7 @@ def get_error(response):
     return response.status_code, response.json()["code"]
 
 
-def identify(client, photo=PHOTO, key=None, **form):
+def post_identify(client, photo=PHOTO, key=None, **form):
     headers = {"Idempotency-Key": key} if key else {}
     return client.post("/identify", files={"photo": photo}, data=form, headers=headers)
 
@@ -34,7 +34,7 @@ def submit_receipt(client, start, day_count=7, **fields):
     return client.post("/entitlement/receipt", json={"receipt": json.dumps(receipt)})
 
 
-def sync(client, cursor=0, headers=None, **batches):
+def post_sync(client, cursor=0, headers=None, **batches):
     response = client.post("/sync", json={"cursor": cursor, **batches}, headers=headers)
     assert response.status_code == 200, response.text
     return response.json()
@@ -52,7 +52,7 @@ def sign_in_by_email(client, smtp_sink, email):
     return client.post("/auth/verify", json={"email": email, "code": code}).json()
 
 
-def bearer(token):
+def build_bearer_headers(token):
     return {"Authorization": f"Bearer {token}"}
 
 

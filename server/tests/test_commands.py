@@ -12,7 +12,13 @@ from dev.records import build_catch
 from dev.server_process import CREEL_COMMAND, build_environment, start_server_process, wait_until
 from dev.settings import create_isolated_settings
 from dev.smtp_sink import find_free_port
-from tests.api_calls import bearer, list_files, sign_in_by_email, sync, upload_photo
+from tests.api_calls import (
+    build_bearer_headers,
+    list_files,
+    post_sync,
+    sign_in_by_email,
+    upload_photo,
+)
 
 pytestmark = pytest.mark.usefixtures("real_time")
 
@@ -67,10 +73,10 @@ def test_log_holds_no_token_code_address_or_position(settings, session_factory, 
     email, latitude = "angler@example.com", "52.37654"
     with start_server_process(settings) as server, httpx.Client(base_url=server.url) as client:
         token = sign_in_by_email(client, smtp_sink, email)["token"]
-        client.headers.update(bearer(token))
+        client.headers.update(build_bearer_headers(token))
         client.get("/weather", params={"lat": latitude, "lon": 4.9})
         client.get(f"/unknown/{email}")
-        sync(client, catches=[build_catch(lat=float(latitude))])
+        post_sync(client, catches=[build_catch(lat=float(latitude))])
         with connect(server.events_url) as websocket:
             websocket.send(json.dumps({"token": token}))
             websocket.recv()

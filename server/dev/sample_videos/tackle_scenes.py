@@ -11,13 +11,13 @@ from dev.sample_videos.drawing import (
     draw_captions,
     draw_fish,
     draw_gradient,
+    draw_group,
     draw_hook,
     draw_label,
     draw_stroke,
-    ease,
     format_path,
-    group,
-    mix,
+    get_progress,
+    interpolate_value,
 )
 
 Point3d = tuple[float, float, float]
@@ -35,10 +35,10 @@ def draw_backdrop(top_color: str, bottom_color: str) -> str:
 
 def get_knot_points(tightness: float) -> list[Point3d]:
     """Control points of the line as x, y from the standing part, and depth towards the viewer."""
-    coil_start, pitch = mix(560, 640, tightness), mix(62, 24, tightness)
-    radius, slack = mix(30, 15, tightness), mix(1, 0.3, tightness)
+    coil_start, pitch = interpolate_value(560, 640, tightness), interpolate_value(62, 24, tightness)
+    radius, slack = interpolate_value(30, 15, tightness), interpolate_value(1, 0.3, tightness)
     coil_end = coil_start - 5 * pitch
-    loop_x = mix(612, 655, tightness)
+    loop_x = interpolate_value(612, 655, tightness)
     coil = [
         (coil_start - pitch * turn, radius * math.cos(turn * math.tau), math.sin(turn * math.tau))
         for turn in np.arange(0, 5.01, 0.25)
@@ -60,7 +60,7 @@ def get_knot_points(tightness: float) -> list[Point3d]:
         (loop_x - 22 - 62 * slack, 16 + 50 * slack, 3),
         (coil_start - 70 * slack, -50 * slack, 3),
         (coil_start - 92 * slack, -112 * slack - 6, -2),
-        (coil_start - 100 * slack, mix(-152, -84, tightness), -2),
+        (coil_start - 100 * slack, interpolate_value(-152, -84, tightness), -2),
     ]
 
 
@@ -82,7 +82,7 @@ def sample_spline(points: list[Point3d], end_index: float) -> list[Point3d]:
 
 
 def draw_clinch_knot(time: float) -> str:
-    points = get_knot_points(ease(time, 11, 13))
+    points = get_knot_points(get_progress(time, 11, 13))
     end_index = np.interp(
         time, [0, 2.2, 2.5, 6, 6.3, 8.3, 8.6, 10.5], [1, 7, 7, 28, 28, 35, 35, 39]
     )
@@ -107,19 +107,19 @@ def draw_clinch_knot(time: float) -> str:
     }
     return (
         draw_backdrop("#0B3D91", NAVY)
-        + group("".join(fragment for _, fragment in layers), y=50)
+        + draw_group("".join(fragment for _, fragment in layers), y=50)
         + draw_captions(time, captions)
     )
 
 
 def draw_carolina_rig(time: float) -> str:
     def slide_in(content: str, x: float, start: float) -> str:
-        progress = ease(time, start, start + 0.9)
-        return group(content, x + 140 * (1 - progress), 320, opacity=progress)
+        progress = get_progress(time, start, start + 0.9)
+        return draw_group(content, x + 140 * (1 - progress), 320, opacity=progress)
 
     def reveal_label(text: str, x: float, y: float, start: float) -> str:
         target = (x, 320 + (48 if y > 320 else -48))
-        return draw_label(text, (x, y), target, ease(time, start + 0.7, start + 1.1))
+        return draw_label(text, (x, y), target, get_progress(time, start + 0.7, start + 1.1))
 
     sinker = draw_gradient("sinker", "#F1F5F9", "#475569", "M-62 0Q-30 -32 46 -30V30Q-30 32 -62 0Z")
     bead = '<circle r="20" fill="#EF4444"/><circle cx="-6" cy="-7" r="6" fill="#FECACA"/>'
@@ -128,10 +128,13 @@ def draw_carolina_rig(time: float) -> str:
         for x in (-30, 30)
     ) + draw_gradient("swivel", "#FDE68A", "#B45309", "M-19 -7Q0 -19 19 -7V7Q0 19 -19 7Z")
     worm_path = format_path(
-        (x, 8 + x / 11 * math.sin(x / 30 - time * 3) * ease(x, 60, 170)) for x in range(20, 240, 5)
+        (x, 8 + x / 11 * math.sin(x / 30 - time * 3) * get_progress(x, 60, 170))
+        for x in range(20, 240, 5)
     )
-    worm = draw_stroke(worm_path, "#C084FC", 25) + group(draw_stroke(worm_path, "#E9D5FF", 5), y=-5)
-    leader_end = mix(432, 668, ease(time, 5, 6.2))
+    worm = draw_stroke(worm_path, "#C084FC", 25) + draw_group(
+        draw_stroke(worm_path, "#E9D5FF", 5), y=-5
+    )
+    leader_end = interpolate_value(432, 668, get_progress(time, 5, 6.2))
 
     captions = {
         0: "Slide on a sinker and a bead",
@@ -142,8 +145,10 @@ def draw_carolina_rig(time: float) -> str:
     }
     return (
         draw_backdrop("#0E7490", "#083344")
-        + draw_stroke(f"M0 320H{mix(0, 350, ease(time, 0, 0.6))}", YELLOW, 5)
-        + group(draw_stroke(f"M432 320H{leader_end}", "#E0F2FE", 4), opacity=ease(time, 4.8, 5))
+        + draw_stroke(f"M0 320H{interpolate_value(0, 350, get_progress(time, 0, 0.6))}", YELLOW, 5)
+        + draw_group(
+            draw_stroke(f"M432 320H{leader_end}", "#E0F2FE", 4), opacity=get_progress(time, 4.8, 5)
+        )
         + slide_in(sinker, 170, 0.4)
         + slide_in(bead, 268, 1.2)
         + slide_in(swivel, 390, 2.9)
@@ -165,9 +170,11 @@ def draw_bass_field_marks(time: float) -> str:
     }
     return (
         draw_backdrop("#0057FF", "#22B8F0")
-        + draw_fish("bass", mix(300, 165, ease(time, 0, 1)), 320, 690, time / 4)
-        + draw_label("Long jaw", (150, 470), (238, 348), ease(time, 1, 1.4))
-        + draw_label("Deep notch", (330, 150), (506, 236), ease(time, 4, 4.4))
-        + draw_label("Dark band", (470, 486), (520, 326), ease(time, 7.6, 8))
+        + draw_fish(
+            "bass", interpolate_value(300, 165, get_progress(time, 0, 1)), 320, 690, time / 4
+        )
+        + draw_label("Long jaw", (150, 470), (238, 348), get_progress(time, 1, 1.4))
+        + draw_label("Deep notch", (330, 150), (506, 236), get_progress(time, 4, 4.4))
+        + draw_label("Dark band", (470, 486), (520, 326), get_progress(time, 7.6, 8))
         + draw_captions(time, captions)
     )

@@ -4,13 +4,13 @@ from creel.account.jobs import purge_deleted_accounts
 from creel.tables import metadata
 from dev.records import build_catch, build_snapshot, build_tombstone, build_waypoint
 from tests.api_calls import (
-    bearer,
+    build_bearer_headers,
     get_error,
-    identify,
     list_files,
+    post_identify,
+    post_sync,
     sign_in_by_email,
     submit_receipt,
-    sync,
     upload_photo,
 )
 
@@ -19,7 +19,7 @@ EMAIL = "angler@example.com"
 
 def fill_account(client, clock):
     catch = build_catch(photoKey=upload_photo(client))
-    sync(
+    post_sync(
         client,
         catches=[catch],
         snapshots=[build_snapshot(catch)],
@@ -27,7 +27,7 @@ def fill_account(client, clock):
         tombstones=[build_tombstone(build_catch())],
     )
     submit_receipt(client, clock.now())
-    identify(client)
+    post_identify(client)
 
 
 def find_tables_containing(session_factory, *values):
@@ -57,15 +57,17 @@ def test_second_account_has_nothing_of_the_first(angler, clock, create_auth_head
     account = angler.get("/account").json()
 
     assert (account["entitlement"]["status"], account["quota"]["used"]) == ("free", 0)
-    assert sync(angler)["catches"] == []
+    assert post_sync(angler)["catches"] == []
 
 
 def test_deletion_revokes_every_session_at_once(client, smtp_sink):
     first, second = (sign_in_by_email(client, smtp_sink, EMAIL) for _ in range(2))
 
-    client.delete("/account", headers=bearer(first["token"]))
+    client.delete("/account", headers=build_bearer_headers(first["token"]))
 
-    response = client.post("/sync", json={"cursor": 0}, headers=bearer(second["token"]))
+    response = client.post(
+        "/sync", json={"cursor": 0}, headers=build_bearer_headers(second["token"])
+    )
     assert get_error(response) == (401, "unauthorized")
 
 
@@ -89,14 +91,17 @@ def test_revoked_session_cannot_delete_the_account(angler):
 
 
 def test_address_of_a_deleted_account_starts_a_new_one(client, smtp_sink):
-    client.delete("/account", headers=bearer(sign_in_by_email(client, smtp_sink, EMAIL)["token"]))
+    client.delete(
+        "/account",
+        headers=build_bearer_headers(sign_in_by_email(client, smtp_sink, EMAIL)["token"]),
+    )
 
     assert sign_in_by_email(client, smtp_sink, EMAIL)["isNewAccount"]
 
 
 def test_purge_leaves_no_row_of_the_account_in_any_table(client, smtp_sink, services, clock):
     sign_in = sign_in_by_email(client, smtp_sink, EMAIL)
-    client.headers.update(bearer(sign_in["token"]))
+    client.headers.update(build_bearer_headers(sign_in["token"]))
     fill_account(client, clock)
     traces = (services.session_factory, sign_in["userId"], EMAIL)
     # Fails for a new table with a user_id until fill_account writes to it.

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
 from creel.services import create_services
-from tests.api_calls import get_error, get_used_count, identify, submit_receipt
+from tests.api_calls import get_error, get_used_count, post_identify, submit_receipt
 
 
 def get_entitlement(client):
@@ -28,7 +28,7 @@ def test_free_allowance_is_three_in_the_utc_month(angler):
 
 def test_free_allowance_resets_at_the_month_boundary(angler, clock):
     clock.time = datetime(2026, 12, 31, 23, 59, 59, tzinfo=UTC)
-    identify(angler)
+    post_identify(angler)
     assert get_used_count(angler) == 1
 
     clock.advance(seconds=1)
@@ -37,7 +37,7 @@ def test_free_allowance_resets_at_the_month_boundary(angler, clock):
 
 
 def test_purchase_starts_an_unused_allowance_of_25(angler, clock):
-    identify(angler)
+    post_identify(angler)
 
     account = submit_receipt(angler, clock.now()).json()
 
@@ -48,14 +48,14 @@ def test_purchase_starts_an_unused_allowance_of_25(angler, clock):
 def test_26th_identification_of_a_period_is_refused(angler, clock):
     submit_receipt(angler, clock.now())
 
-    statuses = [identify(angler).status_code for _ in range(26)]
+    statuses = [post_identify(angler).status_code for _ in range(26)]
 
     assert statuses == [200] * 25 + [402]
 
 
 def test_renewal_starts_a_new_allowance(angler, clock):
     submit_receipt(angler, clock.now())
-    identify(angler)
+    post_identify(angler)
     clock.advance(days=7)
 
     submit_receipt(angler, clock.now())
@@ -66,7 +66,7 @@ def test_renewal_starts_a_new_allowance(angler, clock):
 def test_restore_does_not_refill_the_allowance(angler, clock):
     start = clock.now()
     submit_receipt(angler, start)
-    identify(angler)
+    post_identify(angler)
     clock.advance(days=1)
 
     submit_receipt(angler, start)
@@ -76,7 +76,7 @@ def test_restore_does_not_refill_the_allowance(angler, clock):
 
 def test_receipt_of_an_earlier_period_changes_nothing(angler, clock):
     submit_receipt(angler, clock.now())
-    identify(angler)
+    post_identify(angler)
 
     submit_receipt(angler, clock.now() - timedelta(days=7))
 
@@ -110,9 +110,9 @@ def test_plan_expires_at_the_end_of_its_period(angler, clock):
 
 
 def test_after_expiry_only_the_earlier_free_identifications_count(angler, clock):
-    identify(angler)
+    post_identify(angler)
     submit_receipt(angler, clock.now())
-    identify(angler)
+    post_identify(angler)
 
     clock.advance(days=7)
 
@@ -127,7 +127,7 @@ def test_trial_has_the_premium_allowance(angler, clock):
 
 def test_paid_year_after_the_trial_starts_a_new_allowance(angler, clock):
     start_trial(angler, clock.now())
-    identify(angler)
+    post_identify(angler)
     clock.advance(days=7)
 
     submit_receipt(angler, clock.now(), 365, plan="annual")

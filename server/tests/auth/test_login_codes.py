@@ -7,7 +7,7 @@ from creel.auth.jobs import purge_expired_credentials
 from creel.auth.mailer import SmtpMailer
 from creel.auth.models import LoginCode
 from dev.smtp_sink import find_free_port
-from tests.api_calls import bearer, get_error, sign_in_by_email
+from tests.api_calls import build_bearer_headers, get_error, sign_in_by_email
 
 EMAIL = "angler@example.com"
 
@@ -33,7 +33,7 @@ def code(client, smtp_sink):
 def test_mailed_code_gives_a_working_token(client, code):
     sign_in = verify(client, code).json()
 
-    account = client.get("/account", headers=bearer(sign_in["token"])).json()
+    account = client.get("/account", headers=build_bearer_headers(sign_in["token"])).json()
 
     assert (account["id"], account["email"]) == (sign_in["userId"], EMAIL)
 

@@ -2,7 +2,7 @@ import secrets
 
 from pydantic import SecretStr
 
-from tests.api_calls import bearer, get_error, sign_in_by_email
+from tests.api_calls import build_bearer_headers, get_error, sign_in_by_email
 
 
 def test_sign_out_revokes_the_token(angler):
@@ -14,9 +14,9 @@ def test_sign_out_revokes_the_token(angler):
 def test_sign_out_keeps_the_session_of_another_phone(client, smtp_sink):
     first, second = (sign_in_by_email(client, smtp_sink, "a@example.com") for _ in range(2))
 
-    client.post("/auth/sign-out", headers=bearer(first["token"]))
+    client.post("/auth/sign-out", headers=build_bearer_headers(first["token"]))
 
-    assert client.get("/account", headers=bearer(second["token"])).status_code == 200
+    assert client.get("/account", headers=build_bearer_headers(second["token"])).status_code == 200
 
 
 def test_session_expires_after_a_year(angler, clock):

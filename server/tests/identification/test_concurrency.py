@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 
 from dev.server_process import wait_until
-from tests.api_calls import get_error, get_used_count, identify, list_files
+from tests.api_calls import get_error, get_used_count, list_files, post_identify
 
 
 @contextmanager
@@ -11,7 +11,7 @@ def hold_identification(client, classifier, key=None):
     expected_call_count = classifier.call_count + 1
     classifier.may_finish.clear()
     with ThreadPoolExecutor() as pool:
-        future = pool.submit(identify, client, key=key)
+        future = pool.submit(post_identify, client, key=key)
         try:
             wait_until(lambda: classifier.call_count == expected_call_count)
             yield future
@@ -20,22 +20,22 @@ def hold_identification(client, classifier, key=None):
 
 
 def use_all_but_one(client):
-    identify(client)
-    identify(client)
+    post_identify(client)
+    post_identify(client)
 
 
 def test_ten_parallel_requests_with_one_left_yield_one_result(angler):
     use_all_but_one(angler)
 
     with ThreadPoolExecutor(10) as pool:
-        statuses = list(pool.map(lambda _: identify(angler).status_code, range(10)))
+        statuses = list(pool.map(lambda _: post_identify(angler).status_code, range(10)))
 
     assert sorted(statuses) == [200] + [402] * 9
 
 
 def test_parallel_requests_with_one_key_share_one_result(angler):
     with ThreadPoolExecutor(5) as pool:
-        ids = set(pool.map(lambda _: identify(angler, key="key-1").json()["id"], range(5)))
+        ids = set(pool.map(lambda _: post_identify(angler, key="key-1").json()["id"], range(5)))
 
     assert (len(ids), get_used_count(angler)) == (1, 1)
 
@@ -57,7 +57,7 @@ def test_abandoned_reservation_expires_and_cannot_count_later(angler, classifier
 
     with ThreadPoolExecutor() as pool, hold_identification(angler, classifier) as abandoned:
         clock.advance(seconds=90)
-        later = pool.submit(identify, angler)
+        later = pool.submit(post_identify, angler)
         wait_until(lambda: classifier.call_count == 4)
 
     assert (abandoned.result().status_code, later.result().status_code) == (503, 200)
@@ -71,7 +71,7 @@ def test_request_past_the_queue_gets_a_503_and_counts_nothing(
     client.headers.update(create_auth_headers())
 
     with hold_identification(client, classifier):
-        response = identify(client)
+        response = post_identify(client)
 
     assert get_error(response) == (503, "server_busy")
     assert response.headers["Retry-After"] == "5"

@@ -4,19 +4,26 @@ from PIL import ExifTags, Image
 from creel.classifier.interface import Classification, Position
 from creel.identification.jobs import purge_old_identifications
 from dev.records import create_photo
-from tests.api_calls import PHOTO, get_error, get_used_count, identify, list_files, submit_receipt
+from tests.api_calls import (
+    PHOTO,
+    get_error,
+    get_used_count,
+    list_files,
+    post_identify,
+    submit_receipt,
+)
 from tests.stub_classifier import NO_FISH
 
 
 def test_identify_returns_ranked_matches(angler):
-    assert identify(angler).json()["matches"] == [
+    assert post_identify(angler).json()["matches"] == [
         {"speciesId": "esox-lucius", "confidence": 0.82},
         {"speciesId": "esox-masquinongy", "confidence": 0.11},
     ]
 
 
 def test_done_result_is_counted_in_its_own_quota(angler):
-    result = identify(angler).json()
+    result = post_identify(angler).json()
 
     assert (result["status"], result["quota"]["used"]) == ("done", 1)
 
@@ -25,7 +32,7 @@ def test_done_result_is_counted_in_its_own_quota(angler):
 def test_failed_result_is_not_counted(angler, classifier, reason):
     classifier.result = Classification([], reason)
 
-    result = identify(angler).json()
+    result = post_identify(angler).json()
 
     assert (result["status"], result["failureReason"]) == ("failed", reason)
     assert get_used_count(angler) == 0
@@ -35,13 +42,13 @@ def test_quality_hint_and_sample_flag_are_reported(angler, classifier):
     classifier.result = Classification([], "no_match", "dark")
     classifier.is_sample = True
 
-    result = identify(angler).json()
+    result = post_identify(angler).json()
 
     assert (result["qualityHint"], result["isSample"]) == ("dark", True)
 
 
 def test_position_reaches_the_classifier(angler, classifier):
-    identify(angler, lat="52.4", lon="0")
+    post_identify(angler, lat="52.4", lon="0")
 
     assert classifier.positions == [Position(52.4, 0)]
 
@@ -50,13 +57,13 @@ def test_position_reaches_the_classifier(angler, classifier):
     "form", [{"lat": "1"}, {"lat": "91", "lon": "0"}, {"lat": "nan", "lon": "0"}]
 )
 def test_invalid_position_is_refused(angler, form):
-    assert get_error(identify(angler, **form)) == (422, "invalid_request")
+    assert get_error(post_identify(angler, **form)) == (422, "invalid_request")
 
 
 def test_exhausted_quota_is_refused_without_inference(angler, create_auth_headers, classifier):
     angler.headers.update(create_auth_headers("free_exhausted"))
 
-    assert get_error(identify(angler)) == (402, "quota_exhausted")
+    assert get_error(post_identify(angler)) == (402, "quota_exhausted")
     assert classifier.call_count == 0
 
 
@@ -70,17 +77,17 @@ def test_exhausted_quota_is_refused_without_inference(angler, create_auth_header
     ],
 )
 def test_bad_photo_gets_a_coded_error_and_holds_no_quota(angler, photo, expected_error):
-    errors = [get_error(identify(angler, photo)) for _ in range(3)]
+    errors = [get_error(post_identify(angler, photo)) for _ in range(3)]
 
     assert errors == [expected_error] * 3
-    assert identify(angler).json()["quota"]["used"] == 1
+    assert post_identify(angler).json()["quota"]["used"] == 1
 
 
 def test_missing_model_is_a_503(start_client, create_auth_headers):
     client = start_client(classifier=None)
     client.headers.update(create_auth_headers())
 
-    assert get_error(identify(client)) == (503, "model_unavailable")
+    assert get_error(post_identify(client)) == (503, "model_unavailable")
 
 
 def test_failed_requests_are_rate_limited(start_client, create_auth_headers, classifier):
@@ -88,30 +95,30 @@ def test_failed_requests_are_rate_limited(start_client, create_auth_headers, cla
     client.headers.update(create_auth_headers())
     classifier.result = NO_FISH
 
-    assert [identify(client).status_code for _ in range(3)] == [200, 200, 429]
+    assert [post_identify(client).status_code for _ in range(3)] == [200, 200, 429]
 
 
 def test_retry_with_the_same_key_returns_one_result_counted_once(angler, classifier):
-    first, second = (identify(angler, key="key-1").json() for _ in range(2))
+    first, second = (post_identify(angler, key="key-1").json() for _ in range(2))
 
     assert second == first
     assert classifier.call_count == 1
 
 
 def test_last_identification_is_replayed_at_zero_quota(angler):
-    results = [identify(angler, key=f"key-{index}").json() for index in range(3)]
+    results = [post_identify(angler, key=f"key-{index}").json() for index in range(3)]
 
-    assert identify(angler, key="key-2").json() == results[2]
+    assert post_identify(angler, key="key-2").json() == results[2]
 
 
 def test_stored_result_is_recovered_without_the_photo(angler):
-    result = identify(angler, key="key-1").json()
+    result = post_identify(angler, key="key-1").json()
 
     assert angler.get("/identifications/key-1").json() == result
 
 
 def test_keys_are_private_to_an_account(angler, create_auth_headers):
-    identify(angler, key="key-1")
+    post_identify(angler, key="key-1")
 
     response = angler.get("/identifications/key-1", headers=create_auth_headers())
 
@@ -123,7 +130,7 @@ def test_photo_is_stored_as_a_jpeg_without_metadata(angler, settings, image_form
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "An Angler"
 
-    identify(angler, create_photo(format=image_format, exif=exif))
+    post_identify(angler, create_photo(format=image_format, exif=exif))
 
     [path] = list_files(settings.media_directory)
     assert Image.open(path).format == "JPEG"
@@ -134,7 +141,7 @@ def test_photo_is_stored_as_a_jpeg_without_metadata(angler, settings, image_form
 def test_photo_is_purged_after_30_days(
     angler, services, settings, clock, day_count, expected_file_count
 ):
-    identify(angler)
+    post_identify(angler)
     clock.advance(days=day_count)
 
     purge_old_identifications(services)
@@ -144,7 +151,7 @@ def test_photo_is_purged_after_30_days(
 
 def test_purge_does_not_refill_an_annual_allowance(angler, services, clock):
     submit_receipt(angler, clock.now(), 365, plan="annual")
-    identify(angler)
+    post_identify(angler)
     clock.advance(days=31)
 
     purge_old_identifications(services)

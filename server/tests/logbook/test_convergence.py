@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 
 from creel.logbook.records import format_timestamp
 from dev.records import build_catch, build_tombstone
-from tests.api_calls import sync
+from tests.api_calls import post_sync
 
 CATCH_IDS = [str(UUID(int=index)) for index in range(3)]
 STEPS = st.tuples(
@@ -37,7 +37,7 @@ class Phone:
 
     def send_request(self):
         records = [self.records[record_id] for record_id in self.unsynced_ids]
-        return sync(
+        return post_sync(
             self.client,
             self.cursor,
             catches=[record for record in records if "kind" not in record],
@@ -78,7 +78,7 @@ def test_phones_converge_and_lose_only_deleted_catches(
     for phone in phones * 2:
         phone.sync_records()
 
-    server_catches = {catch["id"]: catch for catch in sync(client)["catches"]}
+    server_catches = {catch["id"]: catch for catch in post_sync(client)["catches"]}
     edited_ids = {catch_id for _, action, catch_id in steps if action == "edit"}
     deleted_ids = {catch_id for _, action, catch_id in steps if action == "delete"}
     assert phones[0].records == phones[1].records == phones[2].records

@@ -8,7 +8,7 @@ from sqlalchemy import text
 
 from dev.records import build_catch, build_snapshot, create_photo_key
 from dev.server_process import start_server_process, wait_until
-from tests.api_calls import PHOTO, sync
+from tests.api_calls import PHOTO, post_sync
 
 pytestmark = pytest.mark.usefixtures("real_time")
 
@@ -46,8 +46,8 @@ def test_killed_push_stores_nothing_and_can_be_repeated(angler, kill_server_duri
     # The catch is already written when the push reaches the snapshots.
     kill_server_during("snapshots", "POST", "/sync", json={"cursor": 0, **batches})
 
-    assert sync(angler)["catches"] == []
-    assert sync(angler, **batches)["catches"] == [catch]
+    assert post_sync(angler)["catches"] == []
+    assert post_sync(angler, **batches)["catches"] == [catch]
 
 
 def test_killed_upload_shows_no_photo_and_can_be_repeated(angler, kill_server_during):

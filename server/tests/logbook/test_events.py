@@ -5,7 +5,7 @@ from fastapi import WebSocketDisconnect
 from sqlalchemy import text
 
 from dev.records import build_catch
-from tests.api_calls import sync
+from tests.api_calls import post_sync
 
 
 @contextmanager
@@ -24,16 +24,16 @@ def receive_close_code(websocket):
 
 def test_push_to_another_api_instance_tells_the_phone_to_pull(angler, start_client):
     with subscribe(angler) as websocket:
-        page = sync(start_client(), headers=angler.headers, catches=[build_catch()])
+        page = post_sync(start_client(), headers=angler.headers, catches=[build_catch()])
 
         assert websocket.receive_json() == {"type": "pull", "cursor": page["cursor"]}
 
 
 def test_push_of_another_account_sends_nothing(angler, create_auth_headers, clock):
     with subscribe(angler) as websocket:
-        sync(angler, headers=create_auth_headers(), catches=[build_catch()])
+        post_sync(angler, headers=create_auth_headers(), catches=[build_catch()])
         clock.advance(seconds=1)
-        own_cursor = sync(angler, catches=[build_catch()])["cursor"]
+        own_cursor = post_sync(angler, catches=[build_catch()])["cursor"]
 
         assert websocket.receive_json()["cursor"] == own_cursor
 
@@ -47,7 +47,7 @@ def test_change_during_a_lost_database_connection_is_announced(angler, session_f
                     " WHERE datname = current_database() AND query LIKE 'LISTEN %'"
                 )
             )
-        cursor = sync(angler, catches=[build_catch()])["cursor"]
+        cursor = post_sync(angler, catches=[build_catch()])["cursor"]
 
         assert websocket.receive_json()["cursor"] == cursor
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from creel.tables import metadata
 from dev.records import build_catch
-from tests.api_calls import get_error, sync
+from tests.api_calls import get_error, post_sync
 
 
 def dump_tables(session_factory):
@@ -28,10 +28,10 @@ def restore_tables(session_factory, rows_by_table):
 @pytest.fixture
 def cursors(angler, session_factory, clock):
     """Restores a backup, and returns a cursor from before it and one from after it."""
-    retained_cursor = sync(angler, catches=[build_catch()])["cursor"]
+    retained_cursor = post_sync(angler, catches=[build_catch()])["cursor"]
     backup = dump_tables(session_factory)
     clock.advance(minutes=1)
-    lost_cursor = sync(angler, catches=[build_catch()])["cursor"]
+    lost_cursor = post_sync(angler, catches=[build_catch()])["cursor"]
     clock.advance(minutes=1)
     restore_tables(session_factory, backup)
     return {"retained": retained_cursor, "lost": lost_cursor}
@@ -44,7 +44,7 @@ def test_lost_cursor_is_refused(angler, cursors):
 
 
 def test_lost_cursor_is_refused_after_another_phone_has_pushed(angler, cursors):
-    sync(angler, catches=[build_catch()])
+    post_sync(angler, catches=[build_catch()])
 
     response = angler.post("/sync", json={"cursor": cursors["lost"]})
 
@@ -53,6 +53,6 @@ def test_lost_cursor_is_refused_after_another_phone_has_pushed(angler, cursors):
 
 def test_retained_cursor_pulls_what_was_pushed_after_the_restore(angler, cursors):
     catch = build_catch()
-    sync(angler, catches=[catch])
+    post_sync(angler, catches=[catch])
 
-    assert sync(angler, cursors["retained"])["catches"] == [catch]
+    assert post_sync(angler, cursors["retained"])["catches"] == [catch]

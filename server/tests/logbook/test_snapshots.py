@@ -3,14 +3,14 @@ import pytest
 from creel.logbook.jobs import fill_pending_snapshots
 from dev.records import build_catch, build_snapshot, build_tombstone
 from dev.weather import add_sample_weather
-from tests.api_calls import sync
+from tests.api_calls import post_sync
 
 LATER = "2026-06-15T11:00:00.000Z"
 
 
 def push_pending_catch(client, **fields):
     catch = build_catch(**fields)
-    page = sync(client, catches=[catch], snapshots=[build_snapshot(catch)])
+    page = post_sync(client, catches=[catch], snapshots=[build_snapshot(catch)])
     return catch, page["cursor"]
 
 
@@ -18,22 +18,22 @@ def test_filled_snapshot_replaces_a_pending_one(angler):
     catch, _ = push_pending_catch(angler)
     filled = build_snapshot(catch, status="ok", pressureMb=1008)
 
-    assert sync(angler, snapshots=[filled])["snapshots"] == [filled]
+    assert post_sync(angler, snapshots=[filled])["snapshots"] == [filled]
 
 
 def test_pending_snapshot_does_not_replace_a_filled_one(angler):
     catch, _ = push_pending_catch(angler)
     filled = build_snapshot(catch, status="ok", pressureMb=1008)
-    cursor = sync(angler, snapshots=[filled])["cursor"]
+    cursor = post_sync(angler, snapshots=[filled])["cursor"]
 
-    assert sync(angler, cursor, snapshots=[build_snapshot(catch)])["snapshots"] == [filled]
+    assert post_sync(angler, cursor, snapshots=[build_snapshot(catch)])["snapshots"] == [filled]
 
 
 @pytest.mark.parametrize("change", [{"caughtAt": LATER}, {"lat": 10}, {"lon": 10}], ids=list)
 def test_editing_time_or_position_removes_the_snapshot(angler, change):
     catch, _ = push_pending_catch(angler)
 
-    page = sync(angler, catches=[{**catch, **change, "updatedAt": LATER}])
+    page = post_sync(angler, catches=[{**catch, **change, "updatedAt": LATER}])
 
     assert page["snapshots"] == []
 
@@ -41,7 +41,7 @@ def test_editing_time_or_position_removes_the_snapshot(angler, change):
 def test_snapshot_follows_its_edited_catch_in_the_pull(angler):
     catch, cursor = push_pending_catch(angler)
 
-    page = sync(angler, cursor, catches=[{**catch, "bait": "worm", "updatedAt": LATER}])
+    page = post_sync(angler, cursor, catches=[{**catch, "bait": "worm", "updatedAt": LATER}])
 
     assert page["snapshots"] == [build_snapshot(catch)]
 
@@ -49,7 +49,7 @@ def test_snapshot_follows_its_edited_catch_in_the_pull(angler):
 def test_snapshot_for_another_time_is_rejected(angler):
     catch, _ = push_pending_catch(angler)
 
-    page = sync(angler, snapshots=[build_snapshot(catch, status="ok", caughtAt=LATER)])
+    page = post_sync(angler, snapshots=[build_snapshot(catch, status="ok", caughtAt=LATER)])
 
     assert page["rejections"][0]["code"] == "snapshot_mismatch"
 
@@ -57,7 +57,7 @@ def test_snapshot_for_another_time_is_rejected(angler):
 def test_deleting_a_catch_deletes_its_snapshot(angler):
     catch, _ = push_pending_catch(angler)
 
-    assert sync(angler, tombstones=[build_tombstone(catch)])["snapshots"] == []
+    assert post_sync(angler, tombstones=[build_tombstone(catch)])["snapshots"] == []
 
 
 def test_job_fills_a_snapshot_with_the_weather_of_the_catch(angler, start_client, services):
@@ -68,7 +68,7 @@ def test_job_fills_a_snapshot_with_the_weather_of_the_catch(angler, start_client
 
     fill_pending_snapshots(services)
 
-    [snapshot] = sync(angler, cursor)["snapshots"]
+    [snapshot] = post_sync(angler, cursor)["snapshots"]
     assert (snapshot["status"], snapshot["pressureMb"]) == (
         "ok",
         report["conditions"]["pressureMb"],
@@ -80,7 +80,7 @@ def test_job_does_not_change_the_catch(angler, services):
 
     fill_pending_snapshots(add_sample_weather(services))
 
-    assert sync(angler, cursor)["catches"] == []
+    assert post_sync(angler, cursor)["catches"] == []
 
 
 def test_job_marks_a_catch_before_the_history_unavailable(angler, services):
@@ -88,7 +88,7 @@ def test_job_marks_a_catch_before_the_history_unavailable(angler, services):
 
     fill_pending_snapshots(add_sample_weather(services))
 
-    assert sync(angler)["snapshots"][0]["status"] == "unavailable"
+    assert post_sync(angler)["snapshots"][0]["status"] == "unavailable"
 
 
 def test_job_leaves_a_snapshot_pending_without_weather_data(angler, services):
@@ -96,4 +96,4 @@ def test_job_leaves_a_snapshot_pending_without_weather_data(angler, services):
 
     fill_pending_snapshots(services)
 
-    assert sync(angler)["snapshots"][0]["status"] == "pending"
+    assert post_sync(angler)["snapshots"][0]["status"] == "pending"

@@ -11,7 +11,7 @@ from dev.records import (
     build_waypoint,
     create_photo_key,
 )
-from tests.api_calls import get_error, sync, upload_photo
+from tests.api_calls import get_error, post_sync, upload_photo
 
 
 def format_time(time_of_day):
@@ -29,49 +29,49 @@ def list_ids(records):
 def test_new_phone_gets_the_records_as_they_were_sent(angler):
     catch = build_catch(privacy="approximate", approximateLat=52.39, approximateLon=4.91)
     waypoint = build_waypoint(name="Å'; -- 🎣")
-    sync(angler, catches=[catch], waypoints=[waypoint])
+    post_sync(angler, catches=[catch], waypoints=[waypoint])
 
-    page = sync(angler)
+    page = post_sync(angler)
 
     assert (page["catches"], page["waypoints"]) == ([catch], [waypoint])
 
 
 def test_pull_returns_only_changes_after_the_cursor(angler):
-    cursor = sync(angler, catches=[build_catch()])["cursor"]
+    cursor = post_sync(angler, catches=[build_catch()])["cursor"]
     catch = build_catch()
-    sync(angler, catches=[catch])
+    post_sync(angler, catches=[catch])
 
-    assert sync(angler, cursor)["catches"] == [catch]
+    assert post_sync(angler, cursor)["catches"] == [catch]
 
 
 def test_repeated_push_changes_nothing(angler):
     catch = build_catch()
 
-    assert sync(angler, catches=[catch]) == sync(angler, catches=[catch])
+    assert post_sync(angler, catches=[catch]) == post_sync(angler, catches=[catch])
 
 
 def test_later_edit_wins(angler):
     catch = build_catch()
     later_edit = edit_record(catch, "10:05", bait="worm")
-    sync(angler, catches=[catch])
+    post_sync(angler, catches=[catch])
 
-    assert sync(angler, catches=[later_edit])["catches"] == [later_edit]
+    assert post_sync(angler, catches=[later_edit])["catches"] == [later_edit]
 
 
 def test_losing_edit_gets_the_winner_even_behind_the_cursor(angler):
     catch = build_catch()
-    cursor = sync(angler, catches=[catch])["cursor"]
+    cursor = post_sync(angler, catches=[catch])["cursor"]
 
-    page = sync(angler, cursor, catches=[edit_record(catch, "09:00", bait="worm")])
+    page = post_sync(angler, cursor, catches=[edit_record(catch, "09:00", bait="worm")])
 
     assert page["catches"] == [catch]
 
 
 def test_tie_between_edits_goes_to_the_stored_row(angler):
     catch = build_catch()
-    sync(angler, catches=[catch])
+    post_sync(angler, catches=[catch])
 
-    assert sync(angler, catches=[{**catch, "bait": "worm"}])["catches"] == [catch]
+    assert post_sync(angler, catches=[{**catch, "bait": "worm"}])["catches"] == [catch]
 
 
 @pytest.mark.parametrize("order", [("catches", "tombstones"), ("tombstones", "catches")])
@@ -80,44 +80,44 @@ def test_tie_goes_to_the_deletion(angler, order):
     batches = {"catches": [catch], "tombstones": [build_tombstone(catch)]}
 
     for name in order:
-        page = sync(angler, **{name: batches[name]})
+        page = post_sync(angler, **{name: batches[name]})
 
     assert (page["catches"], page["tombstones"]) == ([], batches["tombstones"])
 
 
 def test_edit_after_a_deletion_restores_the_row(angler):
     waypoint = build_waypoint()
-    sync(angler, tombstones=[build_tombstone(waypoint)])
+    post_sync(angler, tombstones=[build_tombstone(waypoint)])
 
-    page = sync(angler, waypoints=[edit_record(waypoint, "10:05")])
+    page = post_sync(angler, waypoints=[edit_record(waypoint, "10:05")])
 
     assert (list_ids(page["waypoints"]), page["tombstones"]) == ([waypoint["id"]], [])
 
 
 def test_deletion_beats_an_earlier_edit_and_spares_its_batch(angler):
     deleted, added = build_catch(), build_catch()
-    sync(angler, tombstones=[build_tombstone(deleted, updatedAt=format_time("10:05"))])
+    post_sync(angler, tombstones=[build_tombstone(deleted, updatedAt=format_time("10:05"))])
 
-    page = sync(angler, catches=[deleted, added])
+    page = post_sync(angler, catches=[deleted, added])
 
     assert page["catches"] == [added]
 
 
 def test_future_update_time_is_clamped(angler):
-    page = sync(angler, catches=[build_catch(updatedAt="2036-01-01T00:00:00Z")])
+    page = post_sync(angler, catches=[build_catch(updatedAt="2036-01-01T00:00:00Z")])
 
     assert page["catches"][0]["updatedAt"] == format_time("12:00")
 
 
 def test_offset_time_is_stored_as_utc(angler):
-    page = sync(angler, catches=[build_catch(caughtAt="2026-06-14T11:14:00-08:00")])
+    page = post_sync(angler, catches=[build_catch(caughtAt="2026-06-14T11:14:00-08:00")])
 
     assert page["catches"][0]["caughtAt"] == "2026-06-14T19:14:00.000Z"
 
 
 @pytest.mark.parametrize(("time_of_day", "codes"), [("12:05", []), ("12:06", ["caught_in_future"])])
 def test_caught_at_has_five_minutes_of_tolerance(angler, time_of_day, codes):
-    page = sync(angler, catches=[build_catch(caughtAt=format_time(time_of_day))])
+    page = post_sync(angler, catches=[build_catch(caughtAt=format_time(time_of_day))])
 
     assert [rejection["code"] for rejection in page["rejections"]] == codes
 
@@ -138,7 +138,7 @@ def test_caught_at_has_five_minutes_of_tolerance(angler, time_of_day, codes):
 def test_invalid_record_is_rejected_by_field_and_blocks_no_other(angler, field, value):
     invalid, valid = build_catch(**{field: value}), build_catch()
 
-    page = sync(angler, catches=[invalid, valid])
+    page = post_sync(angler, catches=[invalid, valid])
 
     [rejection] = page["rejections"]
     assert (rejection["id"], rejection["field"]) == (invalid["id"], field)
@@ -147,13 +147,13 @@ def test_invalid_record_is_rejected_by_field_and_blocks_no_other(angler, field, 
 
 @pytest.mark.parametrize(("species_text", "catch_count"), [("Mystery eel", 1), (" ", 0), (None, 0)])
 def test_catch_without_species_id_needs_species_text(angler, species_text, catch_count):
-    page = sync(angler, catches=[build_catch(speciesId=None, speciesText=species_text)])
+    page = post_sync(angler, catches=[build_catch(speciesId=None, speciesText=species_text)])
 
     assert len(page["catches"]) == catch_count
 
 
 def test_nul_character_is_dropped_from_text(angler):
-    assert sync(angler, catches=[build_catch(notes="a\0b")])["catches"][0]["notes"] == "ab"
+    assert post_sync(angler, catches=[build_catch(notes="a\0b")])["catches"][0]["notes"] == "ab"
 
 
 def test_oversized_batch_is_refused(angler):
@@ -169,7 +169,7 @@ def test_largest_valid_request_fits_the_body_limit(angler):
         for _ in range(MAX_BATCH_SIZE)
     ]
 
-    page = sync(
+    page = post_sync(
         angler,
         catches=catches,
         snapshots=[build_snapshot(catch) for catch in catches],
@@ -183,10 +183,10 @@ def test_largest_valid_request_fits_the_body_limit(angler):
 def test_pages_deliver_every_row_once(angler):
     catches = [build_catch() for _ in range(PAGE_SIZE + 1)]
     for start in range(0, len(catches), MAX_BATCH_SIZE):
-        sync(angler, catches=catches[start : start + MAX_BATCH_SIZE])
+        post_sync(angler, catches=catches[start : start + MAX_BATCH_SIZE])
 
-    first = sync(angler)
-    second = sync(angler, first["cursor"])
+    first = post_sync(angler)
+    second = post_sync(angler, first["cursor"])
 
     assert (first["hasMore"], second["hasMore"]) == (True, False)
     assert sorted(list_ids(first["catches"] + second["catches"])) == sorted(list_ids(catches))
@@ -197,11 +197,11 @@ def test_cursor_skips_no_concurrent_commit(angler):
     pulled_ids, cursor = [], 0
 
     with ThreadPoolExecutor(8) as pool:
-        pushes = [pool.submit(sync, angler, catches=[catch]) for catch in catches]
+        pushes = [pool.submit(post_sync, angler, catches=[catch]) for catch in catches]
         is_last_pull = False
         while not is_last_pull:
             is_last_pull = all(push.done() for push in pushes)
-            page = sync(angler, cursor)
+            page = post_sync(angler, cursor)
             pulled_ids += list_ids(page["catches"])
             cursor = page["cursor"]
 
@@ -210,31 +210,31 @@ def test_cursor_skips_no_concurrent_commit(angler):
 
 def test_same_id_in_another_account_is_another_row(angler, create_auth_headers):
     catch = build_catch()
-    sync(angler, catches=[catch])
+    post_sync(angler, catches=[catch])
     other_catch = edit_record(catch, "09:00", bait="worm")
     other_headers = create_auth_headers()
 
-    other_page = sync(angler, headers=other_headers, catches=[other_catch])
-    sync(angler, headers=other_headers, tombstones=[build_tombstone(catch)])
+    other_page = post_sync(angler, headers=other_headers, catches=[other_catch])
+    post_sync(angler, headers=other_headers, tombstones=[build_tombstone(catch)])
 
-    assert (other_page["catches"], sync(angler)["catches"]) == ([other_catch], [catch])
+    assert (other_page["catches"], post_sync(angler)["catches"]) == ([other_catch], [catch])
 
 
 def test_push_names_the_photos_that_the_server_lacks(angler):
     missing_key = create_photo_key()
     catches = [build_catch(photoKey=upload_photo(angler)), build_catch(photoKey=missing_key)]
 
-    assert sync(angler, catches=catches)["missingPhotoKeys"] == [missing_key]
+    assert post_sync(angler, catches=catches)["missingPhotoKeys"] == [missing_key]
 
 
 def test_full_account_rejects_only_new_records(start_client, create_auth_headers):
     client = start_client(records_per_account=1)
     client.headers.update(create_auth_headers())
     catch, waypoint = build_catch(), build_waypoint()
-    sync(client, catches=[catch])
+    post_sync(client, catches=[catch])
     edit = edit_record(catch, "10:05", bait="worm")
 
-    page = sync(client, catches=[edit], waypoints=[waypoint])
+    page = post_sync(client, catches=[edit], waypoints=[waypoint])
 
     assert [(item["id"], item["code"]) for item in page["rejections"]] == [
         (waypoint["id"], "record_limit_reached")
@@ -245,6 +245,6 @@ def test_full_account_rejects_only_new_records(start_client, create_auth_headers
 def test_full_account_stores_no_deletion_of_an_unknown_record(start_client, create_auth_headers):
     client = start_client(records_per_account=1)
     client.headers.update(create_auth_headers())
-    sync(client, catches=[build_catch()])
+    post_sync(client, catches=[build_catch()])
 
-    assert sync(client, tombstones=[build_tombstone(build_catch())])["tombstones"] == []
+    assert post_sync(client, tombstones=[build_tombstone(build_catch())])["tombstones"] == []

@@ -5,7 +5,7 @@ import pytest
 from creel.logbook.jobs import purge_unreferenced_photos
 from creel.media.jobs import purge_staged_files
 from dev.records import build_catch, build_tombstone, create_photo, create_photo_key
-from tests.api_calls import PHOTO, get_error, list_files, sync, upload_photo
+from tests.api_calls import PHOTO, get_error, list_files, post_sync, upload_photo
 
 LATER = "2026-06-15T11:00:00.000Z"
 
@@ -114,8 +114,8 @@ def test_range_past_the_end_gets_the_file_size(client, video_url):
 
 def test_photo_of_a_deleted_catch_is_purged(angler, services, settings):
     catch = build_catch(photoKey=upload_photo(angler))
-    sync(angler, catches=[catch])
-    sync(angler, tombstones=[build_tombstone(catch)])
+    post_sync(angler, catches=[catch])
+    post_sync(angler, tombstones=[build_tombstone(catch)])
 
     purge_unreferenced_photos(services)
 
@@ -125,8 +125,8 @@ def test_photo_of_a_deleted_catch_is_purged(angler, services, settings):
 def test_replaced_photo_is_purged(angler, services):
     old_key, new_key = upload_photo(angler), upload_photo(angler)
     catch = build_catch(photoKey=old_key)
-    sync(angler, catches=[catch])
-    sync(angler, catches=[{**catch, "photoKey": new_key, "updatedAt": LATER}])
+    post_sync(angler, catches=[catch])
+    post_sync(angler, catches=[{**catch, "photoKey": new_key, "updatedAt": LATER}])
 
     purge_unreferenced_photos(services)
 
@@ -136,8 +136,8 @@ def test_replaced_photo_is_purged(angler, services):
 def test_photo_that_another_catch_shares_is_kept(angler, services):
     key = upload_photo(angler)
     catches = [build_catch(photoKey=key), build_catch(photoKey=key)]
-    sync(angler, catches=catches)
-    sync(angler, tombstones=[build_tombstone(catches[0])])
+    post_sync(angler, catches=catches)
+    post_sync(angler, tombstones=[build_tombstone(catches[0])])
 
     purge_unreferenced_photos(services)
 
@@ -146,7 +146,7 @@ def test_photo_that_another_catch_shares_is_kept(angler, services):
 
 def test_photo_of_a_catch_is_kept_for_good(angler, services, clock):
     key = upload_photo(angler)
-    sync(angler, catches=[build_catch(photoKey=key)])
+    post_sync(angler, catches=[build_catch(photoKey=key)])
     clock.advance(days=300)
 
     purge_unreferenced_photos(services)
