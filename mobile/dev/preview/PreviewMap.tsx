@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
-import { clamp, getWorldSize, projectCoordinates } from '@/domain/map/projection';
+import { getWorldSize, projectCoordinates } from '@/domain/map/projection';
 import {
   fromScreenPoint,
   MAX_ZOOM,
@@ -12,6 +12,7 @@ import {
   toScreenPoint,
   type Viewport,
 } from '@/domain/map/viewport';
+import { clamp } from '@/domain/numbers';
 import type { MapMarker, MapShape, MapSurfaceProps } from '@/services/map/mapSurface';
 
 const NO_OFFSET = { x: 0, y: 0 };

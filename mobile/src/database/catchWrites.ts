@@ -1,14 +1,10 @@
 import { and, between, eq, isNotNull, ne } from 'drizzle-orm';
 
-import {
-  type Catch,
-  type CatchFields,
-  getNextUpdatedAt,
-  getSyncStatusAfterEdit,
-} from '@/domain/catch';
+import type { Catch, CatchFields } from '@/domain/catch';
 import { getDistanceKm } from '@/domain/geo';
 import { chooseApproximatePoint, SHARED_POINT_RADIUS_KM } from '@/domain/privacy';
 import { isSameSubject } from '@/domain/snapshot';
+import { getNextUpdatedAt, getSyncStatusAfterEdit } from '@/domain/syncStatus';
 import { findTimeZone } from '@/domain/timeZones';
 import { AppError } from '@/services/errors';
 import type { RandomSource } from '@/services/types';

@@ -6,7 +6,7 @@ import { applyMigrations } from './migrations';
 export type Queries = SqliteRemoteDatabase;
 
 /** `sync` marks the sync engine's own writes, which must not trigger another push. */
-export type ChangeOrigin = 'local' | 'sync';
+type ChangeOrigin = 'local' | 'sync';
 
 /**
  * One connection serves all callers, so reads and writes run one at a time, in order. A callback

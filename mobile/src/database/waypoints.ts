@@ -1,6 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 
-import { getNextUpdatedAt, getSyncStatusAfterEdit } from '@/domain/catch';
+import { getNextUpdatedAt, getSyncStatusAfterEdit } from '@/domain/syncStatus';
 import type { Waypoint, WaypointFields } from '@/domain/waypoint';
 import { AppError } from '@/services/errors';
 

@@ -1,16 +1,9 @@
 import type { Coordinates } from './geo';
+import type { SyncStatus } from './syncStatus';
+import { foldText } from './text';
 
 export const PRIVACY_LEVELS = ['hidden', 'approximate', 'exact'] as const;
 export type Privacy = (typeof PRIVACY_LEVELS)[number];
-
-/** `local`: never sent. `dirty`: changed since it was last sent. A deleted row is a tombstone. */
-export type SyncState = 'local' | 'synced' | 'dirty';
-
-export interface SyncStatus {
-  syncState: SyncState;
-  /** The server's reason for refusing this version of the row; an edit clears it. */
-  rejectionCode: string | null;
-}
 
 /** The `speciesText` of a catch that was logged to be identified later. */
 export const UNIDENTIFIED_SPECIES_TEXT = 'Unidentified fish';
@@ -58,22 +51,10 @@ export function isUnidentified({ speciesId, speciesText }: CatchSpecies): boolea
 
 /** Equal for spellings that differ only in case, accents or white space. */
 export function getTextKey(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[^ -~]+/g, (characters) => characters.normalize('NFD'))
-    .replace(/[\u0300-\u036f\s]/g, '');
+  return foldText(text).replace(/\s/g, '');
 }
 
 /** Equal for catches of one species, whether it is from the library or typed. */
 export function getSpeciesKey({ speciesId, speciesText }: CatchSpecies): string {
   return speciesId ?? `text:${getTextKey(speciesText ?? '')}`;
-}
-
-/** Later than `previousUpdatedAt` even when the clock was set back, so the edit wins in sync. */
-export function getNextUpdatedAt(previousUpdatedAt: number, now: number): number {
-  return Math.max(now, previousUpdatedAt + 1);
-}
-
-export function getSyncStatusAfterEdit({ syncState }: SyncStatus): SyncStatus {
-  return { syncState: syncState === 'local' ? 'local' : 'dirty', rejectionCode: null };
 }

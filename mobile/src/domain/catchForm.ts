@@ -11,14 +11,15 @@ import {
   type WeightInput,
 } from './measurementInput';
 import type { Photo } from './photo';
+import { createTextSchema } from './textInput';
 import { findTimeZone } from './timeZones';
 import type { UnitSystem } from './units';
 
 /** In characters; the server has the same limits. */
-export const TEXT_LIMITS = { speciesText: 100, bait: 100, notes: 2000 } as const;
+const TEXT_LIMITS = { speciesText: 100, bait: 100, notes: 2000 } as const;
 
 /** At most one of the two is set. */
-export interface PhotoInput {
+interface PhotoInput {
   photoKey: string | null;
   newPhoto: Photo | null;
 }
@@ -65,10 +66,6 @@ export function toCatchFormValues({ units, now, original }: CatchFormContext): C
 /** Undefined, which means the phone's zone, until there is a position. */
 export function getFormTimeZone({ coordinates }: LocationInput): string | undefined {
   return coordinates ? findTimeZone(coordinates) : undefined;
-}
-
-function createTextSchema(maxLength: number) {
-  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters`);
 }
 
 const speciesSchema = z

@@ -13,7 +13,7 @@ import {
 } from './dateTime';
 import type { CaptureTime } from './photo';
 
-export type WallClock = Omit<LocalTime, 'weekday'>;
+type WallClock = Omit<LocalTime, 'weekday'>;
 
 /**
  * An instant in epoch milliseconds, or a reading of the spot's clock. The reading keeps a time

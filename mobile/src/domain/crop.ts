@@ -1,6 +1,6 @@
 import type { CropRectangle, Size } from './photo';
 
-export const MAX_CROP_ZOOM = 3;
+const MAX_CROP_ZOOM = 3;
 
 /** The photo under the square frame. Offsets are fractions of the frame's side, from its centre. */
 export interface CropView {

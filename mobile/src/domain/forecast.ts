@@ -19,7 +19,7 @@ import {
   type TimeRange,
 } from './solunar';
 
-export const FORECAST_DAY_COUNT = 7;
+const FORECAST_DAY_COUNT = 7;
 /** An event this far outside the week can still affect its first or closing hour. */
 const EVENT_MARGIN_MS = 2 * HOUR_MS;
 

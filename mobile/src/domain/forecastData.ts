@@ -24,7 +24,7 @@ export interface TideExtreme extends TideHeight {
   type: 'HIGH' | 'LOW';
 }
 
-export interface TideStation {
+interface TideStation {
   name: string;
   distanceKm: number;
   datum: string;

@@ -1,5 +1,3 @@
-export { parseCoordinates } from './parseCoordinates';
-
 /** A position in decimal degrees (WGS 84); north and east are positive. */
 export interface Coordinates {
   lat: number;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { type Coordinates, formatCoordinates, parseCoordinates } from './geo';
+import { type Coordinates, formatCoordinates } from './geo';
+import { parseCoordinates } from './parseCoordinates';
 
 /** A form's location. `coordinates` is unrounded, and null while `text` is not a valid position. */
 export interface LocationInput {

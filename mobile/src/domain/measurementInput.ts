@@ -11,8 +11,8 @@ import {
   type UnitSystem,
 } from './units';
 
-export const MAX_LENGTH_CM = 500;
-export const MAX_WEIGHT_KG = 1000;
+const MAX_LENGTH_CM = 500;
+const MAX_WEIGHT_KG = 1000;
 export const WEIGHT_SYMBOLS = { metric: 'kg', imperial: 'lb' } as const;
 
 /** `amount` is in kilograms or pounds; `ounces` is blank in metric. */

@@ -3,6 +3,7 @@
  * "\nsaint petersburg|sankt_peterburg|". String.indexOf scans it natively, which is fast on Hermes
  * and needs no index to be built when the file loads.
  */
+import { foldText } from './text';
 export interface PlaceSearchIndex {
   text: string;
   /** The offset in `text` of each place's line. */
@@ -27,10 +28,8 @@ const TRANSLITERATIONS: Record<string, string> = {
 
 /** Reduces a name or query to lower-case ASCII words: "St. John’s" becomes "saint johns". */
 export function normalizePlaceName(name: string): string {
-  return name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'‘’ʻʼ`]/g, '')
+  return foldText(name)
+    .replace(/['‘’ʻʼ`]/g, '')
     .replace(/[^a-z0-9]/g, (character) => TRANSLITERATIONS[character] ?? ' ')
     .replace(/ +/g, ' ')
     .trim()

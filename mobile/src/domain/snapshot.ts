@@ -1,5 +1,5 @@
-import type { SyncStatus } from './catch';
 import type { Coordinates } from './geo';
+import type { SyncStatus } from './syncStatus';
 
 export type SnapshotStatus = 'ok' | 'pending' | 'unavailable';
 export type PressureTrend = 'rising' | 'steady' | 'falling';

@@ -24,7 +24,7 @@ export type MarkingKind =
   | 'fin-tips'
   | 'head';
 
-export interface Marking {
+interface Marking {
   kind: MarkingKind;
   colour: string;
 }

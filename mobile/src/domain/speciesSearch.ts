@@ -1,5 +1,6 @@
 import type { Species } from './species';
 import { comparePopularity } from './speciesPopularity';
+import { foldText } from './text';
 
 interface SearchText {
   words: string[];
@@ -29,9 +30,9 @@ const MIN_NEAR_MATCH_LENGTH = 5;
 
 export function buildSpeciesIndex(library: readonly Species[]): SpeciesIndex {
   return [...library].sort(comparePopularity).map((species) => {
-    const commonName = normaliseText(species.commonName);
-    const aliases = [species.scientificName, ...species.otherNames].map(normaliseText);
-    const allKeys = [commonName, ...aliases, normaliseText(species.family)]
+    const commonName = toSearchText(species.commonName);
+    const aliases = [species.scientificName, ...species.otherNames].map(toSearchText);
+    const allKeys = [commonName, ...aliases, toSearchText(species.family)]
       .map(({ key }) => key)
       .join(' ');
     return { species, commonName, aliases, allKeys };
@@ -41,7 +42,7 @@ export function buildSpeciesIndex(library: readonly Species[]): SpeciesIndex {
 /** Returns the matches, best first and popular first among equals. A blank query matches all. */
 export function searchSpeciesIndex(index: SpeciesIndex, queryText: string): Species[] {
   if (queryText.trim() === '') return index.map(({ species }) => species);
-  const query = normaliseText(queryText);
+  const query = toSearchText(queryText);
   if (query.key === '') return [];
   const matches = index
     .filter(({ allKeys }) => query.words.every((word) => allKeys.includes(word)))
@@ -74,8 +75,8 @@ function findNearMatches(index: SpeciesIndex, key: string): SpeciesIndex {
 
 /** Returns the other name through which `queryText` matched, if no displayed name matches it. */
 export function findMatchedOtherName(species: Species, queryText: string): string | undefined {
-  const query = normaliseText(queryText);
-  const isMatch = (name: string): boolean => rankName(normaliseText(name), query) < MATCH.none;
+  const query = toSearchText(queryText);
+  const isMatch = (name: string): boolean => rankName(toSearchText(name), query) < MATCH.none;
   if (isMatch(species.commonName) || isMatch(species.scientificName)) return undefined;
   return species.otherNames.find(isMatch);
 }
@@ -101,12 +102,9 @@ function rankName(name: SearchText, query: SearchText): number {
   return name.key.includes(query.key) ? MATCH.substring : MATCH.none;
 }
 
-function normaliseText(text: string): SearchText {
-  const words = text
-    .toLowerCase()
-    // Only non-ASCII runs go through normalize(), which is a slow platform call in Hermes.
-    .replace(/[^ -~]+/g, (characters) => characters.normalize('NFD'))
-    .replace(/[\u0300-\u036f'‘’ʻ]/g, '')
+function toSearchText(text: string): SearchText {
+  const words = foldText(text)
+    .replace(/['‘’ʻ]/g, '')
     .split(/[^a-z0-9]+/)
     .filter((word) => word !== '');
   return { words, key: words.join('') };

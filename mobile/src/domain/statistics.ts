@@ -1,4 +1,4 @@
-import { type Catch, getSpeciesKey, getTextKey, isUnidentified } from './catch';
+import { type Catch, type CatchSpecies, getSpeciesKey, getTextKey, isUnidentified } from './catch';
 import { getMonthIndex } from './catchTime';
 import { toLocalTime } from './dateTime';
 import { getMoon, MOON_PHASES } from './moon';
@@ -17,13 +17,11 @@ export interface Group<Value> {
   count: number;
 }
 
-export type SpeciesValue = Pick<Catch, 'speciesId' | 'speciesText'>;
-
 /** The counts of each breakdown add up to `totalCount`. */
 export interface Statistics {
   totalCount: number;
   monthCount: number;
-  bySpecies: Group<SpeciesValue>[];
+  bySpecies: Group<CatchSpecies>[];
   byBait: Group<string>[];
   byPressureTrend: Group<PressureTrend>[];
   /** Indexed by the hour on the spot's clock. */
@@ -61,7 +59,7 @@ export function computeStatistics(facts: CatchFacts[], currentMonthIndex: number
   return {
     totalCount: facts.length,
     monthCount: facts.filter((fact) => getMonthIndex(fact) === currentMonthIndex).length,
-    bySpecies: countGroups<SpeciesValue>(
+    bySpecies: countGroups<CatchSpecies>(
       facts.map((fact) => (isUnidentified(fact) ? null : fact)),
       getSpeciesKey,
     ),

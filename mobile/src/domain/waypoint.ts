@@ -1,5 +1,5 @@
-import type { SyncStatus } from './catch';
 import type { Coordinates } from './geo';
+import type { SyncStatus } from './syncStatus';
 
 export interface WaypointFields extends Coordinates {
   name: string;

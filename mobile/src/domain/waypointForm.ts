@@ -1,18 +1,11 @@
 import { z } from 'zod';
 
 import { locationInputSchema } from './locationInput';
+import { createTextSchema } from './textInput';
 import type { WaypointFields } from './waypoint';
 
-export const MAX_WAYPOINT_NAME_LENGTH = 60;
-export const MAX_WAYPOINT_NOTE_LENGTH = 500;
-
-/** Counts code points, as the server does; `length` would count an emoji twice. */
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => [...text].length <= maxLength, `Use at most ${maxLength} characters`);
-}
+const MAX_WAYPOINT_NAME_LENGTH = 60;
+const MAX_WAYPOINT_NOTE_LENGTH = 500;
 
 export const waypointFormSchema = z
   .object({

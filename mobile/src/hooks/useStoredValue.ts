@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { defineAccountValue } from '@/services/accounts/accountStorage';
 import { GUEST_OWNER_ID, useOwnerId } from '@/stores/sessionStore';
 
 export interface StoredValueDefinition<Value> {
@@ -10,17 +10,6 @@ export interface StoredValueDefinition<Value> {
   defaultValue: Value;
 }
 
-function getStorageKey(ownerId: string, name: string): string {
-  return `creel.${ownerId}.${name}`;
-}
-
-async function loadValue<Value>(ownerId: string, name: string): Promise<Value | null> {
-  const json =
-    (await AsyncStorage.getItem(getStorageKey(ownerId, name))) ??
-    (await AsyncStorage.getItem(getStorageKey(GUEST_OWNER_ID, name)));
-  return json === null ? null : JSON.parse(json);
-}
-
 /**
  * A JSON value of the account in AsyncStorage, shared by all screens. An account that has none
  * continues with the guest's, so signing in loses nothing. An update shows before it is saved.
@@ -28,16 +17,21 @@ async function loadValue<Value>(ownerId: string, name: string): Promise<Value | 
 export function useStoredValue<Value>({ name, defaultValue }: StoredValueDefinition<Value>) {
   const ownerId = useOwnerId();
   const queryClient = useQueryClient();
-  const storageKey = getStorageKey(ownerId, name);
-  const queryKey = [storageKey];
+  const storedValue = defineAccountValue<Value>(name);
+  const queryKey = ['storedValue', name];
+
+  async function loadValue(): Promise<Value | null> {
+    return (await storedValue.read(ownerId)) ?? storedValue.read(GUEST_OWNER_ID);
+  }
+
   const { data, isPending } = useQuery({
     queryKey,
-    queryFn: () => loadValue<Value>(ownerId, name).catch(() => null),
+    queryFn: () => loadValue().catch(() => null),
     staleTime: Infinity,
     structuralSharing: false,
   });
   const { mutate: saveValue } = useMutation({
-    mutationFn: (value: Value) => AsyncStorage.setItem(storageKey, JSON.stringify(value)),
+    mutationFn: (value: Value) => storedValue.write(ownerId, value),
   });
 
   function updateValue(getNewValue: (value: Value) => Value): void {

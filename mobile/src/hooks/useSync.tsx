@@ -12,14 +12,14 @@ import { useApi } from './useApi';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 
-interface Sync {
+interface SyncControls {
   /** Why the last sync failed; null after a success. */
   error: unknown;
   /** Resolves when the sync has ended, and at once when none can run. Never rejects. */
   requestSync: () => Promise<void>;
 }
 
-const SyncContext = createContext<Sync | null>(null);
+const SyncControlsContext = createContext<SyncControls | null>(null);
 
 /** Syncs on start, foreground and reconnect, after each local change, and when the server says so. */
 export function SyncProvider({ children }: { children: ReactNode }) {
@@ -67,11 +67,11 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     () => ({ error, requestSync: async () => schedulerRef.current?.requestRun() }),
     [error],
   );
-  return <SyncContext value={sync}>{children}</SyncContext>;
+  return <SyncControlsContext value={sync}>{children}</SyncControlsContext>;
 }
 
-export function useSync(): Sync {
-  const sync = use(SyncContext);
+export function useSync(): SyncControls {
+  const sync = use(SyncControlsContext);
   if (!sync) throw new Error('useSync must be called inside SyncProvider.');
   return sync;
 }

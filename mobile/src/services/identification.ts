@@ -2,10 +2,9 @@
  * An attempt is one submitted photo with its idempotency key. It stays on the phone until its
  * result has been shown, so that a reply lost to a timeout or a restart is not paid for twice.
  */
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { type CropRectangle, MAX_PHOTO_SIDE_PX, type Photo } from '@/domain/photo';
 
+import { defineAccountValue } from './accounts/accountStorage';
 import { type ApiClient, getResponseData, type Schemas } from './api/client';
 import type { FileStore, Services } from './types';
 
@@ -20,20 +19,18 @@ export interface IdentificationAttempt {
   catchId?: string;
 }
 
-function getStorageKey(ownerId: string): string {
-  return `creel.${ownerId}.identification-attempt.v1`;
-}
+const unfinishedAttempt = defineAccountValue<IdentificationAttempt>('identificationAttempt.v1');
 
 function getCropPath(attempt: IdentificationAttempt): string {
   return `${attempt.directoryPath}/crop.jpg`;
 }
 
-function getPhotoPath(attempt: IdentificationAttempt): string {
+function getWholePhotoPath(attempt: IdentificationAttempt): string {
   return `${attempt.directoryPath}/photo.jpg`;
 }
 
 export function getAttemptPhoto(files: FileStore, attempt: IdentificationAttempt): Photo {
-  return { ...attempt.photo, uri: files.getUri(getPhotoPath(attempt)) };
+  return { ...attempt.photo, uri: files.getUri(getWholePhotoPath(attempt)) };
 }
 
 export function getAttemptCropUri(files: FileStore, attempt: IdentificationAttempt): string {
@@ -59,18 +56,16 @@ export async function createAttempt(
     catchId,
   };
   const croppedJpeg = await imageProcessor.createJpeg(uri, { crop, maxSide: MAX_PHOTO_SIDE_PX });
-  await AsyncStorage.removeItem(getStorageKey(ownerId));
+  await unfinishedAttempt.remove(ownerId);
   await files.deleteDirectory(parentPath);
-  await files.importFile(uri, getPhotoPath(attempt));
+  await files.importFile(uri, getWholePhotoPath(attempt));
   await files.importFile(croppedJpeg.uri, getCropPath(attempt));
-  await AsyncStorage.setItem(getStorageKey(ownerId), JSON.stringify(attempt));
+  await unfinishedAttempt.write(ownerId, attempt);
   return attempt;
 }
 
-export async function loadUnfinishedAttempt(
-  ownerId: string,
-): Promise<IdentificationAttempt | null> {
-  return JSON.parse((await AsyncStorage.getItem(getStorageKey(ownerId))) ?? 'null');
+export function loadUnfinishedAttempt(ownerId: string): Promise<IdentificationAttempt | null> {
+  return unfinishedAttempt.read(ownerId);
 }
 
 /** Leaves a newer attempt in place. */
@@ -80,7 +75,7 @@ export async function finishAttempt(
 ): Promise<void> {
   const storedAttempt = await loadUnfinishedAttempt(ownerId);
   if (storedAttempt?.idempotencyKey === attempt.idempotencyKey)
-    await AsyncStorage.removeItem(getStorageKey(ownerId));
+    await unfinishedAttempt.remove(ownerId);
 }
 
 export function submitAttempt(

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { SecureStore } from '@/services/types';
 
 export const SESSION_KEY = 'creel.session.v1';
+export const GUEST_OWNER_ID = 'guest';
 
 export interface Session {
   token: string;
@@ -45,5 +46,3 @@ export function useSession(): Session | null {
 export function useOwnerId(): string {
   return useSessionStore((state) => state.session?.userId ?? GUEST_OWNER_ID);
 }
-
-export const GUEST_OWNER_ID = 'guest';

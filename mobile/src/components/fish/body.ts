@@ -3,7 +3,7 @@ import {
   type Bounds,
   type ControlPoint,
   getBounds,
-  mix,
+  interpolateNumber,
   parsePoints,
   type Point,
   sampleCurve,
@@ -35,8 +35,8 @@ export function buildBody(shape: FishShape): Body {
 
   const sides = sampleCurve([...belly.reverse(), ...back]);
   const tailBase: ControlPoint = {
-    x: mix(backEnd.x, bellyEnd.x, 0.5) + (bellyEnd.y - backEnd.y) * TAIL_BASE_BULGE,
-    y: mix(backEnd.y, bellyEnd.y, 0.5),
+    x: interpolateNumber(backEnd.x, bellyEnd.x, 0.5) + (bellyEnd.y - backEnd.y) * TAIL_BASE_BULGE,
+    y: interpolateNumber(backEnd.y, bellyEnd.y, 0.5),
     isCorner: false,
   };
   const outline = [...sides, ...sampleCurve([backEnd, tailBase, bellyEnd])];
@@ -57,9 +57,9 @@ export function buildBody(shape: FishShape): Body {
       const clampedX = Math.min(Math.max(pointX, firstX), lastX);
       const index = Math.floor(clampedX) - firstX;
       const ratio = clampedX - Math.floor(clampedX);
-      const top = mix(tops[index], tops[index + 1], ratio);
-      const bottom = mix(bottoms[index], bottoms[index + 1], ratio);
-      return { x: pointX, y: mix(top, bottom, depth) };
+      const top = interpolateNumber(tops[index], tops[index + 1], ratio);
+      const bottom = interpolateNumber(bottoms[index], bottoms[index + 1], ratio);
+      return { x: pointX, y: interpolateNumber(top, bottom, depth) };
     },
   };
 }
@@ -72,7 +72,7 @@ function buildEdgeTables(outline: Point[], firstX: number): { tops: number[]; bo
     const start = outline[startIndex];
     if (start.x === end.x) return;
     for (let x = Math.ceil(Math.min(start.x, end.x)); x <= Math.max(start.x, end.x); x++) {
-      const y = mix(start.y, end.y, (x - start.x) / (end.x - start.x));
+      const y = interpolateNumber(start.y, end.y, (x - start.x) / (end.x - start.x));
       tops[x - firstX] = Math.min(tops[x - firstX] ?? y, y);
       bottoms[x - firstX] = Math.max(bottoms[x - firstX] ?? y, y);
     }

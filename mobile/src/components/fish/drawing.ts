@@ -1,6 +1,6 @@
 import type { Illustration, MarkingKind } from '@/domain/species';
 import type { FishShape } from './fishShape';
-import { createRange, formatNumber, mix } from './geometry';
+import { createRange, formatPathNumber, interpolateNumber } from './geometry';
 import { BODY_MARKINGS, type BodyMarkingKind, buildDepthBand } from './markings';
 import { buildShapePaths, type ShapePaths } from './shapePaths';
 import { FISH_SHAPES } from './shapes';
@@ -67,7 +67,7 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
   const tailColour = findColour('tail');
 
   return {
-    viewBox: [left, top, width, width / 2].map(formatNumber).join(' '),
+    viewBox: [left, top, width, width / 2].map(formatPathNumber).join(' '),
     transform: shape.isMirrored ? `translate(${2 * left + width} 0) scale(-1 1)` : undefined,
     outline: paths.outline,
     gradient: buildGradient(shape, paths, illustration),
@@ -157,7 +157,7 @@ function mixColours(first: string, second: string, ratio: number): string {
   const channels = createRange(3).map((index) => {
     const readChannel = (colour: string): number =>
       parseInt(colour.slice(1 + 2 * index, 3 + 2 * index), 16);
-    const value = Math.round(mix(readChannel(first), readChannel(second), ratio));
+    const value = Math.round(interpolateNumber(readChannel(first), readChannel(second), ratio));
     return value.toString(16).padStart(2, '0');
   });
   return `#${channels.join('')}`;

@@ -4,8 +4,8 @@ import type { Fin, FishShape } from './fishShape';
 import {
   createSteps,
   getDistance,
-  mix,
-  mixPoints,
+  interpolateNumber,
+  interpolatePoint,
   parseCurve,
   parsePoints,
   type Point,
@@ -34,7 +34,7 @@ export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinG
   const { outline, sweep, texture }: FinProfile = FIN_PROFILES[kind];
   const [depth, direction] = edge === 'back' ? [0, -1] : [1, 1];
   const project = ({ x, y }: Point): Point => {
-    const base = body.getPoint(mix(startX, endX, x), depth);
+    const base = body.getPoint(interpolateNumber(startX, endX, x), depth);
     return { x: base.x + y * height * sweep, y: base.y + direction * y * height };
   };
   const projectBase = ({ x }: Point): Point => project({ x, y: -BASE_OVERLAP / height });
@@ -59,7 +59,7 @@ export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinG
   const tips = createSteps(0, 1 - step, step).map((x) => ({ x, y: getHeightAt(profile, x) }));
   const edgePoints = tips.flatMap((tip) => [
     tip,
-    { x: tip.x + step * 0.4, y: tip.y * mix(notchHeight, 1, 0.2) },
+    { x: tip.x + step * 0.4, y: tip.y * interpolateNumber(notchHeight, 1, 0.2) },
     { x: tip.x + step, y: Math.min(tip.y, getHeightAt(profile, tip.x + step)) * notchHeight },
   ]);
   return {
@@ -74,7 +74,7 @@ export function buildTail(body: Body, tail: NonNullable<FishShape['tail']>): Fin
   const profile = TAIL_PROFILES[kind];
   const top = body.getPoint(body.tailX - BASE_OVERLAP, 0.02);
   const bottom = body.getPoint(body.tailX - BASE_OVERLAP, 0.98);
-  const centreY = mix(top.y, bottom.y, 0.5);
+  const centreY = interpolateNumber(top.y, bottom.y, 0.5);
   const outline = sampleCurve([
     { ...top, isCorner: true },
     ...parsePoints(profile.outline).map(({ x, y, isCorner }) => ({
@@ -108,7 +108,7 @@ export function buildPectoralFin(
 function spreadRays(outline: Point[], baseStart: Point, baseEnd: Point): FinGeometry['rays'] {
   const tips = outline.slice(Math.round(outline.length * 0.2), Math.round(outline.length * 0.8));
   return spaceRays(
-    tips.map((tip, index) => [mixPoints(baseStart, baseEnd, index / tips.length), tip]),
+    tips.map((tip, index) => [interpolatePoint(baseStart, baseEnd, index / tips.length), tip]),
   );
 }
 
@@ -121,7 +121,10 @@ function spaceRays(rays: FinGeometry['rays']): FinGeometry['rays'] {
     const gap = getDistance(tip, nextTip);
     for (; offset < gap; offset += RAY_SPACING) {
       const ratio = offset / gap;
-      spacedRays.push([mixPoints(base, nextBase, ratio), mixPoints(tip, nextTip, ratio)]);
+      spacedRays.push([
+        interpolatePoint(base, nextBase, ratio),
+        interpolatePoint(tip, nextTip, ratio),
+      ]);
     }
     offset -= gap;
   });
@@ -131,5 +134,5 @@ function spaceRays(rays: FinGeometry['rays']): FinGeometry['rays'] {
 function getHeightAt(profile: Point[], x: number): number {
   const endIndex = profile.findIndex((point, index) => index > 0 && point.x >= x);
   const [start, end] = endIndex < 0 ? profile.slice(-2) : profile.slice(endIndex - 1);
-  return mix(start.y, end.y, (x - start.x) / (end.x - start.x));
+  return interpolateNumber(start.y, end.y, (x - start.x) / (end.x - start.x));
 }

@@ -1,7 +1,7 @@
 import type { FinKind, PectoralKind, TailKind } from './finProfiles';
 
 /** Points as `"x,y x,y! x,y"` on a 240 x 120 canvas, joined by a smooth curve; `!` is a corner. */
-export type Curve = string;
+type Curve = string;
 
 export type Fin = [kind: FinKind, startX: number, endX: number, height: number];
 

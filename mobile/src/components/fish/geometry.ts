@@ -64,15 +64,20 @@ export function createRange(count: number): number[] {
 /** Returns evenly spaced values from `start` to `end` inclusive, about `spacing` apart. */
 export function createSteps(start: number, end: number, spacing: number): number[] {
   const intervalCount = Math.max(1, Math.round(Math.abs(end - start) / spacing));
-  return createRange(intervalCount + 1).map((index) => mix(start, end, index / intervalCount));
+  return createRange(intervalCount + 1).map((index) =>
+    interpolateNumber(start, end, index / intervalCount),
+  );
 }
 
-export function mix(start: number, end: number, ratio: number): number {
+export function interpolateNumber(start: number, end: number, ratio: number): number {
   return start + (end - start) * ratio;
 }
 
-export function mixPoints(start: Point, end: Point, ratio: number): Point {
-  return { x: mix(start.x, end.x, ratio), y: mix(start.y, end.y, ratio) };
+export function interpolatePoint(start: Point, end: Point, ratio: number): Point {
+  return {
+    x: interpolateNumber(start.x, end.x, ratio),
+    y: interpolateNumber(start.y, end.y, ratio),
+  };
 }
 
 export function getDistance(start: Point, end: Point): number {
@@ -90,12 +95,12 @@ export function getBounds(points: Point[]): Bounds {
   };
 }
 
-export function formatNumber(value: number): string {
+export function formatPathNumber(value: number): string {
   return String(Math.round(value * 10) / 10);
 }
 
 export function formatLine(points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${formatNumber(x)} ${formatNumber(y)}`).join(' ')}`;
+  return `M${points.map(({ x, y }) => `${formatPathNumber(x)} ${formatPathNumber(y)}`).join(' ')}`;
 }
 
 export function formatPolygon(points: Point[]): string {
@@ -103,7 +108,7 @@ export function formatPolygon(points: Point[]): string {
 }
 
 export function formatEllipse({ x, y }: Point, radiusX: number, radiusY = radiusX): string {
-  const arc = `a${formatNumber(radiusX)} ${formatNumber(radiusY)} 0 0 1`;
-  const width = 2 * Number(formatNumber(radiusX));
+  const arc = `a${formatPathNumber(radiusX)} ${formatPathNumber(radiusY)} 0 0 1`;
+  const width = 2 * Number(formatPathNumber(radiusX));
   return `${formatLine([{ x: x - radiusX, y }])}${arc} ${width} 0${arc} ${-width} 0Z`;
 }

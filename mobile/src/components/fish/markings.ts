@@ -5,7 +5,7 @@ import {
   createSteps,
   formatEllipse,
   formatPolygon,
-  mix,
+  interpolateNumber,
   type Point,
   sampleCurve,
 } from './geometry';
@@ -36,22 +36,30 @@ export const BODY_MARKINGS: Record<BodyMarkingKind, MarkingStyle> = {
   spots: {
     opacity: 0.78,
     buildPath: (body) =>
-      scatterPoints(body, 10, 0.74, (point, size) => formatEllipse(point, mix(1.1, 2.1, size))),
+      scatterPoints(body, 10, 0.74, (point, size) =>
+        formatEllipse(point, interpolateNumber(1.1, 2.1, size)),
+      ),
   },
   speckles: {
     opacity: 0.68,
     buildPath: (body) =>
-      scatterPoints(body, 6.5, 0.76, (point, size) => formatEllipse(point, mix(0.5, 1.05, size))),
+      scatterPoints(body, 6.5, 0.76, (point, size) =>
+        formatEllipse(point, interpolateNumber(0.5, 1.05, size)),
+      ),
   },
   dashes: {
     opacity: 0.8,
     buildPath: (body) =>
-      scatterPoints(body, 8, 0.82, (point, size) => formatEllipse(point, mix(1.7, 3, size), 1.1)),
+      scatterPoints(body, 8, 0.82, (point, size) =>
+        formatEllipse(point, interpolateNumber(1.7, 3, size), 1.1),
+      ),
   },
   mottling: {
     opacity: 0.45,
     buildPath: (body) =>
-      scatterPoints(body, 11, 0.82, (point, size) => buildBlotch(point, mix(2, 5.2, size))),
+      scatterPoints(body, 11, 0.82, (point, size) =>
+        buildBlotch(point, interpolateNumber(2, 5.2, size)),
+      ),
   },
   'wavy-lines': { opacity: 0.72, buildPath: buildWavyLines },
   'tail-spot': {
@@ -65,7 +73,7 @@ export const BODY_MARKINGS: Record<BodyMarkingKind, MarkingStyle> = {
   'flank-spot': {
     opacity: 0.82,
     buildPath: (body) =>
-      formatEllipse(body.getPoint(mix(body.gillX, body.tailX, 0.5), 0.38), 5.5, 4.7),
+      formatEllipse(body.getPoint(interpolateNumber(body.gillX, body.tailX, 0.5), 0.38), 5.5, 4.7),
   },
   'ear-flap': {
     opacity: 0.95,
@@ -92,7 +100,8 @@ function buildBars(body: Body, count: number, widthRatio: number, endDepth: numb
   return createRange(count)
     .map((index) => {
       const x = body.gillX + (index + 0.5) * spacing;
-      const halfWidth = spacing * widthRatio * mix(0.85, 1.15, hashNumbers(index, count));
+      const halfWidth =
+        spacing * widthRatio * interpolateNumber(0.85, 1.15, hashNumbers(index, count));
       return buildSmoothPolygon([
         body.getPoint(x - halfWidth, -0.1),
         body.getPoint(x - halfWidth * 0.85 + 1, endDepth * 0.55),
@@ -128,7 +137,8 @@ function buildBlotch(centre: Point, radius: number): string {
   return formatPolygon(
     createRange(cornerCount).map((index) => {
       const angle = (2 * Math.PI * index) / cornerCount;
-      const distance = radius * mix(0.68, 1.15, hashNumbers(centre.x + index, centre.y));
+      const distance =
+        radius * interpolateNumber(0.68, 1.15, hashNumbers(centre.x + index, centre.y));
       return {
         x: centre.x + Math.cos(angle) * distance * 1.25,
         y: centre.y + Math.sin(angle) * distance,
@@ -140,14 +150,14 @@ function buildBlotch(centre: Point, radius: number): string {
 function buildBlotchyStripe(body: Body): string {
   const stripe = createSteps(body.gillX + 4, body.tailX, 6.5).map((x) =>
     buildBlotch(
-      body.getPoint(x, mix(0.47, 0.53, hashNumbers(x, 1))),
-      mix(3.2, 5.4, hashNumbers(x, 2)),
+      body.getPoint(x, interpolateNumber(0.47, 0.53, hashNumbers(x, 1))),
+      interpolateNumber(3.2, 5.4, hashNumbers(x, 2)),
     ),
   );
   const upperRow = createSteps(body.gillX, body.tailX - 25, 7).map((x) =>
     buildBlotch(
-      body.getPoint(x, mix(0.14, 0.3, hashNumbers(x, 3))),
-      mix(1.3, 2.4, hashNumbers(x, 4)),
+      body.getPoint(x, interpolateNumber(0.14, 0.3, hashNumbers(x, 3))),
+      interpolateNumber(1.3, 2.4, hashNumbers(x, 4)),
     ),
   );
   return [...stripe, ...upperRow].join('');
@@ -160,7 +170,7 @@ function scatterPoints(
   endDepth: number,
   buildMark: (point: Point, size: number) => string,
 ): string {
-  const startX = mix(body.eye.x, body.gillX, 0.55);
+  const startX = interpolateNumber(body.eye.x, body.gillX, 0.55);
   return createSteps(startX, body.tailX, spacing)
     .flatMap((x, columnIndex) => {
       const top = body.getPoint(x, 0).y;

@@ -5,11 +5,11 @@ import {
   createSteps,
   formatEllipse,
   formatLine,
-  formatNumber,
+  formatPathNumber,
   formatPolygon,
   getBounds,
-  mix,
-  mixPoints,
+  interpolateNumber,
+  interpolatePoint,
   parseCurve,
   type Point,
   sampleCurve,
@@ -102,7 +102,7 @@ function formatRays(fins: FinGeometry[]): string {
 /** The outer margin of a rayed fin, or the end of a smooth fin that is furthest from the body. */
 function buildFinTip(body: Body, { outline, rays }: FinGeometry): string {
   if (rays.length > 0) {
-    const innerEdge = rays.map(([base, tip]) => mixPoints(tip, base, RAYED_TIP_RATIO));
+    const innerEdge = rays.map(([base, tip]) => interpolatePoint(tip, base, RAYED_TIP_RATIO));
     return formatPolygon([...rays.map(([, tip]) => tip), ...innerEdge.reverse()]);
   }
   const heights = outline.map(({ x, y }) => {
@@ -158,12 +158,14 @@ function buildGill(body: Body, kind: FishShape['gill'] = 'cover'): string {
 function buildLateralLine(body: Body): string {
   const xValues = createSteps(body.gillX - 2, body.tailX, 6);
   return formatLine(
-    xValues.map((x, index) => body.getPoint(x, mix(0.3, 0.5, index / xValues.length))),
+    xValues.map((x, index) =>
+      body.getPoint(x, interpolateNumber(0.3, 0.5, index / xValues.length)),
+    ),
   );
 }
 
 function buildScales(body: Body, size: number): string {
-  const arc = `q${formatNumber(size * 0.7)} ${formatNumber(size / 2)} 0 ${formatNumber(size)}`;
+  const arc = `q${formatPathNumber(size * 0.7)} ${formatPathNumber(size / 2)} 0 ${formatPathNumber(size)}`;
   return createSteps(body.gillX + 1, body.tailX, size * 0.85)
     .map((x, columnIndex) => {
       const y = body.bounds.top - (columnIndex % 2) * (size / 2);

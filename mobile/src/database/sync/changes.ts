@@ -1,5 +1,6 @@
-import type { Catch, SyncStatus } from '@/domain/catch';
+import type { Catch } from '@/domain/catch';
 import type { Snapshot } from '@/domain/snapshot';
+import type { SyncStatus } from '@/domain/syncStatus';
 import type { Waypoint } from '@/domain/waypoint';
 
 import type { tombstones } from '../schema';
@@ -7,7 +8,7 @@ import type { tombstones } from '../schema';
 /** The fields that travel between phones, without this phone's own bookkeeping. */
 export type CatchChange = Omit<Catch, keyof SyncStatus | 'uploadedPhotoKey'>;
 export type SnapshotChange = Omit<Snapshot, keyof SyncStatus>;
-export type WaypointChange = Omit<Waypoint, keyof SyncStatus>;
+type WaypointChange = Omit<Waypoint, keyof SyncStatus>;
 export type Tombstone = Omit<typeof tombstones.$inferSelect, keyof SyncStatus>;
 
 export interface Changes {

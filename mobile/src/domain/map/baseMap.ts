@@ -1,4 +1,5 @@
-import { clamp, hasIntersection, type WorldRectangle } from './projection';
+import { clamp } from '../numbers';
+import { hasIntersection, type WorldRectangle } from './projection';
 import {
   toVertex,
   type FeatureKind,
@@ -11,8 +12,8 @@ export type TileZoom = 2 | 3 | 5 | 7 | 9;
 
 /** Each polygon and line is a native view, so a render area draws only its largest ones. */
 export const MAX_POLYGON_COUNT = 200;
-export const MAX_RIVER_COUNT = 50;
-export const MAX_BORDER_COUNT = 100;
+const MAX_RIVER_COUNT = 50;
+const MAX_BORDER_COUNT = 100;
 
 export interface BaseMap {
   /** Rectangles that together cover the area; none is wider than a tile. */

@@ -3,7 +3,7 @@ import type { Place, Places } from '../places';
 import { getWorldSize, projectCoordinates, unprojectPoint } from './projection';
 import { getBounds, type RenderArea } from './viewport';
 
-export const MAX_LABEL_COUNT = 30;
+const MAX_LABEL_COUNT = 30;
 export const LABEL_HEIGHT = 18;
 
 const CANDIDATE_COUNT = 150;

@@ -1,4 +1,5 @@
 import { toDegrees, toRadians, type Coordinates } from '../geo';
+import { clamp } from '../numbers';
 
 /** A Web Mercator position: the world is the unit square, with x to the east and y to the south. */
 export interface WorldPoint {
@@ -14,11 +15,7 @@ export interface WorldRectangle {
   bottom: number;
 }
 
-export const MAX_LATITUDE = 85.0511;
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
+const MAX_LATITUDE = 85.0511;
 
 export function projectCoordinates({ lat, lon }: Coordinates): WorldPoint {
   const latRadians = toRadians(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE));

@@ -1,7 +1,7 @@
 import { wrapLongitude, type Coordinates } from '../geo';
+import { clamp } from '../numbers';
 import type { Bounds } from '../places';
 import {
-  clamp,
   getWorldSize,
   projectCoordinates,
   unprojectPoint,
@@ -38,11 +38,11 @@ const RENDER_MARGIN = 0.5;
 /** A native map reports a requested zoom of 12 as, for example, 11.998. */
 const ZOOM_TOLERANCE = 0.05;
 
-export function getZoomLevel(zoom: number): number {
+function getZoomLevel(zoom: number): number {
   return clamp(Math.floor(zoom + ZOOM_TOLERANCE), MIN_ZOOM, MAX_ZOOM);
 }
 
-export function getVisibleRectangle(viewport: Viewport, margin = 0): WorldRectangle {
+function getVisibleRectangle(viewport: Viewport, margin = 0): WorldRectangle {
   const { x, y } = projectCoordinates(viewport.center);
   const worldSize = getWorldSize(viewport.zoom);
   const halfWidth = Math.min(0.5, (viewport.width / 2 + margin) / worldSize);

@@ -8,7 +8,7 @@ function getKeyPrefix(userId: string): string {
   return `creel.${userId}.`;
 }
 
-/** One JSON value per account. `name` carries the version of its format. */
+/** One JSON value per account, and one for the guest. `name` carries the version of its format. */
 export function defineAccountValue<Value>(name: string) {
   const getKey = (userId: string) => `${getKeyPrefix(userId)}${name}`;
   return {
