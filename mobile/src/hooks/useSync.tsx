@@ -5,7 +5,7 @@ import { getCursor } from '@/database/sync/outbox';
 import { useServices } from '@/services/ServicesContext';
 import { listenForPullEvents } from '@/services/sync/pullEvents';
 import { createScheduler, type Scheduler } from '@/services/sync/scheduler';
-import { synchronize } from '@/services/sync/synchronize';
+import { syncLogbook } from '@/services/sync/synchronize';
 import { markSessionExpired, useOwnerId, useSession } from '@/stores/sessionStore';
 
 import { useApi } from './useApi';
@@ -37,7 +37,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (token === null) return;
     const scheduler = createScheduler(
-      (signal) => synchronize({ api, database, files, ownerId, signal }),
+      (signal) => syncLogbook({ api, database, files, ownerId, signal }),
       setError,
     );
     schedulerRef.current = scheduler;

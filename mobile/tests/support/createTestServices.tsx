@@ -17,7 +17,7 @@ export const TEST_NOW = Date.parse('2027-05-11T11:41:00Z');
 export const TEST_POSITION = { lat: 32.7712, lon: -79.8946 };
 
 /** A request grants an undetermined permission and leaves any other status as it is. */
-export function createFakePermission(initialStatus: PermissionStatus) {
+function createFakePermission(initialStatus: PermissionStatus) {
   let status = initialStatus;
   return {
     getPermission: jest.fn(async () => status),

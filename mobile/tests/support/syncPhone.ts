@@ -1,6 +1,6 @@
 import { catches, snapshots, waypoints } from '@/database/schema';
 import { createApiClient } from '@/services/api/client';
-import { synchronize } from '@/services/sync/synchronize';
+import { syncLogbook } from '@/services/sync/synchronize';
 import type { Clock, Transport } from '@/services/types';
 
 import { createMemoryWriteContext } from './memoryDatabase';
@@ -16,7 +16,7 @@ export async function createPhone(transport: Transport, token: string, clock: Cl
   };
   return {
     ...context,
-    synchronize: () => synchronize(context),
+    synchronize: () => syncLogbook(context),
     readRows: () =>
       context.database.read(async (queries) => ({
         catches: await queries.select().from(catches).orderBy(catches.id),
@@ -25,5 +25,3 @@ export async function createPhone(transport: Transport, token: string, clock: Cl
       })),
   };
 }
-
-export type Phone = Awaited<ReturnType<typeof createPhone>>;

@@ -6,7 +6,7 @@ import { fillSnapshot } from '@/database/snapshots';
 import { createWaypoint, deleteWaypoint, updateWaypoint } from '@/database/waypoints';
 import { DAY_MS, HOUR_MS } from '@/domain/dateTime';
 import { PENDING_WEATHER } from '@/domain/snapshot';
-import { synchronize } from '@/services/sync/synchronize';
+import { syncLogbook } from '@/services/sync/synchronize';
 import type { Clock, Transport } from '@/services/types';
 
 import { createCatchFields } from './catchFields';
@@ -88,7 +88,7 @@ export async function runScenario(
       // The engine keeps all of its state in the database, so an aborted run equals a restart.
       const controller = new AbortController();
       onReply = () => controller.abort();
-      await synchronize({ ...phone, signal: controller.signal });
+      await syncLogbook({ ...phone, signal: controller.signal });
     } else if (record && action === 'edit') {
       await updateCatch(phone, record.id, { notes: text });
     } else if (record && action === 'move') {

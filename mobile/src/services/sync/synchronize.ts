@@ -64,7 +64,7 @@ async function exchangeBatch(context: SyncContext, batch: Changes): Promise<bool
 }
 
 /** Runs until nothing is left to push or pull. Rows go before photos, also between two uploads. */
-export async function synchronize(context: SyncContext): Promise<void> {
+export async function syncLogbook(context: SyncContext): Promise<void> {
   const { database, signal } = context;
   if (await database.read(hasTransientRejections))
     await database.write(clearTransientRejections, 'sync');
