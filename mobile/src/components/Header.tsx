@@ -12,13 +12,15 @@ interface HeaderProps {
   title: ReactNode;
   /** A pushed screen has a back button; a tab has the profile button instead. */
   isTab?: boolean;
+  /** Turns the back button into a close button, for the header of a modal. */
+  onClose?: () => void;
   /** Controls at the right edge, before the profile button. */
   actions?: ReactNode;
   /** Content under the title row, inside the gradient. */
   children?: ReactNode;
 }
 
-export function Header({ title, isTab = false, actions, children }: HeaderProps) {
+export function Header({ title, isTab = false, onClose, actions, children }: HeaderProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
@@ -30,10 +32,10 @@ export function Header({ title, isTab = false, actions, children }: HeaderProps)
       <View className="min-h-11 flex-row items-center gap-2">
         {!isTab && (
           <IconButton
-            icon="chevron-back"
-            label="Back"
+            icon={onClose ? 'close' : 'chevron-back'}
+            label={onClose ? 'Close' : 'Back'}
             variant="translucent"
-            onPress={navigation.goBack}
+            onPress={onClose ?? navigation.goBack}
           />
         )}
         <View className="flex-1 pl-1">
