@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BAR_RADIUS } from '@/constants/theme';
 import { pickGalleryPhoto, prepareCameraPhoto } from '@/services/photos';
@@ -10,23 +10,12 @@ import type { CameraHandle } from '@/services/types';
 
 import { AllowancePill } from './AllowancePill';
 import { CameraControls } from './CameraControls';
+import { DimmedSurround } from './DimmedSurround';
 import { FrameCaption } from './FrameCaption';
-import { FRAME_RADIUS, FrameGuide } from './FrameGuide';
+import { FrameGuide } from './FrameGuide';
 import { SquareArea } from './SquareArea';
 import { useAllowance } from './useAllowance';
 import { usePhotoSelection } from './usePhotoSelection';
-
-/** Dims all but the square parent, with a border wide enough to reach every edge of the screen. */
-function DimmedSurround() {
-  const { height } = useWindowDimensions();
-  // Without `overflow-hidden`, iOS draws the border into a bitmap of about 100 MB.
-  return (
-    <View
-      className="pointer-events-none absolute overflow-hidden border-night/70"
-      style={{ inset: -height, borderWidth: height, borderRadius: height + FRAME_RADIUS }}
-    />
-  );
-}
 
 interface CameraPanelProps {
   /** Replaces the caption under the frame. */
@@ -69,7 +58,7 @@ export function CameraPanel({ banner, onCameraError }: CameraPanelProps) {
         <SquareArea>
           {(size) => (
             <>
-              <DimmedSurround />
+              <DimmedSurround size={size} />
               <FrameGuide size={size} />
             </>
           )}
