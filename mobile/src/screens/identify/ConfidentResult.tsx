@@ -63,13 +63,7 @@ function BestMatch({
   );
 }
 
-export function ConfidentResult({
-  identification,
-  matches,
-  photoUri,
-  handoff,
-  onOpenSpecies,
-}: MatchResultProps) {
+export function ConfidentResult({ identification, matches, photoUri, handoff }: MatchResultProps) {
   const [bestMatch, ...otherMatches] = matches;
   const { id, warning } = bestMatch.species;
   const { height } = useWindowDimensions();
@@ -81,7 +75,7 @@ export function ConfidentResult({
         <View className="-mt-5 gap-2.5 px-4">
           <FadeIn>
             <Card shadow="overPhoto">
-              <BestMatch match={bestMatch} onPress={() => onOpenSpecies(id)} />
+              <BestMatch match={bestMatch} onPress={() => handoff.openSpecies(id)} />
               <Button
                 label={handoff.isLogged ? 'Use this species' : 'Log this catch'}
                 icon="add-circle"
@@ -97,7 +91,7 @@ export function ConfidentResult({
             <MatchList
               title="Other possible matches"
               matches={otherMatches}
-              onOpenSpecies={onOpenSpecies}
+              onOpenSpecies={handoff.openSpecies}
               onRejectAll={handoff.searchSpecies}
             />
           </FadeIn>

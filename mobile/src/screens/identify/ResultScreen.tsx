@@ -33,7 +33,7 @@ function PendingResult({ photoUri }: { photoUri: string }) {
   );
 }
 
-export function ResultScreen({ navigation, route }: ScreenProps<'IdentifyResult'>) {
+export function ResultScreen({ route }: ScreenProps<'IdentifyResult'>) {
   const { attempt } = route.params;
   const { files } = useServices();
   const { data: identification, error, isFetching, refetch } = useIdentification(attempt);
@@ -68,7 +68,6 @@ export function ResultScreen({ navigation, route }: ScreenProps<'IdentifyResult'
       matches={matches}
       photoUri={photoUri}
       handoff={handoff}
-      onOpenSpecies={(speciesId) => navigation.navigate('SpeciesDetail', { speciesId })}
     />
   );
 }

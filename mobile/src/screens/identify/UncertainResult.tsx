@@ -14,13 +14,7 @@ import { describePhotoQuality } from './qualityHints';
 import type { MatchResultProps } from './resultProps';
 import { useAllowance } from './useAllowance';
 
-export function UncertainResult({
-  identification,
-  matches,
-  photoUri,
-  handoff,
-  onOpenSpecies,
-}: MatchResultProps) {
+export function UncertainResult({ identification, matches, photoUri, handoff }: MatchResultProps) {
   const navigation = useNavigation();
   const allowance = useAllowance();
   return (
@@ -37,7 +31,7 @@ export function UncertainResult({
         <MatchList
           isUncertain
           matches={matches}
-          onOpenSpecies={onOpenSpecies}
+          onOpenSpecies={handoff.openSpecies}
           onRejectAll={handoff.searchSpecies}
         />
       </FadeIn>

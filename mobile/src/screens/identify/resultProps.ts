@@ -9,5 +9,4 @@ export interface MatchResultProps {
   matches: SpeciesMatch[];
   photoUri: string;
   handoff: CatchHandoff;
-  onOpenSpecies: (speciesId: string) => void;
 }

@@ -7,6 +7,7 @@ export interface CatchHandoff {
   isLogged: boolean;
   logSpecies: (speciesId: string) => void;
   logUnidentified: () => void;
+  openSpecies: (speciesId: string) => void;
   searchSpecies: () => void;
 }
 
@@ -18,6 +19,7 @@ export function useCatchHandoff(photo: Photo, catchId: string | undefined): Catc
     isLogged: catchId !== undefined,
     logSpecies: (speciesId) => navigation.navigate('CatchEditor', { ...subject, speciesId }),
     logUnidentified: () => navigation.navigate('CatchEditor', { photo, isUnidentified: true }),
+    openSpecies: (speciesId) => navigation.navigate('SpeciesDetail', { speciesId, subject }),
     searchSpecies: () => navigation.navigate('SpeciesSearch', { mode: 'log', ...subject }),
   };
 }
