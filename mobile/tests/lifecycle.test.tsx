@@ -1,16 +1,19 @@
 import { focusManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
+import { getOwnerDatabase } from '@/database/database';
+import { createWaypoint } from '@/database/waypoints';
 import { SESSION_KEY } from '@/stores/sessionStore';
 
 import { mockAppState } from './support/appState';
 import { mockBackButton } from './support/backButton';
-import { createTestServices } from './support/createTestServices';
+import { createTestServices, TEST_POSITION } from './support/createTestServices';
 import { openTab, pressButton, renderApp } from './support/renderApp';
 
 const setAppState = mockAppState();
 const pressBackButton = mockBackButton();
+const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 beforeEach(() => focusManager.setFocused(true));
 
@@ -37,8 +40,9 @@ function pressBackButtonInModal() {
 }
 
 describe('start-up', () => {
-  test('reads neither the places nor the map', async () => {
+  test('reads neither the places nor the map before the forecast arrives', async () => {
     const services = createTestServices();
+    services.api.setInterceptor(() => new Promise(() => {}));
     const readAsset = jest.spyOn(services.assets, 'readBytes');
 
     await renderApp({ services });
@@ -52,6 +56,7 @@ describe('start-up', () => {
       login: 'free',
       settings: { hasCompletedOnboarding: false },
     });
+    await screen.findByText('Continue as a guest');
 
     expect(await services.secureStore.getItem(SESSION_KEY)).toBeNull();
   });
@@ -131,6 +136,24 @@ describe('Android’s back button', () => {
 
     expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
     expect(screen.getByDisplayValue('Worm')).toBeOnTheScreen();
+  });
+
+  testOnAndroid('closes the map’s card before it leaves the tab', async () => {
+    const services = createTestServices();
+    const database = await getOwnerDatabase(services.openDatabase, 'guest');
+    await createWaypoint(
+      { ...services, database },
+      { name: 'Reed bay', note: '', ...TEST_POSITION },
+    );
+    await renderApp({ services });
+    await openTab('Map');
+    await pressButton('List waypoints');
+    await screen.findByText('Reed bay');
+
+    await pressBackButton();
+
+    expect(screen.queryByText('Reed bay')).not.toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
   });
 
   test('closes the species picker', async () => {
