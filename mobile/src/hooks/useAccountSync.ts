@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { showToast } from '@/components/Toast';
 import { submitReceipt } from '@/services/accounts/accountApi';
 import { cachedAccount } from '@/services/accounts/accountStorage';
-import { runPendingGuestTransfer } from '@/services/accounts/guestTransfer';
+import { runPendingTransfer } from '@/services/accounts/logTransfer';
 import { useServices } from '@/services/ServicesContext';
 import { useOwnerId, useSession } from '@/stores/sessionStore';
 
@@ -51,18 +51,21 @@ function useReceiptUpload(hasWindowEnded: boolean): void {
   });
 }
 
-function useGuestTransfer(): void {
+function useLogTransfer(): void {
   const services = useServices();
   const ownerId = useOwnerId();
   const { isError } = useQuery({
-    queryKey: ['guestTransfer'],
-    queryFn: () => runPendingGuestTransfer(services, ownerId).then(() => null),
+    queryKey: ['logTransfer'],
+    queryFn: () => runPendingTransfer(services, ownerId).then(() => null),
     // A failed transfer has no result, so it runs again in the foreground.
     staleTime: Infinity,
   });
   useEffect(() => {
     if (isError)
-      showToast('Your guest log couldn’t be added yet. Free up some space on this phone.', 'error');
+      showToast(
+        'Your earlier log couldn’t be added yet. Free up some space on this phone.',
+        'error',
+      );
   }, [isError]);
 }
 
@@ -74,7 +77,7 @@ export function useAccountSync(): void {
   const hasWindowEnded = account !== undefined && quota === undefined;
 
   useAccountCache();
-  useGuestTransfer();
+  useLogTransfer();
   useReceiptUpload(hasWindowEnded);
   useEffect(() => {
     if (hasWindowEnded) void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });

@@ -27,10 +27,10 @@ export function useCatchPhoto(photoKey: string | null, size: PhotoSize): string 
     return files.hasFile(path) ? files.getUri(path) : undefined;
   }
 
-  async function loadUri(key: string): Promise<string | null> {
+  async function loadUri(key: string, signal: AbortSignal): Promise<string | null> {
     if (!files.hasFile(getPhotoPath(ownerId, key))) {
       if (!canDownload) return null;
-      await downloadPhoto({ api, files, ownerId }, key);
+      await downloadPhoto({ api, files, ownerId }, key, signal);
     }
     if (size === 'thumbnail') await createThumbnail(services, ownerId, key);
     return files.getUri(getPhotoPath(ownerId, key, size));
@@ -38,7 +38,7 @@ export function useCatchPhoto(photoKey: string | null, size: PhotoSize): string 
 
   const { data: uri } = useQuery({
     queryKey: ['catchPhoto', photoKey, size, canDownload],
-    queryFn: () => (photoKey === null ? null : loadUri(photoKey)),
+    queryFn: ({ signal }) => (photoKey === null ? null : loadUri(photoKey, signal)),
     initialData: () => (photoKey === null ? null : findStoredUri(photoKey)),
     retry: 3,
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,

@@ -16,7 +16,7 @@ export async function fetchSnapshotWeather(
     api.GET('/weather', { params: { query } }),
   );
   const outcome = { status, tideState, fetchedAt: clock.now() };
-  if (!conditions) return { ...PENDING_WEATHER, ...outcome };
+  if (status !== 'ok' || !conditions) return { ...PENDING_WEATHER, ...outcome };
   const { tempC, pressureMb, pressureTrend, windKph, windDir, cloudPct } = conditions;
   return { tempC, pressureMb, pressureTrend, windKph, windDir, cloudPct, ...outcome };
 }

@@ -133,6 +133,13 @@ def test_instant_after_the_stored_hours_is_pending(import_run, get_report):
     assert get_report(3.5)["status"] == "pending"
 
 
+@pytest.mark.parametrize(("hours", "expected"), [(24, "ok"), (25, "pending")])
+def test_forecast_from_over_a_day_earlier_is_pending(import_run, get_report, hours, expected):
+    import_run({0: {}, 24: {}, 27: {}})
+
+    assert get_report(hours)["status"] == expected
+
+
 def test_instant_before_the_history_is_unavailable(import_run, get_report):
     import_run({0: {}, 3: {}})
 

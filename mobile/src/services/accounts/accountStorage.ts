@@ -26,8 +26,8 @@ export const cachedAccount = defineAccountValue<Account>('account.v1');
 /** A choice of units that the server has not acknowledged. */
 export const unsentUnits = defineAccountValue<UnitSystem>('unsentUnits.v1');
 
-/** True from the sign-in that claims the guest's records until they have all moved. */
-export const isGuestTransferPending = defineAccountValue<boolean>('isGuestTransferPending.v1');
+/** The owner whose records a sign-in claimed; set until they have all moved. */
+export const transferSourceId = defineAccountValue<string | null>('transferSourceId.v1');
 
 /** Removes the account's values, those of other features included. */
 export async function clearAccountStorage(userId: string): Promise<void> {

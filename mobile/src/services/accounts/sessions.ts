@@ -5,16 +5,17 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import type { ApiClient } from '../api/client';
 import type { SecureStore, Services } from '../types';
 import { deleteAccount, revokeSession } from './accountApi';
-import { clearAccountStorage, isGuestTransferPending, unsentUnits } from './accountStorage';
+import { clearAccountStorage, transferSourceId, unsentUnits } from './accountStorage';
 import type { Login } from './types';
 
+/** `sourceId` is the owner whose records the account takes over, if any. */
 export async function startSession(
   secureStore: SecureStore,
   { token, userId, email, isNewAccount }: Login,
-  takesGuestRecords: boolean,
+  sourceId: string | null,
 ): Promise<void> {
   // Written before the session, so that the transfer resumes if the app is killed.
-  await isGuestTransferPending.write(userId, takesGuestRecords);
+  await transferSourceId.write(userId, sourceId);
   const { units } = useSettingsStore.getState();
   if (isNewAccount && units) await unsentUnits.write(userId, units);
   await saveSession(secureStore, { token, userId, email });

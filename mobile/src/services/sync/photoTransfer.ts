@@ -54,11 +54,14 @@ export async function uploadNextPhoto(
 export async function downloadPhoto(
   { api, files, ownerId }: PhotoContext,
   key: string,
+  signal?: AbortSignal,
 ): Promise<void> {
   const request = api.GET('/media/{key}', { params: { path: { key } }, parseAs: 'arrayBuffer' });
   const buffer = await getResponseData(request);
   const expectedByteCount = Number((await request).response.headers.get('Content-Length'));
   // On Android, expo/fetch resolves a body that was cut off with the bytes received so far.
   if (buffer.byteLength < expectedByteCount) throw new AppError('network');
+  // The account may have been erased from this phone during the download.
+  if (signal?.aborted) return;
   await files.writeBytes(getPhotoPath(ownerId, key), new Uint8Array(buffer));
 }

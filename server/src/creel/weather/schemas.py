@@ -36,8 +36,9 @@ class WeatherConditions(WeatherHour):
 class WeatherReport(ApiModel):
     status: WeatherStatus = Field(
         description=(
-            "`ok`: `conditions` is set. `pending`: the store is empty or stale, so a later request"
-            " may succeed. `unavailable`: the instant is outside the retained history."
+            "`ok`: `conditions` is set. `pending`: the store is empty, or its latest run is over"
+            " 24 hours before the instant, so `conditions` is null or provisional."
+            " `unavailable`: the instant is outside the retained history."
         )
     )
     conditions: WeatherConditions | None

@@ -15,7 +15,7 @@ import { OnboardingBanner } from './OnboardingBanner';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const paddingBottom = useBottomPadding();
-  const { completeSignIn, guestRecordsDialog } = useSignInCompletion();
+  const { completeSignIn, transferDialog } = useSignInCompletion();
   return (
     <BannerPage>
       <OnboardingBanner />
@@ -51,7 +51,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
           </Text>
         </View>
       </View>
-      {guestRecordsDialog}
+      {transferDialog}
     </BannerPage>
   );
 }

@@ -18,7 +18,7 @@ export function SignInScreen() {
   const paddingBottom = useBottomPadding();
   const [emailText, setEmailText] = useState(session?.email ?? '');
   const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
-  const { completeSignIn, guestRecordsDialog } = useSignInCompletion();
+  const { completeSignIn, transferDialog } = useSignInCompletion();
   return (
     <Screen>
       <Header title="Sign in" />
@@ -45,7 +45,7 @@ export function SignInScreen() {
           />
         )}
       </KeyboardAwareScrollView>
-      {guestRecordsDialog}
+      {transferDialog}
     </Screen>
   );
 }

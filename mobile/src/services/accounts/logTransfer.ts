@@ -2,17 +2,17 @@ import { inArray } from 'drizzle-orm';
 
 import { type Database, getOwnerDatabase } from '@/database/database';
 import { catches, snapshots, waypoints } from '@/database/schema';
-import { GUEST_OWNER_ID } from '@/stores/sessionStore';
 
 import { deletePhoto, getPhotoPath } from '../catchPhotos';
 import type { Services } from '../types';
-import { isGuestTransferPending } from './accountStorage';
+import { transferSourceId } from './accountStorage';
 
 /** Bounds the parameters of one statement, and the photos that exist twice at one time. */
 const BATCH_SIZE = 100;
 
 interface Transfer {
   services: Pick<Services, 'files'>;
+  sourceId: string;
   userId: string;
   source: Database;
   target: Database;
@@ -24,15 +24,19 @@ function splitIntoBatches<Row>(rows: Row[]): Row[][] {
   );
 }
 
-async function copyPhoto({ services: { files }, userId }: Transfer, photoKey: string) {
-  const sourcePath = getPhotoPath(GUEST_OWNER_ID, photoKey);
+function markUnsent<Row>(row: Row) {
+  return { ...row, syncState: 'local', rejectionCode: null } as const;
+}
+
+async function copyPhoto({ services: { files }, sourceId, userId }: Transfer, photoKey: string) {
+  const sourcePath = getPhotoPath(sourceId, photoKey);
   // An interrupted transfer may have moved it already.
   if (!files.hasFile(sourcePath)) return;
   await files.writeBytes(getPhotoPath(userId, photoKey), await files.readBytes(sourcePath));
 }
 
 async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelect)[]) {
-  const { services, source, target } = transfer;
+  const { services, sourceId, source, target } = transfer;
   const ids = rows.map((row) => row.id);
   const photoKeys = rows.flatMap((row) => row.photoKey ?? []);
   const snapshotRows = await source.read((queries) =>
@@ -40,10 +44,13 @@ async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelec
   );
   for (const photoKey of photoKeys) await copyPhoto(transfer, photoKey);
   await target.write(async (transaction) => {
-    await transaction.insert(catches).values(rows).onConflictDoNothing();
-    await transaction.insert(snapshots).values(snapshotRows).onConflictDoNothing();
+    await transaction
+      .insert(catches)
+      .values(rows.map((row) => ({ ...markUnsent(row), uploadedPhotoKey: null })))
+      .onConflictDoNothing();
+    await transaction.insert(snapshots).values(snapshotRows.map(markUnsent)).onConflictDoNothing();
   });
-  for (const photoKey of photoKeys) await deletePhoto(services, GUEST_OWNER_ID, photoKey);
+  for (const photoKey of photoKeys) await deletePhoto(services, sourceId, photoKey);
   await source.write((transaction) => transaction.delete(catches).where(inArray(catches.id, ids)));
 }
 
@@ -53,7 +60,7 @@ async function moveWaypoints(
 ) {
   const ids = rows.map((row) => row.id);
   await target.write((transaction) =>
-    transaction.insert(waypoints).values(rows).onConflictDoNothing(),
+    transaction.insert(waypoints).values(rows.map(markUnsent)).onConflictDoNothing(),
   );
   await source.write((transaction) =>
     transaction.delete(waypoints).where(inArray(waypoints.id, ids)),
@@ -61,20 +68,21 @@ async function moveWaypoints(
 }
 
 /**
- * Moves the guest's records into the account, if its sign-in claimed them. Every step can be
+ * Moves another owner's records into the account, if its sign-in claimed them. Every step can be
  * repeated and deletes only what the account already holds, so an interruption loses nothing.
  */
-export async function runPendingGuestTransfer(
+export async function runPendingTransfer(
   services: Pick<Services, 'files' | 'openDatabase'>,
   userId: string,
 ): Promise<void> {
-  if (!(await isGuestTransferPending.read(userId))) return;
-  const source = await getOwnerDatabase(services.openDatabase, GUEST_OWNER_ID);
+  const sourceId = await transferSourceId.read(userId);
+  if (!sourceId) return;
+  const source = await getOwnerDatabase(services.openDatabase, sourceId);
   const target = await getOwnerDatabase(services.openDatabase, userId);
-  const transfer = { services, userId, source, target };
+  const transfer = { services, sourceId, userId, source, target };
   const catchRows = await source.read((queries) => queries.select().from(catches));
   const waypointRows = await source.read((queries) => queries.select().from(waypoints));
   for (const batch of splitIntoBatches(catchRows)) await moveCatches(transfer, batch);
   for (const batch of splitIntoBatches(waypointRows)) await moveWaypoints(transfer, batch);
-  await isGuestTransferPending.remove(userId);
+  await transferSourceId.remove(userId);
 }

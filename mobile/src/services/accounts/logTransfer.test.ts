@@ -9,8 +9,8 @@ import { createCatchFields } from '../../../tests/support/catchFields';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import { getPhotoPath } from '../catchPhotos';
 import type { Services } from '../types';
-import { isGuestTransferPending } from './accountStorage';
-import { runPendingGuestTransfer } from './guestTransfer';
+import { transferSourceId } from './accountStorage';
+import { runPendingTransfer } from './logTransfer';
 
 const USER_ID = 'user-1';
 const PHOTO_KEY = 'redfish.jpg';
@@ -24,7 +24,7 @@ async function createGuestLog(services: Services, catchCount = 2) {
   }
   await createWaypoint(context, { name: 'Reed bay', note: '', lat: 32.7, lon: -79.9 });
   await services.files.importFile('file:///photo.jpg', getPhotoPath('guest', PHOTO_KEY));
-  await isGuestTransferPending.write(USER_ID, true);
+  await transferSourceId.write(USER_ID, 'guest');
 }
 
 async function readRows(services: Services, ownerId: string) {
@@ -41,7 +41,7 @@ test('moves every row to the account unchanged', async () => {
   await createGuestLog(services);
   const guestRows = await readRows(services, 'guest');
 
-  await runPendingGuestTransfer(services, USER_ID);
+  await runPendingTransfer(services, USER_ID);
 
   expect(await readRows(services, USER_ID)).toEqual(guestRows);
   expect(await readRows(services, 'guest')).toEqual([]);
@@ -51,7 +51,7 @@ test('moves a log that is larger than one batch', async () => {
   const services = createTestServices();
   await createGuestLog(services, 201);
 
-  await runPendingGuestTransfer(services, USER_ID);
+  await runPendingTransfer(services, USER_ID);
 
   const database = await getOwnerDatabase(services.openDatabase, USER_ID);
   expect(await countRecords(database)).toEqual({ catchCount: 201, waypointCount: 1 });
@@ -60,11 +60,11 @@ test('moves a log that is larger than one batch', async () => {
 test('does not take records that the guest saves after the transfer', async () => {
   const services = createTestServices();
   await createGuestLog(services);
-  await runPendingGuestTransfer(services, USER_ID);
+  await runPendingTransfer(services, USER_ID);
   const database = await getOwnerDatabase(services.openDatabase, 'guest');
   await createCatch({ ...services, database }, createCatchFields());
 
-  await runPendingGuestTransfer(services, USER_ID);
+  await runPendingTransfer(services, USER_ID);
 
   expect((await countRecords(database)).catchCount).toBe(1);
 });
@@ -94,8 +94,8 @@ test.each(STEP_NUMBERS)(
     await getOwnerDatabase(openDatabase, USER_ID);
 
     remainingStepCount = failingStep;
-    await expect(runPendingGuestTransfer(services, USER_ID)).rejects.toThrow();
-    await runPendingGuestTransfer(services, USER_ID);
+    await expect(runPendingTransfer(services, USER_ID)).rejects.toThrow();
+    await runPendingTransfer(services, USER_ID);
 
     expect(await readRows(services, USER_ID)).toEqual(guestRows);
     expect(await readRows(services, 'guest')).toEqual([]);
