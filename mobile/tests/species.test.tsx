@@ -8,7 +8,7 @@ import { createCatchFields } from './support/catchFields';
 import { createTestServices } from './support/createTestServices';
 import { openTab, pressButton, renderApp } from './support/renderApp';
 
-async function search(query) {
+async function searchSpecies(query) {
   fireEvent.changeText(await screen.findByLabelText('Search species'), query);
 }
 
@@ -16,7 +16,7 @@ async function openSpecies(commonName, options = {}) {
   await renderApp({ settings: { units: 'metric' }, ...options });
   await openTab('Identify');
   await pressButton('Species library');
-  await search(commonName);
+  await searchSpecies(commonName);
   await pressButton(commonName);
   await screen.findByText('My catches');
 }
@@ -30,11 +30,15 @@ async function createServicesWithCatches(overridesList) {
   return services;
 }
 
-async function rejectMatches() {
+async function openMatches() {
   await renderApp({ login: 'free' });
   await openTab('Identify');
   await pressButton('Gallery');
   await pressButton('Identify');
+}
+
+async function rejectMatches() {
+  await openMatches();
   await pressButton('None of these');
 }
 
@@ -101,11 +105,23 @@ describe('species detail', () => {
   });
 });
 
+test('the page of a lower match logs that species with the photo', async () => {
+  await openMatches();
+  await pressButton(/^Spotted bass/);
+  await screen.findByText('Typical size');
+
+  await pressButton('Log this catch');
+
+  await waitForCatchEditor();
+  expect(screen.getByRole('button', { name: 'Species: Spotted bass' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Photo of the catch')).toBeOnTheScreen();
+});
+
 describe('"None of these"', () => {
   test('opens the catch editor with the chosen species', async () => {
     await rejectMatches();
 
-    await search('tench');
+    await searchSpecies('tench');
     await pressButton('Tench');
 
     await waitForCatchEditor();
@@ -115,7 +131,7 @@ describe('"None of these"', () => {
   test('opens the catch editor with a name that the library lacks', async () => {
     await rejectMatches();
 
-    await search(' Old Greg ');
+    await searchSpecies(' Old Greg ');
     await pressButton('Use “Old Greg” as the name');
 
     await waitForCatchEditor();

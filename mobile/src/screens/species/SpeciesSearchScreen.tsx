@@ -1,32 +1,26 @@
-import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { SpeciesSearchList } from './SpeciesSearchList';
+import { SpeciesSearch } from './SpeciesSearch';
 
 export function SpeciesSearchScreen({ navigation, route }: ScreenProps<'SpeciesSearch'>) {
   if (route.params.mode === 'browse') {
     return (
-      <Screen>
-        <Header title="Species library" />
-        <SpeciesSearchList
-          onSelect={({ id }) => navigation.navigate('SpeciesDetail', { speciesId: id })}
-        />
-      </Screen>
+      <SpeciesSearch
+        title="Species library"
+        onSelect={({ id }) => navigation.navigate('SpeciesDetail', { speciesId: id })}
+      />
     );
   }
 
   const { photo, catchId } = route.params;
   return (
-    <Screen>
-      <Header title="Which fish is it?" />
-      <SpeciesSearchList
-        autoFocus
-        onSelect={({ id }) => navigation.replace('CatchEditor', { speciesId: id, photo, catchId })}
-        onUseText={(speciesText) =>
-          navigation.replace('CatchEditor', { speciesText, photo, catchId })
-        }
-      />
-    </Screen>
+    <SpeciesSearch
+      title="Which fish is it?"
+      autoFocus
+      onSelect={({ id }) => navigation.replace('CatchEditor', { speciesId: id, photo, catchId })}
+      onUseText={(speciesText) =>
+        navigation.replace('CatchEditor', { speciesText, photo, catchId })
+      }
+    />
   );
 }

@@ -1,17 +1,13 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BrandGradient } from '@/components/BrandGradient';
 import { FishTile } from '@/components/fish/FishTile';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { FieldError } from '@/components/TextField';
 import type { CatchSpecies } from '@/domain/catch';
-import { SpeciesSearchList } from '@/screens/species/SpeciesSearchList';
+import { SpeciesSearch } from '@/screens/species/SpeciesSearch';
 import { getCatchName, getCatchSpecies, resolveTypedSpecies } from '@/services/catchNames';
 
 import { FieldButton } from './FieldButton';
@@ -23,26 +19,15 @@ interface SpeciesPickerProps {
 }
 
 function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps) {
-  const insets = useSafeAreaInsets();
   return (
     <Modal statusBarTranslucent animationType="slide" onRequestClose={onClose}>
-      <Screen>
-        <View
-          className="flex-row items-center gap-3 overflow-hidden rounded-b-bar px-4 pb-3.5"
-          style={{ paddingTop: insets.top + 4 }}
-        >
-          <BrandGradient />
-          <IconButton icon="close" label="Close" variant="translucent" onPress={onClose} />
-          <Text variant="subtitle" color="white" role="heading" className="flex-1">
-            Choose species
-          </Text>
-        </View>
-        <SpeciesSearchList
-          autoFocus
-          onSelect={({ id }) => onSelect({ speciesId: id, speciesText: null })}
-          onUseText={(text) => onSelect(resolveTypedSpecies(text))}
-        />
-      </Screen>
+      <SpeciesSearch
+        title="Choose species"
+        onClose={onClose}
+        autoFocus
+        onSelect={({ id }) => onSelect({ speciesId: id, speciesText: null })}
+        onUseText={(text) => onSelect(resolveTypedSpecies(text))}
+      />
     </Modal>
   );
 }
