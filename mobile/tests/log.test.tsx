@@ -7,6 +7,7 @@ import { getOwnerDatabase } from '@/database/database';
 import { getSnapshot } from '@/database/snapshots';
 import type { CatchFields } from '@/domain/catch';
 import { HOUR_MS } from '@/domain/dateTime';
+import { useSettingsStore } from '@/stores/settingsStore';
 
 import { createCatchFields } from './support/catchFields';
 import {
@@ -135,6 +136,16 @@ describe('snapshots', () => {
 });
 
 describe('editor', () => {
+  test('a change of units while it is open does not reinterpret a typed length', async () => {
+    const services = await openNewCatch({ settings: { units: 'metric' } });
+    fireEvent.changeText(screen.getByLabelText(/^Length/), '42');
+
+    await act(async () => useSettingsStore.setState({ units: 'imperial' }));
+    await saveCatch();
+
+    expect((await readLatestCatch(services)).lengthCm).toBe(42);
+  });
+
   test('a confirmed gallery time of 11:14 at UTC−8 is stored as 19:14Z', async () => {
     const services = await openNewCatch({ now: Date.parse('2027-01-10T19:20:00Z') });
     await attachGalleryPhoto(services, {

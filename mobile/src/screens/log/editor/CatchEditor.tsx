@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { FieldError, TextField } from '@/components/TextField';
 import type { Catch } from '@/domain/catch';
 import type { CatchFormValues } from '@/domain/catchForm';
+import { useUnits } from '@/hooks/useUnits';
 import { describeError } from '@/services/errorDescriptions';
 
 import type { CatchEditorParams } from '../routes';
@@ -68,7 +69,9 @@ interface CatchEditorProps {
 }
 
 export function CatchEditor({ original, params }: CatchEditorProps) {
-  const form = useCatchForm(original, params);
+  // Fixed on mount: a change of units from another phone must not reinterpret the typed sizes.
+  const [units] = useState(useUnits());
+  const form = useCatchForm(original, params, units);
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const invalidNames = SECTIONS.flatMap(({ names }) => names).filter((name) => name in errors);
   const saving = useSaveCatch(original);
@@ -102,7 +105,7 @@ export function CatchEditor({ original, params }: CatchEditorProps) {
               sectionOffsetsRef.current[index] = nativeEvent.layout.y;
             }}
           >
-            <Section form={form} />
+            <Section form={form} units={units} />
           </View>
         ))}
       </KeyboardAwareScrollView>

@@ -3,15 +3,13 @@ import { View } from 'react-native';
 
 import { TextField } from '@/components/TextField';
 import { WEIGHT_SYMBOLS } from '@/domain/measurementInput';
-import { DISPLAY_UNITS } from '@/domain/units';
-import { useUnits } from '@/hooks/useUnits';
+import { DISPLAY_UNITS, type UnitSystem } from '@/domain/units';
 
 import type { CatchFormProps } from './useCatchForm';
 
 const NUMBER_INPUT_PROPS = { inputMode: 'decimal', maxLength: 20 } as const;
 
-export function SizeFields({ form: { control } }: CatchFormProps) {
-  const units = useUnits();
+export function SizeFields({ form: { control }, units }: CatchFormProps & { units: UnitSystem }) {
   const { field: length } = useController({ control, name: 'length' });
   const { field: weight } = useController({ control, name: 'weight' });
   const { errors } = useFormState({ control, name: ['length', 'weight'] });

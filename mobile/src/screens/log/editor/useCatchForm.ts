@@ -8,7 +8,7 @@ import {
   createCatchSchema,
   toCatchFormValues,
 } from '@/domain/catchForm';
-import { useUnits } from '@/hooks/useUnits';
+import type { UnitSystem } from '@/domain/units';
 import { useServices } from '@/services/ServicesContext';
 
 import type { CatchEditorParams } from '../routes';
@@ -25,8 +25,11 @@ function getParamSpecies(params: CatchEditorParams): CatchSpecies | null {
   return speciesText ? { speciesId: null, speciesText } : null;
 }
 
-export function useCatchForm(original: Catch | null, params: CatchEditorParams): CatchForm {
-  const units = useUnits();
+export function useCatchForm(
+  original: Catch | null,
+  params: CatchEditorParams,
+  units: UnitSystem,
+): CatchForm {
   const { clock } = useServices();
   const getContext = () => ({ units, original, now: clock.now() });
   const initial = toCatchFormValues(getContext());
