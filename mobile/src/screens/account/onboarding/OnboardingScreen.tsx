@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
@@ -13,16 +13,21 @@ import { useSignInCompletion } from '../signIn/useSignInCompletion';
 import { LocationRow } from './LocationRow';
 import { OnboardingBanner } from './OnboardingBanner';
 
+/** On a shorter screen, smaller type and margins keep the first button in view. */
+const MIN_REGULAR_HEIGHT = 700;
+
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const paddingBottom = useBottomPadding();
   const { completeSignIn, transferDialog } = useSignInCompletion();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const titleVariant = isCompact ? 'title' : 'display';
   return (
     <BannerPage>
       <OnboardingBanner />
-      <View className="gap-2.5 px-6 pt-4" style={{ paddingBottom }}>
-        <Text variant="display" role="heading" className="mb-2">
+      <View className={`gap-2.5 ${isCompact ? 'px-4' : 'px-6 pt-4'}`} style={{ paddingBottom }}>
+        <Text variant={titleVariant} role="heading" className="mb-2">
           Know the fish.{'\n'}
-          <Text variant="display" color="primary">
+          <Text variant={titleVariant} color="primary">
             Time the bite.
           </Text>
         </Text>

@@ -10,6 +10,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { getEligibleOffers } from '@/domain/plans';
 import { useAccountQuery, useActivePlan } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/routes';
+import { hasErrorCode } from '@/services/errors';
 import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/stores/sessionStore';
 
@@ -41,6 +42,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const missingQueries = requiredQueries.filter((query) => query.data === undefined);
 
   function renderOffers() {
+    // The store has charged already, so another offer would invite a second purchase.
+    if (!activePlan && hasErrorCode(error, 'activation_delayed')) {
+      return <Button label="Try again" icon="refresh" onPress={restore} />;
+    }
     if (missingQueries.some((query) => query.isFetching)) {
       return <Skeleton heights={[82, 70, 80]} label="Loading plans" />;
     }

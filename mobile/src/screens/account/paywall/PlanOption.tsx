@@ -34,10 +34,12 @@ export function PlanOption({ offer, isSelected, isDisabled, onPress }: PlanOptio
           <Text variant="heading">{offer.price}</Text>
         </View>
         <View className="flex-row justify-between gap-2">
-          <Text variant="caption" className="shrink">
+          <Text variant="caption" className="flex-1">
             {PREMIUM_QUOTA_LIMIT} identifications a {periodName}
           </Text>
-          <Text variant="caption">per {periodName}</Text>
+          <Text variant="caption" className="shrink-0">
+            per {periodName}
+          </Text>
         </View>
       </View>
       {hasTrial && (

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { showToast } from '@/components/Toast';
 import type { PlanOffer } from '@/domain/plans';
-import { useSetAccount } from '@/hooks/useAccount';
+import { useIsPremium, useSetAccount } from '@/hooks/useAccount';
 import { useApi } from '@/hooks/useApi';
 import { submitReceipt } from '@/services/accounts/accountApi';
 import type { Account, Receipt } from '@/services/accounts/types';
@@ -20,6 +20,7 @@ export function usePurchase() {
   const api = useApi();
   const navigation = useNavigation();
   const userId = useOwnerId();
+  const isPremium = useIsPremium();
   const setAccount = useSetAccount();
 
   async function activateReceipt(receipt: Receipt): Promise<Account> {
@@ -56,7 +57,7 @@ export function usePurchase() {
 
   function closeAfterPurchase(result: PurchaseResult) {
     if (result !== 'purchased') return;
-    showToast('Welcome to Premium');
+    showToast(isPremium ? 'Plan changed' : 'Welcome to Premium');
     if (navigation.isFocused()) navigation.goBack();
   }
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FieldError } from '@/components/TextField';
+import { showToast } from '@/components/Toast';
 import { countUnsyncedChanges } from '@/database/recordCounts';
 import { useLiveQuery } from '@/database/useLiveQuery';
 import { useApi } from '@/hooks/useApi';
@@ -22,7 +23,10 @@ export function SignOutButton() {
   const api = useApi();
   const [isConfirming, setIsConfirming] = useState(false);
   const unsynced = useLiveQuery(['unsyncedChangeCount'], countUnsyncedChanges);
-  const signOut = useMutation({ mutationFn: () => endSession(secureStore, api) });
+  const signOut = useMutation({
+    mutationFn: () => endSession(secureStore, api),
+    onSuccess: () => showToast('Signed out'),
+  });
   return (
     <>
       <Button
