@@ -1,11 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createCatch } from '@/database/catchWrites';
 import { getOwnerDatabase } from '@/database/database';
 import { saveSession } from '@/stores/sessionStore';
 
 import { createCatchFields } from './support/catchFields';
-import { createTestServices } from './support/createTestServices';
+import { createTestServices, TEST_NOW } from './support/createTestServices';
 import { openTab, pressButton, renderApp } from './support/renderApp';
 
 async function openLogWithCatch(kind, fields, settings = {}) {
@@ -57,6 +57,17 @@ test('the card of a typed species without a photo has a placeholder', async () =
   await openShareCard(/^Mystery chub/);
 
   expect(screen.getByLabelText('Fish illustration')).toBeOnTheScreen();
+});
+
+test('choosing a privacy level beside the card changes the card', async () => {
+  const services = await openLogWithCatch('premium', { privacy: 'hidden' });
+  await openShareCard(/^Red drum/);
+  // At the same instant the server's version would win the sync.
+  services.clock.setNow(TEST_NOW + 1000);
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Approximate' }));
+
+  expect(await screen.findByText(/^Near /)).toBeOnTheScreen();
 });
 
 test('a failed share says so', async () => {

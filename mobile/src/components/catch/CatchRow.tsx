@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Catch } from '@/domain/catch';
 import { formatQuantity, formatWeight } from '@/domain/units';
 import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useUnits } from '@/hooks/useUnits';
 import { getCatchName } from '@/services/catchNames';
 
@@ -10,6 +11,9 @@ import { Card } from '../Card';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { CatchThumbnail } from './CatchThumbnail';
+
+/** Leaves room for a long word beside the size, such as "Largemouth". */
+const COMPACT_THUMBNAIL_WIDTH = 56;
 
 interface CatchRowProps {
   record: Catch;
@@ -19,6 +23,7 @@ interface CatchRowProps {
 
 export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowProps) {
   const units = useUnits();
+  const isSmallScreen = useIsSmallScreen();
   const name = getCatchName(record);
   const time = useCatchTimeFormatter()(record);
   const { lengthCm, weightKg, bait } = record;
@@ -42,7 +47,7 @@ export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowPr
       label={label.join(', ')}
       onPress={onPress}
     >
-      <CatchThumbnail record={record} />
+      <CatchThumbnail record={record} width={isSmallScreen ? COMPACT_THUMBNAIL_WIDTH : undefined} />
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="min-w-[55%] flex-1">

@@ -7,7 +7,8 @@ import { HOUR_MS } from '@/domain/dateTime';
 import type { TimeRange } from '@/domain/solunar';
 
 import { ChartLabel, CursorLine, CursorPill } from './marks';
-import { clamp, createScale, type Scale } from './series';
+import { clamp } from '@/domain/numbers';
+import { createScale, type Scale } from './series';
 import { useChartWidth } from './useChartWidth';
 
 const AXIS_HEIGHT = 20;

@@ -4,7 +4,7 @@ import { type ColorName, colors } from '@/constants/theme';
 import type { TimeRange } from '@/domain/solunar';
 
 import type { Plot } from './DayChart';
-import { clamp } from './series';
+import { clamp } from '@/domain/numbers';
 
 interface RangeBandProps {
   plot: Plot;

@@ -3,7 +3,7 @@ import { Circle, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { type ColorName, colors, fonts } from '@/constants/theme';
 
 import { getCurveY, type Point } from './curvePath';
-import { clamp } from './series';
+import { clamp } from '@/domain/numbers';
 
 export const CURSOR_PILL_HEIGHT = 20;
 const FONT_SIZE = 12;

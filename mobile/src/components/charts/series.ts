@@ -8,10 +8,6 @@ export interface Sample {
 
 export type Scale = (value: number) => number;
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 export function createScale(domain: [number, number], range: [number, number]): Scale {
   return (value) =>
     range[0] + ((value - domain[0]) / (domain[1] - domain[0])) * (range[1] - range[0]);

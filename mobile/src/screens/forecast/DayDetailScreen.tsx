@@ -38,7 +38,7 @@ function DayDetail({ title, time, Content, spot }: DayDetailProps & { spot: Fore
           <View className="shrink flex-row items-center gap-1">
             <Icon name="location" size={16} />
             <Text variant="rowTitle" numberOfLines={1} className="shrink">
-              {forecast.spotName}
+              {spot.name}
             </Text>
           </View>
           <Text variant="caption">{`${format.day(day.start)}, ${format.date(day.start)}`}</Text>

@@ -9,7 +9,6 @@ import { useUnits } from '@/hooks/useUnits';
 import { useServices } from '@/services/ServicesContext';
 
 import { createForecastFormat } from './forecastFormat';
-import { useSpotName } from './location/useSpotName';
 import { useForecastData } from './useForecastData';
 
 /** The week at `spot`. `day` contains `time`, or is today when `time` is past, locked or omitted. */
@@ -19,7 +18,6 @@ export function useForecast(spot: ForecastSpot, time: number | undefined) {
   const isPremium = useIsPremium();
   const now = useNow();
   const source = useForecastData(spot, now);
-  const spotName = useSpotName(spot, !source.isLoading);
   const startOfToday = getStartOfDay(now, spot.timeZone);
   const days = useMemo(
     () => buildForecastDays(spot, startOfToday, source.data),
@@ -33,17 +31,7 @@ export function useForecast(spot: ForecastSpot, time: number | undefined) {
     timeZone: spot.timeZone,
     uses24HourClock: locale.uses24HourClock(),
   });
-  return {
-    ...source,
-    spot,
-    spotName,
-    now,
-    days,
-    unlockedDays,
-    day,
-    isToday: day === days[0],
-    format,
-  };
+  return { ...source, spot, now, days, unlockedDays, day, isToday: day === days[0], format };
 }
 
 export type Forecast = ReturnType<typeof useForecast>;

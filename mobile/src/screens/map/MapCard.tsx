@@ -12,7 +12,7 @@ import type { Coordinates } from '@/domain/geo';
 import { getMapsAppUrl } from '@/services/map/mapsAppUrl';
 import { useServices } from '@/services/ServicesContext';
 
-import { useIsSmallScreen } from './useIsSmallScreen';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 
 interface MapCardProps {
   picture?: ReactNode;

@@ -20,7 +20,7 @@ import { LocationHint, PinsHint } from './MapHints';
 import { SelectionCard } from './SelectionCard';
 import { useAutoCentering } from './useAutoCentering';
 import { useCloseOnBack } from './useCloseOnBack';
-import { useIsSmallScreen } from './useIsSmallScreen';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { type MapPins, NO_PINS, useMapPins } from './useMapPins';
 import { type OwnPosition, useOwnPosition } from './useOwnPosition';
 import { usePinMarkers } from './usePinMarkers';

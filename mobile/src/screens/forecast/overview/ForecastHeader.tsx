@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
@@ -7,13 +7,11 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { getBiteRating } from '@/domain/biteScore';
 import { findActiveWindow } from '@/domain/solunar';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 
 import { WINDOW_NAMES } from '../chartDescriptions';
 import { ScoreRing } from '../ScoreRing';
 import type { Forecast } from '../useForecast';
-
-/** Below this width, in points at the default text size, the header uses its smaller layout. */
-const MIN_REGULAR_WIDTH = 360;
 
 /** Today's current or next window; on a later day, its best hour. */
 function describeOutlook({ day, days, now, isToday, format }: Forecast, isCompact: boolean) {
@@ -48,9 +46,8 @@ function LocationButton({ name }: { name: string }) {
 
 export function ForecastHeader({ forecast }: { forecast: Forecast }) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
-  const { spotName, day, isLoading, format } = forecast;
+  const isCompact = useIsSmallScreen();
+  const { spot, day, isLoading, format } = forecast;
   const { bestHour } = day;
   const caption = `${format.day(day.start)}’s ${isCompact ? 'score' : 'bite score'}`;
   const missingScoreText = isLoading ? 'Loading…' : 'No score';
@@ -58,7 +55,7 @@ export function ForecastHeader({ forecast }: { forecast: Forecast }) {
   const outlook = describeOutlook(forecast, isCompact);
 
   return (
-    <Header isTab title={<LocationButton name={spotName} />}>
+    <Header isTab title={<LocationButton name={spot.name} />}>
       <Pressable
         role="button"
         aria-label={[caption, bestHour?.score, rating, outlook].filter(Boolean).join(', ')}

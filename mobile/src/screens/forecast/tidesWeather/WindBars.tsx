@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { ChartLabel } from '@/components/charts/marks';
-import { clamp, createScale } from '@/components/charts/series';
+import { clamp } from '@/domain/numbers';
+import { createScale } from '@/components/charts/series';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import { WindArrow } from '@/components/charts/WindArrow';
 import { type ColorName, colors } from '@/constants/theme';
