@@ -61,6 +61,8 @@ test('acceptance check 4: a photo without a fish leaves the allowance', async ({
 test('the shutter takes a camera frame to the crop screen', async ({ page }) => {
   await openApp(page, { login: 'free' });
   await openTab(page, 'Identify');
+  // In a browser, expo-camera reports ready before the video has a frame.
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
 
   await getButton(page, 'Take photo').click();
 

@@ -10,7 +10,7 @@ export function createEmail(): string {
 }
 
 /** The newest code that the dev server's mail sink received for `email`. */
-export async function fetchLoginCode(email: string): Promise<string> {
+async function fetchLoginCode(email: string): Promise<string> {
   const response = await fetch(`${API_URL}/dev/login-code?${new URLSearchParams({ email })}`);
   return (await response.json()).code;
 }
