@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { getMoonIllumination } from 'suncalc';
 import { DAY_MS } from './dateTime';
 import { getMoon, getTypicalIllumination, MOON_PHASES } from './moon';
 
@@ -20,4 +22,19 @@ test('a lunar month passes through the eight phases in order', () => {
 
 test('typical illumination peaks at the full moon', () => {
   expect(MOON_PHASES.map(getTypicalIllumination)).toEqual([0, 15, 50, 85, 100, 85, 50, 15]);
+});
+
+test('the phase is the one that suncalc gives within two hours', () => {
+  const getReferencePhase = (epochMs) =>
+    MOON_PHASES[Math.round(getMoonIllumination(new Date(epochMs)).phase * 8) % 8];
+  fc.assert(
+    fc.property(fc.integer({ min: Date.UTC(1950, 0), max: Date.UTC(2060, 0) }), (epochMs) => {
+      const nearbyPhases = [-7_200_000, 7_200_000].map((shiftMs) =>
+        getReferencePhase(epochMs + shiftMs),
+      );
+
+      expect(nearbyPhases).toContain(getMoon(epochMs).phase);
+    }),
+    { numRuns: 5000 },
+  );
 });

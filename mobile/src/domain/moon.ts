@@ -1,5 +1,7 @@
 import { getMoonIllumination } from 'suncalc';
 
+import { DAY_MS } from './dateTime';
+
 /** In the order of the lunar cycle. */
 export const MOON_PHASES = [
   'new',
@@ -31,12 +33,40 @@ export interface Moon {
   illumination: number;
 }
 
+const J2000_MS = Date.UTC(2000, 0, 1, 12);
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/**
+ * Degrees past the new moon, from the main periodic terms (Meeus, Astronomical Algorithms, 48.4).
+ * A phase changes within two hours of the exact time, and this is cheap enough to run on every catch.
+ */
+function getElongationDegrees(epochMs: number): number {
+  const days = (epochMs - J2000_MS) / DAY_MS;
+  const meanElongation = (297.8502 + 12.19074912 * days) * RADIANS_PER_DEGREE;
+  const sunAnomaly = (357.5291 + 0.98560028 * days) * RADIANS_PER_DEGREE;
+  const moonAnomaly = (134.9634 + 13.06499295 * days) * RADIANS_PER_DEGREE;
+  return (
+    meanElongation / RADIANS_PER_DEGREE +
+    6.289 * Math.sin(moonAnomaly) -
+    2.1 * Math.sin(sunAnomaly) +
+    1.274 * Math.sin(2 * meanElongation - moonAnomaly) +
+    0.658 * Math.sin(2 * meanElongation) +
+    0.214 * Math.sin(2 * moonAnomaly) +
+    0.11 * Math.sin(meanElongation)
+  );
+}
+
 /** Each phase spans an eighth of the cycle, so that catch counts by phase are comparable. */
+export function getMoonPhaseIndex(epochMs: number): number {
+  const phaseCount = MOON_PHASES.length;
+  const index = Math.round((getElongationDegrees(epochMs) / 360) * phaseCount) % phaseCount;
+  return (index + phaseCount) % phaseCount;
+}
+
 export function getMoon(epochMs: number): Moon {
-  const { phase, fraction } = getMoonIllumination(new Date(epochMs));
   return {
-    phase: MOON_PHASES[Math.round(phase * MOON_PHASES.length) % MOON_PHASES.length],
-    illumination: Math.round(fraction * 100),
+    phase: MOON_PHASES[getMoonPhaseIndex(epochMs)],
+    illumination: Math.round(getMoonIllumination(new Date(epochMs)).fraction * 100),
   };
 }
 

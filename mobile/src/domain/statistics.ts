@@ -1,7 +1,7 @@
 import { type Catch, type CatchSpecies, getSpeciesKey, getTextKey, isUnidentified } from './catch';
 import { getMonthIndex } from './catchTime';
 import { toLocalTime } from './dateTime';
-import { getMoon, MOON_PHASES } from './moon';
+import { getMoonPhaseIndex, MOON_PHASES } from './moon';
 import type { PressureTrend } from './snapshot';
 
 export interface CatchFacts extends Pick<
@@ -76,7 +76,7 @@ export function computeStatistics(facts: CatchFacts[], currentMonthIndex: number
       24,
     ),
     countsByMoonPhase: countIndexes(
-      facts.map((fact) => MOON_PHASES.indexOf(getMoon(fact.caughtAt).phase)),
+      facts.map((fact) => getMoonPhaseIndex(fact.caughtAt)),
       MOON_PHASES.length,
     ),
   };

@@ -56,8 +56,9 @@ export async function getNextBatch(queries: Queries): Promise<Changes> {
     snapshots: await queries
       .select(getTableColumns(snapshots))
       .from(snapshots)
-      .innerJoin(catches, eq(catches.id, snapshots.catchId))
-      .where(and(isSendable(snapshots), isCatchSent))
+      // A cross join fixes SQLite's loop order; otherwise it walks every synced catch.
+      .crossJoin(catches)
+      .where(and(isSendable(snapshots), eq(catches.id, snapshots.catchId), isCatchSent))
       .limit(BATCH_SIZE),
     waypoints: await queries
       .select()
