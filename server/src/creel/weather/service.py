@@ -49,7 +49,7 @@ def get_weather_report(
     conditions = build_conditions(build_weather_hours(series, [at])[0])
     series_hours = range(first_hour, last_hour + 1) if include_hourly else range(0)
     return WeatherReport(
-        status=get_status(store, at_hour, has_conditions=conditions is not None),
+        status=get_status(store, series, at_hour, has_conditions=conditions is not None),
         conditions=conditions,
         tide_state=get_tide_state(lat, lon, at),
         hourly=build_weather_hours(series, [from_epoch_hours(hour) for hour in series_hours]),
@@ -72,16 +72,19 @@ def get_weather_health(store: WeatherStore, now: datetime) -> WeatherHealth:
     )
 
 
-def get_status(store: WeatherStore, hour: float, *, has_conditions: bool) -> WeatherStatus:
+def get_status(
+    store: WeatherStore, series: PointSeries, hour: float, *, has_conditions: bool
+) -> WeatherStatus:
+    # The usual case is decided from `series`, since the coverage costs one read for each file.
+    is_recent = series.is_sample or hour - series.latest_run_hour <= STALE_RUN_AGE_HOURS
+    if has_conditions and is_recent:
+        return "ok"
     coverage = store.get_coverage()
-    if coverage is None:
+    # A later run can still supply an hour only if the latest run started before it. A snapshot is
+    # kept for good, so it waits for that run instead of taking a forecast that is days old.
+    if coverage is None or hour >= coverage.latest_run_hour:
         return "pending"
-    lead_hours = hour - coverage.latest_run_hour
-    if not has_conditions:
-        # A later run can still supply an hour only if the latest run started before it.
-        return "pending" if lead_hours >= 0 else "unavailable"
-    # A snapshot is kept for good, so it must not come from a forecast that is days old.
-    return "pending" if lead_hours > STALE_RUN_AGE_HOURS and not coverage.is_sample else "ok"
+    return "ok" if has_conditions else "unavailable"
 
 
 def build_weather_hours(series: PointSeries, times: list[datetime]) -> list[WeatherHour]:

@@ -1,6 +1,7 @@
 """Weather on disk: `WEATHER_DIRECTORY/v1/<grid key>/<valid hour>.bin`."""
 
 import fcntl
+import math
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -30,6 +31,8 @@ class PointSeries:
     """Ascending epoch hours. Hours without data are absent."""
     values: FloatArray
     """Indexed [hour, WeatherField]; NaN where a field is missing."""
+    latest_run_hour: float = -math.inf
+    """The newest run that supplied one of `hours`."""
     is_sample: bool = False
 
 
@@ -72,6 +75,7 @@ class WeatherStore:
         return PointSeries(
             hours=np.array(list(rows_by_hour), dtype=np.float64),
             values=np.array(list(rows_by_hour.values())).reshape(-1, FIELD_COUNT),
+            latest_run_hour=max((run_hour for _, run_hour, _ in candidates), default=-math.inf),
         )
 
     def is_empty(self) -> bool:
