@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconDisc, type IconName } from './Icon';
+import { useIsShortScreen } from '@/hooks/useScreenSize';
 import { Text } from './Text';
 
-/** Below this window height the picture shrinks, so that the buttons show without scrolling. */
-const MIN_FULL_SIZE_HEIGHT = 700;
 const COMPACT_PICTURE_STYLE = { marginVertical: -28, transform: [{ scale: 0.6 }] };
 
 interface EmptyStateProps {
@@ -18,9 +17,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ picture, title, message, children }: EmptyStateProps) {
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useIsShortScreen();
   return (
-    <View className={`grow items-center justify-center gap-2 px-6 ${isCompact ? 'py-2' : 'py-8'}`}>
+    <View className={`grow items-center justify-center gap-2 ${isCompact ? 'p-2' : 'px-6 py-8'}`}>
       <View
         className="h-32 w-32 items-center justify-center rounded-full bg-primaryWash"
         style={isCompact ? COMPACT_PICTURE_STYLE : { marginBottom: 12 }}
@@ -35,7 +34,9 @@ export function EmptyState({ picture, title, message, children }: EmptyStateProp
           {message}
         </Text>
       )}
-      <View className="mt-4 w-full max-w-[320px] gap-2">{children}</View>
+      <View className={`w-full max-w-[320px] gap-2 ${isCompact ? 'mt-1' : 'mt-4'}`}>
+        {children}
+      </View>
     </View>
   );
 }

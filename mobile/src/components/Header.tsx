@@ -45,6 +45,7 @@ export function Header({ title, isTab = false, onClose, actions, children }: Hea
               color="white"
               role="heading"
               numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {title}
             </Text>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Catch } from '@/domain/catch';
 import { formatQuantity, formatWeight } from '@/domain/units';
 import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { useUnits } from '@/hooks/useUnits';
 import { getCatchName } from '@/services/catchNames';
 
@@ -23,7 +23,7 @@ interface CatchRowProps {
 
 export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowProps) {
   const units = useUnits();
-  const isSmallScreen = useIsSmallScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const name = getCatchName(record);
   const time = useCatchTimeFormatter()(record);
   const { lengthCm, weightKg, bait } = record;
@@ -47,7 +47,10 @@ export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowPr
       label={label.join(', ')}
       onPress={onPress}
     >
-      <CatchThumbnail record={record} width={isSmallScreen ? COMPACT_THUMBNAIL_WIDTH : undefined} />
+      <CatchThumbnail
+        record={record}
+        width={isNarrowScreen ? COMPACT_THUMBNAIL_WIDTH : undefined}
+      />
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="min-w-[55%] flex-1">

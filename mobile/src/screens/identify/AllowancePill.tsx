@@ -6,7 +6,7 @@ import { useAllowance } from './useAllowance';
 export function AllowancePill() {
   const isGuest = useSession() === null;
   const { label, isExhausted } = useAllowance();
-  const text = isGuest ? '3 free a month with an account' : label;
+  const text = isGuest ? '3 free each month' : label;
   if (text === undefined) return null;
   return (
     <Pill

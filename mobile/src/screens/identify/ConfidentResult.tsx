@@ -9,6 +9,7 @@ import { PhotoHeader } from '@/components/PhotoHeader';
 import { Pill } from '@/components/Pill';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen, useBottomPadding } from '@/components/Screen';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { Text } from '@/components/Text';
 import { formatConfidence } from '@/domain/confidence';
 import { WATER_LABELS } from '@/domain/species';
@@ -27,6 +28,7 @@ function BestMatch({
   onPress: () => void;
 }) {
   const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Pressable
       role="button"
@@ -41,7 +43,7 @@ function BestMatch({
             {species.scientificName}
           </Text>
         </View>
-        <FishIllustration species={species} width={width / 4} />
+        {!isNarrowScreen && <FishIllustration species={species} width={width / 4} />}
       </View>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <Pill label="Best match" icon="checkmark-circle" tint="green" />

@@ -9,6 +9,7 @@ import { useBottomPadding } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { getCropRectangle, WHOLE_PHOTO_VIEW, zoomCropView } from '@/domain/crop';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import type { ScreenProps } from '@/navigation/routes';
 import { describeError } from '@/services/errorDescriptions';
 import { createAttempt } from '@/services/identification';
@@ -39,6 +40,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'IdentifyCrop'>) {
   const { isExhausted } = useAllowance();
   const handoff = useCatchHandoff(photo, catchId);
   const paddingBottom = useBottomPadding();
+  const isNarrowScreen = useIsNarrowScreen();
   const view = useSharedValue(WHOLE_PHOTO_VIEW);
   const isSignedIn = session !== null && !session.isExpired;
   const state = !isOnline ? 'offline' : isSignedIn ? 'ready' : 'signedOut';
@@ -69,7 +71,9 @@ export function CropScreen({ navigation, route }: ScreenProps<'IdentifyCrop'>) {
     <View className="flex-1 bg-night">
       <Header title="Frame the fish" />
       <View className="flex-1 justify-evenly gap-2 py-3">
-        <View className="flex-row items-center justify-between gap-2 px-5">
+        <View
+          className={`flex-row items-center justify-between gap-1 ${isNarrowScreen ? 'px-2' : 'px-5'}`}
+        >
           <IconButton
             icon="remove"
             label="Zoom out"

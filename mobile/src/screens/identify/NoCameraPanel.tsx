@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { ScreenBody } from '@/components/Screen';
+import { useIsShortScreen } from '@/hooks/useScreenSize';
 import { Text } from '@/components/Text';
 import { pickGalleryPhoto } from '@/services/photos';
 import { useServices } from '@/services/ServicesContext';
@@ -33,6 +34,21 @@ const MESSAGES = {
   },
 };
 
+function FramedFish() {
+  return (
+    <View className="w-full items-center gap-4 rounded-control bg-primaryDark p-4">
+      <AllowancePill />
+      <View
+        className="items-center justify-center"
+        style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
+      >
+        <FishIllustration species={getSpecies('perca-flavescens')} width={PICTURE_SIZE - 12} />
+        <FrameGuide size={PICTURE_SIZE} />
+      </View>
+    </View>
+  );
+}
+
 interface NoCameraPanelProps {
   reason: keyof typeof MESSAGES;
   banner: ReactNode;
@@ -42,21 +58,13 @@ interface NoCameraPanelProps {
 export function NoCameraPanel({ reason, banner, onOpenCamera }: NoCameraPanelProps) {
   const services = useServices();
   const { selectPhoto, isBusy } = usePhotoSelection();
+  const isShortScreen = useIsShortScreen();
   const { resetDate } = useAllowance();
   return (
     <ScreenBody>
       {banner}
       <Card className="items-center gap-3 p-4">
-        <View className="w-full items-center gap-4 rounded-control bg-primaryDark p-4">
-          <AllowancePill />
-          <View
-            className="items-center justify-center"
-            style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
-          >
-            <FishIllustration species={getSpecies('perca-flavescens')} width={PICTURE_SIZE - 12} />
-            <FrameGuide size={PICTURE_SIZE} />
-          </View>
-        </View>
+        {isShortScreen ? <AllowancePill /> : <FramedFish />}
         <Text variant="subtitle" role="heading" className="text-center">
           {MESSAGES[reason].title}
         </Text>
@@ -66,7 +74,7 @@ export function NoCameraPanel({ reason, banner, onOpenCamera }: NoCameraPanelPro
         {resetDate !== undefined && (
           <Text variant="link" color="cautionText">{`Your allowance resets on ${resetDate}`}</Text>
         )}
-        {reason === 'undetermined' && <PhotoTips tint="blue" />}
+        {reason === 'undetermined' && !isShortScreen && <PhotoTips tint="blue" />}
       </Card>
       {reason === 'denied' ? (
         <Button

@@ -17,7 +17,7 @@ export function UnfinishedAttemptCard({ attempt, onDiscard }: UnfinishedAttemptC
   const navigation = useNavigation();
   const { files } = useServices();
   return (
-    <Card className="w-full max-w-[350px] flex-row items-center self-center p-2">
+    <Card className="w-[92%] max-w-[350px] flex-row items-center self-center p-2">
       <Pressable
         role="button"
         aria-label="Get the result of your last photo"

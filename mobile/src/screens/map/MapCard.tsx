@@ -12,7 +12,7 @@ import type { Coordinates } from '@/domain/geo';
 import { getMapsAppUrl } from '@/services/map/mapsAppUrl';
 import { useServices } from '@/services/ServicesContext';
 
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 
 interface MapCardProps {
   picture?: ReactNode;
@@ -24,12 +24,12 @@ interface MapCardProps {
 
 /** The card over the bottom of the map. */
 export function MapCard({ picture, title, subtitle, onClose, children }: MapCardProps) {
-  const isSmallScreen = useIsSmallScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <FadeIn>
       <Card shadow="overMap">
         <View className="flex-row items-center gap-3">
-          {!isSmallScreen && picture}
+          {!isNarrowScreen && picture}
           <View className="flex-1" aria-live="polite">
             <Text variant="heading" role="heading" numberOfLines={2}>
               {title}

@@ -20,7 +20,7 @@ import { LocationHint, PinsHint } from './MapHints';
 import { SelectionCard } from './SelectionCard';
 import { useAutoCentering } from './useAutoCentering';
 import { useCloseOnBack } from './useCloseOnBack';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { type MapPins, NO_PINS, useMapPins } from './useMapPins';
 import { type OwnPosition, useOwnPosition } from './useOwnPosition';
 import { usePinMarkers } from './usePinMarkers';
@@ -43,7 +43,7 @@ interface LoadedMapProps {
 
 function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: LoadedMapProps) {
   const navigation = useNavigation();
-  const isSmallScreen = useIsSmallScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const permission = usePermission('location');
   const positionRequest = usePositionRequest();
   const view = useMapView(getStartCamera(position, pins.newestPin));
@@ -117,7 +117,7 @@ function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: Loa
           onLongPress={addWaypoint}
         />
       </View>
-      {!(isSmallScreen && selection) && (
+      {!(isNarrowScreen && selection) && (
         <View pointerEvents="box-none" className="flex-row items-start gap-2 px-4 pt-3">
           <PinFilters visibility={visibility} onChange={setVisibility} />
           <MapButtons

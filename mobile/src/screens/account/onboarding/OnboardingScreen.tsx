@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/DetailRow';
 import { useBottomPadding } from '@/components/Screen';
+import { useIsShortScreen } from '@/hooks/useScreenSize';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -13,13 +14,10 @@ import { useSignInCompletion } from '../signIn/useSignInCompletion';
 import { LocationRow } from './LocationRow';
 import { OnboardingBanner } from './OnboardingBanner';
 
-/** On a shorter screen, smaller type and margins keep the first button in view. */
-const MIN_REGULAR_HEIGHT = 700;
-
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const paddingBottom = useBottomPadding();
   const { completeSignIn, transferDialog } = useSignInCompletion();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsShortScreen();
   const titleVariant = isCompact ? 'title' : 'display';
   return (
     <BannerPage>

@@ -9,6 +9,7 @@ import { useBottomPadding } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { getEligibleOffers } from '@/domain/plans';
 import { useAccountQuery, useActivePlan } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import type { ScreenProps } from '@/navigation/routes';
 import { hasErrorCode } from '@/services/errors';
 import { useServices } from '@/services/ServicesContext';
@@ -28,6 +29,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { billing } = useServices();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const isNarrowScreen = useIsNarrowScreen();
   const session = useSession();
   const accountQuery = useAccountQuery();
   const activePlan = useActivePlan();
@@ -80,7 +82,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     <View className="flex-1">
       <BannerPage>
         <PaywallBanner isPremium={activePlan !== null} />
-        <View className="gap-3 px-6 pt-1" style={{ paddingBottom: paddingBottom - 8 }}>
+        <View
+          className={`gap-3 pt-1 ${isNarrowScreen ? 'px-4' : 'px-6'}`}
+          style={{ paddingBottom: paddingBottom - 8 }}
+        >
           <BenefitList />
           <View className="gap-3">
             {activePlan && (

@@ -7,7 +7,7 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { getBiteRating } from '@/domain/biteScore';
 import { findActiveWindow } from '@/domain/solunar';
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 
 import { WINDOW_NAMES } from '../chartDescriptions';
 import { ScoreRing } from '../ScoreRing';
@@ -46,7 +46,7 @@ function LocationButton({ name }: { name: string }) {
 
 export function ForecastHeader({ forecast }: { forecast: Forecast }) {
   const navigation = useNavigation();
-  const isCompact = useIsSmallScreen();
+  const isCompact = useIsNarrowScreen();
   const { spot, day, isLoading, format } = forecast;
   const { bestHour } = day;
   const caption = `${format.day(day.start)}’s ${isCompact ? 'score' : 'bite score'}`;
