@@ -5,6 +5,7 @@ import { runDeveloperTool } from '../support/developerTools';
 import { API_URL } from '../support/environment';
 import { loadSampleCatches } from '../support/sampleCatches';
 import { saveScreenshot } from '../support/screenshot';
+import { getServices } from '../support/services';
 import { createEmail, requestCode, signInByEmail } from '../support/signIn';
 
 /** Saves the screen once it shows `text`, scrolled into view. */
@@ -26,6 +27,12 @@ test.describe('before any permission', () => {
   test('onboarding and sign-in', async ({ page, context }) => {
     await openApp(page, { isFirstLaunch: true });
     await saveState(page, 'onboarding', 'Creel');
+    const services = await getServices(page);
+    await services.evaluate(
+      ({ location }) => void (location.requestPermission = async () => 'blocked'),
+    );
+    await getButton(page, 'Allow').click();
+    await saveState(page, 'onboarding-location-blocked', 'Settings');
     await context.grantPermissions(['geolocation']);
     await page.reload();
     await saveState(page, 'onboarding-location-allowed', 'On');
@@ -102,6 +109,19 @@ test('buying', async ({ page }) => {
   await saveState(page, 'paywall-premium', 'Switch to the weekly plan');
   await getButton(page, 'Restore purchases').click();
   await saveState(page, 'paywall-restored', 'Purchase restored');
+  // The fake store switches plans at once; a real one may wait for the end of the period.
+  await page.route(
+    '**/entitlement/receipt',
+    async (route) => {
+      const response = await route.fetch();
+      const account = await response.json();
+      account.entitlement.plan = 'annual';
+      await route.fulfill({ response, json: account });
+    },
+    { times: 1 },
+  );
+  await getButton(page, 'Switch to the weekly plan').click();
+  await saveState(page, 'paywall-plan-changed', 'Plan changed');
   await getButton(page, 'Close').click();
   await runDeveloperTool(page, 'Expire plan');
   await saveState(page, 'developer-tools', 'Expire plan');
@@ -142,4 +162,36 @@ test('leaving an account', async ({ page, request }) => {
   await page.reload();
   await getButton(page, 'Profile').click();
   await saveState(page, 'profile-session-expired', 'Your session has expired');
+});
+
+test('a delayed activation', async ({ page }) => {
+  await page.route('**/entitlement/receipt', (route) => route.abort());
+  await openApp(page, { login: 'free' });
+  await getButton(page, 'Profile').click();
+  await getButton(page, 'Get Premium').click();
+  await getButton(page, 'Start my free trial').click();
+  await saveState(page, 'paywall-activation-delayed', 'Nearly there');
+  await expect(getButton(page, 'Start my free trial')).toBeHidden();
+
+  await page.unroute('**/entitlement/receipt');
+  await getButton(page, 'Try again').click();
+  await expect(getText(page, 'Purchase restored')).toBeVisible();
+});
+
+test('premium with none left, and unsynced changes at sign-out', async ({ page }) => {
+  await page.route('**/sync', (route) => route.abort());
+  await page.route('**/account', async (route) => {
+    const response = await route.fetch();
+    const account = await response.json();
+    account.quota.used = account.quota.limit;
+    await route.fulfill({ response, json: account });
+  });
+  await openApp(page, { login: 'premium' });
+  await loadSampleCatches(page);
+  await getButton(page, 'Profile').click();
+  await getButton(page, 'See plans').click();
+  await saveState(page, 'paywall-premium-none-left', 'You’ve used all 25 identifications');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Sign out').click();
+  await saveState(page, 'sign-out-unsynced', /aren’t backed up yet/);
 });

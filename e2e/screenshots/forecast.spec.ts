@@ -1,7 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import type { Schemas } from '@/services/api/client';
-
 import { getButton, getText, openApp } from '../support/app';
 import {
   choosePlace,
@@ -9,27 +7,14 @@ import {
   getChart,
   getScoreButton,
   openTidesWeather,
+  overrideWeather,
   searchPlaces,
+  type WeatherHour,
 } from '../support/forecast';
 import { loadSampleCatches } from '../support/sampleCatches';
 import { saveScreenshot } from '../support/screenshot';
 
 const FORECAST_URL = /\/(weather|tides)\?/;
-
-type WeatherHour = Schemas['WeatherHour'];
-
-/** Serves the dev server's weather as imported data, with `getChanges` applied to each hour. */
-async function overrideWeather(
-  page: Page,
-  getChanges: (hour: WeatherHour) => Partial<WeatherHour>,
-) {
-  await page.route(/\/weather\?/, async (route) => {
-    const response = await route.fetch();
-    const report: Schemas['WeatherReport'] = await response.json();
-    const hourly = report.hourly.map((hour) => ({ ...hour, ...getChanges(hour) }));
-    await route.fulfill({ response, json: { ...report, hourly, isSample: false } });
-  });
-}
 
 /** Showers in the afternoon at Charleston. */
 function addShowers({ time }: WeatherHour): Partial<WeatherHour> {

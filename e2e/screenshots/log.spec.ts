@@ -4,6 +4,7 @@ import { getButton, getDatasetPhoto, getText, openApp, openTab, pickPhoto } from
 import { chooseSpecies, openNewCatch, saveCatch } from '../support/catchEditor';
 import { loadSampleCatches } from '../support/sampleCatches';
 import { saveScreenshot } from '../support/screenshot';
+import { getServices } from '../support/services';
 
 const RED_DRUM_PHOTO = 'sciaenops-ocellatus/135abeb8d2.webp';
 
@@ -39,6 +40,7 @@ test('a catch with a photo', async ({ page, context }) => {
   await loadSampleCatches(page);
   await openNewCatch(page);
   await pickPhoto(page, 'Gallery', photoPath);
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
   await chooseSpecies(page, 'Red drum');
   await page.getByLabel('Length').fill('78');
   await page.getByLabel('Weight').fill('4,9');
@@ -61,6 +63,7 @@ test('a catch with a photo', async ({ page, context }) => {
 
   await openNewCatch(page);
   await pickPhoto(page, 'Gallery', photoPath);
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
   await getButton(page, 'Choose species').click();
   await page.getByRole('dialog').getByRole('searchbox').fill('Spotted puppy drum from the creek');
   await getButton(page, /^Use “/).click();
@@ -68,6 +71,7 @@ test('a catch with a photo', async ({ page, context }) => {
   await saveCatch(page);
   await saveScreenshot(page, 'log-detail-pending');
   await getButton(page, 'Back').click();
+  await expect(getText(page, /not synced/)).toBeVisible();
   await saveScreenshot(page, 'log-list-offline');
 });
 
@@ -134,4 +138,59 @@ test('a catch that the server refuses', async ({ page }) => {
   await saveScreenshot(page, 'log-detail-not-synced');
   await getButton(page, 'Back').click();
   await saveScreenshot(page, 'log-list-not-synced');
+});
+
+test('a gallery photo’s time and position, and a failed save', async ({ page }) => {
+  await openApp(page, { units: 'metric' });
+  const services = await getServices(page);
+  await services.evaluate(({ imagePicker, files }) => {
+    const { pickFromGallery } = imagePicker;
+    const exif = {
+      DateTimeOriginal: '2024:05:11 07:12:00',
+      GPSLatitude: 32.75,
+      GPSLongitude: -79.87,
+    };
+    imagePicker.pickFromGallery = async () => ({ ...(await pickFromGallery())!, exif });
+    files.importFile = () => Promise.reject(new Error('No space left on device.'));
+  });
+  await openNewCatch(page);
+  await chooseSpecies(page, 'Red drum');
+  await pickPhoto(page, 'Gallery', getDatasetPhoto(RED_DRUM_PHOTO));
+  await getButton(page, 'Yes, use').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'log-editor-photo-details');
+
+  await getButton(page, 'Yes, use').click();
+  await getButton(page, 'Save catch').click();
+  await expect(getText(page, 'Not saved')).toBeVisible();
+  await saveScreenshot(page, 'log-editor-save-failed');
+});
+
+test('a catch from another phone, of an unknown species and then deleted', async ({
+  page,
+  browser,
+}) => {
+  await page.route('**/sync', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('sciaenops-ocellatus', 'sciaenops-novus');
+    await route.fulfill({ response, body });
+  });
+  const login = await openApp(page, { login: 'free' });
+  const otherPhone = await browser.newPage();
+  await openApp(otherPhone, { login });
+  await openNewCatch(otherPhone);
+  await chooseSpecies(otherPhone, 'Red drum');
+  await saveCatch(otherPhone);
+
+  await openTab(page, 'Log');
+  await getButton(page, /^Unidentified fish,/).click();
+  await page.getByRole('heading', { name: 'Unidentified fish' }).click();
+  await expect(getText(page, 'This species is new to Creel')).toBeVisible();
+  await saveScreenshot(page, 'species-unknown');
+  await getButton(page, 'Back').click();
+
+  await getButton(otherPhone, 'Delete catch').click();
+  await getButton(otherPhone, 'Delete').click();
+  await expect(getText(page, 'This catch was deleted')).toBeVisible();
+  await saveScreenshot(page, 'log-detail-deleted');
+  await otherPhone.close();
 });

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getText, openApp } from '../support/app';
+import { getButton, getText, openApp, openTab } from '../support/app';
+import { BASS_PHOTO, identifyDatasetPhoto } from '../support/identify';
 import { loadSampleCatches } from '../support/sampleCatches';
 import { saveScreenshot } from '../support/screenshot';
 import { openSpecies, openSpeciesLibrary, searchSpecies } from '../support/species';
@@ -42,4 +43,13 @@ test('species detail with notices and a long name', async ({ page }) => {
   await getButton(page, 'Back').click();
   await openSpecies(page, 'Blue parrotfish');
   await saveScreenshot(page, 'species-detail-unrecognised');
+});
+
+test('species detail of a match', async ({ page }) => {
+  await openApp(page, { login: 'free' });
+  await openTab(page, 'Identify');
+  await identifyDatasetPhoto(page, BASS_PHOTO);
+  await getButton(page, /^Best match/).click();
+  await expect(getText(page, 'Typical size')).toBeVisible();
+  await saveScreenshot(page, 'species-detail-match');
 });

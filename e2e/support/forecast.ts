@@ -1,6 +1,23 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { Schemas } from '@/services/api/client';
+
 import { getButton } from './app';
+
+export type WeatherHour = Schemas['WeatherHour'];
+
+/** Serves the dev server's weather as imported data, with `getChanges` applied to each hour. */
+export async function overrideWeather(
+  page: Page,
+  getChanges: (hour: WeatherHour) => Partial<WeatherHour>,
+) {
+  await page.route(/\/weather\?/, async (route) => {
+    const response = await route.fetch();
+    const report: Schemas['WeatherReport'] = await response.json();
+    const hourly = report.hourly.map((hour) => ({ ...hour, ...getChanges(hour) }));
+    await route.fulfill({ response, json: { ...report, hourly, isSample: false } });
+  });
+}
 
 export function getScoreButton(page: Page): Locator {
   return getButton(page, /score, \d+, (Slow|Fair|Good|Excellent)/);

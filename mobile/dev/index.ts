@@ -16,6 +16,8 @@ function getApiUrl(bundlerHostname: string): string {
 
 function startDevApp(services: Services): void {
   exposeSampleCatches(services);
+  // For Playwright, which stubs what a browser cannot produce.
+  Object.assign(globalThis, { services });
   startApp({ ...services, ...createDevAccountServices(services) });
 }
 
