@@ -48,6 +48,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     if (!activePlan && hasErrorCode(error, 'activation_delayed')) {
       return <Button label="Try again" icon="refresh" onPress={restore} />;
     }
+    if (result === 'scheduled') return null;
     if (missingQueries.some((query) => query.isFetching)) {
       return <Skeleton heights={[82, 70, 80]} label="Loading plans" />;
     }
