@@ -25,3 +25,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 require('fast-check').configureGlobal({ seed: 1 });
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// The five-minute timers that evict unused queries must not keep Jest's process alive.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
