@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, getText, openTab } from './app';
+import { searchSpecies } from './species';
 
 export async function openNewCatch(page: Page): Promise<void> {
   await openTab(page, 'Log');
@@ -10,12 +11,8 @@ export async function openNewCatch(page: Page): Promise<void> {
 
 export async function chooseSpecies(page: Page, commonName: string): Promise<void> {
   await getButton(page, 'Choose species').click();
-  await page.getByRole('searchbox', { name: 'Search species', exact: true }).fill(commonName);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: new RegExp(`^${commonName}`) })
-    .first()
-    .click();
+  await searchSpecies(page, commonName);
+  await page.getByRole('dialog').getByRole('button', { name: commonName, exact: true }).click();
 }
 
 /** Saves the editor and waits for Catch detail. */

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { getButton, openTab } from './app';
+import { getButton, getText, openTab } from './app';
 
 export async function openSpeciesLibrary(page: Page): Promise<void> {
   await openTab(page, 'Identify');
@@ -8,7 +8,9 @@ export async function openSpeciesLibrary(page: Page): Promise<void> {
 }
 
 export async function searchSpecies(page: Page, query: string): Promise<void> {
-  await page.getByRole('searchbox', { name: 'Search species' }).fill(query);
+  await page.getByRole('searchbox', { name: 'Search species', exact: true }).fill(query);
+  // The list recycles its rows, so one that is found before the results arrive can change species.
+  await expect(getText(page, /popular catches first$/)).toBeHidden();
 }
 
 /** From the library, searches for `commonName` and opens its page. */
