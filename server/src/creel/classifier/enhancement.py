@@ -9,6 +9,7 @@ from PIL import Image, ImageOps
 
 from creel.classifier.arrays import FloatArray
 from creel.classifier.interface import QualityHint
+from creel.classifier.photo import reduce_image
 
 # Blur is the sigma of a Gaussian, in pixels of the photo reduced to this longest side.
 ANALYSIS_SIDE_PX = 384
@@ -33,8 +34,7 @@ class EnhancedPhoto:
 
 
 def enhance_photo(image: Image.Image) -> EnhancedPhoto:
-    analysis_image = image.copy()
-    analysis_image.thumbnail((ANALYSIS_SIDE_PX, ANALYSIS_SIDE_PX))
+    analysis_image = reduce_image(image, ANALYSIS_SIDE_PX)
     luma = np.asarray(analysis_image.convert("L"), np.float32)
     blur_px = estimate_blur_px(luma)
     if blur_px > DEBLUR_THRESHOLD_PX:

@@ -17,6 +17,7 @@ LOOSE_CELL_COUNT = 60
 TIGHT_CELL_COUNT = 48
 SQUARE_SIZE = (224, 224)
 POOLED_OUTPUTS = ("block_20_expanded", "block_22_depthwise", "block_26_depthwise", "head")
+HEAD_CHANNEL_COUNT = 1536
 
 
 @dataclass(frozen=True)
@@ -50,8 +51,12 @@ class PhotoFeatures:
     def get_species_features(self) -> FloatArray:
         return np.asarray(self.pooled_features.mean(axis=0))
 
+    def get_scene_embedding(self) -> FloatArray:
+        """The first view's mean of the last pooled output, which its deviation follows."""
+        return self.pooled_features[0, -2 * HEAD_CHANNEL_COUNT : -HEAD_CHANNEL_COUNT]
+
     def get_detection_features(self) -> FloatArray:
-        return self.fish_log_probabilities
+        return np.concatenate([self.fish_log_probabilities, self.get_scene_embedding()])
 
 
 @dataclass(frozen=True)

@@ -93,13 +93,20 @@ def resize_map(values: FloatArray, shape: tuple[int, ...]) -> FloatArray:
     return np.asarray(resized)
 
 
+def dilate_rows(labels: NDArray[np.intp]) -> NDArray[np.intp]:
+    """The maximum of each cell and the cells above and below it."""
+    dilated = labels.copy()
+    dilated[1:] = np.maximum(dilated[1:], labels[:-1])
+    dilated[:-1] = np.maximum(dilated[:-1], labels[1:])
+    return dilated
+
+
 def keep_heaviest_component(mask: FloatArray) -> FloatArray:
     """Zeroes all but the 8-connected component of positive cells that has the largest sum."""
     is_set = mask > 0
     labels = np.arange(1, mask.size + 1).reshape(mask.shape) * is_set
     while True:
-        windows = np.lib.stride_tricks.sliding_window_view(np.pad(labels, 1), (3, 3))
-        merged_labels = windows.max(axis=(2, 3)) * is_set
+        merged_labels = dilate_rows(dilate_rows(labels).T).T * is_set
         if np.array_equal(merged_labels, labels):
             break
         labels = merged_labels

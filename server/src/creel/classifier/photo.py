@@ -23,8 +23,7 @@ def decode_photo(photo: bytes) -> Image.Image:
     try:
         image = Image.open(BytesIO(photo), formats=FORMATS)
         check_pixel_count(image)
-        scale = min(1, WORKING_SIDE_PX / max(image.size))
-        image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+        image.draft("RGB", compute_reduced_size(image, WORKING_SIDE_PX))
         ImageOps.exif_transpose(image, in_place=True)
         rgb_image = convert_to_rgb(image)
     except Image.DecompressionBombError as error:
@@ -33,8 +32,17 @@ def decode_photo(photo: bytes) -> Image.Image:
         raise InvalidPhotoError("photo is not a JPEG, PNG or WebP image") from error
     except DECODING_ERRORS as error:
         raise InvalidPhotoError(f"photo is truncated or corrupt: {error}") from error
-    rgb_image.thumbnail((WORKING_SIDE_PX, WORKING_SIDE_PX))
-    return rgb_image
+    return reduce_image(rgb_image, WORKING_SIDE_PX)
+
+
+def compute_reduced_size(image: Image.Image, max_side_px: int) -> tuple[int, int]:
+    """Unlike Image.thumbnail, never rounds the short side of a thin strip to zero."""
+    scale = min(1, max_side_px / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
+def reduce_image(image: Image.Image, max_side_px: int) -> Image.Image:
+    return image.resize(compute_reduced_size(image, max_side_px), reducing_gap=2)
 
 
 def check_pixel_count(image: Image.Image) -> None:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from itertools import islice
 
 from creel.classifier.arrays import apply_probe
 from creel.classifier.backbone import Backbone
@@ -53,9 +54,9 @@ class PhotoClassifier:
         probabilities = self._model.compute_probabilities(
             features.get_species_features(), self._ranges.compute_remoteness(position)
         )
-        candidates = [
+        candidates = (
             Match(self._species_ids[index], float(probabilities[index]))
             for index in (-probabilities).argsort()
             if self._species_ids[index] in self._regions_by_id
-        ]
-        return Prediction(bool(fish_logit > 0), candidates[:MAX_MATCH_COUNT])
+        )
+        return Prediction(bool(fish_logit > 0), list(islice(candidates, MAX_MATCH_COUNT)))

@@ -36,7 +36,6 @@ REGION_BOXES = {
         Box(-10, 6, 95, 135),
     ],
     "inland-oceania": [Box(-48, -10, 113, 179), Box(-10, 0, 135, 165)],
-    "inland-antarctica": [Box(-90, -60, -180, 180)],
     "arctic": [Box(68, 90, 68, 280), Box(52, 68, -95, -77)],
     "atlantic-nw": [Box(35, 41, -77, -42), Box(41, 45, -72, -42), Box(45, 78, -68, -42)],
     "atlantic-ne": [
@@ -86,9 +85,6 @@ REGION_BOXES = {
     ],
     "pacific-sw": [Box(-60, -28, 150, 240)],
     "pacific-se": [Box(-15, 5, -120, -77), Box(-60, -15, -120, -71)],
-    "antarctic-atlantic": [Box(-78, -50, -70, 30)],
-    "antarctic-indian": [Box(-70, -45, 30, 150)],
-    "antarctic-pacific": [Box(-78, -60, 150, 290)],
 }
 REGIONS = tuple(REGION_BOXES)
 

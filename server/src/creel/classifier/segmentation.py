@@ -43,5 +43,5 @@ def pool_feature_map(feature_map: FloatArray, mask: FloatArray) -> tuple[FloatAr
     cells = feature_map.reshape(len(weights), -1)
     # einsum stays on this thread, where a BLAS product would wake a pool of spinning threads.
     mean = np.einsum("i,ij->j", weights, cells)
-    mean_square = np.einsum("i,ij,ij->j", weights, cells, cells)
+    mean_square = np.einsum("i,ij->j", weights, np.square(cells))
     return mean, np.sqrt(np.maximum(mean_square - mean**2, 0))

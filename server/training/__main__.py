@@ -1,0 +1,137 @@
+"""`python -m training train` and `python -m training evaluate`, run in server/."""
+
+import os
+import re
+import statistics
+import sys
+from enum import StrEnum
+from pathlib import Path
+from typing import Annotated
+
+import typer
+from rich.console import Console
+from rich.table import Table
+
+from creel.classifier.backbone import Backbone
+from creel.classifier.model import WEIGHTS_DIRECTORY, WEIGHTS_FILE_NAME, Model
+from creel.classifier.settings import ModelSettings
+from training.evaluate import Evaluator, Row, count_confusions
+from training.extraction import ArrayCache, PhotoMapper
+from training.manifest import Photo, TrainingDataError, compute_digest, read_manifest, sample_photos
+from training.probes import create_extractor
+from training.train import find_species, train_model
+
+DEFAULT_CACHE_DIRECTORY = Path(__file__).resolve().parents[1] / "var" / "feature-cache"
+DEFAULT_THREAD_COUNT = os.cpu_count() or 1
+CONFUSED_PAIR_COUNT = 10
+TIMED_PHOTO_COUNT = 20
+
+
+class Split(StrEnum):
+    TRAIN = "train"
+    VALIDATION = "validation"
+    ALL = "all"
+
+
+Manifest = Annotated[Path, typer.Argument(exists=True, dir_okay=False, help="A CSV file.")]
+CacheDirectory = Annotated[Path, typer.Option(help="Holds features between runs.")]
+ThreadCount = Annotated[int, typer.Option(min=1)]
+
+commands = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+def load_backbone() -> Backbone:
+    path = ModelSettings().backbone_path
+    if not path.is_file():
+        sys.exit(f"{path} does not exist. Run `creel download-backbone` first.")
+    return Backbone(path)
+
+
+def read_split(manifest: Path, split: Split) -> list[Photo]:
+    photos = [photo for photo in read_manifest(manifest) if split in (Split.ALL, photo.split)]
+    if not photos:
+        raise TrainingDataError(f"{manifest} has no photos for --split {split}")
+    return photos
+
+
+def parse_pattern(text: str) -> re.Pattern[str]:
+    try:
+        return re.compile(text, re.IGNORECASE)
+    except re.error as error:
+        raise typer.BadParameter(str(error), param_hint="--license") from error
+
+
+@commands.command("train")
+def run_training(
+    manifest: Manifest,
+    split: Split = Split.ALL,
+    license_pattern: Annotated[
+        str,
+        typer.Option("--license", help="Keep the photos whose license matches this regex."),
+    ] = "",
+    excluded_ids: Annotated[
+        list[str] | None, typer.Option("--exclude-species", help="A species id. Repeatable.")
+    ] = None,
+    output_directory: Path = WEIGHTS_DIRECTORY,
+    cache_directory: CacheDirectory = DEFAULT_CACHE_DIRECTORY,
+    thread_count: ThreadCount = DEFAULT_THREAD_COUNT,
+) -> None:
+    """Train the classifier on the photos of MANIFEST."""
+    pattern = parse_pattern(license_pattern)
+    photos = [photo for photo in read_split(manifest, split) if pattern.search(photo.license)]
+    labelled_photos = [photo for photo in photos if photo.species_id not in (excluded_ids or [])]
+    species = find_species(labelled_photos)
+    mapper = PhotoMapper(thread_count)
+    extractor = create_extractor(photos, load_backbone(), mapper, ArrayCache(cache_directory))
+    train_model(labelled_photos, species, extractor, mapper, output_directory)
+    typer.echo(f"Wrote weights for {len(species)} species to {output_directory}")
+
+
+@commands.command("evaluate")
+def run_evaluation(
+    manifest: Manifest,
+    split: Split = Split.ALL,
+    weights_directory: Path = WEIGHTS_DIRECTORY,
+    cache_directory: CacheDirectory = DEFAULT_CACHE_DIRECTORY,
+    thread_count: ThreadCount = DEFAULT_THREAD_COUNT,
+) -> None:
+    """Measure a model on those photos of MANIFEST that it did not train on."""
+    if not (weights_directory / WEIGHTS_FILE_NAME).is_file():
+        raise typer.BadParameter(f"holds no {WEIGHTS_FILE_NAME}", param_hint="--weights-directory")
+    model = Model.load(weights_directory)
+    trained_digests = set(model.training_photo_digests.tolist())
+    all_photos = read_split(manifest, split)
+    photos = [photo for photo in all_photos if compute_digest(photo) not in trained_digests]
+    if not photos:
+        raise TrainingDataError("the model trained on all of them; train one with --split train")
+    typer.echo(f"{len(photos)} photos; skipped {len(all_photos) - len(photos)} used in training")
+
+    cache, mapper = ArrayCache(cache_directory), PhotoMapper(thread_count)
+    evaluator = Evaluator(load_backbone(), model, cache, mapper)
+    outcomes = evaluator.predict_photos(photos)
+    table = Table("Measurement", "Value", "95% interval", "Photos", "Target")
+    for row in evaluator.measure_rows(outcomes):
+        table.add_row(*format_row(row))
+    pass_counts = evaluator.measure_pass_counts(sample_photos(photos, TIMED_PHOTO_COUNT))
+    timing = f"{statistics.median(pass_counts):.1f} (max {max(pass_counts):.1f})"
+    table.add_row("CPU time without HTTP, in passes", timing, "", str(len(pass_counts)), "≤ 4.5")
+
+    confusions = Table("Species", "Taken for", "Photos", title="Most confused pairs")
+    for pair, count in count_confusions(outcomes).most_common(CONFUSED_PAIR_COUNT):
+        confusions.add_row(*pair, str(count))
+    Console(width=120).print(table, confusions)
+
+
+def format_row(row: Row) -> list[str]:
+    name, estimate, target = row
+    if estimate is None:
+        return [name, "", "", "0", target]
+    value, low, high = (f"{number:.{estimate.decimal_count}f}" for number in estimate[:3])
+    return [name, value, f"{low} to {high}", str(estimate.photo_count), target]
+
+
+if __name__ == "__main__":
+    try:
+        commands()
+    except TrainingDataError as error:
+        sys.exit(f"Cannot use these photos: {error}")
