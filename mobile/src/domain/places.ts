@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 
-import { toRadians, type Coordinates } from './geo';
+import type { Coordinates } from './geo';
 import { findExactMatches, findPrefixMatches, normalizePlaceName } from './placeSearch';
 
 export interface Place extends Coordinates {
@@ -24,8 +24,6 @@ export interface Bounds {
 export interface Places {
   /** Best matches first. Words after the name narrow by region or country: "portland me". */
   search(query: string, limit?: number): Place[];
-  /** The nearest place at any distance; check the distance before presenting it as "near". */
-  findNearest(coordinates: Coordinates): Place;
   /** The most populous places inside the bounds. */
   findInBounds(bounds: Bounds, limit: number): Place[];
 }
@@ -101,27 +99,6 @@ export async function loadPlaces(readAsset: () => Promise<Uint8Array>): Promise<
     return [...ids].slice(0, limit).map(getPlace);
   }
 
-  function findNearest({ lat, lon }: Coordinates): Place {
-    const targetLat = lat * PLACE_COORDINATE_SCALE;
-    const targetLon = lon * PLACE_COORDINATE_SCALE;
-    const fullCircle = 360 * PLACE_COORDINATE_SCALE;
-    const lonFactor = Math.cos(toRadians(lat));
-    let nearestId = 0;
-    let nearestDistance = Infinity;
-    // Planar distances rank nearby places as great-circle distances do, at a fraction of the cost.
-    for (let id = 0; id < placeCount; id += 1) {
-      const latDelta = latitudes[id] - targetLat;
-      if (latDelta > nearestDistance || -latDelta > nearestDistance) continue;
-      const lonDelta = Math.abs(longitudes[id] - targetLon);
-      const distance = Math.hypot(latDelta, Math.min(lonDelta, fullCircle - lonDelta) * lonFactor);
-      if (distance < nearestDistance) {
-        nearestId = id;
-        nearestDistance = distance;
-      }
-    }
-    return getPlace(nearestId);
-  }
-
   function findInBounds(bounds: Bounds, limit: number): Place[] {
     const [west, south, east, north] = [bounds.west, bounds.south, bounds.east, bounds.north].map(
       (degrees) => degrees * PLACE_COORDINATE_SCALE,
@@ -137,5 +114,5 @@ export async function loadPlaces(readAsset: () => Promise<Uint8Array>): Promise<
     return ids.map(getPlace);
   }
 
-  return { search, findNearest, findInBounds };
+  return { search, findInBounds };
 }

@@ -63,5 +63,5 @@ def run_commands(application: typer.Typer) -> None:
         sys.exit(f"Cannot use PostgreSQL at DATABASE_URL: {str(error.orig).splitlines()[0]}")
 
 
-def cli() -> None:
+def main() -> None:
     run_commands(commands)

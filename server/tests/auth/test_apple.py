@@ -60,7 +60,7 @@ def start_authorization(client):
 
 
 @pytest.fixture
-def authorize(client, issuer_url):
+def authorize_user(client, issuer_url):
     """Plays Apple's part, and returns the response that redirects to the app."""
 
     def post_identity_token(key=APPLE_KEY, **claim_overrides):
@@ -82,7 +82,7 @@ def authorize(client, issuer_url):
     return post_identity_token
 
 
-def redeem(client, redirect, verifier=VERIFIER):
+def redeem_code(client, redirect, verifier=VERIFIER):
     body = {"code": read_redirect_query(redirect)["code"], "codeVerifier": verifier}
     return client.post("/auth/apple/token", json=body)
 
@@ -99,14 +99,14 @@ def test_unconfigured_relay_is_refused(start_client):
 
 
 def test_callback_redirects_to_the_app_with_its_state(authorize):
-    redirect = authorize()
+    redirect = authorize_user()
 
     assert redirect.headers["Location"].startswith("creel://sign-in?")
     assert read_redirect_query(redirect)["state"] == "app-state"
 
 
 def test_valid_identity_token_creates_an_account(client, authorize):
-    sign_in = redeem(client, authorize()).json()
+    sign_in = redeem_code(client, authorize_user()).json()
 
     assert (sign_in["email"], sign_in["isNewAccount"]) == (EMAIL, True)
 
@@ -123,7 +123,7 @@ def test_valid_identity_token_creates_an_account(client, authorize):
     ids=lambda overrides: next(iter(overrides)),
 )
 def test_invalid_identity_token_gives_the_app_an_error(authorize, overrides):
-    query = read_redirect_query(authorize(**overrides))
+    query = read_redirect_query(authorize_user(**overrides))
 
     assert query == {"error": "server_error", "state": "app-state"}
 
@@ -149,27 +149,30 @@ def test_unsigned_state_is_refused(client):
 
 
 def test_code_needs_its_verifier(client, authorize):
-    assert get_error(redeem(client, authorize(), "w" * 64)) == (400, "apple_sign_in_failed")
+    assert get_error(redeem_code(client, authorize_user(), "w" * 64)) == (
+        400,
+        "apple_sign_in_failed",
+    )
 
 
 def test_code_works_once(client, authorize):
-    redirect = authorize()
-    redeem(client, redirect)
+    redirect = authorize_user()
+    redeem_code(client, redirect)
 
-    assert get_error(redeem(client, redirect)) == (400, "apple_sign_in_failed")
+    assert get_error(redeem_code(client, redirect)) == (400, "apple_sign_in_failed")
 
 
 def test_code_expires(client, authorize, clock):
-    redirect = authorize()
+    redirect = authorize_user()
     clock.advance(minutes=2)
 
-    assert get_error(redeem(client, redirect)) == (400, "apple_sign_in_failed")
+    assert get_error(redeem_code(client, redirect)) == (400, "apple_sign_in_failed")
 
 
 def test_account_is_keyed_by_subject_not_by_address(client, authorize):
-    first = redeem(client, authorize()).json()
+    first = redeem_code(client, authorize_user()).json()
 
-    second = redeem(client, authorize(email="new@example.com")).json()
+    second = redeem_code(client, authorize_user(email="new@example.com")).json()
 
     assert second["userId"] == first["userId"]
 
@@ -180,14 +183,14 @@ def test_only_a_verified_address_links_to_an_email_account(
 ):
     email_user_id = sign_in_by_email(client, smtp_sink, EMAIL)["userId"]
 
-    sign_in = redeem(client, authorize(email_verified=email_verified)).json()
+    sign_in = redeem_code(client, authorize_user(email_verified=email_verified)).json()
 
     assert (sign_in["userId"] == email_user_id) is is_linked
 
 
 def test_second_apple_id_does_not_take_over_a_linked_account(client, authorize):
-    first = redeem(client, authorize()).json()
+    first = redeem_code(client, authorize_user()).json()
 
-    second = redeem(client, authorize(sub="apple-user-2")).json()
+    second = redeem_code(client, authorize_user(sub="apple-user-2")).json()
 
     assert second["userId"] != first["userId"]

@@ -16,7 +16,7 @@ def request_code(client, email=EMAIL):
     return client.post("/auth/code", json={"email": email})
 
 
-def verify(client, code, email=EMAIL):
+def verify_code(client, code, email=EMAIL):
     return client.post("/auth/verify", json={"email": email, "code": code})
 
 
@@ -31,7 +31,7 @@ def code(client, smtp_sink):
 
 
 def test_mailed_code_gives_a_working_token(client, code):
-    sign_in = verify(client, code).json()
+    sign_in = verify_code(client, code).json()
 
     account = client.get("/account", headers=build_bearer_headers(sign_in["token"])).json()
 
@@ -47,17 +47,17 @@ def test_only_the_first_sign_in_is_a_new_account(client, smtp_sink):
 
 
 def test_address_case_and_surrounding_spaces_are_ignored(client, code):
-    assert verify(client, code, "  Angler@EXAMPLE.com ").json()["email"] == EMAIL
+    assert verify_code(client, code, "  Angler@EXAMPLE.com ").json()["email"] == EMAIL
 
 
 def test_spaces_in_a_pasted_code_are_ignored(client, code):
-    assert verify(client, f" {code[:3]} {code[3:]}\n").status_code == 200
+    assert verify_code(client, f" {code[:3]} {code[3:]}\n").status_code == 200
 
 
 def test_full_width_digits_are_accepted(client, code):
     full_width_code = "".join(chr(0xFF10 + int(digit)) for digit in code)
 
-    assert verify(client, full_width_code).status_code == 200
+    assert verify_code(client, full_width_code).status_code == 200
 
 
 @pytest.mark.parametrize(
@@ -69,42 +69,42 @@ def test_malformed_address_is_refused(client, email):
 
 
 def test_wrong_code_is_refused(client, code):
-    assert get_error(verify(client, change_code(code))) == (400, "code_wrong")
+    assert get_error(verify_code(client, change_code(code))) == (400, "code_wrong")
 
 
 def test_code_of_another_address_is_refused(client, code):
-    assert get_error(verify(client, code, "other@example.com")) == (400, "code_wrong")
+    assert get_error(verify_code(client, code, "other@example.com")) == (400, "code_wrong")
 
 
 def test_code_expires_after_ten_minutes(client, code, clock):
     clock.advance(minutes=10)
 
-    assert get_error(verify(client, code)) == (400, "code_expired")
+    assert get_error(verify_code(client, code)) == (400, "code_expired")
 
 
 def test_code_works_once(client, code):
-    verify(client, code)
+    verify_code(client, code)
 
-    assert get_error(verify(client, code)) == (400, "code_used")
+    assert get_error(verify_code(client, code)) == (400, "code_used")
 
 
 def test_fifth_attempt_can_succeed(client, code):
     for _ in range(4):
-        verify(client, change_code(code))
+        verify_code(client, change_code(code))
 
-    assert verify(client, code).status_code == 200
+    assert verify_code(client, code).status_code == 200
 
 
 def test_right_code_is_refused_after_five_wrong_attempts(client, code):
     for _ in range(5):
-        verify(client, change_code(code))
+        verify_code(client, change_code(code))
 
-    assert get_error(verify(client, code)) == (429, "too_many_attempts")
+    assert get_error(verify_code(client, code)) == (429, "too_many_attempts")
 
 
 def test_parallel_attempts_are_all_counted(client, code):
     with ThreadPoolExecutor(10) as pool:
-        responses = list(pool.map(lambda _: verify(client, change_code(code)), range(10)))
+        responses = list(pool.map(lambda _: verify_code(client, change_code(code)), range(10)))
 
     assert [response.json()["code"] for response in responses].count("code_wrong") == 5
 
@@ -113,7 +113,7 @@ def test_new_code_replaces_the_old_one(client, code, clock):
     clock.advance(seconds=60)
     request_code(client)
 
-    assert get_error(verify(client, code)) == (400, "code_wrong")
+    assert get_error(verify_code(client, code)) == (400, "code_wrong")
 
 
 def test_resend_within_a_minute_says_how_long_to_wait(client, code, clock):

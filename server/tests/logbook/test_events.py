@@ -9,7 +9,7 @@ from tests.api_calls import post_sync
 
 
 @contextmanager
-def subscribe(client):
+def open_subscription(client):
     with client.websocket_connect("/sync/events") as websocket:
         websocket.send_json({"token": client.headers["Authorization"].removeprefix("Bearer ")})
         websocket.receive_json()
@@ -23,14 +23,14 @@ def receive_close_code(websocket):
 
 
 def test_push_to_another_api_instance_tells_the_phone_to_pull(angler, start_client):
-    with subscribe(angler) as websocket:
+    with open_subscription(angler) as websocket:
         page = post_sync(start_client(), headers=angler.headers, catches=[build_catch()])
 
         assert websocket.receive_json() == {"type": "pull", "cursor": page["cursor"]}
 
 
 def test_push_of_another_account_sends_nothing(angler, create_auth_headers, clock):
-    with subscribe(angler) as websocket:
+    with open_subscription(angler) as websocket:
         post_sync(angler, headers=create_auth_headers(), catches=[build_catch()])
         clock.advance(seconds=1)
         own_cursor = post_sync(angler, catches=[build_catch()])["cursor"]
@@ -39,7 +39,7 @@ def test_push_of_another_account_sends_nothing(angler, create_auth_headers, cloc
 
 
 def test_change_during_a_lost_database_connection_is_announced(angler, session_factory):
-    with subscribe(angler) as websocket:
+    with open_subscription(angler) as websocket:
         with session_factory.begin() as session:
             session.execute(
                 text(
@@ -54,7 +54,7 @@ def test_change_during_a_lost_database_connection_is_announced(angler, session_f
 
 @pytest.mark.parametrize(("method", "path"), [("POST", "/auth/sign-out"), ("DELETE", "/account")])
 def test_revocation_closes_the_socket(angler, method, path):
-    with subscribe(angler) as websocket:
+    with open_subscription(angler) as websocket:
         angler.request(method, path)
 
         assert receive_close_code(websocket) == 4401

@@ -59,7 +59,7 @@ def list_videos(client):
     return client.get("/videos").json()["videos"]
 
 
-def download(client, key_name):
+def download_file(client, key_name):
     [video] = list_videos(client)
     return client.get(f"/media/{video[key_name]}").content
 
@@ -82,7 +82,7 @@ def test_added_video_is_listed_with_its_duration(add_video, video_path, client):
 def test_thumbnail_is_a_frame_of_the_video(add_video, video_path, client, options, expected):
     add_video(video_path, *options)
 
-    thumbnail = Image.open(io.BytesIO(download(client, "thumbKey")))
+    thumbnail = Image.open(io.BytesIO(download_file(client, "thumbKey")))
 
     assert thumbnail.getpixel((32, 24)) == pytest.approx(expected, abs=8)
 
@@ -90,20 +90,20 @@ def test_thumbnail_is_a_frame_of_the_video(add_video, video_path, client, option
 def test_rotated_video_gets_an_upright_thumbnail(add_video, tmp_path, client):
     add_video(write_video(tmp_path / "portrait.mp4", rotation=-90))
 
-    assert Image.open(io.BytesIO(download(client, "thumbKey"))).size == (48, 64)
+    assert Image.open(io.BytesIO(download_file(client, "thumbKey"))).size == (48, 64)
 
 
 def test_served_video_keeps_its_rotation_and_audio(add_video, tmp_path, client):
     add_video(write_video(tmp_path / "portrait.mp4", rotation=-90))
 
-    with av.open(io.BytesIO(download(client, "videoKey"))) as container:
+    with av.open(io.BytesIO(download_file(client, "videoKey"))) as container:
         assert (next(container.decode(video=0)).rotation, len(container.streams.audio)) == (-90, 1)
 
 
 def test_served_video_has_its_index_before_the_frames(add_video, video_path, client):
     add_video(video_path)
 
-    content = download(client, "videoKey")
+    content = download_file(client, "videoKey")
 
     assert content.index(b"moov") < content.index(b"mdat")
 
@@ -114,7 +114,7 @@ def test_served_video_does_not_reveal_where_it_was_recorded(add_video, video_pat
 
     add_video(video_path)
 
-    with av.open(io.BytesIO(download(client, "videoKey"))) as container:
+    with av.open(io.BytesIO(download_file(client, "videoKey"))) as container:
         assert "location" not in container.metadata
 
 
