@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { createCatch } from '@/database/catchWrites';
 import { getOwnerDatabase } from '@/database/database';
@@ -313,6 +314,12 @@ describe('deletion', () => {
     return { services, userId };
   }
 
+  /** Offline, the plan card behind the dialog shows the same message. */
+  async function waitForDialogError() {
+    const dialog = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
+    await within(dialog).findByText(/can’t reach the server/);
+  }
+
   test('leaves nothing of the account on the phone', async () => {
     const { services, userId } = await deleteAccountWithCatch(true);
 
@@ -330,7 +337,7 @@ describe('deletion', () => {
         throw new TypeError('Network request failed');
       }),
     );
-    await screen.findByText(/can’t reach the server/);
+    await waitForDialogError();
     services.api.setInterceptor(null);
 
     await restartApp(services);
@@ -341,7 +348,7 @@ describe('deletion', () => {
 
   test('a failed request is not repeated after a restart', async () => {
     const { services } = await deleteAccountWithCatch(false);
-    await screen.findByText(/can’t reach the server/);
+    await waitForDialogError();
     act(() => services.network.setOnline(true));
 
     await restartApp(services);
@@ -354,7 +361,7 @@ describe('deletion', () => {
   test('offline, it fails and loses nothing', async () => {
     const { services, userId } = await deleteAccountWithCatch(false);
 
-    await screen.findByText(/can’t reach the server/);
+    await waitForDialogError();
 
     expect(getSession().userId).toBe(userId);
     expect(await getCatchCount(services, userId)).toBe(1);
