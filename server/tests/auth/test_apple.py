@@ -98,14 +98,14 @@ def test_unconfigured_relay_is_refused(start_client):
     assert get_error(response) == (404, "apple_not_configured")
 
 
-def test_callback_redirects_to_the_app_with_its_state(authorize):
+def test_callback_redirects_to_the_app_with_its_state(authorize_user):
     redirect = authorize_user()
 
     assert redirect.headers["Location"].startswith("creel://sign-in?")
     assert read_redirect_query(redirect)["state"] == "app-state"
 
 
-def test_valid_identity_token_creates_an_account(client, authorize):
+def test_valid_identity_token_creates_an_account(client, authorize_user):
     sign_in = redeem_code(client, authorize_user()).json()
 
     assert (sign_in["email"], sign_in["isNewAccount"]) == (EMAIL, True)
@@ -122,7 +122,7 @@ def test_valid_identity_token_creates_an_account(client, authorize):
     ],
     ids=lambda overrides: next(iter(overrides)),
 )
-def test_invalid_identity_token_gives_the_app_an_error(authorize, overrides):
+def test_invalid_identity_token_gives_the_app_an_error(authorize_user, overrides):
     query = read_redirect_query(authorize_user(**overrides))
 
     assert query == {"error": "server_error", "state": "app-state"}
@@ -148,28 +148,28 @@ def test_unsigned_state_is_refused(client):
     assert get_error(response) == (400, "apple_sign_in_failed")
 
 
-def test_code_needs_its_verifier(client, authorize):
+def test_code_needs_its_verifier(client, authorize_user):
     assert get_error(redeem_code(client, authorize_user(), "w" * 64)) == (
         400,
         "apple_sign_in_failed",
     )
 
 
-def test_code_works_once(client, authorize):
+def test_code_works_once(client, authorize_user):
     redirect = authorize_user()
     redeem_code(client, redirect)
 
     assert get_error(redeem_code(client, redirect)) == (400, "apple_sign_in_failed")
 
 
-def test_code_expires(client, authorize, clock):
+def test_code_expires(client, authorize_user, clock):
     redirect = authorize_user()
     clock.advance(minutes=2)
 
     assert get_error(redeem_code(client, redirect)) == (400, "apple_sign_in_failed")
 
 
-def test_account_is_keyed_by_subject_not_by_address(client, authorize):
+def test_account_is_keyed_by_subject_not_by_address(client, authorize_user):
     first = redeem_code(client, authorize_user()).json()
 
     second = redeem_code(client, authorize_user(email="new@example.com")).json()
@@ -179,7 +179,7 @@ def test_account_is_keyed_by_subject_not_by_address(client, authorize):
 
 @pytest.mark.parametrize(("email_verified", "is_linked"), [(True, True), ("false", False)])
 def test_only_a_verified_address_links_to_an_email_account(
-    client, authorize, smtp_sink, email_verified, is_linked
+    client, authorize_user, smtp_sink, email_verified, is_linked
 ):
     email_user_id = sign_in_by_email(client, smtp_sink, EMAIL)["userId"]
 
@@ -188,7 +188,7 @@ def test_only_a_verified_address_links_to_an_email_account(
     assert (sign_in["userId"] == email_user_id) is is_linked
 
 
-def test_second_apple_id_does_not_take_over_a_linked_account(client, authorize):
+def test_second_apple_id_does_not_take_over_a_linked_account(client, authorize_user):
     first = redeem_code(client, authorize_user()).json()
 
     second = redeem_code(client, authorize_user(sub="apple-user-2")).json()
