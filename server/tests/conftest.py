@@ -57,7 +57,7 @@ def clock():
 
 
 @pytest.fixture
-def real_time(clock):
+def system_time(clock):
     """For tests with a server process, which checks their sessions against the real time."""
     clock.time = datetime.now(UTC)
 
@@ -111,7 +111,7 @@ def create_auth_headers(settings, services):
 
 
 @pytest.fixture
-def angler(client, create_auth_headers):
+def authenticated_client(client, create_auth_headers):
     """`client`, signed in to a new free account."""
     client.headers.update(create_auth_headers())
     return client

@@ -20,7 +20,7 @@ from tests.api_calls import (
     upload_photo,
 )
 
-pytestmark = pytest.mark.usefixtures("real_time")
+pytestmark = pytest.mark.usefixtures("system_time")
 
 
 def run_failing_command(name, environment):
@@ -54,9 +54,9 @@ def test_unreachable_database_gets_one_line(settings):
     assert line.startswith("Cannot use PostgreSQL at DATABASE_URL")
 
 
-def test_worker_purges_a_deleted_account(angler, settings):
-    upload_photo(angler)
-    angler.delete("/account")
+def test_worker_purges_a_deleted_account(authenticated_client, settings):
+    upload_photo(authenticated_client)
+    authenticated_client.delete("/account")
 
     with subprocess.Popen(
         [CREEL_COMMAND, "start-worker"], env=build_environment(settings)

@@ -40,24 +40,24 @@ def find_tables_containing(session_factory, *values):
         }
 
 
-def test_units_are_unset_at_first(angler):
-    assert angler.get("/account").json()["units"] is None
+def test_units_are_unset_at_first(authenticated_client):
+    assert authenticated_client.get("/account").json()["units"] is None
 
 
-def test_chosen_units_are_stored(angler):
-    angler.patch("/account", json={"units": "imperial"})
+def test_chosen_units_are_stored(authenticated_client):
+    authenticated_client.patch("/account", json={"units": "imperial"})
 
-    assert angler.get("/account").json()["units"] == "imperial"
+    assert authenticated_client.get("/account").json()["units"] == "imperial"
 
 
-def test_second_account_has_nothing_of_the_first(angler, clock, create_auth_headers):
-    fill_account(angler, clock)
-    angler.headers.update(create_auth_headers())
+def test_second_account_has_nothing_of_the_first(authenticated_client, clock, create_auth_headers):
+    fill_account(authenticated_client, clock)
+    authenticated_client.headers.update(create_auth_headers())
 
-    account = angler.get("/account").json()
+    account = authenticated_client.get("/account").json()
 
     assert (account["entitlement"]["status"], account["quota"]["used"]) == ("free", 0)
-    assert post_sync(angler)["catches"] == []
+    assert post_sync(authenticated_client)["catches"] == []
 
 
 def test_deletion_revokes_every_session_at_once(client, smtp_sink):
@@ -71,23 +71,23 @@ def test_deletion_revokes_every_session_at_once(client, smtp_sink):
     assert get_error(response) == (401, "unauthorized")
 
 
-def test_deletion_can_be_repeated(angler):
-    angler.delete("/account")
+def test_deletion_can_be_repeated(authenticated_client):
+    authenticated_client.delete("/account")
 
-    assert angler.delete("/account").status_code == 204
+    assert authenticated_client.delete("/account").status_code == 204
 
 
-def test_deletion_can_be_repeated_after_the_purge(angler, services):
-    angler.delete("/account")
+def test_deletion_can_be_repeated_after_the_purge(authenticated_client, services):
+    authenticated_client.delete("/account")
     purge_deleted_accounts(services)
 
-    assert angler.delete("/account").status_code == 204
+    assert authenticated_client.delete("/account").status_code == 204
 
 
-def test_revoked_session_cannot_delete_the_account(angler):
-    angler.post("/auth/sign-out")
+def test_revoked_session_cannot_delete_the_account(authenticated_client):
+    authenticated_client.post("/auth/sign-out")
 
-    assert get_error(angler.delete("/account")) == (401, "unauthorized")
+    assert get_error(authenticated_client.delete("/account")) == (401, "unauthorized")
 
 
 def test_address_of_a_deleted_account_starts_a_new_one(client, smtp_sink):
@@ -114,20 +114,20 @@ def test_purge_leaves_no_row_of_the_account_in_any_table(client, smtp_sink, serv
     assert find_tables_containing(*traces) == set()
 
 
-def test_purge_leaves_no_file_of_the_account(angler, services, settings, clock):
-    fill_account(angler, clock)
+def test_purge_leaves_no_file_of_the_account(authenticated_client, services, settings, clock):
+    fill_account(authenticated_client, clock)
     assert len(list_files(settings.media_directory)) == 2
 
-    angler.delete("/account")
+    authenticated_client.delete("/account")
     purge_deleted_accounts(services)
 
     assert list_files(settings.media_directory) == []
 
 
-def test_purge_keeps_other_accounts(angler, create_auth_headers, services):
-    key = upload_photo(angler)
+def test_purge_keeps_other_accounts(authenticated_client, create_auth_headers, services):
+    key = upload_photo(authenticated_client)
 
-    angler.delete("/account", headers=create_auth_headers())
+    authenticated_client.delete("/account", headers=create_auth_headers())
     purge_deleted_accounts(services)
 
-    assert angler.get(f"/media/{key}").status_code == 200
+    assert authenticated_client.get(f"/media/{key}").status_code == 200

@@ -5,10 +5,10 @@ from pydantic import SecretStr
 from tests.api_calls import build_bearer_headers, get_error, sign_in_by_email
 
 
-def test_sign_out_revokes_the_token(angler):
-    angler.post("/auth/sign-out")
+def test_sign_out_revokes_the_token(authenticated_client):
+    authenticated_client.post("/auth/sign-out")
 
-    assert get_error(angler.get("/account")) == (401, "unauthorized")
+    assert get_error(authenticated_client.get("/account")) == (401, "unauthorized")
 
 
 def test_sign_out_keeps_the_session_of_another_phone(client, smtp_sink):
@@ -19,10 +19,10 @@ def test_sign_out_keeps_the_session_of_another_phone(client, smtp_sink):
     assert client.get("/account", headers=build_bearer_headers(second["token"])).status_code == 200
 
 
-def test_session_expires_after_a_year(angler, clock):
+def test_session_expires_after_a_year(authenticated_client, clock):
     clock.advance(days=365)
 
-    assert get_error(angler.get("/account")) == (401, "unauthorized")
+    assert get_error(authenticated_client.get("/account")) == (401, "unauthorized")
 
 
 def test_token_signed_with_another_key_is_refused(start_client, create_auth_headers):

@@ -24,44 +24,55 @@ def use_all_but_one(client):
     post_identify(client)
 
 
-def test_ten_parallel_requests_with_one_left_yield_one_result(angler):
-    use_all_but_one(angler)
+def test_ten_parallel_requests_with_one_left_yield_one_result(authenticated_client):
+    use_all_but_one(authenticated_client)
 
     with ThreadPoolExecutor(10) as pool:
-        statuses = list(pool.map(lambda _: post_identify(angler).status_code, range(10)))
+        statuses = list(
+            pool.map(lambda _: post_identify(authenticated_client).status_code, range(10))
+        )
 
     assert sorted(statuses) == [200] + [402] * 9
 
 
-def test_parallel_requests_with_one_key_share_one_result(angler):
+def test_parallel_requests_with_one_key_share_one_result(authenticated_client):
     with ThreadPoolExecutor(5) as pool:
-        ids = set(pool.map(lambda _: post_identify(angler, key="key-1").json()["id"], range(5)))
+        ids = set(
+            pool.map(
+                lambda _: post_identify(authenticated_client, key="key-1").json()["id"], range(5)
+            )
+        )
 
-    assert (len(ids), get_used_count(angler)) == (1, 1)
+    assert (len(ids), get_used_count(authenticated_client)) == (1, 1)
 
 
-def test_running_request_is_not_counted_yet(angler, classifier):
-    with hold_identification(angler, classifier):
-        assert get_used_count(angler) == 0
+def test_running_request_is_not_counted_yet(authenticated_client, classifier):
+    with hold_identification(authenticated_client, classifier):
+        assert get_used_count(authenticated_client) == 0
 
 
-def test_lookup_of_a_running_request_says_so(angler, classifier):
-    with hold_identification(angler, classifier, "key-1"):
-        response = angler.get("/identifications/key-1")
+def test_lookup_of_a_running_request_says_so(authenticated_client, classifier):
+    with hold_identification(authenticated_client, classifier, "key-1"):
+        response = authenticated_client.get("/identifications/key-1")
 
     assert get_error(response) == (409, "identification_in_progress")
 
 
-def test_abandoned_reservation_expires_and_cannot_count_later(angler, classifier, clock):
-    use_all_but_one(angler)
+def test_abandoned_reservation_expires_and_cannot_count_later(
+    authenticated_client, classifier, clock
+):
+    use_all_but_one(authenticated_client)
 
-    with ThreadPoolExecutor() as pool, hold_identification(angler, classifier) as abandoned:
+    with (
+        ThreadPoolExecutor() as pool,
+        hold_identification(authenticated_client, classifier) as abandoned,
+    ):
         clock.advance(seconds=90)
-        later = pool.submit(post_identify, angler)
+        later = pool.submit(post_identify, authenticated_client)
         wait_until(lambda: classifier.call_count == 4)
 
     assert (abandoned.result().status_code, later.result().status_code) == (503, 200)
-    assert get_used_count(angler) == 3
+    assert get_used_count(authenticated_client) == 3
 
 
 def test_request_past_the_queue_gets_a_503_and_counts_nothing(
@@ -78,9 +89,11 @@ def test_request_past_the_queue_gets_a_503_and_counts_nothing(
     assert get_used_count(client) == 1
 
 
-def test_account_deleted_during_inference_gets_no_photo_file(angler, classifier, settings):
-    with hold_identification(angler, classifier) as request:
-        angler.delete("/account")
+def test_account_deleted_during_inference_gets_no_photo_file(
+    authenticated_client, classifier, settings
+):
+    with hold_identification(authenticated_client, classifier) as request:
+        authenticated_client.delete("/account")
 
     assert get_error(request.result()) == (401, "unauthorized")
     assert list_files(settings.media_directory) == []

@@ -15,40 +15,40 @@ from tests.api_calls import (
 from tests.stub_classifier import NO_FISH
 
 
-def test_identify_returns_ranked_matches(angler):
-    assert post_identify(angler).json()["matches"] == [
+def test_identify_returns_ranked_matches(authenticated_client):
+    assert post_identify(authenticated_client).json()["matches"] == [
         {"speciesId": "esox-lucius", "confidence": 0.82},
         {"speciesId": "esox-masquinongy", "confidence": 0.11},
     ]
 
 
-def test_done_result_is_counted_in_its_own_quota(angler):
-    result = post_identify(angler).json()
+def test_done_result_is_counted_in_its_own_quota(authenticated_client):
+    result = post_identify(authenticated_client).json()
 
     assert (result["status"], result["quota"]["used"]) == ("done", 1)
 
 
 @pytest.mark.parametrize("reason", ["no_fish", "no_match"])
-def test_failed_result_is_not_counted(angler, classifier, reason):
+def test_failed_result_is_not_counted(authenticated_client, classifier, reason):
     classifier.result = Classification([], reason)
 
-    result = post_identify(angler).json()
+    result = post_identify(authenticated_client).json()
 
     assert (result["status"], result["failureReason"]) == ("failed", reason)
-    assert get_used_count(angler) == 0
+    assert get_used_count(authenticated_client) == 0
 
 
-def test_quality_hint_and_sample_flag_are_reported(angler, classifier):
+def test_quality_hint_and_sample_flag_are_reported(authenticated_client, classifier):
     classifier.result = Classification([], "no_match", "dark")
     classifier.is_sample = True
 
-    result = post_identify(angler).json()
+    result = post_identify(authenticated_client).json()
 
     assert (result["qualityHint"], result["isSample"]) == ("dark", True)
 
 
-def test_position_reaches_the_classifier(angler, classifier):
-    post_identify(angler, lat="52.4", lon="0")
+def test_position_reaches_the_classifier(authenticated_client, classifier):
+    post_identify(authenticated_client, lat="52.4", lon="0")
 
     assert classifier.positions == [Position(52.4, 0)]
 
@@ -56,14 +56,16 @@ def test_position_reaches_the_classifier(angler, classifier):
 @pytest.mark.parametrize(
     "form", [{"lat": "1"}, {"lat": "91", "lon": "0"}, {"lat": "nan", "lon": "0"}]
 )
-def test_invalid_position_is_refused(angler, form):
-    assert get_error(post_identify(angler, **form)) == (422, "invalid_request")
+def test_invalid_position_is_refused(authenticated_client, form):
+    assert get_error(post_identify(authenticated_client, **form)) == (422, "invalid_request")
 
 
-def test_exhausted_quota_is_refused_without_inference(angler, create_auth_headers, classifier):
-    angler.headers.update(create_auth_headers("free_exhausted"))
+def test_exhausted_quota_is_refused_without_inference(
+    authenticated_client, create_auth_headers, classifier
+):
+    authenticated_client.headers.update(create_auth_headers("free_exhausted"))
 
-    assert get_error(post_identify(angler)) == (402, "quota_exhausted")
+    assert get_error(post_identify(authenticated_client)) == (402, "quota_exhausted")
     assert classifier.call_count == 0
 
 
@@ -76,11 +78,13 @@ def test_exhausted_quota_is_refused_without_inference(angler, create_auth_header
         pytest.param(PHOTO + bytes(2_200_000), (413, "body_too_large"), id="oversized"),
     ],
 )
-def test_bad_photo_gets_a_coded_error_and_holds_no_quota(angler, photo, expected_error):
-    errors = [get_error(post_identify(angler, photo)) for _ in range(3)]
+def test_bad_photo_gets_a_coded_error_and_holds_no_quota(
+    authenticated_client, photo, expected_error
+):
+    errors = [get_error(post_identify(authenticated_client, photo)) for _ in range(3)]
 
     assert errors == [expected_error] * 3
-    assert post_identify(angler).json()["quota"]["used"] == 1
+    assert post_identify(authenticated_client).json()["quota"]["used"] == 1
 
 
 def test_missing_model_is_a_503(start_client, create_auth_headers):
@@ -98,39 +102,39 @@ def test_failed_requests_are_rate_limited(start_client, create_auth_headers, cla
     assert [post_identify(client).status_code for _ in range(3)] == [200, 200, 429]
 
 
-def test_retry_with_the_same_key_returns_one_result_counted_once(angler, classifier):
-    first, second = (post_identify(angler, key="key-1").json() for _ in range(2))
+def test_retry_with_the_same_key_returns_one_result_counted_once(authenticated_client, classifier):
+    first, second = (post_identify(authenticated_client, key="key-1").json() for _ in range(2))
 
     assert second == first
     assert classifier.call_count == 1
 
 
-def test_last_identification_is_replayed_at_zero_quota(angler):
-    results = [post_identify(angler, key=f"key-{index}").json() for index in range(3)]
+def test_last_identification_is_replayed_at_zero_quota(authenticated_client):
+    results = [post_identify(authenticated_client, key=f"key-{index}").json() for index in range(3)]
 
-    assert post_identify(angler, key="key-2").json() == results[2]
-
-
-def test_stored_result_is_recovered_without_the_photo(angler):
-    result = post_identify(angler, key="key-1").json()
-
-    assert angler.get("/identifications/key-1").json() == result
+    assert post_identify(authenticated_client, key="key-2").json() == results[2]
 
 
-def test_keys_are_private_to_an_account(angler, create_auth_headers):
-    post_identify(angler, key="key-1")
+def test_stored_result_is_recovered_without_the_photo(authenticated_client):
+    result = post_identify(authenticated_client, key="key-1").json()
 
-    response = angler.get("/identifications/key-1", headers=create_auth_headers())
+    assert authenticated_client.get("/identifications/key-1").json() == result
+
+
+def test_keys_are_private_to_an_account(authenticated_client, create_auth_headers):
+    post_identify(authenticated_client, key="key-1")
+
+    response = authenticated_client.get("/identifications/key-1", headers=create_auth_headers())
 
     assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
-def test_photo_is_stored_as_a_jpeg_without_metadata(angler, settings, image_format):
+def test_photo_is_stored_as_a_jpeg_without_metadata(authenticated_client, settings, image_format):
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "An Angler"
 
-    post_identify(angler, create_photo(format=image_format, exif=exif))
+    post_identify(authenticated_client, create_photo(format=image_format, exif=exif))
 
     [path] = list_files(settings.media_directory)
     assert Image.open(path).format == "JPEG"
@@ -139,9 +143,9 @@ def test_photo_is_stored_as_a_jpeg_without_metadata(angler, settings, image_form
 
 @pytest.mark.parametrize(("day_count", "expected_file_count"), [(29, 1), (30, 0)])
 def test_photo_is_purged_after_30_days(
-    angler, services, settings, clock, day_count, expected_file_count
+    authenticated_client, services, settings, clock, day_count, expected_file_count
 ):
-    post_identify(angler)
+    post_identify(authenticated_client)
     clock.advance(days=day_count)
 
     purge_old_identifications(services)
@@ -149,11 +153,11 @@ def test_photo_is_purged_after_30_days(
     assert len(list_files(settings.media_directory)) == expected_file_count
 
 
-def test_purge_does_not_refill_an_annual_allowance(angler, services, clock):
-    submit_receipt(angler, clock.now(), 365, plan="annual")
-    post_identify(angler)
+def test_purge_does_not_refill_an_annual_allowance(authenticated_client, services, clock):
+    submit_receipt(authenticated_client, clock.now(), 365, plan="annual")
+    post_identify(authenticated_client)
     clock.advance(days=31)
 
     purge_old_identifications(services)
 
-    assert get_used_count(angler) == 1
+    assert get_used_count(authenticated_client) == 1

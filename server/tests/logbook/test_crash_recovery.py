@@ -10,11 +10,11 @@ from dev.records import build_catch, build_snapshot, create_photo_key
 from dev.server_process import start_server_process, wait_until
 from tests.api_calls import PHOTO, post_sync
 
-pytestmark = pytest.mark.usefixtures("real_time")
+pytestmark = pytest.mark.usefixtures("system_time")
 
 
 @pytest.fixture
-def kill_server_during(angler, settings, session_factory):
+def kill_server_during(authenticated_client, settings, session_factory):
     """Sends a request, and kills the server when that request first needs `table_name`."""
 
     def send_request(table_name, method, path, **options):
@@ -30,7 +30,12 @@ def kill_server_during(angler, settings, session_factory):
             session.execute(text(f"LOCK TABLE {table_name} IN EXCLUSIVE MODE"))
             url = server.url + path
             request = pool.submit(
-                httpx.request, method, url, headers=angler.headers, timeout=60, **options
+                httpx.request,
+                method,
+                url,
+                headers=authenticated_client.headers,
+                timeout=60,
+                **options,
             )
             wait_until(lambda: session.scalar(waiter_query, {"name": table_name}))
             server.kill()
@@ -39,23 +44,23 @@ def kill_server_during(angler, settings, session_factory):
     return send_request
 
 
-def test_killed_push_stores_nothing_and_can_be_repeated(angler, kill_server_during):
+def test_killed_push_stores_nothing_and_can_be_repeated(authenticated_client, kill_server_during):
     catch = build_catch()
     batches = {"catches": [catch], "snapshots": [build_snapshot(catch)]}
 
     # The catch is already written when the push reaches the snapshots.
     kill_server_during("snapshots", "POST", "/sync", json={"cursor": 0, **batches})
 
-    assert post_sync(angler)["catches"] == []
-    assert post_sync(angler, **batches)["catches"] == [catch]
+    assert post_sync(authenticated_client)["catches"] == []
+    assert post_sync(authenticated_client, **batches)["catches"] == [catch]
 
 
-def test_killed_upload_shows_no_photo_and_can_be_repeated(angler, kill_server_during):
+def test_killed_upload_shows_no_photo_and_can_be_repeated(authenticated_client, kill_server_during):
     path = f"/media/{create_photo_key()}"
 
     # The file is already staged when the upload reaches its row.
     kill_server_during("photos", "PUT", path, content=PHOTO)
 
-    assert angler.get(path).status_code == 404
-    angler.put(path, content=PHOTO)
-    assert angler.get(path).content == PHOTO
+    assert authenticated_client.get(path).status_code == 404
+    authenticated_client.put(path, content=PHOTO)
+    assert authenticated_client.get(path).content == PHOTO

@@ -22,24 +22,28 @@ def receive_close_code(websocket):
     return disconnect.value.code
 
 
-def test_push_to_another_api_instance_tells_the_phone_to_pull(angler, start_client):
-    with open_subscription(angler) as websocket:
-        page = post_sync(start_client(), headers=angler.headers, catches=[build_catch()])
+def test_push_to_another_api_instance_tells_the_phone_to_pull(authenticated_client, start_client):
+    with open_subscription(authenticated_client) as websocket:
+        page = post_sync(
+            start_client(), headers=authenticated_client.headers, catches=[build_catch()]
+        )
 
         assert websocket.receive_json() == {"type": "pull", "cursor": page["cursor"]}
 
 
-def test_push_of_another_account_sends_nothing(angler, create_auth_headers, clock):
-    with open_subscription(angler) as websocket:
-        post_sync(angler, headers=create_auth_headers(), catches=[build_catch()])
+def test_push_of_another_account_sends_nothing(authenticated_client, create_auth_headers, clock):
+    with open_subscription(authenticated_client) as websocket:
+        post_sync(authenticated_client, headers=create_auth_headers(), catches=[build_catch()])
         clock.advance(seconds=1)
-        own_cursor = post_sync(angler, catches=[build_catch()])["cursor"]
+        own_cursor = post_sync(authenticated_client, catches=[build_catch()])["cursor"]
 
         assert websocket.receive_json()["cursor"] == own_cursor
 
 
-def test_change_during_a_lost_database_connection_is_announced(angler, session_factory):
-    with open_subscription(angler) as websocket:
+def test_change_during_a_lost_database_connection_is_announced(
+    authenticated_client, session_factory
+):
+    with open_subscription(authenticated_client) as websocket:
         with session_factory.begin() as session:
             session.execute(
                 text(
@@ -47,15 +51,15 @@ def test_change_during_a_lost_database_connection_is_announced(angler, session_f
                     " WHERE datname = current_database() AND query LIKE 'LISTEN %'"
                 )
             )
-        cursor = post_sync(angler, catches=[build_catch()])["cursor"]
+        cursor = post_sync(authenticated_client, catches=[build_catch()])["cursor"]
 
         assert websocket.receive_json()["cursor"] == cursor
 
 
 @pytest.mark.parametrize(("method", "path"), [("POST", "/auth/sign-out"), ("DELETE", "/account")])
-def test_revocation_closes_the_socket(angler, method, path):
-    with open_subscription(angler) as websocket:
-        angler.request(method, path)
+def test_revocation_closes_the_socket(authenticated_client, method, path):
+    with open_subscription(authenticated_client) as websocket:
+        authenticated_client.request(method, path)
 
         assert receive_close_code(websocket) == 4401
 

@@ -26,33 +26,33 @@ def restore_tables(session_factory, rows_by_table):
 
 
 @pytest.fixture
-def cursors(angler, session_factory, clock):
+def cursors(authenticated_client, session_factory, clock):
     """Restores a backup, and returns a cursor from before it and one from after it."""
-    retained_cursor = post_sync(angler, catches=[build_catch()])["cursor"]
+    retained_cursor = post_sync(authenticated_client, catches=[build_catch()])["cursor"]
     backup = dump_tables(session_factory)
     clock.advance(minutes=1)
-    lost_cursor = post_sync(angler, catches=[build_catch()])["cursor"]
+    lost_cursor = post_sync(authenticated_client, catches=[build_catch()])["cursor"]
     clock.advance(minutes=1)
     restore_tables(session_factory, backup)
     return {"retained": retained_cursor, "lost": lost_cursor}
 
 
-def test_lost_cursor_is_refused(angler, cursors):
-    response = angler.post("/sync", json={"cursor": cursors["lost"]})
+def test_lost_cursor_is_refused(authenticated_client, cursors):
+    response = authenticated_client.post("/sync", json={"cursor": cursors["lost"]})
 
     assert get_error(response) == (409, "cursor_unknown")
 
 
-def test_lost_cursor_is_refused_after_another_phone_has_pushed(angler, cursors):
-    post_sync(angler, catches=[build_catch()])
+def test_lost_cursor_is_refused_after_another_phone_has_pushed(authenticated_client, cursors):
+    post_sync(authenticated_client, catches=[build_catch()])
 
-    response = angler.post("/sync", json={"cursor": cursors["lost"]})
+    response = authenticated_client.post("/sync", json={"cursor": cursors["lost"]})
 
     assert get_error(response) == (409, "cursor_unknown")
 
 
-def test_retained_cursor_pulls_what_was_pushed_after_the_restore(angler, cursors):
+def test_retained_cursor_pulls_what_was_pushed_after_the_restore(authenticated_client, cursors):
     catch = build_catch()
-    post_sync(angler, catches=[catch])
+    post_sync(authenticated_client, catches=[catch])
 
-    assert post_sync(angler, cursors["retained"])["catches"] == [catch]
+    assert post_sync(authenticated_client, cursors["retained"])["catches"] == [catch]
