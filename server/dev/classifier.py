@@ -9,8 +9,8 @@ from creel.classifier.download import install_backbone
 from creel.classifier.errors import BackboneSourceError
 from creel.classifier.interface import Classification, Classifier, Match, Position
 from creel.classifier.loader import load_classifier
-from creel.classifier.photo import decode_photo
 from creel.classifier.settings import ModelSettings
+from creel.images.decoding import decode_photo
 from dev.environment import DATASET_DIRECTORY
 
 SAMPLE_MATCHES = (

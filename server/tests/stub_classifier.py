@@ -1,7 +1,7 @@
 from threading import Event
 
 from creel.classifier.interface import Classification, Match
-from creel.classifier.photo import decode_photo
+from creel.images.decoding import decode_photo
 
 PIKE = Classification([Match("esox-lucius", 0.82), Match("esox-masquinongy", 0.11)])
 NO_FISH = Classification([], "no_fish")

@@ -16,7 +16,7 @@ from rich.progress import track
 from creel.classifier.arrays import FloatArray
 from creel.classifier.enhancement import enhance_photo
 from creel.classifier.features import FishLocator, PhotoFeatures, extract_features
-from creel.classifier.photo import decode_photo
+from creel.images.decoding import decode_photo
 from training.distortions import Distortion, keep_image
 from training.manifest import Photo, encode_upload, open_photo
 

@@ -14,7 +14,7 @@ from PIL import Image, ImageOps
 from pydantic import BaseModel, Field, ValidationError
 
 from creel.classifier.interface import Position
-from creel.classifier.photo import convert_to_rgb, reduce_image
+from creel.images.decoding import convert_to_rgb, reduce_image
 
 UPLOAD_SIDE_PX = 1280
 UPLOAD_JPEG_QUALITY = 80

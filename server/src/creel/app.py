@@ -12,16 +12,14 @@ from creel.auth.apple.provider import create_apple_provider
 from creel.auth.apple.router import router as apple_router
 from creel.auth.router import router as auth_router
 from creel.body_limit import BodyLimitMiddleware
-from creel.entitlements.router import router as entitlements_router
 from creel.error_handlers import add_error_handlers
 from creel.errors import document_errors
 from creel.health.router import router as health_router
-from creel.identification.queue import InferenceQueue
 from creel.identification.router import router as identification_router
+from creel.images.jpeg import MAX_PHOTO_BYTES
 from creel.logbook.listener import ChangeListener
 from creel.logbook.router import router as logbook_router
 from creel.logbook.schemas import MAX_SYNC_BODY_BYTES
-from creel.media.jpeg import MAX_PHOTO_BYTES
 from creel.media.router import router as media_router
 from creel.request_log import RequestLogMiddleware
 from creel.services import Services
@@ -30,13 +28,13 @@ from creel.species.router import router as species_router
 from creel.tides.router import router as tides_router
 from creel.videos.router import router as videos_router
 from creel.weather.router import router as weather_router
+from creel.work_queue import WorkQueue
 
 ROUTERS = (
     health_router,
     auth_router,
     apple_router,
     account_router,
-    entitlements_router,
     identification_router,
     logbook_router,
     media_router,
@@ -74,8 +72,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.change_listener = change_listener
     app.state.apple_provider = create_apple_provider(settings)
-    app.state.inference_queue = InferenceQueue(
-        settings.inference_threads, settings.inference_queue_size
+    app.state.inference_queue = WorkQueue(
+        "inference", settings.inference_threads, settings.inference_queue_size
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path_prefix=MAX_BODY_BYTES_BY_PATH_PREFIX)

@@ -58,6 +58,14 @@ class DatabaseUnavailableError(ApiError):
     code = "database_unavailable"
 
 
+class ServerBusyError(ApiError):
+    status_code = 503
+    code = "server_busy"
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message, retry_after_seconds=5)
+
+
 COMMON_ERRORS: tuple[type[ApiError], ...] = (
     MalformedRequestError,
     BodyTooLargeError,

@@ -5,26 +5,27 @@ from creel.account.schemas import Account, AccountUpdate
 from creel.auth.dependencies import CallerDependency, TokenDependency
 from creel.auth.errors import UnauthorizedError
 from creel.dependencies import ServicesDependency, SettingsDependency
+from creel.entitlements.errors import ReceiptInUseError, ReceiptInvalidError, TrialUsedError
+from creel.entitlements.schemas import ReceiptRequest
+from creel.entitlements.service import record_purchase
 from creel.errors import document_errors
 
-router = APIRouter(
-    prefix="/account", tags=["account"], responses=document_errors(UnauthorizedError)
-)
+router = APIRouter(tags=["account"], responses=document_errors(UnauthorizedError))
 
 
-@router.get("")
+@router.get("/account")
 def get_account(caller: CallerDependency, services: ServicesDependency) -> Account:
     return service.get_account(services, caller.user)
 
 
-@router.patch("")
+@router.patch("/account")
 def update_account(
     body: AccountUpdate, caller: CallerDependency, services: ServicesDependency
 ) -> Account:
     return service.get_account(services, service.set_units(services, caller.user.id, body.units))
 
 
-@router.delete("", status_code=204)
+@router.delete("/account", status_code=204)
 def delete_account(
     token: TokenDependency, settings: SettingsDependency, services: ServicesDependency
 ) -> None:
@@ -34,3 +35,16 @@ def delete_account(
     repeated.
     """
     service.delete_account(settings, services, token)
+
+
+@router.post(
+    "/entitlement/receipt",
+    responses=document_errors(ReceiptInvalidError, ReceiptInUseError, TrialUsedError),
+)
+def submit_receipt(
+    body: ReceiptRequest, caller: CallerDependency, services: ServicesDependency
+) -> Account:
+    """Records a purchase, renewal, cancellation or restore. An outdated receipt changes nothing."""
+    purchase = services.receipt_verifier.verify_receipt(body.receipt)
+    record_purchase(services, caller.user.id, purchase)
+    return service.get_account(services, caller.user)

@@ -9,7 +9,7 @@ from PIL import Image, ImageOps
 
 from creel.classifier.arrays import FloatArray
 from creel.classifier.interface import QualityHint
-from creel.classifier.photo import reduce_image
+from creel.images.decoding import reduce_image
 
 # Blur is the sigma of a Gaussian, in pixels of the photo reduced to this longest side.
 ANALYSIS_SIDE_PX = 384

@@ -10,8 +10,8 @@ from creel.classifier.enhancement import enhance_photo
 from creel.classifier.features import FishLocator, PhotoFeatures, extract_features
 from creel.classifier.interface import Classification, Match, Position, QualityHint
 from creel.classifier.model import Model
-from creel.classifier.photo import decode_photo
 from creel.classifier.regions import SpeciesRanges
+from creel.images.decoding import decode_photo
 from creel.species.schemas import Species
 
 MIN_CONFIDENCE = 0.05

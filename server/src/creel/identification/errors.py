@@ -14,11 +14,3 @@ class IdentificationInProgressError(ApiError):
 class ModelUnavailableError(ApiError):
     status_code = 503
     code = "model_unavailable"
-
-
-class ServerBusyError(ApiError):
-    status_code = 503
-    code = "server_busy"
-
-    def __init__(self, message: str) -> None:
-        super().__init__(message, retry_after_seconds=5)

@@ -10,11 +10,10 @@ from sqlalchemy.orm import Session
 
 from creel.auth.service import lock_user
 from creel.classifier.interface import Classification
-from creel.errors import NotFoundError
+from creel.errors import NotFoundError, ServerBusyError
 from creel.identification.errors import (
     IdentificationInProgressError,
     QuotaExhaustedError,
-    ServerBusyError,
 )
 from creel.identification.models import IdentificationRequest
 from creel.identification.quota import count_requests, get_quota, get_quota_window

@@ -5,12 +5,18 @@ from fastapi import APIRouter, Form, Header, Path, Request, UploadFile
 
 from creel.auth.dependencies import CallerDependency
 from creel.auth.errors import UnauthorizedError
-from creel.classifier.errors import PHOTO_ERRORS
 from creel.classifier.interface import Position
 from creel.dependencies import ServicesDependency, SettingsDependency
-from creel.errors import InvalidRequestError, NotFoundError, RateLimitedError, document_errors
+from creel.errors import (
+    InvalidRequestError,
+    NotFoundError,
+    RateLimitedError,
+    ServerBusyError,
+    document_errors,
+)
 from creel.identification import errors, quota, reservations, service
 from creel.identification.schemas import IDEMPOTENCY_KEY_PATTERN, Identification, Quota
+from creel.images.errors import PHOTO_ERRORS
 from creel.schemas import Latitude, Longitude
 
 router = APIRouter(tags=["identification"], responses=document_errors(UnauthorizedError))
@@ -36,7 +42,7 @@ def get_quota(caller: CallerDependency, services: ServicesDependency) -> Quota:
         errors.QuotaExhaustedError,
         errors.IdentificationInProgressError,
         errors.ModelUnavailableError,
-        errors.ServerBusyError,
+        ServerBusyError,
         RateLimitedError,
         *PHOTO_ERRORS,
     ),

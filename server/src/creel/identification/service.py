@@ -7,14 +7,14 @@ from fastapi.concurrency import run_in_threadpool
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
 
 from creel.classifier.interface import Classification, Classifier, Position
-from creel.classifier.photo import decode_photo
 from creel.identification import reservations
 from creel.identification.errors import IdentificationInProgressError, ModelUnavailableError
-from creel.identification.queue import InferenceQueue
 from creel.identification.schemas import Identification
-from creel.media.jpeg import is_jpeg, strip_metadata
+from creel.images.decoding import decode_photo
+from creel.images.jpeg import is_jpeg, strip_metadata
 from creel.services import Services
 from creel.settings import Settings
+from creel.work_queue import WorkQueue
 
 DUPLICATE_TIMEOUT_SECONDS = 10
 
@@ -35,7 +35,7 @@ class Submission:
     reraise=True,
 )
 async def identify_photo(
-    settings: Settings, services: Services, queue: InferenceQueue, submission: Submission
+    settings: Settings, services: Services, queue: WorkQueue, submission: Submission
 ) -> Identification:
     classifier = services.classifier
     if classifier is None:

@@ -5,9 +5,9 @@ from fastapi.responses import FileResponse
 
 from creel.auth.dependencies import CallerDependency
 from creel.auth.errors import UnauthorizedError
-from creel.classifier.errors import PHOTO_ERRORS
 from creel.dependencies import ServicesDependency, SettingsDependency
 from creel.errors import NotFoundError, RangeNotSatisfiableError, document_errors
+from creel.images.errors import PHOTO_ERRORS
 from creel.media.errors import PhotoLimitReachedError
 from creel.media.responses import create_file_response
 from creel.media.schemas import PHOTO_KEY_PATTERN, VIDEO_NAME_PATTERN

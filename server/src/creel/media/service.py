@@ -8,10 +8,10 @@ from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from creel.auth.service import lock_user
-from creel.classifier.errors import InvalidPhotoError
-from creel.classifier.photo import decode_photo
+from creel.images.decoding import decode_photo
+from creel.images.errors import InvalidPhotoError
+from creel.images.jpeg import is_jpeg, strip_metadata
 from creel.media.errors import PhotoLimitReachedError
-from creel.media.jpeg import is_jpeg, strip_metadata
 from creel.media.models import Photo
 from creel.services import Services
 from creel.settings import Settings

@@ -1,4 +1,4 @@
-"""Decodes an uploaded photo into the RGB image that the pipeline works on."""
+"""Decodes an uploaded photo into an RGB image of bounded size."""
 
 import struct
 from io import BytesIO
@@ -6,7 +6,7 @@ from io import BytesIO
 from PIL import Image, ImageOps, UnidentifiedImageError
 from PIL.JpegImagePlugin import JpegImageFile
 
-from creel.classifier.errors import InvalidPhotoError, PhotoTooLargeError
+from creel.images.errors import InvalidPhotoError, PhotoTooLargeError
 
 FORMATS = ("JPEG", "PNG", "WEBP")
 # Half of the app's 1280 px, so libjpeg decodes an upload at this size directly.

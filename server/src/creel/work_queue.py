@@ -4,26 +4,27 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from typing import TypeVar
 
-from creel.identification.errors import ServerBusyError
+from creel.errors import ServerBusyError
 
 Result = TypeVar("Result")
 
 
-class InferenceQueue:
-    """Runs inference on its own threads, so that it delays no other route.
+class WorkQueue:
+    """Runs CPU-bound work on `thread_count` threads, which bounds its memory use.
 
     Only the event loop calls these methods, so the count needs no lock.
     """
 
-    def __init__(self, thread_count: int, max_size: int) -> None:
-        self.executor = ThreadPoolExecutor(thread_count, thread_name_prefix="inference")
+    def __init__(self, name: str, thread_count: int, max_size: int) -> None:
+        self.name = name
+        self.executor = ThreadPoolExecutor(thread_count, thread_name_prefix=name)
         self.max_size = max_size
         self.size = 0
 
     @contextmanager
     def acquire_slot(self) -> Iterator[None]:
         if self.size >= self.max_size:
-            raise ServerBusyError(f"{self.max_size} identifications are already in progress.")
+            raise ServerBusyError(f"The {self.name} queue is full ({self.max_size} requests).")
         self.size += 1
         try:
             yield

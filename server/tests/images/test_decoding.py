@@ -7,8 +7,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 from PIL import ExifTags, Image
 
-from creel.classifier.errors import PHOTO_ERRORS, InvalidPhotoError, PhotoTooLargeError
-from creel.classifier.photo import decode_photo
+from creel.images.decoding import decode_photo
+from creel.images.errors import PHOTO_ERRORS, InvalidPhotoError, PhotoTooLargeError
 
 GRADIENT = Image.linear_gradient("L").resize((96, 64)).convert("RGB")
 

@@ -5,7 +5,7 @@ from io import BytesIO
 
 from PIL import ExifTags, Image
 
-from creel.classifier.errors import InvalidPhotoError
+from creel.images.errors import InvalidPhotoError
 
 MAX_PHOTO_BYTES = 2 * 1024 * 1024
 # A progressive JPEG has about 30.
@@ -17,8 +17,8 @@ END_OF_IMAGE = b"\xff\xd9"
 MARKER_PATTERN = re.compile(rb"\xff[^\x00\x01\xd0-\xd8\xff]")
 # APP0 to APP15, and comments.
 METADATA_MARKER_PATTERN = re.compile(rb"\xff[\xe0-\xef\xfe]")
-# The application segments that say how to interpret the colours.
-COLOUR_SEGMENT_PREFIXES = (b"JFIF\0", b"ICC_PROFILE\0", b"Adobe")
+# The application segments that say how to interpret the colors.
+COLOR_SEGMENT_PREFIXES = (b"JFIF\0", b"ICC_PROFILE\0", b"Adobe")
 
 
 def is_jpeg(photo: bytes) -> bool:
@@ -26,7 +26,7 @@ def is_jpeg(photo: bytes) -> bool:
 
 
 def strip_metadata(photo: bytes) -> bytes:
-    """Keeps the image data, colour segments and orientation. `photo` must be a decodable JPEG."""
+    """Keeps the image data, color segments and orientation. `photo` must be a decodable JPEG."""
     parts: list[bytes] = []
     offset = len(START_OF_IMAGE)
     for _ in range(MAX_SEGMENT_COUNT):
@@ -43,7 +43,7 @@ def strip_metadata(photo: bytes) -> bytes:
         offset = marker.end() + int.from_bytes(photo[marker.end() : payload_start])
         payload = photo[payload_start:offset]
         is_metadata = METADATA_MARKER_PATTERN.match(marker[0])
-        if not is_metadata or payload.startswith(COLOUR_SEGMENT_PREFIXES):
+        if not is_metadata or payload.startswith(COLOR_SEGMENT_PREFIXES):
             parts.append(photo[marker.start() : offset])
     raise InvalidPhotoError(f"photo has more than {MAX_SEGMENT_COUNT} JPEG segments")
 

@@ -6,8 +6,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageOps
 
-from creel.classifier.errors import PHOTO_ERRORS, InvalidPhotoError
-from creel.media.jpeg import strip_metadata
+from creel.images.errors import PHOTO_ERRORS, InvalidPhotoError
+from creel.images.jpeg import strip_metadata
 from creel.media.service import sanitize_photo
 from dev.records import create_photo
 
