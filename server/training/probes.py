@@ -7,8 +7,10 @@ from functools import partial
 
 import numpy as np
 from numpy.typing import NDArray
+from sklearn.linear_model import LogisticRegression
+from sklearn.preprocessing import StandardScaler
 
-from creel.classifier.arrays import FloatArray, compute_sigmoid
+from creel.classifier.arrays import FloatArray
 from creel.classifier.backbone import Backbone
 from creel.classifier.features import LOOSE_CELL_COUNT, FishLocator, render_fish, render_scene
 from creel.classifier.segmentation import compute_fish_evidence, get_cell_features
@@ -20,26 +22,19 @@ BACKGROUND_EVIDENCE = 0.2
 FISH_EVIDENCE = 0.45
 # A fish that lies within this angle of the horizontal is nearly always photographed back up.
 MAX_LEVEL_ANGLE = math.radians(30)
-NEWTON_STEP_COUNT = 10
 SAMPLE_COUNTS = {"angler": 600, "world": 300}
 
 
 def fit_logistic_probe(
     features: FloatArray, labels: NDArray[np.bool_], penalty: float
 ) -> FloatArray:
-    """Logistic regression with an L2 `penalty` on the standardised features, for apply_probe."""
-    mean, deviation = features.mean(axis=0), features.std(axis=0) + 1e-3
-    inputs = np.column_stack([(features - mean) / deviation, np.ones(len(features), np.float32)])
-    penalties = np.append(np.full(features.shape[1], penalty), 1e-3)
-    coefficients = np.zeros(inputs.shape[1], np.float32)
-    for _ in range(NEWTON_STEP_COUNT):
-        probabilities = compute_sigmoid(inputs @ coefficients)
-        weighted_inputs = inputs * np.sqrt(probabilities * (1 - probabilities))[:, np.newaxis]
-        hessian = weighted_inputs.T @ weighted_inputs + np.diag(penalties)
-        gradient = inputs.T @ (probabilities - labels) + penalties * coefficients
-        coefficients -= np.linalg.solve(hessian, gradient)
-    slopes = coefficients[:-1] / deviation
-    return np.append(slopes, coefficients[-1] - slopes @ mean)
+    """Logistic regression with an L2 `penalty` on the standardized features, for apply_probe."""
+    scaler = StandardScaler().fit(features)
+    regression = LogisticRegression(C=1 / penalty, solver="newton-cholesky")
+    regression.fit(scaler.transform(features), labels)
+    slopes = regression.coef_[0] / scaler.scale_
+    intercept = regression.intercept_[0] - slopes @ scaler.mean_
+    return np.append(slopes, intercept).astype(np.float32)
 
 
 def fit_mask_probe(photos: Sequence[Photo], backbone: Backbone, mapper: PhotoMapper) -> FloatArray:
@@ -61,14 +56,14 @@ def fit_upright_probe(
 ) -> FloatArray:
     """Learns to tell the crop of a level fish from the same crop after a half turn."""
     pairs = mapper.map_photos(
-        partial(pool_both_turns, locator), photos, "Fitting the upright probe"
+        partial(pool_upright_and_inverted_features, locator), photos, "Fitting the upright probe"
     )
     features = np.array([vector for pair in pairs for vector in pair])
     is_upright = np.arange(len(features)) % 2 == 0
     return fit_logistic_probe(features, is_upright, penalty=100)
 
 
-def pool_both_turns(locator: FishLocator, photo: Photo) -> list[FloatArray]:
+def pool_upright_and_inverted_features(locator: FishLocator, photo: Photo) -> list[FloatArray]:
     """The upright and the belly-up features, or nothing when the fish is not level."""
     image = load_image(photo)
     _, crop = locator.locate_fish(image)
