@@ -29,6 +29,13 @@ REGION_EXCEPTIONS = {
     "Panulirus argus",
     "Sepia officinalis",
 }
+# The reference has no row for these species.
+UNREFERENCED_SPECIES = {
+    "Chelidonichthys cuculus",
+    "Osmerus eperlanus",
+}
+# The reference's spelling, keyed by the library's.
+REFERENCE_SPELLINGS = {"Arripis georgianus": "Arripis georgiana"}
 MIN_NAME_AGREEMENT = 0.99
 
 
@@ -45,6 +52,10 @@ def get_library_names():
     return {species.scientific_name for species in load_species()}
 
 
+def get_reference_name(species):
+    return REFERENCE_SPELLINGS.get(species.scientific_name, species.scientific_name)
+
+
 @pytest.fixture
 def reference_rows(dataset_directory):
     return read_csv(dataset_directory / "species-reference" / "species.csv")
@@ -53,7 +64,11 @@ def reference_rows(dataset_directory):
 @pytest.fixture
 def species_with_reference(reference_rows):
     rows_by_name = {row["scientific_name"]: row for row in reference_rows}
-    return [(species, rows_by_name[species.scientific_name]) for species in load_species()]
+    return [
+        (species, rows_by_name[get_reference_name(species)])
+        for species in load_species()
+        if species.scientific_name not in UNREFERENCED_SPECIES
+    ]
 
 
 def test_library_has_every_photographed_species(dataset_directory):
