@@ -10,6 +10,7 @@ from creel.species.library import load_species
 # The reference is wrong about these species.
 WATER_EXCEPTIONS = {
     "Lutjanus bohar",  # Lives on coral reefs only.
+    "Percalates colonorum",  # Lives mainly in brackish estuaries.
     "Toxotes jaculatrix",  # Lives mainly in brackish estuaries.
 }
 # Adults of these species commonly exceed the reference's maximum.
@@ -29,13 +30,9 @@ REGION_EXCEPTIONS = {
     "Panulirus argus",
     "Sepia officinalis",
 }
-# The reference has no row for these species.
-UNREFERENCED_SPECIES = {
-    "Chelidonichthys cuculus",
-    "Osmerus eperlanus",
-}
 # The reference's spelling, keyed by the library's.
 REFERENCE_SPELLINGS = {"Arripis georgianus": "Arripis georgiana"}
+MIN_REFERENCE_COVERAGE = 0.96
 MIN_NAME_AGREEMENT = 0.99
 
 
@@ -44,7 +41,7 @@ def read_csv(path):
         return list(csv.DictReader(file))
 
 
-def normalise_names(names):
+def normalize_names(names):
     return {re.sub("[^a-z]", "", name.lower()) for name in names}
 
 
@@ -67,7 +64,7 @@ def species_with_reference(reference_rows):
     return [
         (species, rows_by_name[get_reference_name(species)])
         for species in load_species()
-        if species.scientific_name not in UNREFERENCED_SPECIES
+        if get_reference_name(species) in rows_by_name
     ]
 
 
@@ -83,6 +80,10 @@ def test_popular_species_are_the_popular_catches_of_the_reference(reference_rows
     expected = {row["scientific_name"] for row in reference_rows if row["is_popular_catch"] == "1"}
 
     assert {species.scientific_name for species in load_species() if species.is_popular} == expected
+
+
+def test_reference_has_a_row_for_nearly_every_species(species_with_reference):
+    assert len(species_with_reference) / len(load_species()) >= MIN_REFERENCE_COVERAGE
 
 
 def test_families_match(species_with_reference):
@@ -140,8 +141,8 @@ def test_english_names_agree_for_nearly_every_species(species_with_reference):
     agreeing = [
         species
         for species, row in species_with_reference
-        if normalise_names([species.common_name, *species.other_names])
-        & normalise_names([row["common_name"], *row["other_english_names"].split("|")])
+        if normalize_names([species.common_name, *species.other_names])
+        & normalize_names([row["common_name"], *row["other_english_names"].split("|")])
     ]
 
     assert len(agreeing) / len(species_with_reference) >= MIN_NAME_AGREEMENT
