@@ -19,13 +19,13 @@ def hold_identification(client, classifier, key=None):
             classifier.may_finish.set()
 
 
-def use_all_but_one(client):
+def use_two_identifications(client):
     post_identify(client)
     post_identify(client)
 
 
 def test_ten_parallel_requests_with_one_left_yield_one_result(authenticated_client):
-    use_all_but_one(authenticated_client)
+    use_two_identifications(authenticated_client)
 
     with ThreadPoolExecutor(10) as pool:
         statuses = list(
@@ -43,7 +43,8 @@ def test_parallel_requests_with_one_key_share_one_result(authenticated_client):
             )
         )
 
-    assert (len(ids), get_used_count(authenticated_client)) == (1, 1)
+    assert len(ids) == 1
+    assert get_used_count(authenticated_client) == 1
 
 
 def test_running_request_is_not_counted_yet(authenticated_client, classifier):
@@ -51,7 +52,7 @@ def test_running_request_is_not_counted_yet(authenticated_client, classifier):
         assert get_used_count(authenticated_client) == 0
 
 
-def test_lookup_of_a_running_request_says_so(authenticated_client, classifier):
+def test_lookup_of_a_running_request_is_a_409(authenticated_client, classifier):
     with hold_identification(authenticated_client, classifier, "key-1"):
         response = authenticated_client.get("/identifications/key-1")
 
@@ -61,7 +62,7 @@ def test_lookup_of_a_running_request_says_so(authenticated_client, classifier):
 def test_abandoned_reservation_expires_and_cannot_count_later(
     authenticated_client, classifier, clock
 ):
-    use_all_but_one(authenticated_client)
+    use_two_identifications(authenticated_client)
 
     with (
         ThreadPoolExecutor() as pool,

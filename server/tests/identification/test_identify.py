@@ -1,7 +1,9 @@
+from dataclasses import replace
+
 import pytest
 from PIL import ExifTags, Image
 
-from creel.classifier.interface import Classification, Position
+from creel.classifier.interface import Classification, FamilyMatch, Position
 from creel.identification.jobs import purge_old_identifications
 from dev.records import create_photo
 from tests.api_calls import (
@@ -12,7 +14,9 @@ from tests.api_calls import (
     post_identify,
     submit_receipt,
 )
-from tests.stub_classifier import NO_FISH
+from tests.stub_classifier import NO_FISH, PIKE
+
+OTHER_PHOTO = create_photo(format="PNG")
 
 
 def test_identify_returns_ranked_matches(authenticated_client):
@@ -22,29 +26,47 @@ def test_identify_returns_ranked_matches(authenticated_client):
     ]
 
 
-def test_done_result_is_counted_in_its_own_quota(authenticated_client):
+def test_quota_of_a_done_result_includes_that_result(authenticated_client):
+    assert post_identify(authenticated_client).json()["quota"]["used"] == 1
+
+
+def test_likely_family_is_stored_with_the_result(authenticated_client, classifier):
+    classifier.result = replace(PIKE, likely_family=FamilyMatch("Esocidae", 0.93))
+    post_identify(authenticated_client, key="key-1")
+
+    result = authenticated_client.get("/identifications/key-1").json()
+
+    assert result["likelyFamily"] == {"family": "Esocidae", "confidence": 0.93}
+
+
+@pytest.mark.parametrize("reason", ["no_fish", "no_match"])
+def test_failed_result_has_its_reason(authenticated_client, classifier, reason):
+    classifier.result = Classification([], reason)
+
     result = post_identify(authenticated_client).json()
 
-    assert (result["status"], result["quota"]["used"]) == ("done", 1)
+    assert result.items() >= {"status": "failed", "failureReason": reason}.items()
 
 
 @pytest.mark.parametrize("reason", ["no_fish", "no_match"])
 def test_failed_result_is_not_counted(authenticated_client, classifier, reason):
     classifier.result = Classification([], reason)
 
-    result = post_identify(authenticated_client).json()
+    post_identify(authenticated_client)
 
-    assert (result["status"], result["failureReason"]) == ("failed", reason)
     assert get_used_count(authenticated_client) == 0
 
 
-def test_quality_hint_and_sample_flag_are_reported(authenticated_client, classifier):
+def test_quality_hint_is_returned(authenticated_client, classifier):
     classifier.result = Classification([], "no_match", "dark")
+
+    assert post_identify(authenticated_client).json()["qualityHint"] == "dark"
+
+
+def test_sample_classifier_sets_is_sample(authenticated_client, classifier):
     classifier.is_sample = True
 
-    result = post_identify(authenticated_client).json()
-
-    assert (result["qualityHint"], result["isSample"]) == ("dark", True)
+    assert post_identify(authenticated_client).json()["isSample"] is True
 
 
 def test_position_reaches_the_classifier(authenticated_client, classifier):
@@ -107,6 +129,27 @@ def test_retry_with_the_same_key_returns_one_result_counted_once(authenticated_c
 
     assert second == first
     assert classifier.call_count == 1
+
+
+def test_done_key_returns_its_result_for_another_photo(authenticated_client):
+    expected = post_identify(authenticated_client, key="key-1").json()
+
+    assert post_identify(authenticated_client, OTHER_PHOTO, key="key-1").json() == expected
+
+
+def test_failed_key_returns_its_result_for_the_same_photo(authenticated_client, classifier):
+    classifier.result = NO_FISH
+    expected = post_identify(authenticated_client, key="key-1").json()
+
+    assert post_identify(authenticated_client, key="key-1").json() == expected
+
+
+def test_failed_key_can_be_used_again_with_another_photo(authenticated_client, classifier):
+    classifier.result = NO_FISH
+    post_identify(authenticated_client, key="key-1")
+    classifier.result = PIKE
+
+    assert post_identify(authenticated_client, OTHER_PHOTO, key="key-1").json()["status"] == "done"
 
 
 def test_last_identification_is_replayed_at_zero_quota(authenticated_client):

@@ -20,12 +20,20 @@ class Match:
 
 
 @dataclass(frozen=True)
+class FamilyMatch:
+    family: str
+    confidence: float
+
+
+@dataclass(frozen=True)
 class Classification:
     """`matches` is sorted by confidence, and empty exactly when `failure_reason` is set."""
 
     matches: list[Match]
     failure_reason: FailureReason | None = None
     quality_hint: QualityHint | None = None
+    # Set when one family is likely although no single species is.
+    likely_family: FamilyMatch | None = None
 
 
 class Classifier(Protocol):

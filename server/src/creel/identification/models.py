@@ -25,8 +25,12 @@ class IdentificationRequest(UserOwned):
     is_premium: Mapped[bool]
     window_start: Mapped[datetime]
     matches: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    likely_family: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     failure_reason: Mapped[FailureReason | None]
     quality_hint: Mapped[QualityHint | None]
     is_sample: Mapped[bool] = mapped_column(default=False)
+    # The SHA-256 of the upload. Null in rows that predate the column.
+    photo_digest: Mapped[bytes | None]
+    # Committed before the file is written, so that no file exists without a row.
     photo_key: Mapped[str | None]
     created_at: Mapped[datetime]

@@ -1,7 +1,9 @@
-"""The life of a request row: reserved, then completed or released."""
+"""State changes of a request row: reserved, then completed or released."""
 
-from dataclasses import asdict
+import hashlib
+from dataclasses import asdict, dataclass
 from datetime import datetime, timedelta
+from functools import cached_property
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -9,7 +11,7 @@ from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session
 
 from creel.auth.service import lock_user
-from creel.classifier.interface import Classification
+from creel.classifier.interface import Classification, Position
 from creel.errors import NotFoundError, ServerBusyError
 from creel.identification.errors import (
     IdentificationInProgressError,
@@ -26,6 +28,22 @@ from creel.settings import Settings
 RESERVATION_LIFETIME = timedelta(seconds=90)
 
 
+@dataclass(frozen=True)
+class Submission:
+    user_id: UUID
+    idempotency_key: str
+    photo: bytes
+    position: Position | None
+
+    @cached_property
+    def photo_digest(self) -> bytes:
+        return hashlib.sha256(self.photo).digest()
+
+
+def get_photo_key(request_id: UUID) -> str:
+    return f"identifications/{request_id}.jpg"
+
+
 def is_abandoned(now: datetime) -> ColumnElement[bool]:
     return (IdentificationRequest.status == "pending") & (
         IdentificationRequest.created_at <= now - RESERVATION_LIFETIME
@@ -39,43 +57,66 @@ def build_identification(
     return Identification.model_validate({**vars(request), "quota": quota})
 
 
-def find_result(
+def find_request(
     session: Session, user_id: UUID, idempotency_key: str, now: datetime
-) -> Identification | None:
+) -> IdentificationRequest | None:
+    """The finished request with this key. Raises while that request is running."""
     request = session.scalar(
         select(IdentificationRequest)
         .filter_by(user_id=user_id, idempotency_key=idempotency_key)
         .where(~is_abandoned(now))
     )
-    if request is None:
-        return None
-    if request.status == "pending":
-        raise IdentificationInProgressError(
-            "The request with this Idempotency-Key is still running.", retry_after_seconds=2
-        )
-    return build_identification(session, request, now)
+    if request is not None and request.status == "pending":
+        raise IdentificationInProgressError
+    return request
 
 
 def get_result(services: Services, user_id: UUID, idempotency_key: str) -> Identification:
-    with services.session_factory.begin() as session:
-        result = find_result(session, user_id, idempotency_key, services.clock.now())
-    if result is None:
-        raise NotFoundError("No result is stored for this Idempotency-Key.")
-    return result
-
-
-def reserve_quota(
-    settings: Settings, services: Services, user_id: UUID, idempotency_key: str
-) -> Identification | UUID:
-    """Returns the result that is stored for `idempotency_key`, or the id of a new reservation."""
     now = services.clock.now()
     with services.session_factory.begin() as session:
+        request = find_request(session, user_id, idempotency_key, now)
+        if request is None:
+            raise NotFoundError("No result is stored for this Idempotency-Key.")
+        return build_identification(session, request, now)
+
+
+def is_replay(request: IdentificationRequest, submission: Submission) -> bool:
+    """A failed request was not counted, so its key may be used again with another photo."""
+    return request.status == "done" or request.photo_digest == submission.photo_digest
+
+
+def find_stored_result(services: Services, submission: Submission) -> Identification | None:
+    now = services.clock.now()
+    with services.session_factory.begin() as session:
+        request = find_request(session, submission.user_id, submission.idempotency_key, now)
+        if request is None or not is_replay(request, submission):
+            return None
+        return build_identification(session, request, now)
+
+
+def delete_requests(services: Services, session: Session, *conditions: ColumnElement[bool]) -> None:
+    """Deletes the matching rows and their photo files."""
+    for user_id, photo_key in session.execute(
+        delete(IdentificationRequest)
+        .where(*conditions)
+        .returning(IdentificationRequest.user_id, IdentificationRequest.photo_key)
+    ):
+        if photo_key is not None:
+            services.media_store.delete_file(user_id, photo_key)
+
+
+def reserve_quota(settings: Settings, services: Services, submission: Submission) -> UUID:
+    """Returns the id of a new `pending` row."""
+    user_id, now = submission.user_id, services.clock.now()
+    with services.session_factory.begin() as session:
         lock_user(session, user_id)
-        if result := find_result(session, user_id, idempotency_key, now):
-            return result
-        session.execute(
-            delete(IdentificationRequest).filter_by(user_id=user_id).where(is_abandoned(now))
-        )
+        if earlier_request := find_request(session, user_id, submission.idempotency_key, now):
+            if is_replay(earlier_request, submission):
+                # It finished after the caller's find_stored_result, which a retry repeats.
+                raise IdentificationInProgressError
+            session.delete(earlier_request)
+        is_own = IdentificationRequest.user_id == user_id
+        delete_requests(services, session, is_own, is_abandoned(now))
         window = get_quota_window(session, user_id, now)
         if count_requests(session, user_id, window, "done", "pending") >= window.limit:
             raise QuotaExhaustedError(f"All {window.limit} identifications are used or running.")
@@ -83,17 +124,20 @@ def reserve_quota(
         max_count = settings.identifications_per_account_per_hour
         rate_limit = RateLimit("identification attempts", max_count, timedelta(hours=1))
         consume_rate_limit(session, rate_limit, str(user_id), now)
+        request_id = uuid4()
         request = IdentificationRequest(
             user_id=user_id,
-            id=uuid4(),
-            idempotency_key=idempotency_key,
+            id=request_id,
+            idempotency_key=submission.idempotency_key,
+            photo_digest=submission.photo_digest,
+            photo_key=get_photo_key(request_id),
             status="pending",
             is_premium=window.is_premium,
             window_start=window.start,
             created_at=now,
         )
         session.add(request)
-        return request.id
+        return request_id
 
 
 def complete_reservation(
@@ -111,19 +155,24 @@ def complete_reservation(
             raise ServerBusyError("The reservation expired before the identification finished.")
         request.status = "failed" if classification.failure_reason else "done"
         request.matches = [asdict(match) for match in classification.matches]
+        family = classification.likely_family
+        request.likely_family = asdict(family) if family else None
         request.failure_reason = classification.failure_reason
         request.quality_hint = classification.quality_hint
         request.is_sample = is_sample
-        if staged_photo_path is not None:
-            request.photo_key = f"identifications/{request_id}.jpg"
-            services.media_store.publish_file(staged_photo_path, user_id, request.photo_key)
+        if staged_photo_path is None:
+            request.photo_key = None
+        else:
+            services.media_store.publish_file(staged_photo_path, user_id, get_photo_key(request_id))
         return build_identification(session, request, services.clock.now())
 
 
 def release_reservation(services: Services, user_id: UUID, request_id: UUID) -> None:
     with services.session_factory.begin() as session:
-        session.execute(
-            delete(IdentificationRequest).filter_by(
-                user_id=user_id, id=request_id, status="pending"
-            )
+        delete_requests(
+            services,
+            session,
+            IdentificationRequest.user_id == user_id,
+            IdentificationRequest.id == request_id,
+            IdentificationRequest.status == "pending",
         )

@@ -61,9 +61,10 @@ async def identify_photo(
 ) -> Identification:
     """Ranks the species in a photo. Only a `done` result counts.
 
-    A repeated `Idempotency-Key` returns the stored result, also when no quota is left.
+    A repeated `Idempotency-Key` returns the stored result, also when no quota is left. The key of
+    a `failed` result may be used again with another photo.
     """
-    submission = service.Submission(
+    submission = reservations.Submission(
         user_id=caller.user.id,
         idempotency_key=idempotency_key or str(uuid4()),
         photo=await photo.read(),

@@ -1,14 +1,13 @@
 from contextlib import nullcontext
-from dataclasses import dataclass
 from io import BytesIO
-from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
 
-from creel.classifier.interface import Classification, Classifier, Position
+from creel.classifier.interface import Classification, Classifier
 from creel.identification import reservations
 from creel.identification.errors import IdentificationInProgressError, ModelUnavailableError
+from creel.identification.reservations import Submission
 from creel.identification.schemas import Identification
 from creel.images.decoding import decode_photo
 from creel.images.jpeg import is_jpeg, strip_metadata
@@ -19,15 +18,7 @@ from creel.work_queue import WorkQueue
 DUPLICATE_TIMEOUT_SECONDS = 10
 
 
-@dataclass(frozen=True)
-class Submission:
-    user_id: UUID
-    idempotency_key: str
-    photo: bytes
-    position: Position | None
-
-
-# A retry that overtakes its first attempt waits for that attempt's result.
+# A retry that arrives while the first request is running waits for its result.
 @retry(
     retry=retry_if_exception_type(IdentificationInProgressError),
     wait=wait_fixed(0.25),
@@ -42,11 +33,11 @@ async def identify_photo(
         raise ModelUnavailableError("MODEL_DIRECTORY holds no backbone.")
     user_id = submission.user_id
     with queue.acquire_slot():
-        reservation = await run_in_threadpool(
-            reservations.reserve_quota, settings, services, user_id, submission.idempotency_key
+        if result := await run_in_threadpool(reservations.find_stored_result, services, submission):
+            return result
+        request_id = await run_in_threadpool(
+            reservations.reserve_quota, settings, services, submission
         )
-        if isinstance(reservation, Identification):
-            return reservation
         try:
             classification, photo = await queue.run(lambda: process_photo(classifier, submission))
             staging = services.media_store.stage_file(photo) if photo else nullcontext()
@@ -55,15 +46,13 @@ async def identify_photo(
                     reservations.complete_reservation,
                     services,
                     user_id,
-                    reservation,
+                    request_id,
                     classification,
                     classifier.is_sample,
                     staged_path,
                 )
         except Exception:
-            await run_in_threadpool(
-                reservations.release_reservation, services, user_id, reservation
-            )
+            await run_in_threadpool(reservations.release_reservation, services, user_id, request_id)
             raise
 
 
