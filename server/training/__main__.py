@@ -1,4 +1,4 @@
-"""`python -m training train` and `python -m training evaluate`, run in server/."""
+"""The commands of `python -m training`, which runs in server/."""
 
 import os
 import re
@@ -18,6 +18,7 @@ from creel.classifier.settings import ModelSettings
 from training.evaluate import Evaluator, Row, count_confusions
 from training.extraction import ArrayCache, PhotoMapper
 from training.manifest import Photo, TrainingDataError, compute_digest, read_manifest, sample_photos
+from training.photo_import.command import import_photos
 from training.probes import create_extractor
 from training.train import find_species, train_model
 
@@ -38,6 +39,7 @@ CacheDirectory = Annotated[Path, typer.Option(help="Holds features between runs.
 ThreadCount = Annotated[int, typer.Option(min=1)]
 
 commands = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+commands.command("import-photos")(import_photos)
 
 
 def load_backbone() -> Backbone:

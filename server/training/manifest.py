@@ -24,6 +24,11 @@ class TrainingDataError(Exception):
     """The manifest or one of its photos cannot be used; the message names the cause."""
 
 
+def create_slug(name: str) -> str:
+    ascii_name = unicodedata.normalize("NFKD", name).encode("ascii", "ignore").decode()
+    return "-".join(re.findall("[a-z]+", ascii_name.lower()))
+
+
 class Photo(BaseModel, frozen=True):
     """One row of a manifest. Only `path` is required; no `scientific_name` means no fish."""
 
@@ -40,8 +45,7 @@ class Photo(BaseModel, frozen=True):
     @property
     def species_id(self) -> str:
         """Empty for a photo without a fish."""
-        ascii_name = unicodedata.normalize("NFKD", self.scientific_name).encode("ascii", "ignore")
-        return "-".join(re.findall("[a-z]+", ascii_name.decode().lower()))
+        return create_slug(self.scientific_name)
 
     @property
     def position(self) -> Position | None:
@@ -86,7 +90,7 @@ def sample_subsets(photos: Sequence[Photo], counts_by_subset: dict[str, int]) ->
     return [
         photo
         for subset, count in counts_by_subset.items()
-        for photo in sample_photos((each for each in fish_photos if each.subset == subset), count)
+        for photo in sample_photos((fish for fish in fish_photos if fish.subset == subset), count)
     ]
 
 
