@@ -1,6 +1,6 @@
 import { expect, type Request, test } from '@playwright/test';
 
-import { MOON_PHASE_NAMES } from '@/domain/moon';
+import { MOON_PHASE_NAMES } from '@/domain/forecast/moon';
 
 import { getButton, getText, openApp } from './support/app';
 import { dragChart, getChart, getScoreButton, openTidesWeather } from './support/forecast';

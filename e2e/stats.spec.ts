@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getDistanceKm } from '../mobile/src/domain/geo';
+import { getDistanceKm } from '../mobile/src/domain/geo/geo';
 import { getButton, getText, openApp } from './support/app';
 import { chooseSpecies, openNewCatch, saveCatch } from './support/catchEditor';
 

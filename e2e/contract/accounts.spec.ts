@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import type { FakeSubscription } from '../../mobile/dev/accounts/fakeBilling';
-import { DAY_MS } from '../../mobile/src/domain/dateTime';
+import { DAY_MS } from '../../mobile/src/domain/time/dateTime';
 import {
   deleteAccount,
   fetchAccount,

@@ -5,9 +5,9 @@ import { expect } from '@playwright/test';
 import fc from 'fast-check';
 
 import { createCatch } from '../../mobile/src/database/catchWrites';
-import { getSyncSummary } from '../../mobile/src/database/sync/syncSummary';
 import { getPhotoPath } from '../../mobile/src/services/catchPhotos';
-import { downloadPhoto } from '../../mobile/src/services/sync/photoTransfer';
+import { downloadPhoto } from '../../mobile/src/sync/photoTransfer';
+import { getSyncSummary } from '../../mobile/src/sync/syncSummary';
 import { createCatchFields } from '../../mobile/tests/support/catchFields';
 import { createPhone } from '../../mobile/tests/support/syncPhone';
 import { runScenario, scenarios } from '../../mobile/tests/support/syncSimulation';

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { DAY_MS, HOUR_MS } from '@/domain/dateTime';
+import { DAY_MS, HOUR_MS } from '@/domain/time/dateTime';
 import { getResponseData } from '@/services/api/client';
 import { downloadForecast } from '@/services/forecast';
 

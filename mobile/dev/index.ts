@@ -2,6 +2,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { createDeviceServices } from '@/device/createDeviceServices';
 import type { Services } from '@/services/types';
 import { startApp } from '@/startApp';
 
@@ -25,7 +26,7 @@ if (Platform.OS === 'web') {
   void createPreviewServices(getApiUrl(window.location.hostname)).then(startDevApp);
 } else {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the native map must not load in a browser
-  const device: typeof import('@/services/device/createDeviceServices') = require('@/services/device/createDeviceServices');
+  const { NativeMap }: typeof import('@/device/map/NativeMap') = require('@/device/map/NativeMap');
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
-  startDevApp(device.createDeviceServices(getApiUrl(hostname)));
+  startDevApp(createDeviceServices(getApiUrl(hostname), NativeMap));
 }

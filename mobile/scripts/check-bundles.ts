@@ -46,8 +46,8 @@ function checkBundle(platform: string): void {
   const { sources, sourcesContent }: SourceMap = JSON.parse(
     readFileSync(path.join(directory, mapName), 'utf8'),
   );
-  if (!sources.some((source) => source.endsWith('mobile/src/App.tsx'))) {
-    throw new Error(`The ${platform} source map does not list mobile/src/App.tsx.`);
+  if (!sources.some((source) => source.endsWith('mobile/src/shell/App.tsx'))) {
+    throw new Error(`The ${platform} source map does not list mobile/src/shell/App.tsx.`);
   }
   const devSources = sources.filter((source) => source.includes('mobile/dev/'));
   if (devSources.length > 0)

@@ -5,14 +5,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Species } from '../src/domain/species';
-import { encodeSpeciesRow } from '../src/domain/speciesRow';
+import type { Species } from '../src/domain/species/species';
+import { encodeSpeciesRow } from '../src/domain/species/speciesRow';
 
 type SourceSpecies = Omit<Species, 'isRecognisable' | 'confusedIds'>;
 type ConfusedIdsBySpeciesId = Record<string, string[]>;
 
 const SERVER_PACKAGE_DIRECTORY = path.join(__dirname, '../../server/src/creel');
-const OUTPUT_PATH = path.join(__dirname, '../src/services/speciesRows.generated.ts');
+const OUTPUT_PATH = path.join(__dirname, '../src/domain/species/speciesRows.generated.ts');
 
 function readServerJson<Content>(relativePath: string): Content {
   const text = readFileSync(path.join(SERVER_PACKAGE_DIRECTORY, relativePath), 'utf8');

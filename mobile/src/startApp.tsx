@@ -3,8 +3,8 @@ import '../global.css';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { App } from './App';
 import type { Services } from './services/types';
+import { App } from './shell/App';
 
 export function startApp(services: Services): void {
   void preventAutoHideAsync();

@@ -5,7 +5,7 @@ import { Modal } from 'react-native';
 import { createCatch } from '@/database/catchWrites';
 import { getOwnerDatabase } from '@/database/database';
 import { countRecords } from '@/database/recordCounts';
-import { MINUTE_MS } from '@/domain/dateTime';
+import { MINUTE_MS } from '@/domain/time/dateTime';
 import { createAppleSignIn } from '@/services/accounts/appleSignIn';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getOwnerDatabase } from '@/database/database';
 import { createWaypoint, deleteWaypoint, listWaypoints } from '@/database/waypoints';
-import { DAY_MS, HOUR_MS } from '@/domain/dateTime';
+import { DAY_MS, HOUR_MS } from '@/domain/time/dateTime';
 
 import { createTestServices, TEST_NOW, type TestServices } from './support/createTestServices';
 import { pressButton, renderApp, restartApp } from './support/renderApp';

@@ -5,8 +5,8 @@ import { countCatches, getLatestCatch } from '@/database/catchQueries';
 import { createCatch } from '@/database/catchWrites';
 import { getOwnerDatabase } from '@/database/database';
 import { getSnapshot } from '@/database/snapshots';
-import type { CatchFields } from '@/domain/catch';
-import { HOUR_MS } from '@/domain/dateTime';
+import type { CatchFields } from '@/domain/catch/catch';
+import { HOUR_MS } from '@/domain/time/dateTime';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { createCatchFields } from './support/catchFields';

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createCatch } from '@/database/catchWrites';
 import { getOwnerDatabase } from '@/database/database';
 import { createWaypoint, listWaypoints } from '@/database/waypoints';
-import { getDestination } from '@/domain/geo';
+import { getDestination } from '@/domain/geo/geo';
 import { WORLD_CAMERA } from '@/domain/map/centering';
 
 import { createCatchFields } from './support/catchFields';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { DAY_MS } from '@/domain/dateTime';
+import { DAY_MS } from '@/domain/time/dateTime';
 import { cachedAccount } from '@/services/accounts/accountStorage';
 import { createAccountServices } from '@/services/accounts/createAccountServices';
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCatch } from '@/database/catchWrites';
 import { getOwnerDatabase } from '@/database/database';
-import { listSpecies } from '@/services/speciesLibrary';
+import { listSpecies } from '@/domain/species/speciesLibrary';
 
 import { createCatchFields } from './support/catchFields';
 import { createTestServices } from './support/createTestServices';

@@ -2,12 +2,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card, SectionTitle } from '@/components/Card';
-import { Chip } from '@/components/Chip';
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/Toast';
-import { useServices } from '@/services/ServicesContext';
+import { useServices } from '@/hooks/useServices';
+import { showToast } from '@/services/toast';
 import { saveSession, useOwnerId, useSession } from '@/stores/sessionStore';
 
 import type { TestLoginKind } from '../fakeApi/accounts';

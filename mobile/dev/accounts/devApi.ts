@@ -1,6 +1,6 @@
 /** Routes of the dev server, which are not in the OpenAPI file. */
+import { AppError } from '@/domain/errors';
 import type { Account, Login } from '@/services/accounts/types';
-import { AppError } from '@/services/errors';
 import type { Transport } from '@/services/types';
 
 import type { TestLoginKind } from '../fakeApi/accounts';

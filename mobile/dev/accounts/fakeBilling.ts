@@ -1,8 +1,8 @@
-import { DAY_MS } from '@/domain/dateTime';
-import type { PlanId, PlanOffer } from '@/domain/plans';
+import type { PlanId, PlanOffer } from '@/domain/account/plans';
+import type { Clock } from '@/domain/sources';
+import { DAY_MS } from '@/domain/time/dateTime';
 import { defineAccountValue } from '@/services/accounts/accountStorage';
 import type { Billing, Receipt } from '@/services/accounts/types';
-import type { Clock } from '@/services/types';
 
 /** As JSON, this is the receipt that the dev server's verifier accepts. */
 export interface FakeSubscription {

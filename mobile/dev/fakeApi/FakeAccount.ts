@@ -1,8 +1,8 @@
-import type { Entitlement } from '@/domain/plans';
-import { FREE_QUOTA_LIMIT, PREMIUM_QUOTA_LIMIT, type Quota } from '@/domain/quota';
-import type { UnitSystem } from '@/domain/units';
+import type { Entitlement } from '@/domain/account/plans';
+import { FREE_QUOTA_LIMIT, PREMIUM_QUOTA_LIMIT, type Quota } from '@/domain/identification/quota';
+import type { Clock } from '@/domain/sources';
+import type { UnitSystem } from '@/domain/units/units';
 import type { Account } from '@/services/accounts/types';
-import type { Clock } from '@/services/types';
 
 import type { FakeSubscription } from '../accounts/fakeBilling';
 import { FakeApiError } from './types';

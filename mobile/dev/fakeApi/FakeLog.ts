@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/domain/dateTime';
+import { MINUTE_MS } from '@/domain/time/dateTime';
 import type { Schemas } from '@/services/api/client';
 
 import { FakeApiError } from './types';

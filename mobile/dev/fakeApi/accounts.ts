@@ -1,7 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/dateTime';
-import { normalizeEmail } from '@/domain/signIn';
+import { normalizeEmail } from '@/domain/account/signIn';
+import type { Clock } from '@/domain/sources';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/dateTime';
 import type { Login } from '@/services/accounts/types';
-import type { Clock } from '@/services/types';
 
 import { FakeAccount } from './FakeAccount';
 import { FakeApiError, type FakeRequest, type FakeRoutes } from './types';

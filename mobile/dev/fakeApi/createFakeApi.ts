@@ -1,4 +1,5 @@
-import type { Clock, Transport } from '@/services/types';
+import type { Clock } from '@/domain/sources';
+import type { Transport } from '@/services/types';
 
 import { createFakeAccounts } from './accounts';
 import { createFakeIdentification } from './identification';

@@ -1,5 +1,5 @@
+import type { Clock } from '@/domain/sources';
 import type { paths } from '@/services/api/schema.generated';
-import type { Clock } from '@/services/types';
 
 import type { FakeAccounts } from './accounts';
 

@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS } from '@/domain/dateTime';
-import { type Coordinates, getDistanceKm } from '@/domain/geo';
+import { type Coordinates, getDistanceKm } from '@/domain/geo/geo';
+import { DAY_MS, HOUR_MS } from '@/domain/time/dateTime';
 import type { Schemas } from '@/services/api/client';
 
 import { FakeApiError, type FakeContext, type FakeRoutes } from './types';

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { PickerSheet } from '@/components/PickerSheet';
+import { PickerSheet } from '@/components/dialogs/PickerSheet';
 import { fonts } from '@/constants/theme';
-import { type DateTimePickerProps, PICKER_TITLES } from '@/services/dateTimePicker';
+import { PICKER_TITLES } from '@/device/dateTimePicker';
+import type { DateTimePickerProps } from '@/services/types';
 
 export function PreviewDateTimePicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps) {
   const [date, time] = value.toISOString().slice(0, 'YYYY-MM-DDTHH:mm'.length).split('T');

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 
-import { showToast } from '@/components/Toast';
-import { createPortableServices } from '@/services/device/createPortableServices';
+import { createDeviceServices } from '@/device/createDeviceServices';
+import { showToast } from '@/services/toast';
 import type { Services } from '@/services/types';
 
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
@@ -12,7 +12,7 @@ import { previewShareSheet } from './previewShareSheet';
 
 /** The device adapters, with a browser version of each one that works only on a phone. */
 export async function createPreviewServices(apiUrl: string): Promise<Services> {
-  const services = createPortableServices(apiUrl);
+  const services = createDeviceServices(apiUrl, PreviewMap);
   return {
     ...services,
     files: await createPreviewFileStore(),
@@ -29,6 +29,5 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
     },
     DateTimePicker: PreviewDateTimePicker,
     shareSheet: previewShareSheet,
-    Map: PreviewMap,
   };
 }

@@ -1,6 +1,6 @@
 import { captureRef } from 'react-native-view-shot';
 
-import type { ShareSheet } from '@/services/shareSheet';
+import type { ShareSheet } from '@/services/types';
 
 /** Downloads the picture. */
 export const previewShareSheet: ShareSheet = {

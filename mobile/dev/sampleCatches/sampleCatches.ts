@@ -1,7 +1,7 @@
-import type { CatchFields } from '@/domain/catch';
-import { getStartOfDay, MINUTE_MS } from '@/domain/dateTime';
-import type { SnapshotWeather } from '@/domain/snapshot';
-import type { WaypointFields } from '@/domain/waypoint';
+import type { CatchFields } from '@/domain/catch/catch';
+import type { SnapshotWeather } from '@/domain/catch/snapshot';
+import type { WaypointFields } from '@/domain/map/waypoint';
+import { getStartOfDay, MINUTE_MS } from '@/domain/time/dateTime';
 
 const TIME_ZONE = 'America/New_York';
 const HARBOR = { lat: 32.7712, lon: -79.8946 };

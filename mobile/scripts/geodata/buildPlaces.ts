@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import { strToU8, zipSync } from 'fflate';
 
-import { PLACE_COORDINATE_SCALE, type PlaceArea } from '../../src/domain/places';
-import { createSearchLine, normalizePlaceName } from '../../src/domain/placeSearch';
+import { PLACE_COORDINATE_SCALE, type PlaceArea } from '../../src/domain/geo/places';
+import { createSearchLine, normalizePlaceName } from '../../src/domain/geo/placeSearch';
 
 interface City {
   name: string;

@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
-import { getTypicalIllumination, isWaxing, type MoonPhase } from '@/domain/moon';
+import { getTypicalIllumination, isWaxing, type MoonPhase } from '@/domain/forecast/moon';
 
 const RADIUS = 11;
 

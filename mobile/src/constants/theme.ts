@@ -78,7 +78,7 @@ export type TintName = keyof typeof tints;
 
 export const fonts = {
   regular: 'Poppins_400Regular',
-  slanted: 'Poppins_400Regular_Italic',
+  italic: 'Poppins_400Regular_Italic',
   label: 'Poppins_500Medium',
   heading: 'Poppins_600SemiBold',
   display: 'Poppins_700Bold',

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import type { PressureTrend } from '@/domain/snapshot';
-import type { CatchFacts } from '@/domain/statistics';
+import type { PressureTrend } from '@/domain/catch/snapshot';
+import type { CatchStatisticsRow } from '@/domain/statistics/statistics';
 
 import type { Database } from './database';
 import { catches, snapshots } from './schema';
@@ -16,7 +16,7 @@ type FactValues = [
 ];
 
 /** Newest first. The rows leave SQLite as one JSON text, not as one call for each value. */
-export async function listCatchFacts(database: Database): Promise<CatchFacts[]> {
+export async function listCatchFacts(database: Database): Promise<CatchStatisticsRow[]> {
   const { id, speciesId, speciesText, bait, caughtAt, timeZone } = catches;
   const [[json]] = await database.read((queries) =>
     queries.values<[string]>(sql`

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
+import { type CatchFields, UNIDENTIFIED_SPECIES_TEXT } from '@/domain/catch/catch';
+import { findPersonalBests } from '@/domain/statistics/personalBests';
+
 import { createCatchFields } from '../../tests/support/catchFields';
 import { createMemoryWriteContext } from '../../tests/support/memoryDatabase';
-import { type CatchFields, UNIDENTIFIED_SPECIES_TEXT } from '../domain/catch';
-import { findPersonalBests } from '../domain/personalBests';
 import { getLargestCatch, listPersonalBests, listRecentBaits } from './catchQueries';
 import { createCatch } from './catchWrites';
 import { getLogPage, LOG_PAGE_SIZE } from './logPages';

@@ -1,7 +1,7 @@
 import { desc, eq, inArray, isNotNull, max, sql } from 'drizzle-orm';
 
-import { type Catch, type CatchPin, getTextKey } from '@/domain/catch';
-import { findLargestPerSpecies, findPersonalBests } from '@/domain/personalBests';
+import { type Catch, type CatchPin, getTextKey } from '@/domain/catch/catch';
+import { findLargestPerSpecies, findPersonalBests } from '@/domain/statistics/personalBests';
 
 import type { Database } from './database';
 import { catches } from './schema';

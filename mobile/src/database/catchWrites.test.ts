@@ -1,6 +1,7 @@
+import { PENDING_WEATHER } from '@/domain/catch/snapshot';
+
 import { createCatchFields } from '../../tests/support/catchFields';
 import { createMemoryWriteContext } from '../../tests/support/memoryDatabase';
-import { PENDING_WEATHER } from '../domain/snapshot';
 import { getCatch } from './catchQueries';
 import { createCatch, deleteCatch, updateCatch } from './catchWrites';
 import { catches, tombstones } from './schema';

@@ -1,13 +1,13 @@
 import { and, between, eq, isNotNull, ne } from 'drizzle-orm';
 
-import type { Catch, CatchFields } from '@/domain/catch';
-import { getDistanceKm } from '@/domain/geo';
-import { chooseApproximatePoint, SHARED_POINT_RADIUS_KM } from '@/domain/privacy';
-import { isSameSubject } from '@/domain/snapshot';
+import type { Catch, CatchFields } from '@/domain/catch/catch';
+import { chooseApproximatePoint, SHARED_POINT_RADIUS_KM } from '@/domain/catch/privacy';
+import { isSameSubject } from '@/domain/catch/snapshot';
+import { AppError } from '@/domain/errors';
+import { getDistanceKm } from '@/domain/geo/geo';
+import type { RandomSource } from '@/domain/sources';
 import { getNextUpdatedAt, getSyncStatusAfterEdit } from '@/domain/syncStatus';
-import { findTimeZone } from '@/domain/timeZones';
-import { AppError } from '@/services/errors';
-import type { RandomSource } from '@/services/types';
+import { findTimeZone } from '@/domain/time/timeZones';
 
 import type { Queries } from './database';
 import { catches } from './schema';

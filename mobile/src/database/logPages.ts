@@ -1,10 +1,10 @@
 import { and, between, or, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { type Catch, getTextKey } from '@/domain/catch';
-import { getMonthIndex } from '@/domain/catchTime';
-import { DAY_MS } from '@/domain/dateTime';
-import { getSpecies } from '@/services/speciesLibrary';
+import { type Catch, getTextKey } from '@/domain/catch/catch';
+import { getMonthIndex } from '@/domain/catch/catchTime';
+import { getSpecies } from '@/domain/species/speciesLibrary';
+import { DAY_MS } from '@/domain/time/dateTime';
 
 import { NEWEST_FIRST } from './catchQueries';
 import type { Database, Queries } from './database';

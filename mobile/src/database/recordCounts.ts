@@ -1,6 +1,7 @@
+import { getSyncSummary } from '@/sync/syncSummary';
+
 import type { Database } from './database';
 import { catches, waypoints } from './schema';
-import { getSyncSummary } from './sync/syncSummary';
 
 export interface RecordCounts {
   catchCount: number;

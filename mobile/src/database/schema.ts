@@ -1,8 +1,8 @@
 /** The tables as `migrations.ts` creates them. Instants are epoch milliseconds. */
 import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Privacy } from '@/domain/catch';
-import type { PressureTrend, SnapshotStatus, TideState } from '@/domain/snapshot';
+import type { Privacy } from '@/domain/catch/catch';
+import type { PressureTrend, SnapshotStatus, TideState } from '@/domain/catch/snapshot';
 import type { SyncState } from '@/domain/syncStatus';
 
 const positionColumns = { lat: real('lat').notNull(), lon: real('lon').notNull() };

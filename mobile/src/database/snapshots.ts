@@ -1,12 +1,12 @@
 import { and, desc, eq } from 'drizzle-orm';
 
-import type { Catch } from '@/domain/catch';
+import type { Catch } from '@/domain/catch/catch';
 import {
   PENDING_WEATHER,
   type Snapshot,
-  type SnapshotSubject,
+  type SnapshotKey,
   type SnapshotWeather,
-} from '@/domain/snapshot';
+} from '@/domain/catch/snapshot';
 
 import type { Database, Queries } from './database';
 import { snapshots } from './schema';
@@ -53,7 +53,7 @@ export async function resetSnapshot(
 /** Discards `weather` if the catch's time or position has changed since `requested` was read. */
 export async function fillSnapshot(
   database: Database,
-  requested: SnapshotSubject & Pick<Snapshot, 'catchId'>,
+  requested: SnapshotKey & Pick<Snapshot, 'catchId'>,
   weather: SnapshotWeather,
 ): Promise<void> {
   await database.write((transaction) =>

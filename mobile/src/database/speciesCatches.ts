@@ -1,6 +1,6 @@
 import { and, eq, gt, max } from 'drizzle-orm';
 
-import type { Catch } from '@/domain/catch';
+import type { Catch } from '@/domain/catch/catch';
 
 import { countCatches, listCatchesBySpecies } from './catchQueries';
 import type { Database } from './database';

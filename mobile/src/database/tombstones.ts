@@ -1,6 +1,7 @@
+import type { Tombstone } from '@/sync/changes';
+
 import type { Queries } from './database';
 import { tombstones } from './schema';
-import type { Tombstone } from './sync/changes';
 
 /** Written for unsent rows too: the server may hold a row whose acknowledgement was lost. */
 export async function saveTombstone(transaction: Queries, deletion: Tombstone): Promise<void> {

@@ -1,8 +1,8 @@
 import { desc, eq } from 'drizzle-orm';
 
+import { AppError } from '@/domain/errors';
+import type { Waypoint, WaypointFields } from '@/domain/map/waypoint';
 import { getNextUpdatedAt, getSyncStatusAfterEdit } from '@/domain/syncStatus';
-import type { Waypoint, WaypointFields } from '@/domain/waypoint';
-import { AppError } from '@/services/errors';
 
 import type { Database } from './database';
 import { waypoints } from './schema';

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
 import { type ApiClient, createApiClient } from '@/services/api/client';
-import { useServices } from '@/services/ServicesContext';
 import { markSessionExpired, useSession } from '@/stores/sessionStore';
+
+import { useServices } from './useServices';
 
 /** The API client, with the session's token when there is one. */
 export function useApi(): ApiClient {

@@ -1,8 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { MINUTE_MS } from '@/domain/dateTime';
-import { useServices } from '@/services/ServicesContext';
+import { MINUTE_MS } from '@/domain/time/dateTime';
+
+import { useServices } from './useServices';
 
 /** The current epoch milliseconds, refreshed each minute and on return to the foreground. */
 export function useNow(): number {

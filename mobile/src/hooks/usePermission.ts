@@ -1,7 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useServices } from '@/services/ServicesContext';
 import type { PermissionStatus } from '@/services/types';
+
+import { useServices } from './useServices';
 
 interface PermissionState {
   /** Undefined until the phone has answered. Re-read on return from the phone's settings. */

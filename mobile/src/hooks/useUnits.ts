@@ -1,6 +1,7 @@
-import type { UnitSystem } from '@/domain/units';
-import { useServices } from '@/services/ServicesContext';
+import type { UnitSystem } from '@/domain/units/units';
 import { useSettingsStore } from '@/stores/settingsStore';
+
+import { useServices } from './useServices';
 
 export function useUnits(): UnitSystem {
   const { locale } = useServices();

@@ -1,14 +1,11 @@
+/** The name and parameters of every screen. Each feature registers its screens in `routes.tsx`. */
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AccountRoutes } from '@/screens/account/routes';
-import type { ForecastRoutes } from '@/screens/forecast/routes';
-import type { IdentifyRoutes } from '@/screens/identify/routes';
-import type { LogRoutes } from '@/screens/log/routes';
-import type { MapRoutes } from '@/screens/map/routes';
-import type { SpeciesRoutes } from '@/screens/species/routes';
-import type { StatsRoutes } from '@/screens/stats/routes';
-import type { VideoRoutes } from '@/screens/videos/routes';
+import type { Coordinates } from '@/domain/geo/geo';
+import type { Photo } from '@/domain/photo/photo';
+import type { IdentificationAttempt } from '@/services/identification';
+import type { Video } from '@/services/videos';
 
 export type TabRoutes = {
   Forecast: undefined;
@@ -17,6 +14,66 @@ export type TabRoutes = {
   Map: { catchId?: string; waypointId?: string } | undefined;
   Videos: undefined;
 };
+
+type AccountRoutes = {
+  Onboarding: undefined;
+  SignIn: undefined;
+  Profile: undefined;
+  Paywall: undefined;
+  Document: { name: 'terms' | 'privacy' | 'credits' };
+};
+
+/** `time` is an instant in the day and hour to open on; now when omitted. */
+type DayParams = { time: number } | undefined;
+
+type ForecastRoutes = {
+  TidesWeather: DayParams;
+  BiteFactors: DayParams;
+  ForecastLocation: undefined;
+};
+
+type IdentifyRoutes = {
+  /** With `catchId`, the chosen match updates that catch instead of creating one. */
+  IdentifyCrop: { photo: Photo; catchId?: string };
+  IdentifyResult: { attempt: IdentificationAttempt };
+};
+
+export interface CatchEditorParams {
+  /** Edits this catch; omitted for a new one. A species given with it replaces the catch's. */
+  catchId?: string;
+  speciesId?: string;
+  speciesText?: string;
+  /** Ignored with `catchId`, because that catch already has the photo. */
+  photo?: Photo;
+  /** "Log now, identify later": the catch starts as an unidentified fish. */
+  isUnidentified?: boolean;
+}
+
+type LogRoutes = {
+  CatchEditor: CatchEditorParams | undefined;
+  CatchDetail: { catchId: string };
+};
+
+type MapRoutes = {
+  /** Edits `waypointId`, or adds a waypoint, at `position` if there is one. */
+  WaypointEditor: { waypointId?: string; position?: Coordinates | null };
+  MapCredits: undefined;
+};
+
+type SpeciesRoutes = {
+  /** With `editorParams`, the page has a button that opens the catch editor with its species. */
+  SpeciesDetail: { speciesId: string; editorParams?: CatchEditorParams };
+  /** In `log` mode the chosen species opens the catch editor, with the other parameters. */
+  SpeciesSearch: { mode: 'browse' } | ({ mode: 'log' } & CatchEditorParams);
+};
+
+type StatsRoutes = {
+  Stats: undefined;
+  PersonalBests: undefined;
+  ShareCatch: { catchId: string };
+};
+
+type VideoRoutes = { VideoPlayer: { video: Video } };
 
 export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
   ForecastRoutes &

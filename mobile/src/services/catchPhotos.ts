@@ -1,4 +1,4 @@
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/photo/photo';
 
 import type { Services } from './types';
 

@@ -1,12 +1,13 @@
+import { resolveTypedSpecies } from '@/domain/catch/catchNames';
+import type { Photo } from '@/domain/photo/photo';
+
 import { createCatchFields } from '../../tests/support/catchFields';
 import { createTestServices } from '../../tests/support/createTestServices';
 import { countCatches, getCatch } from '../database/catchQueries';
 import { updateCatch } from '../database/catchWrites';
 import { getOwnerDatabase } from '../database/database';
-import { deleteOwnerData } from '../database/ownerData';
-import type { Photo } from '../domain/photo';
+import { deleteOwnerData } from './accounts/ownerData';
 import { deleteCatchAndPhoto, saveCatch } from './catches';
-import { resolveTypedSpecies } from './catchNames';
 import { createThumbnail, getPhotoPath } from './catchPhotos';
 
 const PHOTO: Photo = {

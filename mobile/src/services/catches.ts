@@ -1,8 +1,8 @@
 /** Writes that involve both a catch's row and its photo file. None of them uses the network. */
 import { createCatch, deleteCatch, updateCatch } from '@/database/catchWrites';
 import type { WriteContext } from '@/database/writeContext';
-import type { Catch, CatchFields } from '@/domain/catch';
-import { type CatchDraft, getChangedFields } from '@/domain/catchForm';
+import type { Catch, CatchFields } from '@/domain/catch/catch';
+import { type CatchDraft, getChangedFields } from '@/domain/catch/catchForm';
 
 import { deletePhoto, storePhoto } from './catchPhotos';
 import type { FileStore } from './types';

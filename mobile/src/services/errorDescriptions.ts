@@ -1,4 +1,4 @@
-import { AppError } from './errors';
+import { AppError } from '@/domain/errors';
 
 export interface ErrorDescription {
   /** In the user's words; says what to do next. */

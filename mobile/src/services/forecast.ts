@@ -1,6 +1,6 @@
-import { HOUR_MS } from '@/domain/dateTime';
-import type { ForecastData } from '@/domain/forecastData';
-import type { Coordinates } from '@/domain/geo';
+import type { ForecastData } from '@/domain/forecast/forecastData';
+import type { Coordinates } from '@/domain/geo/geo';
+import { HOUR_MS } from '@/domain/time/dateTime';
 
 import { type ApiClient, getResponseData } from './api/client';
 

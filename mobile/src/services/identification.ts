@@ -2,7 +2,7 @@
  * An attempt is one submitted photo with its idempotency key. It stays on the phone until its
  * result has been shown, so that a reply lost to a timeout or a restart is not paid for twice.
  */
-import { type CropRectangle, MAX_PHOTO_SIDE_PX, type Photo } from '@/domain/photo';
+import { type CropRectangle, MAX_PHOTO_SIDE_PX, type Photo } from '@/domain/photo/photo';
 
 import { defineAccountValue } from './accounts/accountStorage';
 import { type ApiClient, getResponseData, type Schemas } from './api/client';

@@ -1,8 +1,8 @@
-import { readExifCaptureTime, readExifPosition } from '@/domain/exif';
-import type { Coordinates } from '@/domain/geo';
-import { MAX_PHOTO_SIDE_PX, type Photo } from '@/domain/photo';
+import { AppError } from '@/domain/errors';
+import type { Coordinates } from '@/domain/geo/geo';
+import { readExifCaptureTime, readExifPosition } from '@/domain/photo/exif';
+import { MAX_PHOTO_SIDE_PX, type Photo } from '@/domain/photo/photo';
 
-import { AppError } from './errors';
 import type { Services } from './types';
 
 async function createDownscaledJpeg({ imageProcessor }: Services, uri: string) {

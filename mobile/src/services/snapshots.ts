@@ -1,14 +1,14 @@
-import { roundPosition } from '@/domain/forecastData';
-import { PENDING_WEATHER, type SnapshotSubject, type SnapshotWeather } from '@/domain/snapshot';
+import { PENDING_WEATHER, type SnapshotKey, type SnapshotWeather } from '@/domain/catch/snapshot';
+import { roundPosition } from '@/domain/forecast/forecastData';
+import type { Clock } from '@/domain/sources';
 
 import { type ApiClient, getResponseData } from './api/client';
-import type { Clock } from './types';
 
 /** The weather at the catch's own time and position, however late it is asked for. */
 export async function fetchSnapshotWeather(
   api: ApiClient,
   clock: Clock,
-  { caughtAt, lat, lon }: SnapshotSubject,
+  { caughtAt, lat, lon }: SnapshotKey,
 ): Promise<SnapshotWeather> {
   // The exact spot of a guest never leaves the phone.
   const query = { ...roundPosition({ lat, lon }), at: new Date(caughtAt).toISOString() };

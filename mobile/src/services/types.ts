@@ -1,16 +1,17 @@
 /** Everything outside the app's own code. An entry point passes these to `startApp`. */
 import type { ComponentType, Ref } from 'react';
+import type { View } from 'react-native';
 
 import type { OpenDatabase } from '@/database/driver';
-import type { ExifTags } from '@/domain/exif';
-import type { Coordinates } from '@/domain/geo';
-import type { CropRectangle, Size } from '@/domain/photo';
-import type { UnitSystem } from '@/domain/units';
+import type { Coordinates } from '@/domain/geo/geo';
+import type { ExifTags } from '@/domain/photo/exif';
+import type { CropRectangle, Size } from '@/domain/photo/photo';
+import type { Clock, RandomSource } from '@/domain/sources';
+import type { UnitSystem } from '@/domain/units/units';
+import type { SecureStore } from '@/stores/sessionStore';
 
 import type { AccountServices } from './accounts/types';
-import type { DateTimePickerComponent } from './dateTimePicker';
 import type { MapSurface } from './map/mapSurface';
-import type { ShareSheet } from './shareSheet';
 
 /** `denied` can be asked again; `blocked` can only be changed in the phone's settings. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
@@ -18,11 +19,6 @@ export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked'
 export interface Permission {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-}
-
-export interface Clock {
-  /** Epoch milliseconds. */
-  now(): number;
 }
 
 export interface Locale {
@@ -100,21 +96,23 @@ export interface AssetReader {
   readBytes(moduleId: number): Promise<Uint8Array>;
 }
 
-export interface SecureStore {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
-
 export interface Links {
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
 }
 
-export interface RandomSource {
-  createUuid(): string;
-  /** Cryptographically random, in [0, 1). */
-  getRandomFraction(): number;
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** Its UTC fields are the wall clock to show, so the phone's own zone plays no part. */
+  value: Date;
+  uses24HourClock: boolean;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+export interface ShareSheet {
+  /** Offers an image of `view` to other apps. The image is rendered anew, so it has no EXIF. */
+  shareView(view: View): Promise<void>;
 }
 
 export interface Transport {
@@ -138,7 +136,8 @@ export interface Services extends AccountServices {
   links: Links;
   random: RandomSource;
   openDatabase: OpenDatabase;
-  DateTimePicker: DateTimePickerComponent;
+  /** A modal picker that is open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   shareSheet: ShareSheet;
   Map: MapSurface;
 }

@@ -1,9 +1,13 @@
 import { create } from 'zustand';
 
-import type { SecureStore } from '@/services/types';
-
 export const SESSION_KEY = 'creel.session.v1';
 export const GUEST_OWNER_ID = 'guest';
+
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
 
 export interface Session {
   token: string;
@@ -40,6 +44,11 @@ export function markSessionExpired(token: string): void {
 
 export function useSession(): Session | null {
   return useSessionStore((state) => state.session);
+}
+
+/** False for a guest and for an expired session, neither of which can call account routes. */
+export function useIsSignedIn(): boolean {
+  return useSessionStore(({ session }) => session !== null && !session.isExpired);
 }
 
 /** Names the database file, photo directory and caches of the account or the guest. */

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { UnitSystem } from '@/domain/units';
+import type { UnitSystem } from '@/domain/units/units';
 
 export interface Settings {
   /** Null follows the phone's region. */

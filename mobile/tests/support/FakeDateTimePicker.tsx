@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
-import type { DateTimePickerProps } from '@/services/dateTimePicker';
+import type { DateTimePickerProps } from '@/services/types';
 
 /** Confirms the wall clock that a test enters, as in "2027-05-11T15:00". */
 export function FakeDateTimePicker({ onConfirm }: DateTimePickerProps) {

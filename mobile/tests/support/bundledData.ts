@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { loadPlaces, type Places } from '@/domain/geo/places';
 import { openTileArchive, type TileArchive } from '@/domain/map/tileArchive';
-import { loadPlaces, type Places } from '@/domain/places';
 
 export function readDataFile(fileName: string): Uint8Array {
   return new Uint8Array(readFileSync(path.join(__dirname, '../../assets/data', fileName)));

@@ -1,4 +1,4 @@
-import type { CatchFields } from '@/domain/catch';
+import type { CatchFields } from '@/domain/catch/catch';
 
 /** A red drum at Charleston Harbor on 11 May 2027 at 07:12 local time, unless overridden. */
 export function createCatchFields(overrides: Partial<CatchFields> = {}): CatchFields {

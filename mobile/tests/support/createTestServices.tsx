@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+
 import { useEffect, useImperativeHandle } from 'react';
 
-import { fitWithin } from '@/domain/photo';
+import { fitWithin } from '@/domain/photo/photo';
 import type { CameraPreviewProps, PermissionStatus, Services } from '@/services/types';
 
 import { createDevAccountServices } from '../../dev/accounts/createDevAccountServices';

@@ -1,5 +1,5 @@
-import { DAY_MS, HOUR_MS } from '@/domain/dateTime';
-import type { ForecastData, Weather } from '@/domain/forecastData';
+import type { ForecastData, Weather } from '@/domain/forecast/forecastData';
+import { DAY_MS, HOUR_MS } from '@/domain/time/dateTime';
 
 import { DEFAULT_CONDITIONS } from '../../dev/fakeApi/weather';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { App } from '@/App';
+import { App } from '@/shell/App';
 import { saveSession, useSessionStore } from '@/stores/sessionStore';
 import { type Settings, useSettingsStore } from '@/stores/settingsStore';
 

@@ -1,7 +1,8 @@
 import { catches, snapshots, waypoints } from '@/database/schema';
+import type { Clock } from '@/domain/sources';
 import { createApiClient } from '@/services/api/client';
-import { syncLogbook } from '@/services/sync/synchronize';
-import type { Clock, Transport } from '@/services/types';
+import type { Transport } from '@/services/types';
+import { syncLogbook } from '@/sync/synchronize';
 
 import { createMemoryWriteContext } from './memoryDatabase';
 import { createMemoryFileStore } from './memoryFileStore';

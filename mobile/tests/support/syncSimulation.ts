@@ -4,10 +4,11 @@ import fc from 'fast-check';
 import { createCatch, deleteCatch, updateCatch } from '@/database/catchWrites';
 import { fillSnapshot } from '@/database/snapshots';
 import { createWaypoint, deleteWaypoint, updateWaypoint } from '@/database/waypoints';
-import { DAY_MS, HOUR_MS } from '@/domain/dateTime';
-import { PENDING_WEATHER } from '@/domain/snapshot';
-import { syncLogbook } from '@/services/sync/synchronize';
-import type { Clock, Transport } from '@/services/types';
+import { PENDING_WEATHER } from '@/domain/catch/snapshot';
+import type { Clock } from '@/domain/sources';
+import { DAY_MS, HOUR_MS } from '@/domain/time/dateTime';
+import type { Transport } from '@/services/types';
+import { syncLogbook } from '@/sync/synchronize';
 
 import { createCatchFields } from './catchFields';
 import { createPhone } from './syncPhone';

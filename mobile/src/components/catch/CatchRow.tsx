@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import type { Catch } from '@/domain/catch';
-import { formatQuantity, formatWeight } from '@/domain/units';
-import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import type { Catch } from '@/domain/catch/catch';
+import { getCatchName } from '@/domain/catch/catchNames';
+import { formatQuantity, formatWeight } from '@/domain/units/units';
+import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { useUnits } from '@/hooks/useUnits';
-import { getCatchName } from '@/services/catchNames';
 
-import { Card } from '../Card';
+import { Card } from '../layout/Card';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { CatchThumbnail } from './CatchThumbnail';

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 
 import { colors } from '@/constants/theme';
-import type { Catch, CatchSpecies } from '@/domain/catch';
-import { useCatchPhoto } from '@/hooks/useCatchPhoto';
-import { getCatchSpecies } from '@/services/catchNames';
+import type { Catch, CatchSpecies } from '@/domain/catch/catch';
+import { getCatchSpecies } from '@/domain/catch/catchNames';
+import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
 
 import { FishTile } from '../fish/FishTile';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { type Privacy, PRIVACY_LEVELS } from '@/domain/catch';
+import { type Privacy, PRIVACY_LEVELS } from '@/domain/catch/catch';
 
-import { Chip } from '../Chip';
+import { Chip } from '../controls/Chip';
 import { Text } from '../Text';
 import { PRIVACY_OPTIONS } from './privacyOptions';
 

@@ -1,5 +1,6 @@
+import type { Privacy } from '@/domain/catch/catch';
+
 import type { IconName } from '../Icon';
-import type { Privacy } from '@/domain/catch';
 
 interface PrivacyOption {
   label: string;

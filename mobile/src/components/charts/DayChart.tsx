@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
-import { HOUR_MS } from '@/domain/dateTime';
-import type { TimeRange } from '@/domain/solunar';
+import type { TimeRange } from '@/domain/forecast/solunar';
+import { clamp } from '@/domain/numbers';
+import { HOUR_MS } from '@/domain/time/dateTime';
 
 import { ChartLabel, CursorLine, CursorPill } from './marks';
-import { clamp } from '@/domain/numbers';
 import { createScale, type Scale } from './series';
 import { useChartWidth } from './useChartWidth';
 

@@ -1,10 +1,10 @@
 import { Rect } from 'react-native-svg';
 
 import { type ColorName, colors } from '@/constants/theme';
-import type { TimeRange } from '@/domain/solunar';
+import type { TimeRange } from '@/domain/forecast/solunar';
+import { clamp } from '@/domain/numbers';
 
 import type { Plot } from './DayChart';
-import { clamp } from '@/domain/numbers';
 
 interface RangeBandProps {
   plot: Plot;

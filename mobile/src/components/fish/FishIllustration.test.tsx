@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { LinearGradient, Path } from 'react-native-svg';
 
-import { getSpecies, listSpecies } from '@/services/speciesLibrary';
+import { getSpecies, listSpecies } from '@/domain/species/speciesLibrary';
 
 import { buildDrawing } from './drawing';
 import { FishIllustration } from './FishIllustration';

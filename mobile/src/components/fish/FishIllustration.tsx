@@ -1,7 +1,8 @@
 import { memo, useId } from 'react';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import type { Illustration, Species } from '@/domain/species';
+import type { Illustration, Species } from '@/domain/species/species';
+
 import { buildDrawing, type Layer } from './drawing';
 
 const MIN_DETAILED_WIDTH = 110;

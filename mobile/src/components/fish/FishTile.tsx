@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 
 import { colors } from '@/constants/theme';
-import type { Species } from '@/domain/species';
+import type { Species } from '@/domain/species/species';
 
 import { FishIllustration } from './FishIllustration';
 

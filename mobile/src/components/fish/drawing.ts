@@ -1,4 +1,5 @@
-import type { Illustration, MarkingKind } from '@/domain/species';
+import type { Illustration, MarkingKind } from '@/domain/species/species';
+
 import type { FishShape } from './fishShape';
 import { createRange, formatPathNumber, interpolateNumber } from './geometry';
 import { BODY_MARKINGS, type BodyMarkingKind, buildDepthBand } from './markings';
@@ -26,7 +27,7 @@ export interface Drawing {
   aboveBody: Layer[];
 }
 
-const INK = '#0B1220';
+const OUTLINE_COLOR = '#0B1220';
 const IRIS_COLOUR = '#EBD590';
 const WHITE = '#FFFFFF';
 
@@ -46,8 +47,8 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
   const { back, flank, belly } = illustration.colours;
   // Fin membranes are translucent, so they look paler than their pigment.
   const fins = mixColours(illustration.colours.fins, WHITE, 0.1);
-  const lineColour = mixColours(back, INK, 0.45);
-  const finLineColour = mixColours(fins, INK, 0.42);
+  const lineColour = mixColours(back, OUTLINE_COLOR, 0.45);
+  const finLineColour = mixColours(fins, OUTLINE_COLOR, 0.42);
   const buildLine = (d: string, strokeWidth: number, strokeOpacity: number): Layer => ({
     d,
     stroke: lineColour,
@@ -57,7 +58,7 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
   const buildFin = (d: string, fill = fins): Layer => ({
     d,
     fill,
-    stroke: mixColours(fill, INK, 0.42),
+    stroke: mixColours(fill, OUTLINE_COLOR, 0.42),
     strokeWidth: 0.7,
   });
   const buildRays = (d: string): Layer => ({ ...buildLine(d, 0.55, 0.55), stroke: finLineColour });
@@ -95,7 +96,7 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
       isDetailed && buildRays(paths.pectoralRays),
       buildLine(paths.barbels, 1.2, 1),
       { ...buildLine(paths.irises, 0.7, 1), fill: IRIS_COLOUR },
-      { d: paths.pupils, fill: INK },
+      { d: paths.pupils, fill: OUTLINE_COLOR },
       isDetailed && { d: paths.eyeHighlights, fill: WHITE },
     ]),
   };

@@ -1,4 +1,5 @@
-import type { MarkingKind } from '@/domain/species';
+import type { MarkingKind } from '@/domain/species/species';
+
 import type { Body } from './body';
 import {
   createRange,

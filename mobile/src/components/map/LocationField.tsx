@@ -1,17 +1,21 @@
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-import type { Coordinates } from '@/domain/geo';
-import { type LocationInput, parseLocationInput, toLocationInput } from '@/domain/locationInput';
+import type { Coordinates } from '@/domain/geo/geo';
+import {
+  type LocationInput,
+  parseLocationInput,
+  toLocationInput,
+} from '@/domain/geo/locationInput';
 import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/services/ServicesContext';
+import { usePosition } from '@/hooks/usePosition';
+import { useServices } from '@/hooks/useServices';
 
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { TextField } from '../TextField';
+import { Button } from '../controls/Button';
+import { TextField } from '../controls/TextField';
+import { Notice } from '../feedback/Notice';
 import { LocationPicker } from './LocationPicker';
 import type { PinKind } from './markers';
-import { usePositionRequest } from './usePositionRequest';
 
 const MANUAL_ENTRY_HINT = 'Tap the map or enter coordinates.';
 
@@ -37,7 +41,7 @@ export function LocationField({
 }: LocationFieldProps) {
   const { location, links } = useServices();
   const permission = usePermission('location');
-  const { status, requestPosition, cancelRequest } = usePositionRequest();
+  const { requestStatus: status, requestPosition, cancelRequest } = usePosition();
 
   const requestInitialFix = useEffectEvent(() => {
     if (!onInitialFix || value.text !== '') return;

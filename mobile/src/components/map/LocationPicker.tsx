@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-import { type Coordinates, getDistanceKm } from '@/domain/geo';
+import { type Coordinates, getDistanceKm } from '@/domain/geo/geo';
 import { getSpotCamera, getStartCamera, MIN_PRECISE_ZOOM, SPOT_ZOOM } from '@/domain/map/centering';
 import { SAME_POSITION_KM } from '@/domain/map/clustering';
 import { isInViewport } from '@/domain/map/viewport';

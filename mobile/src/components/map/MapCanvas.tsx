@@ -2,21 +2,21 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
-import type { Coordinates } from '@/domain/geo';
+import type { Coordinates } from '@/domain/geo/geo';
 import { getTileZoom } from '@/domain/map/baseMap';
 import { selectLabels } from '@/domain/map/labels';
 import { MIN_ZOOM, type RenderArea, type Size } from '@/domain/map/viewport';
-import { useIsForeground } from '@/hooks/useIsForeground';
+import { useIsForeground } from '@/hooks/useAppStatus';
+import { usePlaces } from '@/hooks/usePlaces';
+import { useServices } from '@/hooks/useServices';
 import type { MapMarker, MapSurfaceProps } from '@/services/map/mapSurface';
-import { useTileArchive } from '@/services/map/useTileArchive';
-import { usePlaces } from '@/services/places';
-import { useServices } from '@/services/ServicesContext';
 
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 import { Text } from '../Text';
 import { createBackdropShapes, createBearingLine, createDetailShapes } from './mapShapes';
 import { createLabelMarker } from './markers';
 import type { MapView } from './useMapView';
+import { useTileArchive } from './useTileArchive';
 
 interface MapCanvasProps extends Partial<
   Pick<

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
-import type { Coordinates } from '@/domain/geo';
+import type { Coordinates } from '@/domain/geo/geo';
 
 import { MapCanvas } from './MapCanvas';
 import { createPinMarker } from './markers';

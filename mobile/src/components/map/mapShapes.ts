@@ -1,6 +1,6 @@
 /** Turns map features into coloured shapes, in painting order. */
 import { colors } from '@/constants/theme';
-import type { Coordinates } from '@/domain/geo';
+import type { Coordinates } from '@/domain/geo/geo';
 import { buildBaseMap } from '@/domain/map/baseMap';
 import type { FeatureKind, MapFeature, TileArchive } from '@/domain/map/tileArchive';
 import type { RenderArea } from '@/domain/map/viewport';

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { colors, fonts } from '@/constants/theme';
+import type { Place } from '@/domain/geo/places';
 import { getLabelWidth, LABEL_HEIGHT } from '@/domain/map/labels';
-import type { Place } from '@/domain/places';
 import type { MapMarker } from '@/services/map/mapSurface';
 
 import { Icon } from '../Icon';

@@ -1,5 +1,5 @@
-import type { Coordinates } from '../geo';
-import { isInViewport, MIN_ZOOM, type MapCamera, type Viewport } from './viewport';
+import type { Coordinates } from '../geo/geo';
+import { isInViewport, type MapCamera, MIN_ZOOM, type Viewport } from './viewport';
 
 /** About 12 km across a phone: the scale up to which the bundled shorelines are sharp. */
 export const SPOT_ZOOM = 12;

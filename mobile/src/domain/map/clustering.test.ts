@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getDestination } from '../geo';
+import { getDestination } from '../geo/geo';
 import { createPinIndex } from './clustering';
 import { getRenderArea, MAX_ZOOM } from './viewport';
 

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 
-import type { Coordinates } from '../geo';
+import type { Coordinates } from '../geo/geo';
 import { getBounds, MAX_ZOOM, type RenderArea } from './viewport';
 
 export interface Pin extends Coordinates {

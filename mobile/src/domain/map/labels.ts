@@ -1,5 +1,5 @@
-import type { Coordinates } from '../geo';
-import type { Place, Places } from '../places';
+import type { Coordinates } from '../geo/geo';
+import type { Place, Places } from '../geo/places';
 import { getWorldSize, projectCoordinates, unprojectPoint } from './projection';
 import { getBounds, type RenderArea } from './viewport';
 

@@ -1,4 +1,4 @@
-import { toDegrees, toRadians, type Coordinates } from '../geo';
+import { type Coordinates, toDegrees, toRadians } from '../geo/geo';
 import { clamp } from '../numbers';
 
 /** A Web Mercator position: the world is the unit square, with x to the east and y to the south. */

@@ -1,5 +1,5 @@
-import { toRadians } from '../geo';
-import { KM_PER_MILE, METRES_PER_FOOT, type UnitSystem } from '../units';
+import { toRadians } from '../geo/geo';
+import { KM_PER_MILE, METERS_PER_FOOT, type UnitSystem } from '../units/units';
 import { getWorldSize } from './projection';
 import type { MapCamera } from './viewport';
 
@@ -9,7 +9,7 @@ const EQUATOR_METRES = 40_075_017;
 const SCALE_UNITS = {
   metric: { small: { symbol: 'm', metres: 1 }, large: { symbol: 'km', metres: 1000 } },
   imperial: {
-    small: { symbol: 'ft', metres: METRES_PER_FOOT },
+    small: { symbol: 'ft', metres: METERS_PER_FOOT },
     large: { symbol: 'mi', metres: KM_PER_MILE * 1000 },
   },
 };

@@ -1,7 +1,7 @@
-import { getDistanceKm, type Coordinates } from '../geo';
+import { type Coordinates, getDistanceKm } from '../geo/geo';
 import { SPOT_ZOOM } from './centering';
-import { SAME_POSITION_KM, type Pin } from './clustering';
-import { fromScreenPoint, toScreenPoint, type MapCamera, type Viewport } from './viewport';
+import { type Pin, SAME_POSITION_KM } from './clustering';
+import { fromScreenPoint, type MapCamera, toScreenPoint, type Viewport } from './viewport';
 
 /** One id opens a pin's card; several open a list. */
 export interface PinSelection {

@@ -1,6 +1,6 @@
-import { wrapLongitude, type Coordinates } from '../geo';
+import { type Coordinates, wrapLongitude } from '../geo/geo';
+import type { Bounds } from '../geo/places';
 import { clamp } from '../numbers';
-import type { Bounds } from '../places';
 import {
   getWorldSize,
   projectCoordinates,

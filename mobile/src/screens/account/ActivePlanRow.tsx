@@ -1,5 +1,5 @@
-import { DetailRow } from '@/components/DetailRow';
-import { type ActivePlan, PLANS } from '@/domain/plans';
+import { DetailRow } from '@/components/layout/DetailRow';
+import { type ActivePlan, PLANS } from '@/domain/account/plans';
 
 import { useDateFormat } from './useDateFormat';
 

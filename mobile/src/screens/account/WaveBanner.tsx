@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
-import { BrandGradient } from '@/components/BrandGradient';
+import { BrandGradient } from '@/components/layout/BrandGradient';
 import { colors } from '@/constants/theme';
 
 interface WaveBannerProps {

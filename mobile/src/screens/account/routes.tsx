@@ -1,19 +1,10 @@
 import { Stack } from '@/navigation/navigators';
 
-import type { DocumentName } from './documents/documents';
 import { DocumentScreen } from './documents/DocumentScreen';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import { PaywallScreen } from './paywall/PaywallScreen';
 import { ProfileScreen } from './profile/ProfileScreen';
 import { SignInScreen } from './signIn/SignInScreen';
-
-export type AccountRoutes = {
-  Onboarding: undefined;
-  SignIn: undefined;
-  Profile: undefined;
-  Paywall: undefined;
-  Document: { name: DocumentName };
-};
 
 export const onboardingScreen = <Stack.Screen name="Onboarding" component={OnboardingScreen} />;
 

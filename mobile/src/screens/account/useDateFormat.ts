@@ -1,6 +1,6 @@
-import { formatDate, formatTime, toLocalTime } from '@/domain/dateTime';
+import { formatDate, formatTime, toLocalTime } from '@/domain/time/dateTime';
 import { useNow } from '@/hooks/useNow';
-import { useServices } from '@/services/ServicesContext';
+import { useServices } from '@/hooks/useServices';
 
 /** Formats ISO instants on the phone's clock. */
 export function useDateFormat() {

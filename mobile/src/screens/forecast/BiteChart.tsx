@@ -3,8 +3,8 @@ import { DayChart, type Plot } from '@/components/charts/DayChart';
 import { ChartLabel, CurveDot } from '@/components/charts/marks';
 import { RangeBand } from '@/components/charts/RangeBand';
 import { createScale, toPointRuns } from '@/components/charts/series';
-import { findBestHour } from '@/domain/forecast';
-import { isInRange } from '@/domain/solunar';
+import { findBestHour } from '@/domain/forecast/forecast';
+import { isInRange } from '@/domain/forecast/solunar';
 
 import { describeBiteChart } from './chartDescriptions';
 import { getHourlySamples } from './daySamples';

@@ -1,13 +1,13 @@
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Header } from '@/components/Header';
+import { Button } from '@/components/controls/Button';
+import { Skeleton } from '@/components/feedback/Skeleton';
 import { Icon } from '@/components/Icon';
-import { Screen, ScreenBody } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
-import type { ForecastSpot } from '@/domain/forecast';
+import type { ForecastSpot } from '@/domain/forecast/forecast';
 
 import { ForecastStatus } from './ForecastStatus';
 import { MissingSpot } from './location/MissingSpot';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
 import { Pill } from '@/components/Pill';
-import { getZoneLabel } from '@/domain/dateTime';
-import { findWindWarning } from '@/domain/forecast';
+import { findWindWarning } from '@/domain/forecast/forecast';
+import { getZoneLabel } from '@/domain/time/dateTime';
 import { describeError } from '@/services/errorDescriptions';
 
 import type { Forecast } from './useForecast';

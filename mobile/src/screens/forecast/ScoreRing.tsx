@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/Text';
 import { type ColorName, colors } from '@/constants/theme';
-import { type BiteRating, getBiteRating } from '@/domain/biteScore';
+import { type BiteRating, getBiteRating } from '@/domain/forecast/biteScore';
 
 const RADIUS = 39;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;

@@ -1,9 +1,9 @@
 /** The charts' text alternatives. */
-import type { ForecastDay, ForecastHour } from '@/domain/forecast';
-import type { TideExtreme, Weather } from '@/domain/forecastData';
-import { getCompassPoint } from '@/domain/geo';
-import type { BiteWindow } from '@/domain/solunar';
-import type { Quantity } from '@/domain/units';
+import type { ForecastDay, ForecastHour } from '@/domain/forecast/forecast';
+import type { TideExtreme, Weather } from '@/domain/forecast/forecastData';
+import type { BiteWindow } from '@/domain/forecast/solunar';
+import { getCompassPoint } from '@/domain/geo/geo';
+import type { Quantity } from '@/domain/units/units';
 
 import type { ForecastFormat } from './forecastFormat';
 

@@ -1,7 +1,7 @@
 import type { Sample } from '@/components/charts/series';
-import type { ForecastDay } from '@/domain/forecast';
-import { type ForecastData, getTideHeightAt, type Weather } from '@/domain/forecastData';
-import { isInRange } from '@/domain/solunar';
+import type { ForecastDay } from '@/domain/forecast/forecast';
+import { type ForecastData, getTideHeightAt, type Weather } from '@/domain/forecast/forecastData';
+import { isInRange } from '@/domain/forecast/solunar';
 
 /** One sample for each hour of `day` and for its closing midnight. */
 export function getHourlySamples(day: ForecastDay, name: keyof Weather | 'score'): Sample[] {

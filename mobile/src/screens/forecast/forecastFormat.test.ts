@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/domain/dateTime';
+import { HOUR_MS } from '@/domain/time/dateTime';
 
 import { createForecastFormat } from './forecastFormat';
 

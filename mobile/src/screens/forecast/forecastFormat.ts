@@ -1,3 +1,4 @@
+import type { TimeRange } from '@/domain/forecast/solunar';
 import {
   formatDate,
   formatHour,
@@ -5,15 +6,14 @@ import {
   getStartOfDay,
   toLocalTime,
   WEEKDAY_NAMES,
-} from '@/domain/dateTime';
-import type { TimeRange } from '@/domain/solunar';
+} from '@/domain/time/dateTime';
 import {
   DISPLAY_UNITS,
   formatQuantity,
   formatValue,
   type Quantity,
   type UnitSystem,
-} from '@/domain/units';
+} from '@/domain/units/units';
 
 interface FormatOptions {
   now: number;

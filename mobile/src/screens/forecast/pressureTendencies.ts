@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/Icon';
 import type { TintName } from '@/constants/theme';
-import { getPressureTendency, type PressureTendency } from '@/domain/biteScore';
+import { getPressureTendency, type PressureTendency } from '@/domain/forecast/biteScore';
 
 interface TendencyDescription {
   name: string;

@@ -5,15 +5,6 @@ import { ForecastLocationScreen } from './location/ForecastLocationScreen';
 import { ForecastScreen } from './overview/ForecastScreen';
 import { TidesWeatherScreen } from './tidesWeather/TidesWeatherScreen';
 
-/** `time` is an instant in the day and hour to open on; now when omitted. */
-type DayParams = { time: number } | undefined;
-
-export type ForecastRoutes = {
-  TidesWeather: DayParams;
-  BiteFactors: DayParams;
-  ForecastLocation: undefined;
-};
-
 export const forecastTab = <Tab.Screen name="Forecast" component={ForecastScreen} />;
 
 export const forecastScreens = (

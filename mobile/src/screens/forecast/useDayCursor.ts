@@ -2,8 +2,8 @@ import { selectionAsync as playSelectionHaptic } from 'expo-haptics';
 import { useState } from 'react';
 
 import type { Timeline } from '@/components/charts/DayChart';
-import { formatHour } from '@/domain/dateTime';
-import { findHour } from '@/domain/forecast';
+import { findHour } from '@/domain/forecast/forecast';
+import { formatHour } from '@/domain/time/dateTime';
 
 import type { Forecast } from './useForecast';
 

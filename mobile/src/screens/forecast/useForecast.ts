@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
-import { getStartOfDay } from '@/domain/dateTime';
-import { buildForecastDays, type ForecastSpot } from '@/domain/forecast';
-import { isInRange } from '@/domain/solunar';
-import { useIsPremium } from '@/hooks/useAccount';
+import { buildForecastDays, type ForecastSpot } from '@/domain/forecast/forecast';
+import { isInRange } from '@/domain/forecast/solunar';
+import { getStartOfDay } from '@/domain/time/dateTime';
+import { useIsPremium } from '@/hooks/account/useAccount';
 import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
-import { useServices } from '@/services/ServicesContext';
 
 import { createForecastFormat } from './forecastFormat';
 import { useForecastData } from './useForecastData';

@@ -1,13 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { MINUTE_MS } from '@/domain/dateTime';
-import { addToCache, findCachedForecast, type ForecastData, isStale } from '@/domain/forecastData';
-import type { Coordinates } from '@/domain/geo';
+import {
+  addToCache,
+  findCachedForecast,
+  type ForecastData,
+  isStale,
+} from '@/domain/forecast/forecastData';
+import type { Coordinates } from '@/domain/geo/geo';
+import { MINUTE_MS } from '@/domain/time/dateTime';
 import { useApi } from '@/hooks/useApi';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/useAppStatus';
+import { useServices } from '@/hooks/useServices';
 import { type StoredValueDefinition, useStoredValue } from '@/hooks/useStoredValue';
 import { downloadForecast } from '@/services/forecast';
-import { useServices } from '@/services/ServicesContext';
 
 const FORECAST_CACHE: StoredValueDefinition<ForecastData[]> = {
   name: 'forecastCache.v1',

@@ -1,16 +1,8 @@
-import type { Photo } from '@/domain/photo';
 import { Stack, Tab } from '@/navigation/navigators';
-import type { IdentificationAttempt } from '@/services/identification';
 
-import { CropScreen } from './CropScreen';
-import { IdentifyScreen } from './IdentifyScreen';
-import { ResultScreen } from './ResultScreen';
-
-export type IdentifyRoutes = {
-  /** With `catchId`, the chosen match goes to that catch and not to a new one. */
-  IdentifyCrop: { photo: Photo; catchId?: string };
-  IdentifyResult: { attempt: IdentificationAttempt };
-};
+import { IdentifyScreen } from './camera/IdentifyScreen';
+import { CropScreen } from './crop/CropScreen';
+import { ResultScreen } from './result/ResultScreen';
 
 export const identifyTab = <Tab.Screen name="Identify" component={IdentifyScreen} />;
 

@@ -4,20 +4,21 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { SectionTitle } from '@/components/Card';
+import { ReadError } from '@/components/catch/CatchFallbackScreen';
 import { CatchRow } from '@/components/catch/CatchRow';
-import { ScreenBody } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { SyncStatusLine } from '@/components/SyncStatusLine';
+import { Button } from '@/components/controls/Button';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { SyncStatusLine } from '@/components/feedback/SyncStatusLine';
+import { SectionTitle } from '@/components/layout/Card';
+import { ScreenBody } from '@/components/layout/Screen';
 import { colors } from '@/constants/theme';
-import { formatMonth } from '@/domain/catchTime';
-import { usePersonalBests } from '@/hooks/useCatches';
+import { formatMonth } from '@/domain/catch/catchTime';
+import { usePersonalBests } from '@/hooks/log/useCatches';
+import { useSync } from '@/hooks/log/useSync';
 import { useNow } from '@/hooks/useNow';
-import { useSync } from '@/hooks/useSync';
 
 import { formatCatchCount, type LogItem } from './logItems';
-import { EmptyLog, NoSearchResults, ReadError } from './LogStates';
+import { EmptyLog, NoSearchResults } from './LogStates';
 import { useLogItems } from './useLogItems';
 
 interface LogListProps {

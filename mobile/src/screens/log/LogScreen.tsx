@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AdSlot } from '@/components/AdSlot';
-import { Header } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
+import { IconButton } from '@/components/controls/IconButton';
+import { SearchField } from '@/components/controls/SearchField';
+import { AdSlot } from '@/components/layout/AdSlot';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { countCatches } from '@/database/catchQueries';
-import { useLiveQuery } from '@/database/useLiveQuery';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 import type { TabRoutes } from '@/navigation/routes';
 
 import { formatCatchCount } from './logItems';

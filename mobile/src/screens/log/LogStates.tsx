@@ -1,15 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ScrollViewProps } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { SyncStatusLine } from '@/components/feedback/SyncStatusLine';
 import { FishIllustration } from '@/components/fish/FishIllustration';
-import { Header } from '@/components/Header';
-import { Screen, ScreenBody } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { SyncStatusLine } from '@/components/SyncStatusLine';
-import { getSpecies } from '@/services/speciesLibrary';
+import { ScreenBody } from '@/components/layout/Screen';
+import { getSpecies } from '@/domain/species/speciesLibrary';
 
 interface EmptyLogProps extends Pick<ScrollViewProps, 'refreshControl'> {
   onAdd: () => void;
@@ -46,46 +42,5 @@ export function NoSearchResults({ query, onClearSearch }: NoSearchResultsProps) 
         <Button variant="tinted" label="Show all catches" onPress={onClearSearch} />
       </EmptyState>
     </ScreenBody>
-  );
-}
-
-export function ReadError({ onRetry }: { onRetry: () => void }) {
-  return (
-    <ScreenBody>
-      <EmptyState
-        picture="alert-circle"
-        title="Your log didn’t open"
-        message="Nothing has been changed. Try again, or restart Creel."
-      >
-        <Button label="Try again" onPress={onRetry} />
-      </EmptyState>
-    </ScreenBody>
-  );
-}
-
-/** The screen in place of a catch that is loading, failed to load or no longer exists. */
-export function CatchFallbackScreen({ result }: { result: UseQueryResult<unknown> }) {
-  const navigation = useNavigation();
-  return (
-    <Screen>
-      <Header title="Catch" />
-      {result.isError && <ReadError onRetry={() => void result.refetch()} />}
-      {result.isPending && (
-        <ScreenBody>
-          <Skeleton label="Loading catch" heights={[180, 140, 140]} />
-        </ScreenBody>
-      )}
-      {result.isSuccess && (
-        <ScreenBody>
-          <EmptyState
-            picture="trash"
-            title="This catch was deleted"
-            message="It is no longer in your log."
-          >
-            <Button variant="tinted" label="Go back" onPress={navigation.goBack} />
-          </EmptyState>
-        </ScreenBody>
-      )}
-    </Screen>
   );
 }

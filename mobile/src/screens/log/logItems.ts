@@ -1,6 +1,6 @@
 import type { LogPage } from '@/database/logPages';
-import type { Catch } from '@/domain/catch';
-import { getMonthIndex } from '@/domain/catchTime';
+import type { Catch } from '@/domain/catch/catch';
+import { getMonthIndex } from '@/domain/catch/catchTime';
 
 export type LogItem =
   | { type: 'month'; key: string; monthIndex: number; catchCount: number }

@@ -1,6 +1,6 @@
-import { useWriteContext } from '@/database/DatabaseProvider';
+import { useWriteContext } from '@/hooks/log/useDatabase';
+import { useServices } from '@/hooks/useServices';
 import type { CatchContext } from '@/services/catches';
-import { useServices } from '@/services/ServicesContext';
 import { useOwnerId } from '@/stores/sessionStore';
 
 export function useCatchContext(): CatchContext {

@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
-import { DATABASE_QUERY_KEY, useDatabase } from '@/database/DatabaseProvider';
 import { getLogPage, type LogCursor, type LogPage } from '@/database/logPages';
+import { DATABASE_QUERY_KEY, useDatabase } from '@/hooks/log/useDatabase';
 
 import { buildLogItems } from './logItems';
 

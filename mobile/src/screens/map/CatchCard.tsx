@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { CatchThumbnail } from '@/components/catch/CatchThumbnail';
 import { Text } from '@/components/Text';
-import type { Catch } from '@/domain/catch';
-import type { Coordinates } from '@/domain/geo';
-import { formatQuantity, formatWeight } from '@/domain/units';
-import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import type { Catch } from '@/domain/catch/catch';
+import { getCatchName } from '@/domain/catch/catchNames';
+import type { Coordinates } from '@/domain/geo/geo';
+import { formatQuantity, formatWeight } from '@/domain/units/units';
+import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useUnits } from '@/hooks/useUnits';
-import { getCatchName } from '@/services/catchNames';
 
 import { appendOffset } from './appendOffset';
 import { MapCard, PinActions } from './MapCard';

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { FadeIn } from '@/components/FadeIn';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
+import { Card } from '@/components/layout/Card';
+import { FadeIn } from '@/components/layout/FadeIn';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/Toast';
-import type { Coordinates } from '@/domain/geo';
-import { getMapsAppUrl } from '@/services/map/mapsAppUrl';
-import { useServices } from '@/services/ServicesContext';
-
+import type { Coordinates } from '@/domain/geo/geo';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
+import { useServices } from '@/hooks/useServices';
+import { getMapsAppUrl } from '@/services/map/mapsAppUrl';
+import { showToast } from '@/services/toast';
 
 interface MapCardProps {
   picture?: ReactNode;

@@ -1,7 +1,7 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
+import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { PIN_STYLES, type PinKind } from '@/components/map/markers';
 import { Text } from '@/components/Text';
 import { colors, shadows } from '@/constants/theme';

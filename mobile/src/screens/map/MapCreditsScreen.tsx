@@ -1,10 +1,10 @@
-import { Card, SectionTitle } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
-import { Header } from '@/components/Header';
-import { Notice } from '@/components/Notice';
-import { Screen, ScreenBody } from '@/components/Screen';
-import { showToast } from '@/components/Toast';
-import { useServices } from '@/services/ServicesContext';
+import { Notice } from '@/components/feedback/Notice';
+import { Card, SectionTitle } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { useServices } from '@/hooks/useServices';
+import { showToast } from '@/services/toast';
 
 const SOURCES = [
   {

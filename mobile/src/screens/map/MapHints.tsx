@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { IconDisc } from '@/components/Icon';
-import type { PositionRequestStatus } from '@/components/map/usePositionRequest';
-import { useServices } from '@/services/ServicesContext';
+import type { PositionRequestStatus } from '@/hooks/usePosition';
+import { useServices } from '@/hooks/useServices';
 
 import { MapCard } from './MapCard';
 import type { MapPins } from './useMapPins';

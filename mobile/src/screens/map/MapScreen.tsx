@@ -1,18 +1,19 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Header } from '@/components/Header';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { ScaleBar } from '@/components/map/ScaleBar';
 import { useMapView } from '@/components/map/useMapView';
-import { usePositionRequest } from '@/components/map/usePositionRequest';
-import { Screen } from '@/components/Screen';
 import { BAR_RADIUS, colors } from '@/constants/theme';
-import type { Coordinates } from '@/domain/geo';
+import type { Coordinates } from '@/domain/geo/geo';
 import { getNewWaypointPosition, getStartCamera, SPOT_ZOOM } from '@/domain/map/centering';
 import { usePermission } from '@/hooks/usePermission';
+import { type PositionState, usePosition } from '@/hooks/usePosition';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import type { TabRoutes } from '@/navigation/routes';
 
 import { CreditsLink, MapButtons, PinFilters, type PinVisibility } from './MapControls';
@@ -20,11 +21,11 @@ import { LocationHint, PinsHint } from './MapHints';
 import { SelectionCard } from './SelectionCard';
 import { useAutoCentering } from './useAutoCentering';
 import { useCloseOnBack } from './useCloseOnBack';
-import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { type MapPins, NO_PINS, useMapPins } from './useMapPins';
-import { type OwnPosition, useOwnPosition } from './useOwnPosition';
 import { usePinMarkers } from './usePinMarkers';
 import { usePinSelection } from './usePinSelection';
+
+const POSITION_POLL_INTERVAL_MS = 10_000;
 
 /** The map runs under the rounded corners of the header and the tab bar. */
 const FULL_BLEED_STYLE = {
@@ -37,15 +38,16 @@ const FULL_BLEED_STYLE = {
 
 interface LoadedMapProps {
   pins: MapPins;
-  ownPosition: OwnPosition;
+  ownPosition: PositionState;
   params: TabRoutes['Map'];
 }
 
-function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: LoadedMapProps) {
+function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const permission = usePermission('location');
-  const positionRequest = usePositionRequest();
+  // After a failure the last fix can be old, and a distance from it would mislead.
+  const position = ownPosition.hasFixFailed ? null : ownPosition.position;
   const view = useMapView(getStartCamera(position, pins.newestPin));
   const [visibility, setVisibility] = useState<PinVisibility>({ catch: true, waypoint: true });
   const { selection, selectedPin, setSelection } = usePinSelection(view, pins, params);
@@ -67,10 +69,7 @@ function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: Loa
   function showOwnPosition() {
     setSelection(null);
     if (position) return centerOn(position);
-    void positionRequest.requestPosition((fix) => {
-      setPosition(fix);
-      centerOn(fix);
-    }, permission.requestPermission);
+    void ownPosition.requestPosition(centerOn, permission.requestPermission);
   }
 
   function addWaypoint(waypointPosition: Coordinates | null) {
@@ -92,7 +91,7 @@ function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: Loa
           onSelect={setSelection}
         />
       );
-    const { status, cancelRequest } = positionRequest;
+    const { requestStatus: status, cancelRequest } = ownPosition;
     const isLocationMissing = !position && (status === 'denied' || status === 'unavailable');
     return isLocationMissing && <LocationHint status={status} onClose={cancelRequest} />;
   }
@@ -121,7 +120,7 @@ function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: Loa
         <View pointerEvents="box-none" className="flex-row items-start gap-2 px-4 pt-3">
           <PinFilters visibility={visibility} onChange={setVisibility} />
           <MapButtons
-            isLocating={positionRequest.status === 'locating'}
+            isLocating={ownPosition.requestStatus === 'locating'}
             onLocate={showOwnPosition}
             onAdd={() => addWaypoint(getNewWaypointPosition(view.viewport, position))}
             onList={pins.waypoints.length > 0 ? showAllWaypoints : undefined}
@@ -145,7 +144,11 @@ function LoadedMap({ pins, ownPosition: { position, setPosition }, params }: Loa
 
 export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const pins = useMapPins();
-  const ownPosition = useOwnPosition();
+  const isFocused = useIsFocused();
+  const ownPosition = usePosition({
+    isWatching: isFocused,
+    pollIntervalMs: POSITION_POLL_INTERVAL_MS,
+  });
   const [hasLoaded, setHasLoaded] = useState(false);
   // The start camera needs both. Later loading, as after a new permission, must not remount the map.
   if (!hasLoaded && !pins.isLoading && ownPosition.isSettled) setHasLoaded(true);

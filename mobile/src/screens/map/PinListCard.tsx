@@ -5,12 +5,12 @@ import { CatchThumbnail } from '@/components/catch/CatchThumbnail';
 import { Icon } from '@/components/Icon';
 import type { PinKind } from '@/components/map/markers';
 import { Text } from '@/components/Text';
-import type { Catch } from '@/domain/catch';
-import { type Coordinates, getDistanceKm } from '@/domain/geo';
-import type { Waypoint } from '@/domain/waypoint';
-import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import type { Catch } from '@/domain/catch/catch';
+import { getCatchName } from '@/domain/catch/catchNames';
+import { type Coordinates, getDistanceKm } from '@/domain/geo/geo';
+import type { Waypoint } from '@/domain/map/waypoint';
+import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useUnits } from '@/hooks/useUnits';
-import { getCatchName } from '@/services/catchNames';
 
 import { appendOffset } from './appendOffset';
 import { MapCard, WaypointDisc } from './MapCard';

@@ -1,6 +1,6 @@
 import { listCatchesByIds } from '@/database/catchQueries';
-import { useLiveQuery } from '@/database/useLiveQuery';
-import type { Coordinates } from '@/domain/geo';
+import type { Coordinates } from '@/domain/geo/geo';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 
 import { CatchCard } from './CatchCard';
 import { PinListCard } from './PinListCard';

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Notice } from '@/components/Notice';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { Notice } from '@/components/feedback/Notice';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/Toast';
-import { useWriteContext } from '@/database/DatabaseProvider';
 import { deleteWaypoint } from '@/database/waypoints';
-import type { Coordinates } from '@/domain/geo';
-import type { Waypoint } from '@/domain/waypoint';
+import type { Coordinates } from '@/domain/geo/geo';
+import type { Waypoint } from '@/domain/map/waypoint';
+import { useWriteContext } from '@/hooks/log/useDatabase';
 import { useUnits } from '@/hooks/useUnits';
 import { describeError } from '@/services/errorDescriptions';
+import { showToast } from '@/services/toast';
 
 import { appendOffset } from './appendOffset';
 import { MapCard, PinActions, WaypointDisc } from './MapCard';

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
-import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
 import { colors } from '@/constants/theme';
 import type { ScreenProps } from '@/navigation/routes';
 

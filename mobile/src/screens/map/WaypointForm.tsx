@@ -6,21 +6,20 @@ import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { BottomBar } from '@/components/BottomBar';
-import { Button } from '@/components/Button';
-import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
+import { Button } from '@/components/controls/Button';
+import { TextField } from '@/components/controls/TextField';
+import { DiscardChangesDialog } from '@/components/dialogs/DiscardChangesDialog';
+import { Notice } from '@/components/feedback/Notice';
+import { BottomBar } from '@/components/layout/BottomBar';
 import { LocationField } from '@/components/map/LocationField';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
-import { showToast } from '@/components/Toast';
-import { useWriteContext } from '@/database/DatabaseProvider';
 import { createWaypoint, updateWaypoint } from '@/database/waypoints';
-import type { Coordinates } from '@/domain/geo';
-import { toLocationInput } from '@/domain/locationInput';
-import type { WaypointFields } from '@/domain/waypoint';
-import { waypointFormSchema } from '@/domain/waypointForm';
+import type { Coordinates } from '@/domain/geo/geo';
+import { toLocationInput } from '@/domain/geo/locationInput';
+import { type WaypointFields, waypointFormSchema } from '@/domain/map/waypoint';
+import { useWriteContext } from '@/hooks/log/useDatabase';
 import { describeError } from '@/services/errorDescriptions';
+import { showToast } from '@/services/toast';
 
 /** Keeps the focused field and its error above the Save bar, which rides on the keyboard. */
 const KEYBOARD_CLEARANCE = 120;

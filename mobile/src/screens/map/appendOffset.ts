@@ -1,6 +1,11 @@
-import { type Coordinates, getBearingDegrees, getCompassPoint, getDistanceKm } from '@/domain/geo';
+import {
+  type Coordinates,
+  getBearingDegrees,
+  getCompassPoint,
+  getDistanceKm,
+} from '@/domain/geo/geo';
 import { SAME_POSITION_KM } from '@/domain/map/clustering';
-import { formatDistance, type UnitSystem } from '@/domain/units';
+import { formatDistance, type UnitSystem } from '@/domain/units/units';
 
 /** Appends where `target` lies, as in "Waypoint · 1.2 km SE of you", when `position` is known. */
 export function appendOffset(

@@ -1,15 +1,8 @@
-import type { Coordinates } from '@/domain/geo';
 import { Stack, Tab } from '@/navigation/navigators';
 
 import { MapCreditsScreen } from './MapCreditsScreen';
 import { MapScreen } from './MapScreen';
 import { WaypointEditorScreen } from './WaypointEditorScreen';
-
-export type MapRoutes = {
-  /** Edits `waypointId`, or adds a waypoint, at `position` if there is one. */
-  WaypointEditor: { waypointId?: string; position?: Coordinates | null };
-  MapCredits: undefined;
-};
 
 export const mapTab = <Tab.Screen name="Map" component={MapScreen} />;
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { MapView } from '@/components/map/useMapView';
-import type { Coordinates } from '@/domain/geo';
+import type { Coordinates } from '@/domain/geo/geo';
 import { getStartCamera } from '@/domain/map/centering';
 
 /**

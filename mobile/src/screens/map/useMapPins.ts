@@ -1,8 +1,8 @@
-import type { CatchPin } from '@/domain/catch';
-import type { Coordinates } from '@/domain/geo';
-import type { Waypoint } from '@/domain/waypoint';
-import { useCatch, useCatchPins } from '@/hooks/useCatches';
-import { useWaypoints } from '@/hooks/useWaypoints';
+import type { CatchPin } from '@/domain/catch/catch';
+import type { Coordinates } from '@/domain/geo/geo';
+import type { Waypoint } from '@/domain/map/waypoint';
+import { useCatch, useCatchPins } from '@/hooks/log/useCatches';
+import { useWaypoints } from '@/hooks/log/useWaypoints';
 
 /** One array for all empty results, so that the cluster index is not built again. */
 export const NO_PINS: never[] = [];

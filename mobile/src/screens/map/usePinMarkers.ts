@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 
 import { createCatchClusterMarker, createPinMarker, type PinKind } from '@/components/map/markers';
 import type { MapView } from '@/components/map/useMapView';
-import type { CatchPin } from '@/domain/catch';
+import type { CatchPin } from '@/domain/catch/catch';
 import { createPinIndex, type Pin, type PinCluster } from '@/domain/map/clustering';
 import { type PinSelection, selectPinsAt } from '@/domain/map/selection';
-import type { Waypoint } from '@/domain/waypoint';
+import type { Waypoint } from '@/domain/map/waypoint';
 import type { MapMarker } from '@/services/map/mapSurface';
 
 import type { SelectedPin } from './usePinSelection';

@@ -1,10 +1,10 @@
 import { ScrollView, View } from 'react-native';
 
-import { Card, SectionTitle } from '@/components/Card';
 import { FishIllustration } from '@/components/fish/FishIllustration';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import type { Species } from '@/domain/species';
-import { getLookAlikes } from '@/services/speciesLibrary';
+import type { Species } from '@/domain/species/species';
+import { getLookAlikes } from '@/domain/species/speciesLibrary';
 
 interface LookAlikesProps {
   species: Species;

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card, SectionTitle } from '@/components/Card';
 import { CatchThumbnail } from '@/components/catch/CatchThumbnail';
+import { Button } from '@/components/controls/Button';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import type { SpeciesCatches } from '@/database/speciesCatches';
-import type { Catch } from '@/domain/catch';
-import { formatDate, toLocalTime } from '@/domain/dateTime';
-import type { Species } from '@/domain/species';
-import { formatQuantity, formatWeight, type UnitSystem } from '@/domain/units';
+import type { Catch } from '@/domain/catch/catch';
+import type { Species } from '@/domain/species/species';
+import { formatDate, toLocalTime } from '@/domain/time/dateTime';
+import { formatQuantity, formatWeight, type UnitSystem } from '@/domain/units/units';
 import { useNow } from '@/hooks/useNow';
 import { useUnits } from '@/hooks/useUnits';
 

@@ -1,12 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { type DimensionValue, View } from 'react-native';
 
-import { Card, SectionTitle } from '@/components/Card';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
-import type { Species } from '@/domain/species';
-import { buildSizeScale } from '@/domain/speciesSize';
-import { formatQuantity } from '@/domain/units';
+import type { Species } from '@/domain/species/species';
+import { buildSizeScale } from '@/domain/species/speciesSize';
+import { formatQuantity } from '@/domain/units/units';
 import { useUnits } from '@/hooks/useUnits';
 
 interface SizeCardProps {

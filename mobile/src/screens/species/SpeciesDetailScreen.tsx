@@ -1,20 +1,20 @@
 import { View } from 'react-native';
 
-import { BottomBar } from '@/components/BottomBar';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { FadeIn } from '@/components/FadeIn';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
 import { FishIllustration } from '@/components/fish/FishIllustration';
-import { Header } from '@/components/Header';
-import { Notice } from '@/components/Notice';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { FadeIn } from '@/components/layout/FadeIn';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
 import { Pill } from '@/components/Pill';
-import { Screen, ScreenBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { getSpeciesCatches } from '@/database/speciesCatches';
-import { useLiveQuery } from '@/database/useLiveQuery';
-import { WATER_LABELS } from '@/domain/species';
+import { WATER_LABELS } from '@/domain/species/species';
+import { getSpecies } from '@/domain/species/speciesLibrary';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 import type { ScreenProps } from '@/navigation/routes';
-import { getSpecies } from '@/services/speciesLibrary';
 
 import { LookAlikes } from './LookAlikes';
 import { MyCatches } from './MyCatches';
@@ -23,7 +23,7 @@ import { SpeciesFacts } from './SpeciesFacts';
 import { SpeciesHero } from './SpeciesHero';
 
 export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesDetail'>) {
-  const { speciesId, subject } = route.params;
+  const { speciesId, editorParams } = route.params;
   const species = getSpecies(speciesId);
   const { data: catches, isError } = useLiveQuery(['speciesCatches', speciesId], (database) =>
     getSpeciesCatches(database, speciesId),
@@ -48,7 +48,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
     );
   }
 
-  const openEditor = () => navigation.navigate('CatchEditor', { ...subject, speciesId });
+  const openEditor = () => navigation.navigate('CatchEditor', { ...editorParams, speciesId });
   return (
     <Screen>
       <Header title="Species">
@@ -60,7 +60,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
             <Text variant="title" role="heading">
               {species.commonName}
             </Text>
-            <Text font="slanted" color="secondary">
+            <Text font="italic" color="secondary">
               {species.scientificName}
             </Text>
           </View>
@@ -83,11 +83,11 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
         <FadeIn index={1}>
           <LookAlikes
             species={species}
-            onSelect={({ id }) => navigation.push('SpeciesDetail', { speciesId: id, subject })}
+            onSelect={({ id }) => navigation.push('SpeciesDetail', { speciesId: id, editorParams })}
           />
         </FadeIn>
         {catches && <MyCatches species={species} catches={catches} />}
-        {!subject && (
+        {!editorParams && (
           <Button
             isCompact
             variant="tinted"
@@ -101,11 +101,11 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
           <SpeciesFacts species={species} />
         </FadeIn>
       </ScreenBody>
-      {subject && (
+      {editorParams && (
         <BottomBar>
           <Button
             icon="add-circle"
-            label={subject.catchId === undefined ? 'Log this catch' : 'Use this species'}
+            label={editorParams.catchId === undefined ? 'Log this catch' : 'Use this species'}
             onPress={openEditor}
           />
         </BottomBar>

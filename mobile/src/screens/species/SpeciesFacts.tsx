@@ -1,7 +1,7 @@
-import { Card } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
-import type { Species } from '@/domain/species';
-import { listContinentNames, listSeaNames } from '@/domain/speciesRegions';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
+import type { Species } from '@/domain/species/species';
+import { listContinentNames, listSeaNames } from '@/domain/species/speciesRegions';
 
 export function SpeciesFacts({ species }: { species: Species }) {
   const facts = [

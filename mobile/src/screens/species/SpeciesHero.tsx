@@ -3,7 +3,7 @@ import Svg, { Circle, G } from 'react-native-svg';
 
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { colors } from '@/constants/theme';
-import type { Species } from '@/domain/species';
+import type { Species } from '@/domain/species/species';
 
 const SIDE_MARGIN = 28;
 /** The header does not scroll, so the fish may take only this fraction of the window's height. */

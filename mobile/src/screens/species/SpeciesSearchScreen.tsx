@@ -1,6 +1,5 @@
+import { SpeciesSearch } from '@/components/species/SpeciesSearch';
 import type { ScreenProps } from '@/navigation/routes';
-
-import { SpeciesSearch } from './SpeciesSearch';
 
 export function SpeciesSearchScreen({ navigation, route }: ScreenProps<'SpeciesSearch'>) {
   if (route.params.mode === 'browse') {

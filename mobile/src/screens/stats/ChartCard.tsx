@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, SectionTitle } from '@/components/Card';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { Pill } from '@/components/Pill';
 
 interface ChartCardProps {

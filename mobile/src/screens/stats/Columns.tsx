@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
-import { findLeadingIndex } from '@/domain/statistics';
+import { findLeadingIndex } from '@/domain/statistics/statistics';
 
 const MAX_COLUMN_HEIGHT = 52;
 const MIN_COLUMN_HEIGHT = 3;

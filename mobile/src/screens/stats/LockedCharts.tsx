@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Button } from '@/components/controls/Button';
 import { Icon, IconDisc } from '@/components/Icon';
+import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 
 /** `heights` are a fixed silhouette, unrelated to the log. */

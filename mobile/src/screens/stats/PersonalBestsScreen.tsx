@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { CatchRow } from '@/components/catch/CatchRow';
-import { Header } from '@/components/Header';
-import { Screen, useBottomPadding } from '@/components/Screen';
-import { usePersonalBests } from '@/hooks/useCatches';
+import { Header } from '@/components/layout/Header';
+import { Screen, useBottomPadding } from '@/components/layout/Screen';
+import { usePersonalBests } from '@/hooks/log/useCatches';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function PersonalBestsScreen({ navigation }: ScreenProps<'PersonalBests'>) {

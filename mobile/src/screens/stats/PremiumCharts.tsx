@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Card } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
 import { FishIllustration } from '@/components/fish/FishIllustration';
-import type { Statistics } from '@/domain/statistics';
-import { usePersonalBests } from '@/hooks/useCatches';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
+import { getCatchName, getCatchSpecies } from '@/domain/catch/catchNames';
+import type { Statistics } from '@/domain/statistics/statistics';
+import { usePersonalBests } from '@/hooks/log/useCatches';
 import { useUnits } from '@/hooks/useUnits';
-import { getCatchName, getCatchSpecies } from '@/services/catchNames';
 
 import { formatRankedSize } from './formatRankedSize';
 import { PressureChart } from './PressureChart';

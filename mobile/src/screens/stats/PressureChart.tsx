@@ -3,8 +3,8 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
-import type { PressureTrend } from '@/domain/snapshot';
-import type { Group } from '@/domain/statistics';
+import type { PressureTrend } from '@/domain/catch/snapshot';
+import type { Group } from '@/domain/statistics/statistics';
 
 import { ChartCard } from './ChartCard';
 

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Button } from '@/components/controls/Button';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/theme';
-import type { Group } from '@/domain/statistics';
+import type { Group } from '@/domain/statistics/statistics';
 
 import { ChartCard } from './ChartCard';
 

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
+import { ReadError } from '@/components/catch/CatchFallbackScreen';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
 import { Pill } from '@/components/Pill';
-import { Screen, ScreenBody } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { listCatchFacts } from '@/database/catchFacts';
 import { getLargestCatch } from '@/database/catchQueries';
-import { useLiveQuery } from '@/database/useLiveQuery';
-import { getMonthIndex } from '@/domain/catchTime';
-import { computeStatistics } from '@/domain/statistics';
-import { useIsPremium } from '@/hooks/useAccount';
+import { getMonthIndex } from '@/domain/catch/catchTime';
+import { computeStatistics } from '@/domain/statistics/statistics';
+import { useIsPremium } from '@/hooks/account/useAccount';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 
-import { ReadError } from '../log/LogStates';
 import { LockedCharts } from './LockedCharts';
 import { PremiumCharts } from './PremiumCharts';
 import { TotalsCard } from './TotalsCard';

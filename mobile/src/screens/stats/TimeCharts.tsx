@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { MoonIcon } from '@/components/MoonIcon';
 import { Text } from '@/components/Text';
-import { formatHour } from '@/domain/dateTime';
-import { MOON_PHASE_NAMES, MOON_PHASES } from '@/domain/moon';
-import { findLeadingIndex } from '@/domain/statistics';
-import { useServices } from '@/services/ServicesContext';
+import { MOON_PHASE_NAMES, MOON_PHASES } from '@/domain/forecast/moon';
+import { findLeadingIndex } from '@/domain/statistics/statistics';
+import { formatHour } from '@/domain/time/dateTime';
+import { useServices } from '@/hooks/useServices';
 
 import { ChartCard } from './ChartCard';
 import { Columns } from './Columns';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
+import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import type { Catch } from '@/domain/catch';
-import type { Statistics } from '@/domain/statistics';
+import type { Catch } from '@/domain/catch/catch';
+import type { Statistics } from '@/domain/statistics/statistics';
 import { useUnits } from '@/hooks/useUnits';
 
 import { formatRankedSize } from './formatRankedSize';

@@ -4,12 +4,6 @@ import { PersonalBestsScreen } from './PersonalBestsScreen';
 import { ShareCatchScreen } from './share/ShareCatchScreen';
 import { StatsScreen } from './StatsScreen';
 
-export type StatsRoutes = {
-  Stats: undefined;
-  PersonalBests: undefined;
-  ShareCatch: { catchId: string };
-};
-
 export const statsScreens = (
   <Stack.Group>
     <Stack.Screen name="Stats" component={StatsScreen} />

@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/controls/Chip';
 import type { VideoTag } from '@/services/videos';
 
 import { VIDEO_TAGS } from './videoTags';

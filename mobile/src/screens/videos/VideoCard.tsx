@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Card } from '@/components/layout/Card';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { formatDate, toLocalTime } from '@/domain/dateTime';
-import { useServices } from '@/services/ServicesContext';
+import { formatDate, toLocalTime } from '@/domain/time/dateTime';
+import { useServices } from '@/hooks/useServices';
 import type { Video } from '@/services/videos';
 
 import { describeDuration, formatDuration } from './duration';

@@ -3,14 +3,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
-import { ScreenBody } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { showToast } from '@/components/Toast';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { ScreenBody } from '@/components/layout/Screen';
 import { colors } from '@/constants/theme';
 import { describeError } from '@/services/errorDescriptions';
+import { showToast } from '@/services/toast';
 import type { Video, VideoTag } from '@/services/videos';
 
 import { useVideoFeed } from './useVideoFeed';

@@ -4,12 +4,12 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsOnline } from '@/hooks/useAppStatus';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useMediaUrl } from './useMediaUrl';

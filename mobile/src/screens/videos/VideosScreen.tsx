@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { AdSlot } from '@/components/AdSlot';
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
-import { Screen, ScreenBody } from '@/components/Screen';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { AdSlot } from '@/components/layout/AdSlot';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { useIsOnline } from '@/hooks/useAppStatus';
 import type { VideoTag } from '@/services/videos';
 
 import { TagFilter } from './TagFilter';

@@ -1,11 +1,8 @@
 import { colors } from '@/constants/theme';
 import { Stack, Tab } from '@/navigation/navigators';
-import type { Video } from '@/services/videos';
 
 import { VideoPlayerScreen } from './VideoPlayerScreen';
 import { VideosScreen } from './VideosScreen';
-
-export type VideoRoutes = { VideoPlayer: { video: Video } };
 
 export const videosTab = <Tab.Screen name="Videos" component={VideosScreen} />;
 

@@ -1,4 +1,4 @@
-import { useServices } from '@/services/ServicesContext';
+import { useServices } from '@/hooks/useServices';
 
 /** The address of a video or thumbnail. Both are public, so the request needs no token. */
 export function useMediaUrl(key: string): string {

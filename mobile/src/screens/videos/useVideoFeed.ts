@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { MINUTE_MS } from '@/domain/dateTime';
+import { MINUTE_MS } from '@/domain/time/dateTime';
 import { useApi } from '@/hooks/useApi';
 import { fetchVideoPage, type VideoTag } from '@/services/videos';
 

@@ -1,4 +1,4 @@
-import type { UnitSystem } from '@/domain/units';
+import type { UnitSystem } from '@/domain/units/units';
 
 import { type ApiClient, getResponseData, type Schemas } from '../api/client';
 import type { Account, Login, Receipt } from './types';

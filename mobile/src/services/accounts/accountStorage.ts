@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { UnitSystem } from '@/domain/units';
+import type { UnitSystem } from '@/domain/units/units';
 
 import type { Account } from './types';
 

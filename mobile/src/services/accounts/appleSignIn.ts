@@ -1,7 +1,8 @@
 import { AuthRequest } from 'expo-auth-session';
 
+import { AppError } from '@/domain/errors';
+
 import { getResponseData } from '../api/client';
-import { AppError } from '../errors';
 import type { AppleSignIn } from './types';
 
 const REDIRECT_URI = 'creel://auth/apple';

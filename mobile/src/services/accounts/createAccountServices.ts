@@ -1,4 +1,5 @@
-import { AppError } from '../errors';
+import { AppError } from '@/domain/errors';
+
 import { createAppleSignIn } from './appleSignIn';
 import type { AccountServices, Billing } from './types';
 

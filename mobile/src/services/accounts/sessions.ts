@@ -1,11 +1,11 @@
-import { deleteOwnerData } from '@/database/ownerData';
-import { saveSession } from '@/stores/sessionStore';
+import { saveSession, type SecureStore } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import type { ApiClient } from '../api/client';
-import type { SecureStore, Services } from '../types';
+import type { Services } from '../types';
 import { deleteAccount, revokeSession } from './accountApi';
 import { clearAccountStorage, transferSourceId, unsentUnits } from './accountStorage';
+import { deleteOwnerData } from './ownerData';
 import type { Login } from './types';
 
 /** `sourceId` is the owner whose records the account takes over, if any. */

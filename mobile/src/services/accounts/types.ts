@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { PlanOffer } from '@/domain/plans';
+import type { PlanOffer } from '@/domain/account/plans';
 
 import type { ApiClient, Schemas } from '../api/client';
 

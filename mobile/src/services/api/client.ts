@@ -1,6 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { AppError } from '../errors';
+import { AppError } from '@/domain/errors';
+
 import type { Transport } from '../types';
 import type { components, paths } from './schema.generated';
 

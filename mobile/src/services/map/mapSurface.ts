@@ -1,7 +1,7 @@
 /** The contract of a map adapter. It only draws and reports gestures; shared code decides what. */
 import type { ComponentType, ReactElement } from 'react';
 
-import type { Coordinates } from '@/domain/geo';
+import type { Coordinates } from '@/domain/geo/geo';
 import type { Vertex } from '@/domain/map/tileArchive';
 import type { MapCamera, Size } from '@/domain/map/viewport';
 

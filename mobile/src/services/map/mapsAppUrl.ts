@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { Coordinates } from '@/domain/geo';
+import type { Coordinates } from '@/domain/geo/geo';
 
 /** A parenthesis would end the label of a geo: URI, and encodeURIComponent leaves it as it is. */
 function encodeLabel(label: string): string {

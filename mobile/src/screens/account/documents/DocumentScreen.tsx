@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Header } from '@/components/Header';
 import { IconDisc } from '@/components/Icon';
-import { Screen, ScreenBody } from '@/components/Screen';
+import { Card } from '@/components/layout/Card';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
 

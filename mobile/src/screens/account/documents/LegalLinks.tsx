@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 
 import { DOCUMENTS } from './documents';
 

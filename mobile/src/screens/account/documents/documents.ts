@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import { FREE_QUOTA_LIMIT, PREMIUM_QUOTA_LIMIT } from '@/domain/quota';
+import { FREE_QUOTA_LIMIT, PREMIUM_QUOTA_LIMIT } from '@/domain/identification/quota';
 
 interface TextDocument {
   title: string;
@@ -110,5 +110,3 @@ const credits: TextDocument = {
 };
 
 export const DOCUMENTS = { terms, privacy, credits };
-
-export type DocumentName = keyof typeof DOCUMENTS;

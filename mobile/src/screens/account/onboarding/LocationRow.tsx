@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { DetailRow } from '@/components/DetailRow';
+import { Button } from '@/components/controls/Button';
+import { DetailRow } from '@/components/layout/DetailRow';
 import { Pill } from '@/components/Pill';
 import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/services/ServicesContext';
+import { useServices } from '@/hooks/useServices';
 
 export function LocationRow() {
   const { links } = useServices();

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { Text } from '@/components/Text';
-import { getSpecies } from '@/services/speciesLibrary';
+import { getSpecies } from '@/domain/species/speciesLibrary';
 
 import { WaveBanner } from '../WaveBanner';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { DetailRow } from '@/components/DetailRow';
-import { useBottomPadding } from '@/components/Screen';
-import { useIsShortScreen } from '@/hooks/useScreenSize';
+import { Button } from '@/components/controls/Button';
+import { DetailRow } from '@/components/layout/DetailRow';
+import { useBottomPadding } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
+import { useIsShortScreen } from '@/hooks/useScreenSize';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSettingsStore } from '@/stores/settingsStore';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { DetailRow } from '@/components/DetailRow';
-import { PREMIUM_QUOTA_LIMIT } from '@/domain/quota';
+import { DetailRow } from '@/components/layout/DetailRow';
+import { PREMIUM_QUOTA_LIMIT } from '@/domain/identification/quota';
 
 export function BenefitList() {
   return (

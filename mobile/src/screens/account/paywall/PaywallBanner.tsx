@@ -3,9 +3,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { getRemainingCount } from '@/domain/quota';
-import { useQuota } from '@/hooks/useAccount';
-import { getSpecies } from '@/services/speciesLibrary';
+import { getRemainingCount } from '@/domain/identification/quota';
+import { getSpecies } from '@/domain/species/speciesLibrary';
+import { useQuota } from '@/hooks/account/useAccount';
 
 import { useDateFormat } from '../useDateFormat';
 import { WaveBanner } from '../WaveBanner';

@@ -2,18 +2,18 @@ import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { useBottomPadding } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { getEligibleOffers } from '@/domain/plans';
-import { useAccountQuery, useActivePlan } from '@/hooks/useAccount';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { Notice } from '@/components/feedback/Notice';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { useBottomPadding } from '@/components/layout/Screen';
+import { getEligibleOffers } from '@/domain/account/plans';
+import { hasErrorCode } from '@/domain/errors';
+import { useAccountQuery, useActivePlan } from '@/hooks/account/useAccount';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
+import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { hasErrorCode } from '@/services/errors';
-import { useServices } from '@/services/ServicesContext';
-import { useSession } from '@/stores/sessionStore';
+import { useIsSignedIn, useSession } from '@/stores/sessionStore';
 
 import { ActivePlanRow } from '../ActivePlanRow';
 import { BannerPage } from '../BannerPage';
@@ -37,7 +37,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   // Keyed by the route, so that reopening asks the store again even if it never answered.
   const plans = useQuery({ queryKey: ['plans', route.key], queryFn: () => billing.getPlans() });
 
-  const needsSignIn = session === null || session.isExpired === true;
+  const needsSignIn = !useIsSignedIn();
   const openSignIn = () => navigation.navigate('SignIn');
   // Without the account, a used trial or an owned plan could be offered.
   const requiredQueries = needsSignIn ? [plans] : [plans, accountQuery];

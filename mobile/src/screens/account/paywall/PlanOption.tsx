@@ -2,8 +2,8 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { type PlanOffer, PLANS } from '@/domain/plans';
-import { PREMIUM_QUOTA_LIMIT } from '@/domain/quota';
+import { type PlanOffer, PLANS } from '@/domain/account/plans';
+import { PREMIUM_QUOTA_LIMIT } from '@/domain/identification/quota';
 
 interface PlanOptionProps {
   offer: PlanOffer;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/Text';
-import { formatOfferTerms, type PlanId, type PlanOffer, PLANS } from '@/domain/plans';
+import { formatOfferTerms, type PlanId, type PlanOffer, PLANS } from '@/domain/account/plans';
 
 import { PlanOption } from './PlanOption';
 

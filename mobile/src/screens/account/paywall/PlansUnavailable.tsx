@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/Text';
-import { FREE_QUOTA_LIMIT } from '@/domain/quota';
+import { FREE_QUOTA_LIMIT } from '@/domain/identification/quota';
 
 export function PlansUnavailable() {
   const navigation = useNavigation();

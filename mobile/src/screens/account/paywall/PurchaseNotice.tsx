@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/feedback/Notice';
+import { hasErrorCode } from '@/domain/errors';
 import { describeError } from '@/services/errorDescriptions';
-import { hasErrorCode } from '@/services/errors';
 
 import type { PurchaseResult } from './usePurchase';
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { showToast } from '@/components/Toast';
-import type { PlanOffer } from '@/domain/plans';
-import { useIsPremium, useSetAccount } from '@/hooks/useAccount';
+import type { PlanOffer } from '@/domain/account/plans';
+import { AppError } from '@/domain/errors';
+import { useIsPremium, useSetAccount } from '@/hooks/account/useAccount';
 import { useApi } from '@/hooks/useApi';
+import { useServices } from '@/hooks/useServices';
 import { submitReceipt } from '@/services/accounts/accountApi';
 import type { Account, Receipt } from '@/services/accounts/types';
 import { describeError } from '@/services/errorDescriptions';
-import { AppError } from '@/services/errors';
-import { useServices } from '@/services/ServicesContext';
+import { showToast } from '@/services/toast';
 import { useOwnerId } from '@/stores/sessionStore';
 
 export type PurchaseResult = 'purchased' | 'scheduled' | 'cancelled' | 'restored' | 'notFound';

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { FieldError } from '@/components/TextField';
-import { useDeleteAccount } from '@/hooks/useAccountDeletion';
+import { Button } from '@/components/controls/Button';
+import { FieldError } from '@/components/controls/TextField';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { useDeleteAccount } from '@/hooks/account/useAccountDeletion';
 import { describeError } from '@/services/errorDescriptions';
 
 export function DeleteAccountButton() {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/components/Button';
-import { Card, SectionTitle } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
-import { FREE_QUOTA_LIMIT } from '@/domain/quota';
+import { Button } from '@/components/controls/Button';
+import { Card, SectionTitle } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
+import { FREE_QUOTA_LIMIT } from '@/domain/identification/quota';
 
 export function GuestCard() {
   const navigation = useNavigation();

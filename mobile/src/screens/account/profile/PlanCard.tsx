@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
-import { Notice } from '@/components/Notice';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Skeleton } from '@/components/Skeleton';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
 import { Text } from '@/components/Text';
-import { formatAllowance, getRemainingCount, type Quota } from '@/domain/quota';
-import { useAccountQuery, useActivePlan, useQuota } from '@/hooks/useAccount';
+import { formatAllowance, getRemainingCount, type Quota } from '@/domain/identification/quota';
+import { useAccountQuery, useActivePlan, useQuota } from '@/hooks/account/useAccount';
 import { describeError } from '@/services/errorDescriptions';
 import { useSession } from '@/stores/sessionStore';
 

@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
-import { Header } from '@/components/Header';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
 import { IconDisc } from '@/components/Icon';
-import { Notice } from '@/components/Notice';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
 import { Pill } from '@/components/Pill';
-import { Screen, ScreenBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useIsPremium } from '@/hooks/useAccount';
+import { useIsPremium } from '@/hooks/account/useAccount';
+import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { useServices } from '@/services/ServicesContext';
-import { type Session, useSession } from '@/stores/sessionStore';
+import { type Session, useIsSignedIn, useSession } from '@/stores/sessionStore';
 
 import { DOCUMENTS } from '../documents/documents';
 import { DeleteAccountButton } from './DeleteAccountButton';
@@ -55,6 +55,7 @@ function Identity({ session }: { session: Session | null }) {
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { ProfileFooter } = useServices();
   const session = useSession();
+  const isSignedIn = useIsSignedIn();
   return (
     <Screen>
       <Header title="Profile">
@@ -84,7 +85,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           ))}
         </Card>
         {session && <SignOutButton />}
-        {session && !session.isExpired && <DeleteAccountButton />}
+        {isSignedIn && <DeleteAccountButton />}
         {ProfileFooter && <ProfileFooter />}
       </ScreenBody>
     </Screen>

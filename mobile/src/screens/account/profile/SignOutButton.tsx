@@ -1,16 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { FieldError } from '@/components/TextField';
-import { showToast } from '@/components/Toast';
+import { Button } from '@/components/controls/Button';
+import { FieldError } from '@/components/controls/TextField';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { countUnsyncedChanges } from '@/database/recordCounts';
-import { useLiveQuery } from '@/database/useLiveQuery';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 import { useApi } from '@/hooks/useApi';
+import { useServices } from '@/hooks/useServices';
 import { endSession } from '@/services/accounts/sessions';
 import { describeError } from '@/services/errorDescriptions';
-import { useServices } from '@/services/ServicesContext';
+import { showToast } from '@/services/toast';
 
 function getWarning(unsyncedCount: number): string {
   if (unsyncedCount === 0) return 'Your log will be here when you sign in again.';

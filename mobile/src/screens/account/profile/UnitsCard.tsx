@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { Card, SectionTitle } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import type { UnitSystem } from '@/domain/units';
-import { ACCOUNT_QUERY_KEY } from '@/hooks/useAccount';
+import { Chip } from '@/components/controls/Chip';
+import { Card, SectionTitle } from '@/components/layout/Card';
+import type { UnitSystem } from '@/domain/units/units';
+import { ACCOUNT_QUERY_KEY } from '@/hooks/account/useAccount';
 import { useUnits } from '@/hooks/useUnits';
 import { unsentUnits } from '@/services/accounts/accountStorage';
 import { useSession } from '@/stores/sessionStore';

@@ -1,11 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/TextField';
+import { Button } from '@/components/controls/Button';
+import { FieldError } from '@/components/controls/TextField';
 import { useApi } from '@/hooks/useApi';
+import { useServices } from '@/hooks/useServices';
 import type { Login } from '@/services/accounts/types';
 import { describeError } from '@/services/errorDescriptions';
-import { useServices } from '@/services/ServicesContext';
 
 /** Hidden unless the server has Apple sign-in configured. */
 export function AppleButton({ onLogin }: { onLogin: (login: Login) => Promise<void> }) {

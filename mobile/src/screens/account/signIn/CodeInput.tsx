@@ -1,7 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { extractLoginCode, LOGIN_CODE_LENGTH } from '@/domain/signIn';
+import { extractLoginCode, LOGIN_CODE_LENGTH } from '@/domain/account/signIn';
 
 // iOS delivers no touches, and so no paste menu, to a view whose opacity is below 0.01.
 const HIDDEN_INPUT_STYLE = { opacity: 0.02, color: 'transparent' };

@@ -2,16 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { FieldError } from '@/components/controls/TextField';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { FieldError } from '@/components/TextField';
-import { showToast } from '@/components/Toast';
-import { LOGIN_CODE_LENGTH } from '@/domain/signIn';
+import { LOGIN_CODE_LENGTH } from '@/domain/account/signIn';
 import { useApi } from '@/hooks/useApi';
 import { verifyLoginCode } from '@/services/accounts/accountApi';
 import type { Login } from '@/services/accounts/types';
 import { describeError } from '@/services/errorDescriptions';
+import { showToast } from '@/services/toast';
 
 import { CodeInput } from './CodeInput';
 import { StepIntro } from './StepIntro';

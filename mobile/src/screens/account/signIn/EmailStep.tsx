@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { TextField } from '@/components/controls/TextField';
 import { FishIllustration } from '@/components/fish/FishIllustration';
-import { TextField } from '@/components/TextField';
-import { normalizeEmail } from '@/domain/signIn';
+import { normalizeEmail } from '@/domain/account/signIn';
+import { getSpecies } from '@/domain/species/speciesLibrary';
 import type { Login } from '@/services/accounts/types';
-import { getSpecies } from '@/services/speciesLibrary';
 
 import { LegalLinks } from '../documents/LegalLinks';
 import { AppleButton } from './AppleButton';

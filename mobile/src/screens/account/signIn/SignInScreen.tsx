@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { Header } from '@/components/Header';
-import { Screen, useBottomPadding } from '@/components/Screen';
+import { Header } from '@/components/layout/Header';
+import { Screen, useBottomPadding } from '@/components/layout/Screen';
 import { useSession } from '@/stores/sessionStore';
 
 import { CodeStep } from './CodeStep';

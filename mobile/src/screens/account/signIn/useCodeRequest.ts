@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { formatWait, isEmailShaped } from '@/domain/signIn';
+import { formatWait, isEmailShaped } from '@/domain/account/signIn';
+import { AppError, hasErrorCode } from '@/domain/errors';
 import { useApi } from '@/hooks/useApi';
+import { useServices } from '@/hooks/useServices';
 import { requestLoginCode } from '@/services/accounts/accountApi';
 import { describeError } from '@/services/errorDescriptions';
-import { AppError, hasErrorCode } from '@/services/errors';
-import { useServices } from '@/services/ServicesContext';
 
 export interface CodeDelivery {
   email: string;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/services/ServicesContext';
+import { useServices } from '@/hooks/useServices';
 
 /** Whole seconds until `deadline` (epoch milliseconds); correct after time in the background. */
 export function useSecondsUntil(deadline: number): number {

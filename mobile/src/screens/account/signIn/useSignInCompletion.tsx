@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { FieldError } from '@/components/TextField';
-import { useDatabase } from '@/database/DatabaseProvider';
+import { FieldError } from '@/components/controls/TextField';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { countRecords, type RecordCounts } from '@/database/recordCounts';
+import { useDatabase } from '@/hooks/log/useDatabase';
+import { useServices } from '@/hooks/useServices';
 import { startSession } from '@/services/accounts/sessions';
 import type { Login } from '@/services/accounts/types';
 import { describeError } from '@/services/errorDescriptions';
-import { useServices } from '@/services/ServicesContext';
 import { useOwnerId, useSession } from '@/stores/sessionStore';
 
 import { formatRecordCounts } from '../formatRecordCounts';

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { Card, SectionTitle } from '@/components/Card';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { IconDisc } from '@/components/Icon';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import { FACTOR_NAMES, FACTOR_WEIGHTS, getBiteRating } from '@/domain/biteScore';
-import { hasScore } from '@/domain/forecast';
-import { formatNumber } from '@/domain/units';
+import { FACTOR_NAMES, FACTOR_WEIGHTS, getBiteRating } from '@/domain/forecast/biteScore';
+import { hasScore } from '@/domain/forecast/forecast';
+import { formatNumber } from '@/domain/units/units';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BiteChart } from '../BiteChart';

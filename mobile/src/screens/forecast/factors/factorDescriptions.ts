@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/Icon';
 import type { TintName } from '@/constants/theme';
-import { type FactorName, findWithinHour } from '@/domain/biteScore';
-import type { ScoredHour } from '@/domain/forecast';
-import { findActiveWindow } from '@/domain/solunar';
+import { type FactorName, findWithinHour } from '@/domain/forecast/biteScore';
+import type { ScoredHour } from '@/domain/forecast/forecast';
+import { findActiveWindow } from '@/domain/forecast/solunar';
 
 import { describeWind, WINDOW_NAMES } from '../chartDescriptions';
 import { describeTendency } from '../pressureTendencies';

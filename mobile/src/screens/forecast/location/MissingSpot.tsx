@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScreenBody } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ScreenBody } from '@/components/layout/Screen';
 import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/services/ServicesContext';
+import { useServices } from '@/hooks/useServices';
 
 import type { MissingSpotReason } from './useForecastSpot';
 

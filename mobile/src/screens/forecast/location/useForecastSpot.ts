@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import type { ForecastSpot } from '@/domain/forecast';
-import { roundPosition, snapToCachedPosition } from '@/domain/forecastData';
-import { findTimeZone } from '@/domain/timeZones';
+import type { ForecastSpot } from '@/domain/forecast/forecast';
+import { roundPosition, snapToCachedPosition } from '@/domain/forecast/forecastData';
+import { findTimeZone } from '@/domain/time/timeZones';
+import { useWaypoints } from '@/hooks/log/useWaypoints';
 import { usePermission } from '@/hooks/usePermission';
-import { useWaypoints } from '@/hooks/useWaypoints';
+import { usePosition } from '@/hooks/usePosition';
 
 import { useForecastCache } from '../useForecastData';
-import { useCurrentPosition } from './useCurrentPosition';
 import { useLocationSettings } from './useLocationSettings';
 
 export const CURRENT_LOCATION_NAME = 'Current location';
@@ -37,8 +37,9 @@ export function useForecastSpot() {
   const { status: permission } = usePermission('location');
   const isLoading = chosen.isLoading || cache.isLoading;
   const usesPosition = !isLoading && !chosen.location && permission === 'granted';
-  const { position, isReadingLastKnown, isLocating, requestPosition } =
-    useCurrentPosition(usesPosition);
+  const { position, isSettled, isAwaitingFix, refreshPosition } = usePosition({
+    isWatching: usesPosition,
+  });
 
   function resolveLocation(): ForecastSpot | undefined {
     if (chosen.location) return chosen.location;
@@ -53,8 +54,8 @@ export function useForecastSpot() {
   function getMissingReason(): MissingSpotReason {
     if (isLoading || permission === undefined) return 'loading';
     if (permission !== 'granted') return permission;
-    if (isReadingLastKnown) return 'loading';
-    return isLocating ? 'locating' : 'noFix';
+    if (!isSettled) return 'loading';
+    return isAwaitingFix ? 'locating' : 'noFix';
   }
 
   // The week is recomputed when `spot` changes identity, so it is keyed by value.
@@ -69,6 +70,6 @@ export function useForecastSpot() {
   return {
     spot,
     missingReason: getMissingReason(),
-    refreshPosition: () => usesPosition && requestPosition(),
+    refreshPosition: () => usesPosition && refreshPosition(),
   };
 }

@@ -1,4 +1,4 @@
-import type { Place } from '@/domain/places';
+import type { Place } from '@/domain/geo/places';
 import { type StoredValueDefinition, useStoredValue } from '@/hooks/useStoredValue';
 
 /** Without `id`, which changes between releases of the place file. */

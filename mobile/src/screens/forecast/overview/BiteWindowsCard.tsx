@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card, SectionTitle } from '@/components/Card';
+import { Button } from '@/components/controls/Button';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
-import type { BiteWindow } from '@/domain/solunar';
+import type { BiteWindow } from '@/domain/forecast/solunar';
 
 import { BiteChart, WINDOW_COLORS } from '../BiteChart';
 import { WINDOW_NAMES } from '../chartDescriptions';

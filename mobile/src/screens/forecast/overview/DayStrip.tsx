@@ -4,7 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { shadows } from '@/constants/theme';
-import type { ForecastDay } from '@/domain/forecast';
+import type { ForecastDay } from '@/domain/forecast/forecast';
 
 import type { Forecast } from '../useForecast';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
-import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
+import { Header } from '@/components/layout/Header';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { getBiteRating } from '@/domain/biteScore';
-import { findActiveWindow } from '@/domain/solunar';
+import { getBiteRating } from '@/domain/forecast/biteScore';
+import { findActiveWindow } from '@/domain/forecast/solunar';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 
 import { WINDOW_NAMES } from '../chartDescriptions';

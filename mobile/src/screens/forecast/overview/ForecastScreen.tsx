@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { AdSlot } from '@/components/AdSlot';
-import { Header } from '@/components/Header';
-import { Screen, ScreenBody } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { AdSlot } from '@/components/layout/AdSlot';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
 import { colors } from '@/constants/theme';
-import type { ForecastSpot } from '@/domain/forecast';
+import type { ForecastSpot } from '@/domain/forecast/forecast';
 
 import { ForecastStatus } from '../ForecastStatus';
 import { MissingSpot } from '../location/MissingSpot';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Card } from '@/components/layout/Card';
 import { MoonIcon } from '@/components/MoonIcon';
 import { Text } from '@/components/Text';
-import { getMoon, MOON_PHASE_NAMES } from '@/domain/moon';
+import { getMoon, MOON_PHASE_NAMES } from '@/domain/forecast/moon';
 
 import type { DayViewProps } from '../useDayCursor';
 import type { Forecast } from '../useForecast';

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Card } from '@/components/Card';
 import { AreaCurve } from '@/components/charts/AreaCurve';
 import { CurveDot } from '@/components/charts/marks';
 import { createScale, getDomain, toPointRuns } from '@/components/charts/series';
-import { DetailRow } from '@/components/DetailRow';
 import { Icon } from '@/components/Icon';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
 import { Text } from '@/components/Text';
-import { HOUR_MS } from '@/domain/dateTime';
-import { findNextTides, type TideHeight } from '@/domain/forecastData';
-import { isInRange } from '@/domain/solunar';
+import { findNextTides, type TideHeight } from '@/domain/forecast/forecastData';
+import { isInRange } from '@/domain/forecast/solunar';
+import { HOUR_MS } from '@/domain/time/dateTime';
 
 import { TIDE_NAMES } from '../chartDescriptions';
 import { MIN_TIDE_SPAN_M, NO_TIDE_STATION_TEXT } from '../tidesWeather/TideCard';

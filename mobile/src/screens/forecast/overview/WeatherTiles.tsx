@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Card } from '@/components/Card';
 import { WindArrow } from '@/components/charts/WindArrow';
 import { Icon } from '@/components/Icon';
+import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import { tints } from '@/constants/theme';
-import { getCompassPoint } from '@/domain/geo';
-import type { Quantity } from '@/domain/units';
+import { getCompassPoint } from '@/domain/geo/geo';
+import type { Quantity } from '@/domain/units/units';
 
 import { describeTendency } from '../pressureTendencies';
 import type { DayViewProps } from '../useDayCursor';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, SectionTitle } from '@/components/Card';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 
 interface ChartCardProps {

@@ -5,8 +5,8 @@ import { ChartLabel } from '@/components/charts/marks';
 import { createScale } from '@/components/charts/series';
 import { Pill } from '@/components/Pill';
 import { colors } from '@/constants/theme';
-import { HOUR_MS } from '@/domain/dateTime';
-import { type ForecastHour, getRemainingHours } from '@/domain/forecast';
+import { type ForecastHour, getRemainingHours } from '@/domain/forecast/forecast';
+import { HOUR_MS } from '@/domain/time/dateTime';
 
 import { describeRainChart, sortByValue } from '../chartDescriptions';
 import type { DayViewProps } from '../useDayCursor';

@@ -1,17 +1,17 @@
 import { G } from 'react-native-svg';
 
-import { Card } from '@/components/Card';
 import { AreaCurve } from '@/components/charts/AreaCurve';
 import { getCurveY } from '@/components/charts/curvePath';
 import { DayChart, type Plot } from '@/components/charts/DayChart';
 import { ChartDot, ChartLabel, CurveDot } from '@/components/charts/marks';
 import { RangeBand } from '@/components/charts/RangeBand';
 import { createScale, getDomain, getValues, toPointRuns } from '@/components/charts/series';
-import { DetailRow } from '@/components/DetailRow';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { findNextTides } from '@/domain/forecastData';
-import { formatDistance } from '@/domain/units';
+import { findNextTides } from '@/domain/forecast/forecastData';
+import { formatDistance } from '@/domain/units/units';
 
 import { describeTideChart } from '../chartDescriptions';
 import { getTideSamples } from '../daySamples';

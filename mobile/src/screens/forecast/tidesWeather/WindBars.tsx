@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { ChartLabel } from '@/components/charts/marks';
-import { clamp } from '@/domain/numbers';
 import { createScale } from '@/components/charts/series';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import { WindArrow } from '@/components/charts/WindArrow';
 import { type ColorName, colors } from '@/constants/theme';
-import { findHour, type ForecastHour } from '@/domain/forecast';
+import { findHour, type ForecastHour } from '@/domain/forecast/forecast';
+import { clamp } from '@/domain/numbers';
 
 import { describeWind } from '../chartDescriptions';
 import type { DayViewProps } from '../useDayCursor';

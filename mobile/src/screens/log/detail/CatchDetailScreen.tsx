@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { FadeIn } from '@/components/FadeIn';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { PhotoHeader } from '@/components/PhotoHeader';
-import { Screen, useBottomPadding } from '@/components/Screen';
-import type { Catch } from '@/domain/catch';
-import { useCatch } from '@/hooks/useCatches';
+import { CatchFallbackScreen } from '@/components/catch/CatchFallbackScreen';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { Notice } from '@/components/feedback/Notice';
+import { FadeIn } from '@/components/layout/FadeIn';
+import { PhotoHeader } from '@/components/layout/PhotoHeader';
+import { Screen, useBottomPadding } from '@/components/layout/Screen';
+import type { Catch } from '@/domain/catch/catch';
+import { AppError } from '@/domain/errors';
+import { useCatch } from '@/hooks/log/useCatches';
 import type { ScreenProps } from '@/navigation/routes';
 import { describeError } from '@/services/errorDescriptions';
-import { AppError } from '@/services/errors';
 
-import { CatchFallbackScreen } from '../LogStates';
 import { CatchHero } from './CatchHero';
 import { DeleteCatchDialog } from './DeleteCatchDialog';
 import { LocationCard } from './LocationCard';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BrandGradient } from '@/components/BrandGradient';
+import { IconButton } from '@/components/controls/IconButton';
 import { FishIllustration } from '@/components/fish/FishIllustration';
-import { IconButton } from '@/components/IconButton';
-import type { Catch } from '@/domain/catch';
-import { useCatchPhoto } from '@/hooks/useCatchPhoto';
-import { getCatchName, getCatchSpecies } from '@/services/catchNames';
+import { BrandGradient } from '@/components/layout/BrandGradient';
+import type { Catch } from '@/domain/catch/catch';
+import { getCatchName, getCatchSpecies } from '@/domain/catch/catchNames';
+import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
 
 const HEIGHT_BELOW_STATUS_BAR = 232;
 

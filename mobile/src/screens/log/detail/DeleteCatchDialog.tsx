@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Notice } from '@/components/Notice';
-import { showToast } from '@/components/Toast';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { Notice } from '@/components/feedback/Notice';
 import { deleteCatchAndPhoto } from '@/services/catches';
 import { describeError } from '@/services/errorDescriptions';
+import { showToast } from '@/services/toast';
 
 import { useCatchContext } from '../useCatchContext';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { Button } from '@/components/Button';
-import { showToast } from '@/components/Toast';
-import type { Catch } from '@/domain/catch';
-import { MAX_PHOTO_SIDE_PX } from '@/domain/photo';
-import { useCatchPhoto } from '@/hooks/useCatchPhoto';
+import { Button } from '@/components/controls/Button';
+import type { Catch } from '@/domain/catch/catch';
+import { MAX_PHOTO_SIDE_PX } from '@/domain/photo/photo';
+import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
+import { useServices } from '@/hooks/useServices';
 import { describeError } from '@/services/errorDescriptions';
-import { useServices } from '@/services/ServicesContext';
+import { showToast } from '@/services/toast';
 
 /** Renders nothing while the catch has no photo on this phone. */
 export function IdentifyCatchButton({ record }: { record: Catch }) {

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
-import { Card } from '@/components/Card';
+import { PRIVACY_OPTIONS } from '@/components/catch/privacyOptions';
+import { Card } from '@/components/layout/Card';
 import { MiniMap } from '@/components/map/MiniMap';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import type { Catch } from '@/domain/catch';
-import { formatCoordinates } from '@/domain/geo';
-import { useIsPremium } from '@/hooks/useAccount';
-
-import { PRIVACY_OPTIONS } from '@/components/catch/privacyOptions';
+import type { Catch } from '@/domain/catch/catch';
+import { formatCoordinates } from '@/domain/geo/geo';
+import { useIsPremium } from '@/hooks/account/useAccount';
 
 export function LocationCard({ record }: { record: Catch }) {
   const navigation = useNavigation();

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, SectionTitle } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Card, SectionTitle } from '@/components/layout/Card';
 import { MoonIcon } from '@/components/MoonIcon';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { getSnapshot } from '@/database/snapshots';
-import { useLiveQuery } from '@/database/useLiveQuery';
-import type { Catch } from '@/domain/catch';
-import { getMoon, isWaxing, MOON_PHASE_NAMES, type MoonPhase } from '@/domain/moon';
-import type { Snapshot } from '@/domain/snapshot';
-import { formatQuantity } from '@/domain/units';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Catch } from '@/domain/catch/catch';
+import type { Snapshot } from '@/domain/catch/snapshot';
+import { getMoon, isWaxing, MOON_PHASE_NAMES, type MoonPhase } from '@/domain/forecast/moon';
+import { formatQuantity } from '@/domain/units/units';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
+import { useIsOnline } from '@/hooks/useAppStatus';
 import { useUnits } from '@/hooks/useUnits';
 
 const PRESSURE_TRENDS = {

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Card } from '@/components/layout/Card';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import type { Catch } from '@/domain/catch';
-import { formatQuantity, formatWeight } from '@/domain/units';
-import { usePersonalBests } from '@/hooks/useCatches';
-import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import type { Catch } from '@/domain/catch/catch';
+import { getCatchName } from '@/domain/catch/catchNames';
+import { formatQuantity, formatWeight } from '@/domain/units/units';
+import { usePersonalBests } from '@/hooks/log/useCatches';
+import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useUnits } from '@/hooks/useUnits';
-import { getCatchName } from '@/services/catchNames';
 
 import { IdentifyCatchButton } from './IdentifyCatchButton';
 

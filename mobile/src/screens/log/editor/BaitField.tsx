@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { TextField } from '@/components/TextField';
+import { Chip } from '@/components/controls/Chip';
+import { TextField } from '@/components/controls/TextField';
 import { listRecentBaits } from '@/database/catchQueries';
-import { useLiveQuery } from '@/database/useLiveQuery';
-import { getTextKey } from '@/domain/catch';
+import { getTextKey } from '@/domain/catch/catch';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 
 import type { CatchFormProps } from './useCatchForm';
 

@@ -6,19 +6,19 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { BottomBar } from '@/components/BottomBar';
-import { Button } from '@/components/Button';
-import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
-import { Header } from '@/components/Header';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { FieldError, TextField } from '@/components/TextField';
-import type { Catch } from '@/domain/catch';
-import type { CatchFormValues } from '@/domain/catchForm';
+import { Button } from '@/components/controls/Button';
+import { FieldError, TextField } from '@/components/controls/TextField';
+import { DiscardChangesDialog } from '@/components/dialogs/DiscardChangesDialog';
+import { Notice } from '@/components/feedback/Notice';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import type { Catch } from '@/domain/catch/catch';
+import type { CatchFormValues } from '@/domain/catch/catchForm';
 import { useUnits } from '@/hooks/useUnits';
+import type { CatchEditorParams } from '@/navigation/routes';
 import { describeError } from '@/services/errorDescriptions';
 
-import type { CatchEditorParams } from '../routes';
 import { BaitField } from './BaitField';
 import { CatchLocationField } from './CatchLocationField';
 import { PhotoField } from './PhotoField';

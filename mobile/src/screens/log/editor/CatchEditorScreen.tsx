@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import { useCatch } from '@/hooks/useCatches';
-import type { ScreenProps } from '@/navigation/routes';
+import { CatchFallbackScreen } from '@/components/catch/CatchFallbackScreen';
+import { useCatch } from '@/hooks/log/useCatches';
+import type { CatchEditorParams, ScreenProps } from '@/navigation/routes';
 
-import { CatchFallbackScreen } from '../LogStates';
-import type { CatchEditorParams } from '../routes';
 import { CatchEditor } from './CatchEditor';
 
 function ExistingCatchEditor({ catchId, params }: { catchId: string; params: CatchEditorParams }) {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LocationField } from '@/components/map/LocationField';
 import { Text } from '@/components/Text';
 import { getLatestCatch } from '@/database/catchQueries';
-import { useLiveQuery } from '@/database/useLiveQuery';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 
 import type { CatchFormProps } from './useCatchForm';
 

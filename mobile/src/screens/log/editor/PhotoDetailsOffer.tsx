@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { getFormTimeZone } from '@/domain/catchForm';
-import { resolveTimeInput, toTimeInput } from '@/domain/catchTime';
-import { formatCoordinates } from '@/domain/geo';
-import { toLocationInput } from '@/domain/locationInput';
-import type { Photo } from '@/domain/photo';
-import { useCatchTimeFormatter } from '@/hooks/useCatchTimeFormatter';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { getFormTimeZone } from '@/domain/catch/catchForm';
+import { resolveTimeInput, toTimeInput } from '@/domain/catch/catchTime';
+import { formatCoordinates } from '@/domain/geo/geo';
+import { toLocationInput } from '@/domain/geo/locationInput';
+import type { Photo } from '@/domain/photo/photo';
+import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 
 import type { CatchFormProps } from './useCatchForm';
 

@@ -3,16 +3,16 @@ import { Image } from 'expo-image';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { FieldError } from '@/components/TextField';
-import type { Photo } from '@/domain/photo';
-import { useCatchPhoto } from '@/hooks/useCatchPhoto';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { FieldError } from '@/components/controls/TextField';
+import { Notice } from '@/components/feedback/Notice';
+import type { Photo } from '@/domain/photo/photo';
+import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
 import { usePermission } from '@/hooks/usePermission';
+import { useServices } from '@/hooks/useServices';
 import { describeError } from '@/services/errorDescriptions';
 import { pickGalleryPhoto, prepareCameraPhoto } from '@/services/photos';
-import { useServices } from '@/services/ServicesContext';
 
 import { PhotoDetailsOffer } from './PhotoDetailsOffer';
 import type { CatchFormProps } from './useCatchForm';

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 
-import { Card } from '@/components/Card';
 import { PrivacyPicker } from '@/components/catch/PrivacyPicker';
-import { DetailRow } from '@/components/DetailRow';
-import { useIsPremium } from '@/hooks/useAccount';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
+import { useIsPremium } from '@/hooks/account/useAccount';
 import { useSession } from '@/stores/sessionStore';
 
 import type { CatchFormProps } from './useCatchForm';
 
 function LockedPrivacy() {
   const navigation = useNavigation();
-  const isSignedIn = useSession() !== null;
+  const hasAccount = useSession() !== null;
   return (
     <Card className="p-3">
       <DetailRow
@@ -20,7 +20,7 @@ function LockedPrivacy() {
         title="Your spot stays hidden when shared"
         detail="With Premium you can share it exactly or approximately."
         // Buying would sign a guest in, which closes the editor with its unsaved entries.
-        onPress={isSignedIn ? () => navigation.navigate('Paywall') : undefined}
+        onPress={hasAccount ? () => navigation.navigate('Paywall') : undefined}
       />
     </Card>
   );

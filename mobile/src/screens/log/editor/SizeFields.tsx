@@ -1,9 +1,9 @@
 import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { TextField } from '@/components/TextField';
-import { WEIGHT_SYMBOLS } from '@/domain/measurementInput';
-import { DISPLAY_UNITS, type UnitSystem } from '@/domain/units';
+import { TextField } from '@/components/controls/TextField';
+import { WEIGHT_SYMBOLS } from '@/domain/catch/measurementInput';
+import { DISPLAY_UNITS, type UnitSystem } from '@/domain/units/units';
 
 import type { CatchFormProps } from './useCatchForm';
 

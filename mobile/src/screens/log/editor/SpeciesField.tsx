@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Modal, View } from 'react-native';
 
+import { FieldError } from '@/components/controls/TextField';
 import { FishTile } from '@/components/fish/FishTile';
 import { Icon } from '@/components/Icon';
+import { SpeciesSearch } from '@/components/species/SpeciesSearch';
 import { Text } from '@/components/Text';
-import { FieldError } from '@/components/TextField';
-import type { CatchSpecies } from '@/domain/catch';
-import { SpeciesSearch } from '@/screens/species/SpeciesSearch';
-import { getCatchName, getCatchSpecies, resolveTypedSpecies } from '@/services/catchNames';
+import type { CatchSpecies } from '@/domain/catch/catch';
+import { getCatchName, getCatchSpecies, resolveTypedSpecies } from '@/domain/catch/catchNames';
 
 import { FieldButton } from './FieldButton';
 import type { CatchFormProps } from './useCatchForm';
@@ -62,7 +62,7 @@ export function SpeciesField({ form }: CatchFormProps) {
             <Text variant="rowTitle">{name}</Text>
           )}
           {species && (
-            <Text variant="caption" font="slanted">
+            <Text variant="caption" font="italic">
               {species.scientificName}
             </Text>
           )}

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { FieldError } from '@/components/controls/TextField';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { FieldError } from '@/components/TextField';
-import { getFormTimeZone } from '@/domain/catchForm';
-import { formatCatchClock, formatCatchDay, resolveTimeInput } from '@/domain/catchTime';
-import { toEpochMs, toLocalTime } from '@/domain/dateTime';
+import { getFormTimeZone } from '@/domain/catch/catchForm';
+import { formatCatchClock, formatCatchDay, resolveTimeInput } from '@/domain/catch/catchTime';
+import { toEpochMs, toLocalTime } from '@/domain/time/dateTime';
 import { useNow } from '@/hooks/useNow';
-import type { DateTimePickerProps } from '@/services/dateTimePicker';
-import { useServices } from '@/services/ServicesContext';
+import { useServices } from '@/hooks/useServices';
+import type { DateTimePickerProps } from '@/services/types';
 
 import { FieldButton } from './FieldButton';
 import type { CatchFormProps } from './useCatchForm';

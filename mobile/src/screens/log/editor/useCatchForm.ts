@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { type Catch, type CatchSpecies, UNIDENTIFIED_SPECIES_TEXT } from '@/domain/catch';
+import { type Catch, type CatchSpecies, UNIDENTIFIED_SPECIES_TEXT } from '@/domain/catch/catch';
 import {
   type CatchDraft,
   type CatchFormValues,
   createCatchSchema,
   toCatchFormValues,
-} from '@/domain/catchForm';
-import type { UnitSystem } from '@/domain/units';
-import { useServices } from '@/services/ServicesContext';
-
-import type { CatchEditorParams } from '../routes';
+} from '@/domain/catch/catchForm';
+import type { UnitSystem } from '@/domain/units/units';
+import { useServices } from '@/hooks/useServices';
+import type { CatchEditorParams } from '@/navigation/routes';
 
 export type CatchForm = UseFormReturn<CatchFormValues, unknown, CatchDraft>;
 

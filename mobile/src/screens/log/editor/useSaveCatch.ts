@@ -2,8 +2,8 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Catch } from '@/domain/catch';
-import type { CatchDraft } from '@/domain/catchForm';
+import type { Catch } from '@/domain/catch/catch';
+import type { CatchDraft } from '@/domain/catch/catchForm';
 import { saveCatch } from '@/services/catches';
 
 import { useCatchContext } from '../useCatchContext';

@@ -2,13 +2,13 @@ import { Image } from 'expo-image';
 import type { Ref } from 'react';
 import { View } from 'react-native';
 
-import { BrandGradient } from '@/components/BrandGradient';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { Icon } from '@/components/Icon';
+import { BrandGradient } from '@/components/layout/BrandGradient';
 import { Text, type TextProps } from '@/components/Text';
-import type { Catch } from '@/domain/catch';
-import type { ShareCardContent } from '@/domain/shareCard';
-import { getCatchName, getCatchSpecies } from '@/services/catchNames';
+import type { Catch } from '@/domain/catch/catch';
+import { getCatchName, getCatchSpecies } from '@/domain/catch/catchNames';
+import type { ShareCardContent } from '@/domain/catch/shareCard';
 
 /** The card takes the photo's shape within these ratios of width to height, so that little is cut. */
 const MIN_ASPECT_RATIO = 3 / 4;

@@ -2,24 +2,24 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { BottomBar } from '@/components/BottomBar';
-import { Button } from '@/components/Button';
-import { Header } from '@/components/Header';
-import { Notice } from '@/components/Notice';
-import { Screen, ScreenBody } from '@/components/Screen';
-import { showToast } from '@/components/Toast';
-import type { Catch } from '@/domain/catch';
-import { getShareCardContent } from '@/domain/shareCard';
-import { useIsPremium } from '@/hooks/useAccount';
-import { useCatch } from '@/hooks/useCatches';
-import { useCatchPhoto } from '@/hooks/useCatchPhoto';
+import { CatchFallbackScreen } from '@/components/catch/CatchFallbackScreen';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
+import type { Catch } from '@/domain/catch/catch';
+import { getShareCardContent } from '@/domain/catch/shareCard';
+import { AppError } from '@/domain/errors';
+import { useIsPremium } from '@/hooks/account/useAccount';
+import { useCatch } from '@/hooks/log/useCatches';
+import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
+import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
 import type { ScreenProps } from '@/navigation/routes';
 import { describeError } from '@/services/errorDescriptions';
-import { AppError } from '@/services/errors';
-import { useServices } from '@/services/ServicesContext';
+import { showToast } from '@/services/toast';
 
-import { CatchFallbackScreen } from '../../log/LogStates';
 import { ShareCard } from './ShareCard';
 import { SharePrivacy } from './SharePrivacy';
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { Card } from '@/components/Card';
 import { PrivacyPicker } from '@/components/catch/PrivacyPicker';
-import { DetailRow } from '@/components/DetailRow';
-import { showToast } from '@/components/Toast';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
 import { updateCatch } from '@/database/catchWrites';
-import { useWriteContext } from '@/database/DatabaseProvider';
-import type { Catch, Privacy } from '@/domain/catch';
-import { useIsPremium } from '@/hooks/useAccount';
+import type { Catch, Privacy } from '@/domain/catch/catch';
+import { useIsPremium } from '@/hooks/account/useAccount';
+import { useWriteContext } from '@/hooks/log/useDatabase';
 import { describeError } from '@/services/errorDescriptions';
+import { showToast } from '@/services/toast';
 
 /** Says what the card reveals. A premium user's choice is saved to the catch at once. */
 export function SharePrivacy({ record }: { record: Catch }) {

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+
+import { Button } from '../controls/Button';
+import { Text } from '../Text';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** Extra content above the buttons, such as an error notice. */
+  children?: ReactNode;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps) {
+  const { isVisible, title, message, confirmLabel, cancelLabel = 'Cancel', children } = props;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={isVisible}
+      onRequestClose={props.onCancel}
+    >
+      <View className="flex-1 items-center justify-center bg-night/60 px-6 py-16">
+        <ScrollView
+          className="w-full max-w-[360px] grow-0 rounded-bar bg-white"
+          contentContainerClassName="gap-2 p-5"
+        >
+          <Text variant="subtitle" role="heading">
+            {title}
+          </Text>
+          <Text className="mb-2">{message}</Text>
+          {children}
+          <Button
+            label={confirmLabel}
+            variant={props.isDestructive ? 'danger' : 'primary'}
+            isLoading={props.isLoading}
+            onPress={props.onConfirm}
+          />
+          <Button label={cancelLabel} variant="link" onPress={props.onCancel} />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

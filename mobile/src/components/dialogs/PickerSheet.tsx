@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+
+import { Button } from '../controls/Button';
+import { useBottomPadding } from '../layout/Screen';
+import { Text } from '../Text';
+
+interface PickerSheetProps {
+  title: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet with Cancel and Done around a picker. It is open while it is mounted. */
+export function PickerSheet({ title, onConfirm, onCancel, children }: PickerSheetProps) {
+  const paddingBottom = useBottomPadding();
+  return (
+    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+      <View className="flex-1 justify-end bg-night/60">
+        <View className="gap-2 rounded-t-bar bg-white pt-2" style={{ paddingBottom }}>
+          <View className="flex-row items-center justify-between px-2">
+            <Button label="Cancel" variant="link" onPress={onCancel} />
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <Button label="Done" variant="link" onPress={onConfirm} />
+          </View>
+          <View className="items-center">{children}</View>
+        </View>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,31 @@
+import { StatusBar } from 'expo-status-bar';
+import { Component, type ReactNode } from 'react';
+
+import { Button } from '../controls/Button';
+import { Screen } from '../layout/Screen';
+import { EmptyState } from './EmptyState';
+
+/** Replaces a crashed tree with a way back; the button mounts the tree afresh. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen>
+        <StatusBar style="dark" />
+        <EmptyState
+          picture="help-buoy"
+          title="Creel hit a snag"
+          message="Your saved catches and waypoints are still on this phone."
+        >
+          <Button label="Back to the start" onPress={() => this.setState({ hasError: false })} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+}

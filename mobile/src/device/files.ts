@@ -1,0 +1,44 @@
+import { Asset } from 'expo-asset';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { AssetReader, FileStore } from '@/services/types';
+
+function getFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function prepareDestination(path: string): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const deviceFileStore: FileStore = {
+  getUri: (path) => getFile(path).uri,
+  hasFile: (path) => getFile(path).exists,
+  importFile: (sourceUri, path) =>
+    new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
+  readBytes: (path) => getFile(path).bytes(),
+  async writeBytes(path, bytes) {
+    // The rename keeps a write that the OS interrupts from leaving half a file at `path`.
+    const partialFile = prepareDestination(`${path}.partial`);
+    partialFile.write(bytes);
+    await partialFile.move(getFile(path), { overwrite: true });
+  },
+  getUploadPart: getFile,
+  async deleteFile(path) {
+    const file = getFile(path);
+    if (file.exists) file.delete();
+  },
+  async deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+  },
+};
+
+export const deviceAssetReader: AssetReader = {
+  async readBytes(moduleId) {
+    const asset = await Asset.fromModule(moduleId).downloadAsync();
+    return new File(asset.localUri ?? asset.uri).bytes();
+  },
+};

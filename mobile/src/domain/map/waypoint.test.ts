@@ -1,0 +1,38 @@
+import { parseLocationInput, toLocationInput } from '../geo/locationInput';
+import { waypointFormSchema } from './waypoint';
+
+const POSITION = { lat: 32.77123456, lon: -79.89461234 };
+
+function parseForm(overrides) {
+  return waypointFormSchema.safeParse({
+    name: 'Reed bay',
+    note: '',
+    location: toLocationInput(POSITION),
+    ...overrides,
+  });
+}
+
+test('an untouched position is saved unrounded', () => {
+  expect(parseForm({}).data).toMatchObject(POSITION);
+});
+
+test('surrounding spaces are removed', () => {
+  expect(parseForm({ name: ' Reed bay ', note: ' Deep\n' }).data).toMatchObject({
+    name: 'Reed bay',
+    note: 'Deep',
+  });
+});
+
+test('an emoji counts as one character', () => {
+  expect(parseForm({ name: '🐟'.repeat(60) }).success).toBe(true);
+});
+
+test.each([
+  ['name', '   ', 'Give the waypoint a name'],
+  ['name', 'x'.repeat(61), 'Use at most 60 characters'],
+  ['note', 'x'.repeat(501), 'Use at most 500 characters'],
+  ['location', toLocationInput(null), 'Tap the map or enter coordinates'],
+  ['location', parseLocationInput('10, 200'), 'Longitude must be between -180 and 180'],
+])('an invalid %s has its own message (%#)', (field, value, message) => {
+  expect(parseForm({ [field]: value }).error.issues).toMatchObject([{ path: [field], message }]);
+});

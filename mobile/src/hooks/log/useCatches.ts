@@ -1,0 +1,19 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { getCatch, listCatchPins, listPersonalBests } from '@/database/catchQueries';
+import type { Catch, CatchPin } from '@/domain/catch/catch';
+
+import { useLiveQuery } from './useLiveQuery';
+
+/** `data` is null when there is no such catch. */
+export function useCatch(id: string): UseQueryResult<Catch | null> {
+  return useLiveQuery(['catch', id], (database) => getCatch(database, id));
+}
+
+export function useCatchPins(): UseQueryResult<CatchPin[]> {
+  return useLiveQuery(['catchPins'], listCatchPins);
+}
+
+export function usePersonalBests(): UseQueryResult<Catch[]> {
+  return useLiveQuery(['personalBests'], listPersonalBests);
+}

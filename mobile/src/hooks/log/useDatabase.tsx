@@ -1,0 +1,53 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+
+import { type Database, getOwnerDatabase } from '@/database/database';
+import type { WriteContext } from '@/database/writeContext';
+import { useOwnerId } from '@/stores/sessionStore';
+
+import { useServices } from '../useServices';
+
+/** Queries under this key are read again after every write. */
+export const DATABASE_QUERY_KEY = ['database'] as const;
+
+const DatabaseContext = createContext<Database | null>(null);
+
+/** Renders `children` once the owner's database is open; a failure goes to the error boundary. */
+export function DatabaseProvider({ children }: { children: ReactNode }) {
+  const { openDatabase } = useServices();
+  const ownerId = useOwnerId();
+  const queryClient = useQueryClient();
+  const [{ database, error }, setState] = useState<{ database?: Database; error?: unknown }>({});
+
+  useEffect(() => {
+    getOwnerDatabase(openDatabase, ownerId).then(
+      (opened) => setState({ database: opened }),
+      (cause: unknown) => setState({ error: cause }),
+    );
+  }, [openDatabase, ownerId]);
+
+  useEffect(
+    () =>
+      database?.subscribe(() => {
+        // Invalidation alone does not restart a query that is still on its first read.
+        void queryClient.cancelQueries({ queryKey: DATABASE_QUERY_KEY });
+        void queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
+      }),
+    [database, queryClient],
+  );
+
+  if (error) throw error;
+  return database ? <DatabaseContext value={database}>{children}</DatabaseContext> : null;
+}
+
+export function useDatabase(): Database {
+  const database = use(DatabaseContext);
+  if (!database) throw new Error('useDatabase must be called inside DatabaseProvider.');
+  return database;
+}
+
+export function useWriteContext(): WriteContext {
+  const database = useDatabase();
+  const { clock, random } = useServices();
+  return useMemo(() => ({ database, clock, random }), [database, clock, random]);
+}

@@ -1,0 +1,35 @@
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { colors } from '@/constants/theme';
+
+import { FRAME_RADIUS } from '../FrameGuide';
+
+const DIMMED_COLOR = `${colors.night}B3`;
+
+/** Dims the screen around the rounded frame that fills a square parent of side `size`. */
+export function FrameOverlay({ size }: { size: number }) {
+  const { height } = useWindowDimensions();
+  return (
+    <View className="pointer-events-none absolute inset-0">
+      {/* Without `overflow-hidden`, iOS draws this border into a bitmap of about 100 MB. */}
+      <View
+        className="absolute overflow-hidden"
+        style={{ inset: -height, borderWidth: height, borderColor: DIMMED_COLOR }}
+      />
+      {/* A stroke just outside the frame, of which only the corners fall inside the square. */}
+      <Svg width={size} height={size}>
+        <Rect
+          x={-FRAME_RADIUS / 2}
+          y={-FRAME_RADIUS / 2}
+          width={size + FRAME_RADIUS}
+          height={size + FRAME_RADIUS}
+          rx={1.5 * FRAME_RADIUS}
+          fill="none"
+          stroke={DIMMED_COLOR}
+          strokeWidth={FRAME_RADIUS}
+        />
+      </Svg>
+    </View>
+  );
+}

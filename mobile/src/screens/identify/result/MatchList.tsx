@@ -1,0 +1,94 @@
+import { Pressable, View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { FishTile } from '@/components/fish/FishTile';
+import { Icon } from '@/components/Icon';
+import { Card } from '@/components/layout/Card';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { formatConfidence } from '@/domain/identification/confidence';
+import type { Species, Water } from '@/domain/species/species';
+
+export interface SpeciesMatch {
+  species: Species;
+  confidence: number;
+}
+
+const SHORT_WATER_LABELS: Record<Water, string> = {
+  fresh: 'Fresh',
+  salt: 'Salt',
+  both: 'Fresh & salt',
+};
+
+interface MatchRowProps {
+  match: SpeciesMatch;
+  isUncertain: boolean;
+  onPress: () => void;
+}
+
+function MatchRow({ match: { species, confidence }, isUncertain, onPress }: MatchRowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${species.commonName}, ${formatConfidence(confidence)}`}
+      onPress={onPress}
+      className="flex-row items-center gap-3 border-b border-divider py-2 active:opacity-70"
+    >
+      <FishTile species={species} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row justify-between gap-2">
+          <Text variant="rowTitle" className="shrink">
+            {species.commonName}
+          </Text>
+          <Text variant="rowTitle" color={isUncertain ? 'cautionText' : 'primary'}>
+            {formatConfidence(confidence)}
+          </Text>
+        </View>
+        <View className="mb-0.5 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption" font="italic" className="shrink">
+            {species.scientificName}
+          </Text>
+          <Pill label={SHORT_WATER_LABELS[species.water]} tint="teal" size="small" />
+        </View>
+        <ProgressBar fraction={confidence} color={isUncertain ? 'caution' : 'primary'} />
+      </View>
+      <Icon name="chevron-forward" size={16} color="chevron" />
+    </Pressable>
+  );
+}
+
+interface MatchListProps {
+  matches: SpeciesMatch[];
+  title?: string;
+  isUncertain?: boolean;
+  onOpenSpecies: (speciesId: string) => void;
+  onRejectAll: () => void;
+}
+
+export function MatchList({
+  matches,
+  title,
+  isUncertain = false,
+  onOpenSpecies,
+  onRejectAll,
+}: MatchListProps) {
+  return (
+    <Card className="px-3 py-1">
+      {title !== undefined && matches.length > 0 && (
+        <Text variant="rowTitle" color="slateText" role="heading" className="px-1 pt-2">
+          {title}
+        </Text>
+      )}
+      {matches.map((match) => (
+        <MatchRow
+          key={match.species.id}
+          match={match}
+          isUncertain={isUncertain}
+          onPress={() => onOpenSpecies(match.species.id)}
+        />
+      ))}
+      <Button label="None of these" icon="search" variant="link" onPress={onRejectAll} />
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@/components/controls/Button';
+import { IconDisc } from '@/components/Icon';
+import { Card } from '@/components/layout/Card';
+import { Text } from '@/components/Text';
+import type { Identification } from '@/services/identification';
+
+import { PhotoTips } from '../PhotoTips';
+import type { CatchNavigation } from '../useCatchNavigation';
+import { useQuotaStatus } from '../useQuotaStatus';
+import { PhotoPage } from './PhotoPage';
+import { describePhotoQuality } from './qualityHints';
+
+const NO_FISH = {
+  title: 'No fish found',
+  detail: 'Get closer, so that the fish fills most of the frame.',
+};
+const NO_MATCH = {
+  title: 'No match for this fish',
+  detail: 'It may be a species that Creel can’t recognise yet.',
+};
+
+interface NoMatchResultProps {
+  identification: Identification;
+  photoUri: string;
+  catchNavigation: CatchNavigation;
+}
+
+export function NoMatchResult({ identification, photoUri, catchNavigation }: NoMatchResultProps) {
+  const navigation = useNavigation();
+  const allowance = useQuotaStatus();
+  const { title, detail } = identification.failureReason === 'no_fish' ? NO_FISH : NO_MATCH;
+  return (
+    <PhotoPage title="Identify" photoUri={photoUri}>
+      <Card className="items-center gap-2 p-5">
+        <IconDisc name="fish-outline" size={64} />
+        <Text variant="subtitle" role="heading" className="text-center">
+          {title}
+        </Text>
+        <Text color="secondary" className="mb-1 text-center">
+          {describePhotoQuality(identification) ?? detail}
+        </Text>
+        <PhotoTips tint="blue" />
+      </Card>
+      {!catchNavigation.isLogged && (
+        <Button label="Try another photo" icon="camera" onPress={navigation.goBack} />
+      )}
+      <Button
+        label="Search the species"
+        icon="search"
+        variant="tinted"
+        onPress={catchNavigation.searchSpecies}
+      />
+      {identification.failureReason !== null && (
+        <Text variant="caption" className="text-center">
+          This photo didn’t count.
+        </Text>
+      )}
+      <Text variant="label" color="primaryDark" className="-mt-2 text-center">
+        {allowance.label}
+      </Text>
+    </PhotoPage>
+  );
+}
