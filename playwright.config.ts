@@ -4,6 +4,7 @@ import {
   API_PORT,
   API_URL,
   APP_PORT,
+  COLOR_SCHEME,
   findChromium,
   SERVER_ENVIRONMENT,
   VIEWPORT,
@@ -22,7 +23,9 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${APP_PORT}`,
     viewport: VIEWPORT,
-    locale: 'en-GB',
+    colorScheme: COLOR_SCHEME,
+    // English with a 24-hour clock, in a region whose default units are metric.
+    locale: 'en-ZA',
     timezoneId: 'America/New_York',
     geolocation: { latitude: 32.7712, longitude: -79.8946 },
     permissions: ['camera', 'geolocation'],

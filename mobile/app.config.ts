@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#0057FF';
+const DARK_BRAND_COLOR = '#0A2A6B';
 const APPLICATION_ID = 'app.creel.mobile';
 const CAMERA_PERMISSION = 'Creel uses the camera to identify fish and photograph your catches.';
 
@@ -22,7 +23,7 @@ export default function createConfig(): ExpoConfig {
     scheme: 'creel',
     version: '1.0.0',
     orientation: 'portrait',
-    userInterfaceStyle: 'light',
+    userInterfaceStyle: 'automatic',
     icon: './assets/images/icon.png',
     ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
     android: {
@@ -50,6 +51,7 @@ export default function createConfig(): ExpoConfig {
           image: './assets/images/adaptive-icon.png',
           imageWidth: 240,
           backgroundColor: BRAND_COLOR,
+          dark: { backgroundColor: DARK_BRAND_COLOR },
         },
       ],
       [

@@ -45,12 +45,16 @@ async function emulatePhone(page: Page) {
 export async function openApp(page: Page, options: OpenOptions = {}): Promise<Login | undefined> {
   const login =
     typeof options.login === 'string' ? await createLogin(options.login) : options.login;
-  const settings = { units: options.units ?? null, hasCompletedOnboarding: !options.isFirstLaunch };
+  const unitChoice = { preset: options.units ?? null, overrides: {} };
+  const settings = {
+    unitChoices: { [login?.userId ?? 'guest']: unitChoice },
+    hasCompletedOnboarding: !options.isFirstLaunch,
+  };
   await emulatePhone(page);
   await page.addInitScript(
     ([session, state]) => {
       if (localStorage.getItem('creel.settings')) return;
-      localStorage.setItem('creel.settings', JSON.stringify({ state, version: 1 }));
+      localStorage.setItem('creel.settings', JSON.stringify({ state, version: 2 }));
       if (session) localStorage.setItem('creel.session.v1', JSON.stringify(session));
     },
     [login, settings] as const,

@@ -23,6 +23,7 @@ export const SERVER_ENVIRONMENT = {
 
 const [width, height] = (process.env.SCREEN_SIZE ?? '390x844').split('x').map(Number);
 export const VIEWPORT = { width, height };
+export const COLOR_SCHEME = process.env.COLOR_SCHEME === 'dark' ? 'dark' : 'light';
 export const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
 
 export function findChromium(): string {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 
 import { getContrastRatio, MIN_TEXT_CONTRAST } from '../../mobile/tests/support/contrast';
-import { REPOSITORY_DIRECTORY, TEXT_SCALE, VIEWPORT } from './environment';
+import { COLOR_SCHEME, REPOSITORY_DIRECTORY, TEXT_SCALE, VIEWPORT } from './environment';
 
 const MIN_TARGET_SIZE = 44;
 const MIN_LIGHT_CHANNEL = 200;
@@ -56,12 +56,17 @@ async function findLowContrastText(page: Page): Promise<string[]> {
     .map(({ text, color, fill }) => `"${text}" is rgb(${color}) on rgb(${fill})`);
 }
 
-/** Saves screenshots/<size>/<name>.png, and checks the controls and text that it shows. */
+/** Saves screenshots/<size>-<scheme>/<name>.png, and checks the controls and text that it shows. */
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   const sizeName = `${VIEWPORT.width}x${VIEWPORT.height}${TEXT_SCALE === 1 ? '' : '-large-text'}`;
   await page.waitForTimeout(TRANSITION_MS);
   await page.screenshot({
-    path: path.join(REPOSITORY_DIRECTORY, 'screenshots', sizeName, `${name}.png`),
+    path: path.join(
+      REPOSITORY_DIRECTORY,
+      'screenshots',
+      `${sizeName}-${COLOR_SCHEME}`,
+      `${name}.png`,
+    ),
   });
   expect.soft(await findInaccessibleControls(page), `Controls in ${name}`).toEqual([]);
   expect.soft(await findLowContrastText(page), `Contrast in ${name}`).toEqual([]);

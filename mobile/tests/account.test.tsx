@@ -8,7 +8,6 @@ import { countRecords } from '@/database/recordCounts';
 import { MINUTE_MS } from '@/domain/time/dateTime';
 import { createAppleSignIn } from '@/services/accounts/appleSignIn';
 import { useSessionStore } from '@/stores/sessionStore';
-import { useSettingsStore } from '@/stores/settingsStore';
 
 import { getFakeAccount, getSession } from './support/accounts';
 import { createCatchFields } from './support/catchFields';
@@ -272,32 +271,6 @@ describe('sessions', () => {
     expect(await screen.findByText('3 of 3 left this month')).toBeOnTheScreen();
     expect(screen.getByText('Free plan')).toBeOnTheScreen();
     expect(await getCatchCount(services, getSession().userId)).toBe(0);
-  });
-});
-
-describe('units', () => {
-  test('a choice made offline reaches the account after a restart', async () => {
-    const services = await renderApp({ login: 'free', isOnline: false });
-    getFakeAccount(services).units = 'metric';
-    await pressButton('Profile');
-    fireEvent.press(await screen.findByRole('radio', { name: 'in / lb' }));
-    await screen.findByText('Your plan couldn’t load');
-    screen.unmount();
-    services.network.setOnline(true);
-
-    await renderApp({ services });
-
-    await waitFor(() => expect(getFakeAccount(services).units).toBe('imperial'));
-    expect(useSettingsStore.getState().units).toBe('imperial');
-  });
-
-  test('a choice made on another phone applies', async () => {
-    const services = await renderApp({ login: 'free' });
-    getFakeAccount(services).units = 'imperial';
-
-    await restartApp(services);
-
-    await waitFor(() => expect(useSettingsStore.getState().units).toBe('imperial'));
   });
 });
 

@@ -103,7 +103,7 @@ describe('today', () => {
   });
 
   test('imperial units apply to pressure, wind, temperature and tides', async () => {
-    await renderLoadedApp({ settings: { units: 'imperial' } });
+    await renderLoadedApp({ units: 'imperial' });
 
     for (const name of [/29\.94 inHg/, /7 mph/, /70 °F/, /5\.6 ft/]) {
       expect(screen.getByRole('button', { name })).toBeOnTheScreen();

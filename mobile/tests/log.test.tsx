@@ -7,7 +7,7 @@ import { getOwnerDatabase } from '@/database/database';
 import { getSnapshot } from '@/database/snapshots';
 import type { CatchFields } from '@/domain/catch/catch';
 import { HOUR_MS } from '@/domain/time/dateTime';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { setUnitChoice } from '@/stores/settingsStore';
 
 import { createCatchFields } from './support/catchFields';
 import {
@@ -40,14 +40,10 @@ async function openNewCatch(options: Parameters<typeof renderApp>[0] = {}) {
   return services;
 }
 
-async function openStoredCatch(
-  services: TestServices,
-  fields: Partial<CatchFields>,
-  settings = {},
-) {
+async function openStoredCatch(services: TestServices, fields: Partial<CatchFields>, options = {}) {
   const database = await getGuestDatabase(services);
   await createCatch({ ...services, database }, createCatchFields(fields));
-  await renderApp({ services, settings });
+  await renderApp({ services, ...options });
   await openTab('Log');
   await pressButton(/^Red drum,/);
 }
@@ -137,10 +133,10 @@ describe('snapshots', () => {
 
 describe('editor', () => {
   test('a change of units while it is open does not reinterpret a typed length', async () => {
-    const services = await openNewCatch({ settings: { units: 'metric' } });
+    const services = await openNewCatch({ units: 'metric' });
     fireEvent.changeText(screen.getByLabelText(/^Length/), '42');
 
-    await act(async () => useSettingsStore.setState({ units: 'imperial' }));
+    await act(async () => setUnitChoice('guest', { preset: 'imperial', overrides: {} }));
     await saveCatch();
 
     expect((await readLatestCatch(services)).lengthCm).toBe(42);

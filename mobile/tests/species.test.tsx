@@ -13,7 +13,7 @@ async function searchSpecies(query) {
 }
 
 async function openSpecies(commonName, options = {}) {
-  await renderApp({ settings: { units: 'metric' }, ...options });
+  await renderApp({ units: 'metric', ...options });
   await openTab('Identify');
   await pressButton('Species library');
   await searchSpecies(commonName);
@@ -49,7 +49,7 @@ async function waitForCatchEditor() {
 
 describe('species detail', () => {
   test('shows the typical size in the chosen units', async () => {
-    await openSpecies('Northern pike', { settings: { units: 'imperial' } });
+    await openSpecies('Northern pike', { units: 'imperial' });
 
     expect(screen.getByText('18–39 in')).toBeOnTheScreen();
   });

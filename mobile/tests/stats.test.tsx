@@ -8,13 +8,13 @@ import { createCatchFields } from './support/catchFields';
 import { createTestServices, TEST_NOW } from './support/createTestServices';
 import { openTab, pressButton, renderApp } from './support/renderApp';
 
-async function openLogWithCatch(kind, fields, settings = {}) {
+async function openLogWithCatch(kind, fields, options = {}) {
   const services = createTestServices();
   const login = services.api.accounts.createTestLogin(kind);
   await saveSession(services.secureStore, login);
   const database = await getOwnerDatabase(services.openDatabase, login.userId);
   await createCatch({ ...services, database }, createCatchFields(fields));
-  await renderApp({ services, settings });
+  await renderApp({ services, ...options });
   await openTab('Log');
   return services;
 }

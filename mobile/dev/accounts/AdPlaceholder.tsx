@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 
 // Inline styles, because Tailwind does not scan dev/.
 const STYLE = {
@@ -14,13 +14,13 @@ const STYLE = {
   alignItems: 'center',
   gap: 8,
   borderRadius: 12,
-  backgroundColor: colors.divider,
 } as const;
 
 export function AdPlaceholder() {
+  const colors = useColors();
   return (
-    <View style={STYLE}>
-      <Pill label="Ad" tint="white" />
+    <View style={[STYLE, { backgroundColor: colors.divider }]}>
+      <Pill label="Ad" tint="surface" />
       <Text variant="caption">Banner 320 × 50</Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { Entitlement } from '@/domain/account/plans';
 import { FREE_QUOTA_LIMIT, PREMIUM_QUOTA_LIMIT, type Quota } from '@/domain/identification/quota';
 import type { Clock } from '@/domain/sources';
-import type { UnitSystem } from '@/domain/units/units';
+import type { UnitPreset } from '@/domain/units/presets';
 import type { Account } from '@/services/accounts/types';
 
 import type { FakeSubscription } from '../accounts/fakeBilling';
@@ -15,7 +15,7 @@ function getUtcMonthStart(epochMs: number, monthOffset: number): string {
 export class FakeAccount {
   readonly userId = crypto.randomUUID();
   readonly email: string;
-  units: UnitSystem | null = null;
+  units: UnitPreset | null = null;
   private readonly clock: Clock;
   private subscription: FakeSubscription | null = null;
   private hasUsedTrial = false;

@@ -3,7 +3,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { colors } from '@/constants/theme';
 import { getWorldSize, projectCoordinates } from '@/domain/map/projection';
 import {
   fromScreenPoint,
@@ -13,6 +12,7 @@ import {
   type Viewport,
 } from '@/domain/map/viewport';
 import { clamp } from '@/domain/numbers';
+import { useColors } from '@/hooks/useTheme';
 import type { MapMarker, MapShape, MapSurfaceProps } from '@/services/map/mapSurface';
 
 const NO_OFFSET = { x: 0, y: 0 };
@@ -72,6 +72,7 @@ function PreviewMarker({ marker, viewport }: { marker: MapMarker; viewport: View
 
 /** Draws the map as SVG, since react-native-maps has no web build. The wheel zooms. */
 export function PreviewMap(props: MapSurfaceProps) {
+  const colors = useColors();
   const { size, camera, shapes, userPosition } = props;
   const viewport = useMemo(() => ({ ...camera, ...size }), [camera, size]);
 
@@ -139,7 +140,7 @@ export function PreviewMap(props: MapSurfaceProps) {
                 cy={userPoint.y}
                 r={8}
                 fill={colors.primary}
-                stroke={colors.white}
+                stroke={colors.markerRim}
                 strokeWidth={3}
               />
             )}

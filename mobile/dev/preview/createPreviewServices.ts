@@ -22,6 +22,7 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
         return new Uint8Array(await response.arrayBuffer());
       },
     },
+    appearance: { ...services.appearance, setTheme: () => {} },
     secureStore: AsyncStorage,
     links: {
       ...services.links,

@@ -2,7 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { type ColorName, colors, type TintName, tints } from '@/constants/theme';
+import { type ColorName, type TintName, tints } from '@/constants/colors';
+import { useColors } from '@/hooks/useTheme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
@@ -14,6 +15,7 @@ interface IconProps {
 
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, size = 20, color = 'primary' }: IconProps) {
+  const colors = useColors();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }
 
@@ -23,7 +25,8 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({ name, tint = 'blue', size = 40 }: IconDiscProps) {
+export function IconDisc({ name, tint = 'primary', size = 40 }: IconDiscProps) {
+  const colors = useColors();
   return (
     <View
       className="items-center justify-center rounded-full"

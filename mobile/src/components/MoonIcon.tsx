@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { colors } from '@/constants/theme';
 import { getTypicalIllumination, isWaxing, type MoonPhase } from '@/domain/forecast/moon';
+import { useColors } from '@/hooks/useTheme';
 
 const RADIUS = 11;
 
@@ -21,6 +21,7 @@ export function MoonIcon({
   isSouthernHemisphere = false,
   size = 28,
 }: MoonIconProps) {
+  const colors = useColors();
   const isLitOnRight = isWaxing(phase) !== isSouthernHemisphere;
   const terminatorRadius = RADIUS * Math.abs(illumination / 50 - 1);
   const limbSweep = Number(isLitOnRight);

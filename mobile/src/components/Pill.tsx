@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { colors, type TintName, tints } from '@/constants/theme';
+import { type TintName, tints } from '@/constants/colors';
+import { useColors } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,7 +19,8 @@ interface PillProps {
   size?: keyof typeof SIZE_CLASSES;
 }
 
-export function Pill({ label, tint = 'slate', icon, size = 'regular' }: PillProps) {
+export function Pill({ label, tint = 'neutral', icon, size = 'regular' }: PillProps) {
+  const colors = useColors();
   const { fill, text } = tints[tint];
   return (
     <View

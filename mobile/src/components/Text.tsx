@@ -1,18 +1,20 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, colors, fonts } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
+import { fonts } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 
 const VARIANTS = {
-  score: { fontSize: 32, lineHeight: 40, font: 'display', color: 'title' },
-  display: { fontSize: 28, lineHeight: 34, font: 'display', color: 'title' },
-  title: { fontSize: 22, lineHeight: 28, font: 'display', color: 'title' },
-  subtitle: { fontSize: 20, lineHeight: 26, font: 'display', color: 'title' },
-  heading: { fontSize: 16, lineHeight: 22, font: 'heading', color: 'title' },
-  rowTitle: { fontSize: 14, lineHeight: 20, font: 'heading', color: 'title' },
-  body: { fontSize: 14, lineHeight: 20, font: 'regular', color: 'body' },
+  score: { fontSize: 32, lineHeight: 40, font: 'display', color: 'textStrong' },
+  display: { fontSize: 28, lineHeight: 34, font: 'display', color: 'textStrong' },
+  title: { fontSize: 22, lineHeight: 28, font: 'display', color: 'textStrong' },
+  subtitle: { fontSize: 20, lineHeight: 26, font: 'display', color: 'textStrong' },
+  heading: { fontSize: 16, lineHeight: 22, font: 'heading', color: 'textStrong' },
+  rowTitle: { fontSize: 14, lineHeight: 20, font: 'heading', color: 'textStrong' },
+  body: { fontSize: 14, lineHeight: 20, font: 'regular', color: 'text' },
   link: { fontSize: 13, lineHeight: 18, font: 'heading', color: 'primary' },
-  label: { fontSize: 12, lineHeight: 16, font: 'heading', color: 'title' },
-  caption: { fontSize: 12, lineHeight: 16, font: 'regular', color: 'secondary' },
+  label: { fontSize: 12, lineHeight: 16, font: 'heading', color: 'textStrong' },
+  caption: { fontSize: 12, lineHeight: 16, font: 'regular', color: 'textMuted' },
 } as const;
 
 /** The largest system text size that the layouts are built for. */
@@ -25,6 +27,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, font, style, ...props }: TextProps) {
+  const colors = useColors();
   const defaults = VARIANTS[variant];
   const textStyle = {
     fontSize: defaults.fontSize,

@@ -9,6 +9,7 @@ import { deviceImagePicker, deviceImageProcessor } from './images';
 import { deviceLocation } from './location';
 import { deviceShareSheet } from './shareSheet';
 import {
+  deviceAppearance,
   deviceLinks,
   deviceLocale,
   deviceNetwork,
@@ -28,6 +29,7 @@ export function createDeviceServices(apiUrl: string, Map: Services['Map']): Serv
     },
     clock: { now: () => Date.now() },
     locale: deviceLocale,
+    appearance: deviceAppearance,
     network: deviceNetwork,
     location: deviceLocation,
     camera: deviceCamera,

@@ -3,6 +3,7 @@ import { type ComponentType, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { PickerSheet } from '@/components/dialogs/PickerSheet';
+import { useColorScheme } from '@/hooks/useTheme';
 import type { DateTimePickerProps } from '@/services/types';
 
 export const PICKER_TITLES = { date: 'Date', time: 'Time' } as const;
@@ -23,6 +24,7 @@ function AndroidPicker({ mode, value, uses24HourClock, onConfirm, onCancel }: Da
 }
 
 function IosPicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps) {
+  const scheme = useColorScheme();
   const [selection, setSelection] = useState(value);
   return (
     <PickerSheet
@@ -35,7 +37,7 @@ function IosPicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps) {
         value={selection}
         timeZoneName="UTC"
         display="spinner"
-        themeVariant="light"
+        themeVariant={scheme}
         onValueChange={(_event, date) => setSelection(date)}
       />
     </PickerSheet>

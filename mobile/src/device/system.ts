@@ -3,18 +3,21 @@ import { openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance as NativeAppearance, AppState } from 'react-native';
 
 import type { RandomSource } from '@/domain/sources';
-import type { Links, Locale, Network } from '@/services/types';
+import type { Appearance, Links, Locale, Network } from '@/services/types';
 import type { SecureStore } from '@/stores/sessionStore';
-
-const IMPERIAL_REGION_CODES = ['US', 'LR', 'MM'];
 
 export const deviceLocale: Locale = {
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
-  getDefaultUnits: () =>
-    IMPERIAL_REGION_CODES.includes(getLocales()[0].regionCode ?? '') ? 'imperial' : 'metric',
+  getRegionCode: () => getLocales()[0].regionCode,
+};
+
+export const deviceAppearance: Appearance = {
+  setTheme: (theme) => NativeAppearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  setWindowColor: (color) => void setBackgroundColorAsync(color),
 };
 
 export const deviceNetwork: Network = {

@@ -1,9 +1,16 @@
-import type { UnitSystem } from '@/domain/units/units';
+import { useMemo } from 'react';
+
+import { DEFAULT_UNIT_CHOICE, resolveUnits } from '@/domain/units/presets';
+import type { Units } from '@/domain/units/units';
+import { useOwnerId } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { useServices } from './useServices';
 
-export function useUnits(): UnitSystem {
+/** The current owner's unit for each quantity. */
+export function useUnits(): Units {
   const { locale } = useServices();
-  return useSettingsStore((settings) => settings.units) ?? locale.getDefaultUnits();
+  const ownerId = useOwnerId();
+  const choice = useSettingsStore(({ unitChoices }) => unitChoices[ownerId] ?? DEFAULT_UNIT_CHOICE);
+  return useMemo(() => resolveUnits(choice, locale.getRegionCode()), [choice, locale]);
 }

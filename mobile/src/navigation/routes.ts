@@ -19,6 +19,7 @@ type AccountRoutes = {
   Onboarding: undefined;
   SignIn: undefined;
   Profile: undefined;
+  Units: undefined;
   Paywall: undefined;
   Document: { name: 'terms' | 'privacy' | 'credits' };
 };

@@ -7,8 +7,8 @@ import type { Coordinates } from '@/domain/geo/geo';
 import type { ExifTags } from '@/domain/photo/exif';
 import type { CropRectangle, Size } from '@/domain/photo/photo';
 import type { Clock, RandomSource } from '@/domain/sources';
-import type { UnitSystem } from '@/domain/units/units';
 import type { SecureStore } from '@/stores/sessionStore';
+import type { ThemeSetting } from '@/stores/settingsStore';
 
 import type { AccountServices } from './accounts/types';
 import type { MapSurface } from './map/mapSurface';
@@ -23,7 +23,15 @@ export interface Permission {
 
 export interface Locale {
   uses24HourClock(): boolean;
-  getDefaultUnits(): UnitSystem;
+  /** ISO 3166-1, such as `GB`. */
+  getRegionCode(): string | null;
+}
+
+export interface Appearance {
+  /** Applies to what the system draws: dialogs, pickers, the keyboard and the navigation bar. */
+  setTheme(theme: ThemeSetting): void;
+  /** The color behind the app's views, visible during transitions. */
+  setWindowColor(color: string): void;
 }
 
 export interface Network {
@@ -125,6 +133,7 @@ export interface Services extends AccountServices {
   transport: Transport;
   clock: Clock;
   locale: Locale;
+  appearance: Appearance;
   network: Network;
   location: LocationService;
   camera: Camera;

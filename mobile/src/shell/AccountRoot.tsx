@@ -3,21 +3,27 @@ import {
   type InitialState,
   NavigationContainer,
   type NavigationState,
+  type Theme,
 } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { colors } from '@/constants/theme';
 import { DatabaseProvider } from '@/hooks/log/useDatabase';
 import { SyncProvider } from '@/hooks/log/useSync';
+import { useColors, useColorScheme } from '@/hooks/useTheme';
 
 import { BackgroundTasks } from './BackgroundTasks';
 import { RootNavigator } from './RootNavigator';
 
-const NAVIGATION_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: colors.page },
-};
+/** Navigators paint each screen's background with this theme. */
+function useNavigationTheme(): Theme {
+  const isDark = useColorScheme() === 'dark';
+  const background = useColors().page;
+  return useMemo(
+    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }),
+    [isDark, background],
+  );
+}
 
 function createQueryClient(): QueryClient {
   // Most queries read the device, so none may pause offline; screens offer their own retry.
@@ -36,6 +42,7 @@ interface AccountRootProps {
 
 /** Everything that belongs to one account or to the guest; remounted when the account changes. */
 export function AccountRoot({ initialState, onStateChange }: AccountRootProps) {
+  const navigationTheme = useNavigationTheme();
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
@@ -44,7 +51,7 @@ export function AccountRoot({ initialState, onStateChange }: AccountRootProps) {
         <BackgroundTasks />
         <SyncProvider>
           <NavigationContainer
-            theme={NAVIGATION_THEME}
+            theme={navigationTheme}
             initialState={initialState}
             onStateChange={onStateChange}
           >

@@ -29,6 +29,7 @@ import {
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { AccountRoot } from './AccountRoot';
+import { AppTheme } from './AppTheme';
 import { getStateAfterSignIn } from './stateAfterSignIn';
 
 const FONTS = {
@@ -41,11 +42,13 @@ const FONTS = {
 };
 
 async function loadStoredState(secureStore: SecureStore): Promise<void> {
+  // Unreadable secure storage leaves a guest, whose settings must still load.
+  await loadSession(secureStore).catch(() => undefined);
   await useSettingsStore.persist.rehydrate();
   const isFirstLaunch =
     useSettingsStore.persist.hasHydrated() && !useSettingsStore.getState().hasCompletedOnboarding;
   // The iOS keychain outlives the app, so a new install can find the session of an earlier one.
-  await (isFirstLaunch ? saveSession(secureStore, null) : loadSession(secureStore));
+  if (isFirstLaunch) await saveSession(secureStore, null);
 }
 
 /** Loads fonts, settings and the session. A part that fails leaves its default in place. */
@@ -100,10 +103,12 @@ export function App({ services }: { services: Services }) {
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar style="light" />
-            <ErrorBoundary>
-              <CurrentAccountRoot />
-            </ErrorBoundary>
-            <ToastHost />
+            <AppTheme>
+              <ErrorBoundary>
+                <CurrentAccountRoot />
+              </ErrorBoundary>
+              <ToastHost />
+            </AppTheme>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import { BAR_RADIUS, colors } from '@/constants/theme';
+import { BAR_RADIUS } from '@/constants/theme';
 import { Stack, Tab } from '@/navigation/navigators';
 import { accountScreens, onboardingScreen } from '@/screens/account/routes';
 import { forecastScreens, forecastTab } from '@/screens/forecast/routes';
@@ -12,8 +12,6 @@ import { useSettingsStore } from '@/stores/settingsStore';
 
 import { TabBar } from './TabBar';
 
-const PAGE_STYLE = { backgroundColor: colors.page };
-
 function Tabs() {
   return (
     <Tab.Navigator
@@ -21,7 +19,7 @@ function Tabs() {
       // The tab bar overlaps this padding; a full-bleed tab extends into it, under the bar's corners.
       screenOptions={{
         headerShown: false,
-        sceneStyle: { ...PAGE_STYLE, paddingBottom: BAR_RADIUS },
+        sceneStyle: { paddingBottom: BAR_RADIUS },
       }}
     >
       {forecastTab}
@@ -40,7 +38,6 @@ export function RootNavigator() {
       // iOS 26 goes back on a swipe from anywhere, which would take drags from charts and maps.
       screenOptions={{
         headerShown: false,
-        contentStyle: PAGE_STYLE,
         fullScreenGestureEnabled: false,
       }}
     >

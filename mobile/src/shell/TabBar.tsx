@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="flex-row rounded-t-bar bg-white px-2 pt-1.5"
+      className="flex-row rounded-t-bar bg-surface px-2 pt-1.5"
       style={[
         shadows.tabBar,
         { marginTop: -BAR_RADIUS, paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 6) },
@@ -46,18 +46,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             className="flex-1 items-center active:opacity-70"
           >
             <View
-              className={`h-10 w-10 items-center justify-center overflow-hidden rounded-full ${isSelected ? 'bg-primary' : 'bg-white'}`}
+              className={`h-10 w-10 items-center justify-center overflow-hidden rounded-full ${isSelected ? 'bg-primary' : 'bg-surface'}`}
             >
               {isSelected ? (
-                <Icon name={icon} size={22} color="white" />
+                <Icon name={icon} size={22} color="onPrimary" />
               ) : (
-                <Icon name={`${icon}-outline`} size={24} color="secondary" />
+                <Icon name={`${icon}-outline`} size={24} color="textMuted" />
               )}
             </View>
             <Text
               variant="label"
               font={isSelected ? 'heading' : 'label'}
-              color={isSelected ? 'primary' : 'secondary'}
+              color={isSelected ? 'primary' : 'textMuted'}
               maxFontSizeMultiplier={1.1}
               numberOfLines={1}
             >

@@ -52,6 +52,10 @@ export function useIsSignedIn(): boolean {
 }
 
 /** Names the database file, photo directory and caches of the account or the guest. */
+export function getOwnerId(): string {
+  return useSessionStore.getState().session?.userId ?? GUEST_OWNER_ID;
+}
+
 export function useOwnerId(): string {
-  return useSessionStore((state) => state.session?.userId ?? GUEST_OWNER_ID);
+  return useSessionStore(getOwnerId);
 }

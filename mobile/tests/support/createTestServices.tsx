@@ -54,6 +54,7 @@ function createFakeNetwork(initiallyOnline: boolean) {
 export interface TestServiceOptions {
   now?: number;
   isOnline?: boolean;
+  regionCode?: string;
   cameraPermission?: PermissionStatus;
   locationPermission?: PermissionStatus;
   /** The server of another phone, to share it. */
@@ -79,7 +80,8 @@ export function createTestServices(options: TestServiceOptions = {}) {
     transport,
     clock,
     network,
-    locale: { uses24HourClock: () => true, getDefaultUnits: () => 'metric' },
+    locale: { uses24HourClock: () => true, getRegionCode: () => options.regionCode ?? null },
+    appearance: { setTheme: jest.fn(), setWindowColor: jest.fn() },
     location: {
       ...createFakePermission(options.locationPermission ?? 'granted'),
       getCurrentPosition: jest.fn(async () => TEST_POSITION),

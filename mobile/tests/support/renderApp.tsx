@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import type { UnitPreset } from '@/domain/units/presets';
 import { App } from '@/shell/App';
-import { saveSession, useSessionStore } from '@/stores/sessionStore';
-import { type Settings, useSettingsStore } from '@/stores/settingsStore';
+import { getOwnerId, saveSession, useSessionStore } from '@/stores/sessionStore';
+import { type Settings, setUnitChoice, useSettingsStore } from '@/stores/settingsStore';
 
 import type { TestLoginKind } from '../../dev/fakeApi/accounts';
 import {
@@ -22,20 +23,23 @@ interface RenderOptions extends TestServiceOptions {
   /** A guest when omitted. */
   login?: TestLoginKind;
   settings?: Partial<Settings>;
+  units?: UnitPreset;
   /** Services that the test has already arranged. */
   services?: TestServices;
 }
 
-async function mountApp(services: TestServices) {
+/** Mounts the app on whatever storage holds. */
+export async function mountApp(services: TestServices) {
   render(<App services={services} />);
   await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
 }
 
 /** Renders the whole app, past onboarding, on fake services. */
-export async function renderApp({ login, settings, ...options }: RenderOptions = {}) {
+export async function renderApp({ login, settings, units, ...options }: RenderOptions = {}) {
   const services = options.services ?? createTestServices(options);
   if (login) await saveSession(services.secureStore, services.api.accounts.createTestLogin(login));
   useSettingsStore.setState({ hasCompletedOnboarding: true, ...settings });
+  if (units) setUnitChoice(getOwnerId(), { preset: units, overrides: {} });
   await mountApp(services);
   return services;
 }

@@ -73,14 +73,14 @@ export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowPr
             {bait !== null && <Pill size="small" label={bait} />}
             {isPersonalBest && (
               <View>
-                <Pill size="small" tint="amber" icon="trophy" label="Best" />
+                <Pill size="small" tint="caution" icon="trophy" label="Best" />
               </View>
             )}
           </View>
         )}
         {isRejected && (
           <View className="flex-row">
-            <Pill size="small" tint="amber" icon="cloud-offline" label="Not synced" />
+            <Pill size="small" tint="caution" icon="cloud-offline" label="Not synced" />
           </View>
         )}
       </View>

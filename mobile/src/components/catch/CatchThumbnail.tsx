@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 
-import { colors } from '@/constants/theme';
 import type { Catch, CatchSpecies } from '@/domain/catch/catch';
 import { getCatchSpecies } from '@/domain/catch/catchNames';
 import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
+import { useColors } from '@/hooks/useTheme';
 
 import { FishTile } from '../fish/FishTile';
 
@@ -15,6 +15,7 @@ interface CatchThumbnailProps {
 
 /** The photo, else the species' illustration, else a neutral fish. Decorative. */
 export function CatchThumbnail({ record, width = 84, height = 68 }: CatchThumbnailProps) {
+  const colors = useColors();
   const uri = useCatchPhoto(record.photoKey, 'thumbnail');
   if (uri === null)
     return <FishTile species={getCatchSpecies(record)} width={width} height={height} />;

@@ -14,7 +14,7 @@ interface PrivacyPickerProps {
 export function PrivacyPicker({ value, onChange }: PrivacyPickerProps) {
   return (
     <View className="gap-1.5">
-      <Text variant="link" color="body">
+      <Text variant="link" color="text">
         Location when shared
       </Text>
       <View

@@ -1,7 +1,8 @@
 import { useId } from 'react';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { type ColorName, colors } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
+import { useColors } from '@/hooks/useTheme';
 
 import { createAreaPath, createLinePath, type Point } from './curvePath';
 
@@ -13,6 +14,7 @@ interface AreaCurveProps {
 
 /** A line over an area that fades towards `baselineY`. */
 export function AreaCurve({ runs, baselineY, color }: AreaCurveProps) {
+  const colors = useColors();
   const gradientId = useId();
   return (
     <>

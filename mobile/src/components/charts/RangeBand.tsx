@@ -1,8 +1,9 @@
 import { Rect } from 'react-native-svg';
 
-import { type ColorName, colors } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
 import type { TimeRange } from '@/domain/forecast/solunar';
 import { clamp } from '@/domain/numbers';
+import { useColors } from '@/hooks/useTheme';
 
 import type { Plot } from './DayChart';
 
@@ -17,6 +18,7 @@ interface RangeBandProps {
 
 /** A rounded rectangle over the part of `range` that is inside the chart. */
 export function RangeBand({ plot, range, y, height, color, opacity }: RangeBandProps) {
+  const colors = useColors();
   const [left, right] = [range.start, range.end].map((time) =>
     clamp(plot.toX(time), 0, plot.width),
   );

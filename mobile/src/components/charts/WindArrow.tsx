@@ -1,6 +1,7 @@
 import { Path } from 'react-native-svg';
 
-import { type ColorName, colors } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
+import { useColors } from '@/hooks/useTheme';
 
 import type { Point } from './curvePath';
 
@@ -12,6 +13,7 @@ interface WindArrowProps extends Point {
 
 /** A 14 pt arrow centred on `x` and `y`. */
 export function WindArrow({ x, y, windDirDeg, color }: WindArrowProps) {
+  const colors = useColors();
   return (
     <Path
       d="M0 7L-5 -6L0 -3L5 -6Z"

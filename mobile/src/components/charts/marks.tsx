@@ -1,9 +1,11 @@
 import { Circle, Line, Rect, Text as SvgText } from 'react-native-svg';
 
-import { type ColorName, colors, fonts } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
+import { fonts } from '@/constants/theme';
+import { clamp } from '@/domain/numbers';
+import { useColors } from '@/hooks/useTheme';
 
 import { getCurveY, type Point } from './curvePath';
-import { clamp } from '@/domain/numbers';
 
 export const CURSOR_PILL_HEIGHT = 20;
 const FONT_SIZE = 12;
@@ -28,6 +30,7 @@ interface ChartLabelProps {
 }
 
 export function ChartLabel({ text, x, y, chartWidth, color, isBold = false }: ChartLabelProps) {
+  const colors = useColors();
   return (
     <SvgText
       x={chartWidth === undefined ? x : fitCentre(x, text.length * CHARACTER_WIDTH + 2, chartWidth)}
@@ -35,7 +38,7 @@ export function ChartLabel({ text, x, y, chartWidth, color, isBold = false }: Ch
       textAnchor="middle"
       fontSize={FONT_SIZE}
       fontFamily={isBold ? fonts.heading : fonts.regular}
-      fill={colors[color ?? (isBold ? 'title' : 'secondary')]}
+      fill={colors[color ?? (isBold ? 'textStrong' : 'textMuted')]}
     >
       {text}
     </SvgText>
@@ -43,23 +46,27 @@ export function ChartLabel({ text, x, y, chartWidth, color, isBold = false }: Ch
 }
 
 export function ChartDot({ x, y, color }: Point & { color: ColorName }) {
-  return <Circle cx={x} cy={y} r={5} fill={colors[color]} stroke={colors.white} strokeWidth={2} />;
+  const colors = useColors();
+  return (
+    <Circle cx={x} cy={y} r={5} fill={colors[color]} stroke={colors.surface} strokeWidth={2} />
+  );
 }
 
 /** A dot on the curve at `x`; nothing in a gap. */
 export function CurveDot({ runs, x }: { runs: Point[][]; x: number }) {
   const y = getCurveY(runs, x);
-  return y === undefined ? null : <ChartDot x={x} y={y} color="title" />;
+  return y === undefined ? null : <ChartDot x={x} y={y} color="textStrong" />;
 }
 
 export function CursorLine({ x, bottomY }: { x: number; bottomY: number }) {
+  const colors = useColors();
   return (
     <Line
       x1={x}
       x2={x}
       y1={CURSOR_PILL_HEIGHT}
       y2={bottomY}
-      stroke={colors.title}
+      stroke={colors.textStrong}
       strokeWidth={1.5}
       strokeOpacity={0.6}
       strokeDasharray="2 3"
@@ -74,6 +81,7 @@ interface CursorPillProps {
 }
 
 export function CursorPill({ label, x, chartWidth }: CursorPillProps) {
+  const colors = useColors();
   const width = label.length * CHARACTER_WIDTH + 2 * PILL_PADDING;
   const centreX = fitCentre(x, width, chartWidth);
   return (
@@ -83,9 +91,9 @@ export function CursorPill({ label, x, chartWidth }: CursorPillProps) {
         width={width}
         height={CURSOR_PILL_HEIGHT}
         rx={CURSOR_PILL_HEIGHT / 2}
-        fill={colors.title}
+        fill={colors.surfaceInverse}
       />
-      <ChartLabel text={label} x={centreX} y={14} color="white" isBold />
+      <ChartLabel text={label} x={centreX} y={14} color="onInverse" isBold />
     </>
   );
 }

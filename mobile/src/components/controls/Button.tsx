@@ -1,22 +1,25 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 
-import { colors, shadows } from '@/constants/theme';
+import { shadows } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useSinglePress } from './useSinglePress';
 
 const VARIANTS = {
-  primary: { className: 'bg-primary', color: 'white' },
-  tinted: { className: 'bg-primaryTint', color: 'primary' },
-  danger: { className: 'bg-errorTint', color: 'errorText' },
-  black: { className: 'bg-black', color: 'white' },
-  white: { className: 'bg-white', color: 'primary' },
+  primary: { className: 'bg-primary', color: 'onPrimary' },
+  tinted: { className: 'bg-primaryContainer', color: 'primary' },
+  danger: { className: 'bg-errorContainer', color: 'errorText' },
+  contrast: { className: 'bg-surfaceContrast', color: 'onInverse' },
+  surface: { className: 'bg-surface', color: 'primary' },
   link: { className: 'bg-transparent', color: 'primary' },
 } as const;
 
 export interface ButtonProps {
   label: string;
-  onPress: () => void;
+  /** Return the promise of slow work, so that a second press is ignored until it ends. */
+  onPress: () => unknown;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isCompact?: boolean;
@@ -36,7 +39,9 @@ export function Button({
   isDisabled = false,
   className = '',
 }: ButtonProps) {
+  const colors = useColors();
   const { className: fillClass, color } = VARIANTS[variant];
+  const handlePress = useSinglePress(onPress);
   const sizeClass = isCompact ? 'min-h-11 px-3' : 'min-h-[52px] px-4';
   return (
     <Pressable
@@ -44,7 +49,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={onPress}
+      onPress={handlePress}
       className={`flex-row items-center justify-center gap-2 rounded-control py-1.5 active:opacity-70 ${sizeClass} ${fillClass} ${isDisabled ? 'opacity-50' : ''} ${className}`}
       style={variant === 'primary' && !isDisabled ? shadows.button : undefined}
     >

@@ -12,14 +12,14 @@ interface ChipProps {
 }
 
 export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
-  const color = isSelected ? 'white' : 'body';
+  const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-white'}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
       <Text variant="link" color={color} numberOfLines={1} className="shrink">

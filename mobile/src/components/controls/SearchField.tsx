@@ -2,7 +2,7 @@ import { TextInput, View } from 'react-native';
 
 import { Icon } from '../Icon';
 import { IconButton } from './IconButton';
-import { INPUT_PROPS } from './TextField';
+import { useInputProps } from './TextField';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -15,11 +15,12 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
+  const inputProps = useInputProps();
   return (
-    <View className="flex-row items-center gap-2 rounded-control border border-border bg-white pl-3.5">
-      <Icon name="search" color="secondary" />
+    <View className="flex-row items-center gap-2 rounded-control border border-border bg-surface pl-3.5">
+      <Icon name="search" color="textMuted" />
       <TextInput
-        {...INPUT_PROPS}
+        {...inputProps}
         role="searchbox"
         aria-label={label}
         placeholder={label}

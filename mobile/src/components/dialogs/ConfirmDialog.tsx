@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '../controls/Button';
 import { Text } from '../Text';
+import { ThemedModal } from './ThemedModal';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -21,7 +22,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { isVisible, title, message, confirmLabel, cancelLabel = 'Cancel', children } = props;
   return (
-    <Modal
+    <ThemedModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -29,9 +30,9 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       visible={isVisible}
       onRequestClose={props.onCancel}
     >
-      <View className="flex-1 items-center justify-center bg-night/60 px-6 py-16">
+      <View className="flex-1 items-center justify-center bg-scrim/60 px-6 py-16">
         <ScrollView
-          className="w-full max-w-[360px] grow-0 rounded-bar bg-white"
+          className="w-full max-w-[360px] grow-0 rounded-bar bg-surface"
           contentContainerClassName="gap-2 p-5"
         >
           <Text variant="subtitle" role="heading">
@@ -48,6 +49,6 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
           <Button label={cancelLabel} variant="link" onPress={props.onCancel} />
         </ScrollView>
       </View>
-    </Modal>
+    </ThemedModal>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../controls/Button';
 import { useBottomPadding } from '../layout/Screen';
 import { Text } from '../Text';
+import { ThemedModal } from './ThemedModal';
 
 interface PickerSheetProps {
   title: string;
@@ -16,9 +17,9 @@ interface PickerSheetProps {
 export function PickerSheet({ title, onConfirm, onCancel, children }: PickerSheetProps) {
   const paddingBottom = useBottomPadding();
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View className="flex-1 justify-end bg-night/60">
-        <View className="gap-2 rounded-t-bar bg-white pt-2" style={{ paddingBottom }}>
+    <ThemedModal transparent animationType="fade" onRequestClose={onCancel}>
+      <View className="flex-1 justify-end bg-scrim/60">
+        <View className="gap-2 rounded-t-bar bg-surface pt-2" style={{ paddingBottom }}>
           <View className="flex-row items-center justify-between px-2">
             <Button label="Cancel" variant="link" onPress={onCancel} />
             <Text variant="heading" role="heading">
@@ -29,6 +30,6 @@ export function PickerSheet({ title, onConfirm, onCancel, children }: PickerShee
           <View className="items-center">{children}</View>
         </View>
       </View>
-    </Modal>
+    </ThemedModal>
   );
 }

@@ -22,7 +22,7 @@ export function EmptyState({ picture, title, message, children }: EmptyStateProp
   return (
     <View className={`grow items-center justify-center gap-2 ${isCompact ? 'p-2' : 'px-6 py-8'}`}>
       <View
-        className="h-32 w-32 items-center justify-center rounded-full bg-primaryWash"
+        className="h-32 w-32 items-center justify-center rounded-full bg-surfaceTinted"
         style={isCompact ? COMPACT_PICTURE_STYLE : { marginBottom: 12 }}
       >
         {typeof picture === 'string' ? <IconDisc name={picture as IconName} size={92} /> : picture}
@@ -31,7 +31,7 @@ export function EmptyState({ picture, title, message, children }: EmptyStateProp
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="secondary" className="max-w-[320px] text-center">
+        <Text color="textMuted" className="max-w-[320px] text-center">
           {message}
         </Text>
       )}

@@ -17,7 +17,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen>
-        <StatusBar style="dark" />
+        <StatusBar style="auto" />
         <EmptyState
           picture="help-buoy"
           title="Creel hit a snag"

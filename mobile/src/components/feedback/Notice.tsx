@@ -5,9 +5,17 @@ import { IconDisc, type IconName } from '../Icon';
 import { Text } from '../Text';
 
 const TONES = {
-  info: { className: 'border-primaryTint bg-primaryWash', tint: 'blue', color: 'primaryDark' },
-  caution: { className: 'border-cautionBorder bg-cautionTint', tint: 'amber', color: 'amberText' },
-  error: { className: 'border-error/20 bg-errorTint', tint: 'red', color: 'errorText' },
+  info: {
+    className: 'border-primaryContainer bg-surfaceTinted',
+    tint: 'primary',
+    color: 'primaryStrong',
+  },
+  caution: {
+    className: 'border-cautionBorder bg-cautionSurface',
+    tint: 'caution',
+    color: 'onCautionContainer',
+  },
+  error: { className: 'border-error/20 bg-errorContainer', tint: 'error', color: 'errorText' },
 } as const;
 
 interface NoticeProps {

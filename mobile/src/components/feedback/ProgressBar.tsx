@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { type ColorName, colors } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
+import { useColors } from '@/hooks/useTheme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -11,6 +12,7 @@ interface ProgressBarProps {
 
 /** Decorative: the figure beside it carries the value. */
 export function ProgressBar({ fraction, color = 'primary', height = 4 }: ProgressBarProps) {
+  const colors = useColors();
   return (
     <View className="w-full overflow-hidden rounded-full bg-border" style={{ height }}>
       <View

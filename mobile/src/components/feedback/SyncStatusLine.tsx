@@ -33,10 +33,13 @@ export function SyncStatusLine() {
     <Pressable
       role="button"
       onPress={() => (session.isExpired ? navigation.navigate('SignIn') : requestSync())}
-      className="min-h-11 flex-row items-center gap-2.5 rounded-control bg-muted px-3 py-1.5 active:opacity-70"
+      className="min-h-11 flex-row items-center gap-2.5 rounded-control bg-surfaceMuted px-3 py-1.5 active:opacity-70"
     >
-      <Icon name={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'} color="slateText" />
-      <Text variant="caption" color="slateText" className="flex-1">
+      <Icon
+        name={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'}
+        color="textNeutral"
+      />
+      <Text variant="caption" color="textNeutral" className="flex-1">
         {`${unsyncedCount} ${unsyncedCount === 1 ? 'change' : 'changes'} not synced. ${getReason()}`}
       </Text>
     </Pressable>

@@ -11,14 +11,14 @@ import { Text } from '../Text';
 function ToastMessage({ type, message }: { type: ToastType; message?: string }) {
   return (
     <View
-      className="mx-16 flex-row items-center gap-2 rounded-card bg-title px-4 py-3"
+      className="mx-16 flex-row items-center gap-2 rounded-card bg-surfaceInverse px-4 py-3"
       style={shadows.overMap}
     >
       <Icon
         name={type === 'error' ? 'alert-circle' : 'checkmark-circle'}
-        color={type === 'error' ? 'caution' : 'good'}
+        color={type === 'error' ? 'caution' : 'success'}
       />
-      <Text variant="link" color="white" className="shrink">
+      <Text variant="link" color="onInverse" className="shrink">
         {message}
       </Text>
     </View>

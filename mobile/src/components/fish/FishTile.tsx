@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 
-import { colors } from '@/constants/theme';
 import type { Species } from '@/domain/species/species';
+import { useColors } from '@/hooks/useTheme';
 
 import { FishIllustration } from './FishIllustration';
 
@@ -15,6 +15,7 @@ interface FishTileProps {
 
 /** A species' illustration on a pale rounded tile, as the thumbnail of a row. */
 export function FishTile({ species, width = 72, height = 52 }: FishTileProps) {
+  const colors = useColors();
   return (
     <LinearGradient
       colors={[colors.tileStart, colors.tileEnd]}

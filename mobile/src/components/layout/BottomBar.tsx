@@ -17,7 +17,7 @@ export function BottomBar({ children, onHeightChange }: BottomBarProps) {
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - BAR_PADDING }}>
       <View
-        className="gap-2 border-t border-divider bg-white px-4"
+        className="gap-2 border-t border-divider bg-surface px-4"
         style={{ paddingTop: BAR_PADDING, paddingBottom }}
         onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
       >

@@ -22,7 +22,7 @@ export function Card({
   onPress,
   label,
 }: CardProps) {
-  const cardClass = `rounded-card bg-white ${className}`;
+  const cardClass = `rounded-card bg-surface ${className}`;
   if (!onPress) {
     return (
       <View className={cardClass} style={shadows[shadow]}>

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import type { TintName } from '@/constants/theme';
+import type { TintName } from '@/constants/colors';
 
 import { Icon, IconDisc, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -29,7 +29,7 @@ export function DetailRow({ icon, tint, title, detail, onPress }: DetailRowProps
   return (
     <Pressable role="button" onPress={onPress} className={`${rowClass} active:opacity-70`}>
       {content}
-      <Icon name="chevron-forward" size={18} color="chevron" />
+      <Icon name="chevron-forward" size={18} color="iconMuted" />
     </Pressable>
   );
 }

@@ -42,7 +42,7 @@ export function Header({ title, isTab = false, onClose, actions, children }: Hea
           {typeof title === 'string' ? (
             <Text
               variant={isTab ? 'title' : 'subtitle'}
-              color="white"
+              color="onBrand"
               role="heading"
               numberOfLines={1}
               adjustsFontSizeToFit

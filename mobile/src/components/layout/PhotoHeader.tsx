@@ -4,19 +4,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 
 import { IconButton } from '../controls/IconButton';
 
 /** The back button and actions of a screen that opens with a full-bleed photo. Render it last. */
 export function PhotoHeader({ actions }: { actions?: ReactNode }) {
+  const colors = useColors();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <View className="absolute inset-x-0 top-0" pointerEvents="box-none">
       <View className="pointer-events-none" style={{ height: insets.top + 16 }}>
         <LinearGradient
-          colors={[`${colors.night}CC`, `${colors.night}00`]}
+          colors={[`${colors.mediaBackground}CC`, `${colors.mediaBackground}00`]}
           style={StyleSheet.absoluteFill}
         />
       </View>

@@ -71,7 +71,7 @@ export function LocationField({
             <Button
               isCompact
               label="Open Settings"
-              variant="white"
+              variant="surface"
               onPress={() => void links.openSettings()}
             />
           )}

@@ -9,6 +9,7 @@ import { MIN_ZOOM, type RenderArea, type Size } from '@/domain/map/viewport';
 import { useIsForeground } from '@/hooks/useAppStatus';
 import { usePlaces } from '@/hooks/usePlaces';
 import { useServices } from '@/hooks/useServices';
+import { useColors } from '@/hooks/useTheme';
 import type { MapMarker, MapSurfaceProps } from '@/services/map/mapSurface';
 
 import { Button } from '../controls/Button';
@@ -31,6 +32,7 @@ interface MapCanvasProps extends Partial<
 }
 
 function useBaseShapes(area: RenderArea) {
+  const colors = useColors();
   const world = useTileArchive(getTileZoom(MIN_ZOOM));
   const detail = useTileArchive(getTileZoom(area.zoomLevel));
   // The backdrop alone would flash a crude coast while the first detail loads.
@@ -38,20 +40,23 @@ function useBaseShapes(area: RenderArea) {
   if (detail.data && !hasLoadedDetail) setHasLoadedDetail(true);
   const worldArchive = hasLoadedDetail ? world.data : undefined;
   const backdrop = useMemo(
-    () => worldArchive && createBackdropShapes(worldArchive),
-    [worldArchive],
+    () => worldArchive && createBackdropShapes(worldArchive, colors),
+    [worldArchive, colors],
   );
   // The detail waits for the backdrop, because a shape that is added later is drawn on top.
   const shapes = useMemo(
     () =>
-      backdrop ? [...backdrop, ...(detail.data ? createDetailShapes(detail.data, area) : [])] : [],
-    [backdrop, detail.data, area],
+      backdrop
+        ? [...backdrop, ...(detail.data ? createDetailShapes(detail.data, area, colors) : [])]
+        : [],
+    [backdrop, detail.data, area, colors],
   );
   return { shapes, failedQuery: [world, detail].find((query) => query.isError) };
 }
 
 function MeasuredMap(props: MapCanvasProps & { size: Size; area: RenderArea }) {
   const { view, size, area, markers, destination, userPosition = null } = props;
+  const colors = useColors();
   const { Map } = useServices();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -61,8 +66,8 @@ function MeasuredMap(props: MapCanvasProps & { size: Size; area: RenderArea }) {
   const shapes = useMemo(() => {
     const topShape = baseShapes.at(-1);
     if (!userPosition || !destination || !topShape) return baseShapes;
-    return [...baseShapes, createBearingLine([userPosition, destination], topShape)];
-  }, [baseShapes, userPosition, destination]);
+    return [...baseShapes, createBearingLine([userPosition, destination], topShape, colors)];
+  }, [baseShapes, userPosition, destination, colors]);
 
   const labelMarkers = useMemo(() => {
     const obstacles = markers.map((marker) => marker.coordinates);
@@ -87,7 +92,7 @@ function MeasuredMap(props: MapCanvasProps & { size: Size; area: RenderArea }) {
         onLongPress={props.onLongPress}
       />
       {failedQuery && (
-        <View className="absolute inset-0 items-center justify-center bg-muted">
+        <View className="absolute inset-0 items-center justify-center bg-surfaceMuted">
           <Text role="alert">The map could not be loaded.</Text>
           <Button label="Try again" variant="link" onPress={() => void failedQuery.refetch()} />
         </View>

@@ -12,14 +12,14 @@ export function ScaleBar({ camera }: { camera: MapCamera }) {
     <View
       accessible
       role="img"
-      className="rounded-md bg-white/80 px-1.5 pb-1"
+      className="rounded-md bg-surface/80 px-1.5 pb-1"
       aria-label={`Map scale: ${label}`}
       style={{ pointerEvents: 'none' }}
     >
-      <Text variant="caption" font="label" color="title">
+      <Text variant="caption" font="label" color="textStrong">
         {label}
       </Text>
-      <View className="h-1.5 border-[1.5px] border-t-0 border-body" style={{ width }} />
+      <View className="h-1.5 border-[1.5px] border-t-0 border-text" style={{ width }} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 /** Turns map features into coloured shapes, in painting order. */
-import { colors } from '@/constants/theme';
+import type { Colors } from '@/constants/colors';
 import type { Coordinates } from '@/domain/geo/geo';
 import { buildBaseMap } from '@/domain/map/baseMap';
 import type { FeatureKind, MapFeature, TileArchive } from '@/domain/map/tileArchive';
@@ -40,7 +40,7 @@ function addKeys(prefix: string, shapes: UnkeyedShape[]): MapShape[] {
 }
 
 /** A coarse world under the detail, so that a fast pan or zoom never uncovers a blank map. */
-export function createBackdropShapes(worldArchive: TileArchive): MapShape[] {
+export function createBackdropShapes(worldArchive: TileArchive, colors: Colors): MapShape[] {
   const { seaPaths, polygons } = buildBaseMap(worldArchive, WORLD);
   const land = selectKind(polygons, 'land').slice(0, BACKDROP_POLYGON_COUNT);
   return addKeys('backdrop', [
@@ -53,7 +53,11 @@ export function createBackdropShapes(worldArchive: TileArchive): MapShape[] {
  * Shallows and shorelines are wider copies under a polygon's fill. Stroking the polygon itself
  * would also draw the tile edges that cut it.
  */
-export function createDetailShapes(archive: TileArchive, area: RenderArea): MapShape[] {
+export function createDetailShapes(
+  archive: TileArchive,
+  area: RenderArea,
+  colors: Colors,
+): MapShape[] {
   const { seaPaths, polygons, rivers, borders } = buildBaseMap(archive, area);
   // Views of whole regions have too many vertices to draw each coast several times.
   const isCloseUp = area.zoomLevel >= 10;
@@ -77,11 +81,15 @@ export function createDetailShapes(archive: TileArchive, area: RenderArea): MapS
 }
 
 /** `shapeBelow` is part of the key, so the line is added again on top when the detail is redrawn. */
-export function createBearingLine(positions: Coordinates[], shapeBelow: MapShape): MapShape {
+export function createBearingLine(
+  positions: Coordinates[],
+  shapeBelow: MapShape,
+  colors: Colors,
+): MapShape {
   return {
     key: `bearing:${JSON.stringify(positions)}:${shapeBelow.key}`,
     path: positions.map(({ lat, lon }) => ({ latitude: lat, longitude: lon })),
-    strokeColor: colors.primaryDark,
+    strokeColor: colors.primaryStrong,
     strokeWidth: 3,
     dashPattern: [1, 7],
   };

@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
-import { colors, fonts } from '@/constants/theme';
 import type { Place } from '@/domain/geo/places';
 import { getLabelWidth, LABEL_HEIGHT } from '@/domain/map/labels';
+import { useColors } from '@/hooks/useTheme';
 import type { MapMarker } from '@/services/map/mapSurface';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-/** `countColor` is dark enough for white digits. */
+/** `countColor` has enough contrast for digits in `onPrimary`. */
 export const PIN_STYLES = {
-  catch: { icon: 'fish', color: 'primary', countColor: 'primaryDark' },
+  catch: { icon: 'fish', color: 'primary', countColor: 'primaryStrong' },
   waypoint: { icon: 'flag', color: 'waypoint', countColor: 'cautionText' },
 } as const;
 
@@ -25,7 +25,7 @@ const CLUSTER_HALO_WIDTH = 7;
 
 function CountText({ count }: { count: number }) {
   return (
-    <Text variant={count < 100 ? 'heading' : 'rowTitle'} color="white" allowFontScaling={false}>
+    <Text variant={count < 100 ? 'heading' : 'rowTitle'} color="onPrimary" allowFontScaling={false}>
       {count < 1000 ? count : `${Math.floor(count / 1000)}k`}
     </Text>
   );
@@ -33,16 +33,17 @@ function CountText({ count }: { count: number }) {
 
 /** Shadows are drawn in SVG, because Android omits view shadows from a marker's bitmap. */
 function PinGlyph({ kind, radius, count }: { kind: PinKind; radius: number; count: number }) {
+  const colors = useColors();
   const center = radius + PIN_MARGIN;
   const height = center + radius + TIP_HEIGHT;
-  const shadow = { fill: colors.title, opacity: 0.14 };
+  const shadow = { fill: colors.scrim, opacity: 0.14 };
   return (
     <>
       <Svg width={center * 2} height={height}>
         <Circle cx={center} cy={center + 1.5} r={radius + 1} {...shadow} />
         <Ellipse cx={center} cy={height - 2} rx={6} ry={2} {...shadow} />
-        <Path d={`M${center - 8} ${height - 11}h16l-8 10z`} fill={colors.white} />
-        <Circle cx={center} cy={center} r={radius} fill={colors.white} />
+        <Path d={`M${center - 8} ${height - 11}h16l-8 10z`} fill={colors.markerRim} />
+        <Circle cx={center} cy={center} r={radius} fill={colors.markerRim} />
         <Circle
           cx={center}
           cy={center}
@@ -57,7 +58,7 @@ function PinGlyph({ kind, radius, count }: { kind: PinKind; radius: number; coun
         {count > 1 ? (
           <CountText count={count} />
         ) : (
-          <Icon name={PIN_STYLES[kind].icon} size={radius} color="white" />
+          <Icon name={PIN_STYLES[kind].icon} size={radius} color="onPrimary" />
         )}
       </View>
     </>
@@ -65,13 +66,14 @@ function PinGlyph({ kind, radius, count }: { kind: PinKind; radius: number; coun
 }
 
 function ClusterGlyph({ count, radius }: { count: number; radius: number }) {
+  const colors = useColors();
   const center = radius + CLUSTER_HALO_WIDTH;
   const { color, countColor } = PIN_STYLES.catch;
   return (
     <>
       <Svg width={center * 2} height={center * 2}>
         <Circle cx={center} cy={center} r={center} fill={colors[color]} opacity={0.2} />
-        <Circle cx={center} cy={center} r={radius} fill={colors.white} />
+        <Circle cx={center} cy={center} r={radius} fill={colors.markerRim} />
         <Circle cx={center} cy={center} r={radius - RIM_WIDTH} fill={colors[countColor]} />
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
@@ -112,7 +114,22 @@ export function createCatchClusterMarker(identity: MarkerIdentity, count: number
   };
 }
 
-const LABEL_STYLE = { fontFamily: fonts.label, textShadowColor: colors.white, textShadowRadius: 3 };
+function PlaceLabel({ name }: { name: string }) {
+  const colors = useColors();
+  return (
+    <Text
+      variant="caption"
+      font="label"
+      color="text"
+      className="text-center"
+      style={{ textShadowColor: colors.surface, textShadowRadius: 3 }}
+      numberOfLines={1}
+      allowFontScaling={false}
+    >
+      {name}
+    </Text>
+  );
+}
 
 export function createLabelMarker(place: Place): MapMarker {
   return {
@@ -122,17 +139,6 @@ export function createLabelMarker(place: Place): MapMarker {
     anchor: 'center',
     width: getLabelWidth(place.name),
     height: LABEL_HEIGHT,
-    content: (
-      <Text
-        variant="caption"
-        color="body"
-        className="text-center"
-        style={LABEL_STYLE}
-        numberOfLines={1}
-        allowFontScaling={false}
-      >
-        {place.name}
-      </Text>
-    ),
+    content: <PlaceLabel name={place.name} />,
   };
 }

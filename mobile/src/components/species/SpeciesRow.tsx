@@ -33,7 +33,7 @@ export function SpeciesRow({ species, matchedName, onPress }: SpeciesRowProps) {
           </Text>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} color="chevron" />
+      <Icon name="chevron-forward" size={18} color="iconMuted" />
     </Card>
   );
 }

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { createCatchFields } from '../../../tests/support/catchFields';
 import { toLocationInput } from '../geo/locationInput';
-import type { UnitSystem } from '../units/units';
+import { IMPERIAL_UNITS, METRIC_UNITS } from '../units/presets';
+import type { Units } from '../units/units';
 import type { Catch, CatchFields } from './catch';
 import {
   type CatchFormValues,
@@ -16,7 +17,7 @@ const NOW = Date.parse('2027-05-11T11:41:00Z');
 function parseEdit(
   stored: Partial<CatchFields>,
   edits: Partial<CatchFormValues>,
-  units: UnitSystem = 'metric',
+  units: Units = METRIC_UNITS,
 ) {
   const context = { units, now: NOW, original: createCatchFields(stored) as Catch };
   const values = { ...toCatchFormValues(context), ...edits };
@@ -36,7 +37,7 @@ test('an edit of the bait rewrites no other field', () => {
         lat: fc.double({ min: -90, max: 90, noNaN: true }),
         caughtAt: fc.integer({ min: 0, max: NOW + 300_000 }),
       }),
-      fc.constantFrom('metric', 'imperial'),
+      fc.constantFrom(METRIC_UNITS, IMPERIAL_UNITS),
       (stored, units) => {
         expect(parseEdit(stored, { bait: ' Jig ' }, units).changes).toEqual({ bait: 'Jig' });
       },

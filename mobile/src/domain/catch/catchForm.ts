@@ -4,7 +4,7 @@ import { type LocationInput, locationInputSchema, toLocationInput } from '../geo
 import type { Photo } from '../photo/photo';
 import { createTextSchema } from '../text';
 import { findTimeZone } from '../time/timeZones';
-import type { UnitSystem } from '../units/units';
+import type { Units } from '../units/units';
 import { type Catch, type CatchFields, type CatchSpecies, PRIVACY_LEVELS } from './catch';
 import { resolveTimeInput, type TimeInput } from './catchTime';
 import {
@@ -43,7 +43,7 @@ export interface CatchDraft {
 }
 
 export interface CatchFormContext {
-  units: UnitSystem;
+  units: Units;
   now: number;
   /** The catch as it was when the editor opened; null for a new one. */
   original: Catch | null;

@@ -3,17 +3,16 @@ import { z } from 'zod';
 
 import {
   CM_PER_INCH,
-  DISPLAY_UNITS,
   formatNumber,
   formatValue,
+  getDisplayUnit,
   KG_PER_POUND,
   OUNCES_PER_POUND,
-  type UnitSystem,
+  type Units,
 } from '../units/units';
 
 const MAX_LENGTH_CM = 500;
 const MAX_WEIGHT_KG = 1000;
-export const WEIGHT_SYMBOLS = { metric: 'kg', imperial: 'lb' } as const;
 
 /** `amount` is in kilograms or pounds; `ounces` is blank in metric. */
 export interface WeightInput {
@@ -42,9 +41,9 @@ function createDecimalSchema(symbol: string) {
 }
 
 /** Parses to unrounded centimetres. */
-export function createLengthSchema(units: UnitSystem): z.ZodType<number | null, string> {
-  const { symbol } = DISPLAY_UNITS.length[units];
-  const cmPerUnit = units === 'metric' ? 1 : CM_PER_INCH;
+export function createLengthSchema(units: Units): z.ZodType<number | null, string> {
+  const { symbol } = getDisplayUnit('length', units);
+  const cmPerUnit = units.length === 'cm' ? 1 : CM_PER_INCH;
   const limit = Math.floor((MAX_LENGTH_CM / cmPerUnit) * 10) / 10;
   return createDecimalSchema(symbol)
     .transform((length) => (length === null ? null : length * cmPerUnit))
@@ -52,9 +51,9 @@ export function createLengthSchema(units: UnitSystem): z.ZodType<number | null, 
 }
 
 /** Parses to unrounded kilograms. */
-export function createWeightSchema(units: UnitSystem): z.ZodType<number | null, WeightInput> {
-  const symbol = WEIGHT_SYMBOLS[units];
-  const kgPerUnit = units === 'metric' ? 1 : KG_PER_POUND;
+export function createWeightSchema(units: Units): z.ZodType<number | null, WeightInput> {
+  const symbol = units.weight;
+  const kgPerUnit = units.weight === 'kg' ? 1 : KG_PER_POUND;
   const limit = Math.floor(MAX_WEIGHT_KG / kgPerUnit);
   return z
     .object({ amount: createDecimalSchema(symbol), ounces: createDecimalSchema('oz') })
@@ -66,13 +65,13 @@ export function createWeightSchema(units: UnitSystem): z.ZodType<number | null, 
     .pipe(z.number().max(MAX_WEIGHT_KG, `Weight must be 0 to ${limit} ${symbol}`).nullable());
 }
 
-export function toLengthInput(lengthCm: number | null, units: UnitSystem): string {
+export function toLengthInput(lengthCm: number | null, units: Units): string {
   return lengthCm === null ? '' : formatValue('length', lengthCm, units);
 }
 
-export function toWeightInput(weightKg: number | null, units: UnitSystem): WeightInput {
+export function toWeightInput(weightKg: number | null, units: Units): WeightInput {
   if (weightKg === null) return { amount: '', ounces: '' };
-  if (units === 'metric') return { amount: formatNumber(weightKg, 3), ounces: '' };
+  if (units.weight === 'kg') return { amount: formatNumber(weightKg, 3), ounces: '' };
   const totalOunces = Number(((weightKg / KG_PER_POUND) * OUNCES_PER_POUND).toFixed(1));
   return {
     amount: String(Math.floor(totalOunces / OUNCES_PER_POUND)),

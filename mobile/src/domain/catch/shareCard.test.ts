@@ -1,4 +1,5 @@
 import { createCatchFields } from '../../../tests/support/catchFields';
+import { METRIC_UNITS } from '../units/presets';
 import { getShareCardContent } from './shareCard';
 
 function createRecord(privacy) {
@@ -11,7 +12,7 @@ function createRecord(privacy) {
 }
 
 test('a free or lapsed account’s card has only the date, whatever the catch has stored', () => {
-  expect(getShareCardContent(createRecord('exact'), false, 'metric')).toEqual({
+  expect(getShareCardContent(createRecord('exact'), false, METRIC_UNITS)).toEqual({
     date: '11 May 2027',
     details: [],
     privacy: 'hidden',
@@ -24,11 +25,13 @@ test.each([
   ['approximate', '32.7901, -79.8801'],
   ['exact', '32.7712, -79.8946'],
 ])('a premium card of a catch set to %s shows %s', (privacy, coordinates) => {
-  expect(getShareCardContent(createRecord(privacy), true, 'metric').coordinates).toBe(coordinates);
+  expect(getShareCardContent(createRecord(privacy), true, METRIC_UNITS).coordinates).toBe(
+    coordinates,
+  );
 });
 
 test('an approximate catch without its shifted point shows no coordinates', () => {
   const record = { ...createRecord('approximate'), approximateLat: null, approximateLon: null };
 
-  expect(getShareCardContent(record, true, 'metric').coordinates).toBeNull();
+  expect(getShareCardContent(record, true, METRIC_UNITS).coordinates).toBeNull();
 });

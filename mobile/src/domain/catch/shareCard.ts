@@ -1,6 +1,6 @@
 import { formatCoordinates } from '../geo/geo';
 import { formatDate, toLocalTime } from '../time/dateTime';
-import { formatQuantity, formatWeight, type UnitSystem } from '../units/units';
+import { formatQuantity, formatWeight, type Units } from '../units/units';
 import type { Catch, Privacy } from './catch';
 import { getApproximatePoint } from './privacy';
 
@@ -23,7 +23,7 @@ function getSharedCoordinates(record: Catch): string | null {
 export function getShareCardContent(
   record: Catch,
   isPremium: boolean,
-  units: UnitSystem,
+  units: Units,
 ): ShareCardContent {
   const local = toLocalTime(record.caughtAt, record.timeZone);
   const date = `${formatDate(local)} ${local.year}`;

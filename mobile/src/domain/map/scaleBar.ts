@@ -1,5 +1,5 @@
 import { toRadians } from '../geo/geo';
-import { KM_PER_MILE, METERS_PER_FOOT, type UnitSystem } from '../units/units';
+import { KM_PER_MILE, METERS_PER_FOOT, type Units } from '../units/units';
 import { getWorldSize } from './projection';
 import type { MapCamera } from './viewport';
 
@@ -7,8 +7,8 @@ export const MAX_SCALE_BAR_WIDTH = 100;
 
 const EQUATOR_METRES = 40_075_017;
 const SCALE_UNITS = {
-  metric: { small: { symbol: 'm', metres: 1 }, large: { symbol: 'km', metres: 1000 } },
-  imperial: {
+  km: { small: { symbol: 'm', metres: 1 }, large: { symbol: 'km', metres: 1000 } },
+  mi: {
     small: { symbol: 'ft', metres: METERS_PER_FOOT },
     large: { symbol: 'mi', metres: KM_PER_MILE * 1000 },
   },
@@ -17,11 +17,11 @@ const SCALE_UNITS = {
 /** The longest round distance (1, 2 or 5 times a power of ten) that fits, and its width in points. */
 export function getScaleBar(
   { center, zoom }: MapCamera,
-  units: UnitSystem,
+  units: Units,
 ): { label: string; width: number } {
   const metresPerPoint = (EQUATOR_METRES * Math.cos(toRadians(center.lat))) / getWorldSize(zoom);
   const maxMetres = metresPerPoint * MAX_SCALE_BAR_WIDTH;
-  const { small, large } = SCALE_UNITS[units];
+  const { small, large } = SCALE_UNITS[units.distance];
   const unit = maxMetres >= large.metres ? large : small;
   const maxLength = maxMetres / unit.metres;
   const magnitude = 10 ** Math.floor(Math.log10(maxLength));

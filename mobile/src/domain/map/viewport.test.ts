@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { loadBundledPlaces } from '../../../tests/support/bundledData';
+import { IMPERIAL_UNITS, METRIC_UNITS } from '../units/presets';
 import { getStartCamera, WORLD_CAMERA } from './centering';
 import { selectLabels } from './labels';
 import { getScaleBar, MAX_SCALE_BAR_WIDTH } from './scaleBar';
@@ -60,8 +61,8 @@ describe('start camera', () => {
 describe('scale bar', () => {
   // At this latitude and zoom a point is 32.14 m.
   test.each([
-    ['metric', '2 km', 62.2],
-    ['imperial', '1 mi', 50.1],
+    [METRIC_UNITS, '2 km', 62.2],
+    [IMPERIAL_UNITS, '1 mi', 50.1],
   ])('in %s units is %s', (units, label, width) => {
     expect(getScaleBar(VIEWPORT, units)).toEqual({ label, width: expect.closeTo(width, 1) });
   });
@@ -73,7 +74,7 @@ describe('scale bar', () => {
       fc.property(
         anyLatitude,
         anyZoom,
-        fc.constantFrom('metric', 'imperial'),
+        fc.constantFrom(METRIC_UNITS, IMPERIAL_UNITS),
         (lat, zoom, units) => {
           const { label, width } = getScaleBar({ center: { lat, lon: 0 }, zoom }, units);
           expect(label).toMatch(/^[125]0* (m|km|ft|mi)$/);

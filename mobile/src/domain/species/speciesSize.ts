@@ -1,4 +1,4 @@
-import { DISPLAY_UNITS, formatNumber, type UnitSystem } from '../units/units';
+import { formatNumber, getDisplayUnit, type Units } from '../units/units';
 import type { Species } from './species';
 
 /** The typical range ends at or before this fraction of the scale. */
@@ -25,9 +25,9 @@ export interface SizeScale {
 export function buildSizeScale(
   species: Pick<Species, 'minLengthCm' | 'maxLengthCm'>,
   bestLengthCm: number | null,
-  units: UnitSystem,
+  units: Units,
 ): SizeScale {
-  const { convert, symbol } = DISPLAY_UNITS.length[units];
+  const { convert, symbol } = getDisplayUnit('length', units);
   const decimalCount = convert(species.maxLengthCm) < SMALL_RANGE_END ? 1 : 0;
   const [minLabel, maxLabel] = [species.minLengthCm, species.maxLengthCm].map((lengthCm) =>
     formatNumber(convert(lengthCm), decimalCount),

@@ -13,7 +13,7 @@ export function ActivePlanRow({ plan }: { plan: ActivePlan }) {
   return (
     <DetailRow
       icon="star"
-      tint="amber"
+      tint="caution"
       title={`${PLANS[plan.id].name} plan`}
       detail={describePeriodEnd(plan, formatDay(plan.periodEnd))}
     />

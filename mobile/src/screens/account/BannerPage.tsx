@@ -7,7 +7,7 @@ export function BannerPage({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
-    <View className="flex-1 bg-white">
+    <View className="flex-1 bg-surface">
       <ScrollView
         bounces={false}
         contentContainerClassName="grow"
@@ -18,7 +18,7 @@ export function BannerPage({ children }: { children: ReactNode }) {
       </ScrollView>
       {/* Keeps the page from showing through the status bar, whose text is white. */}
       {isScrolled && (
-        <View className="absolute inset-x-0 top-0 bg-primary" style={{ height: insets.top }} />
+        <View className="absolute inset-x-0 top-0 bg-brandStart" style={{ height: insets.top }} />
       )}
     </View>
   );

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import { BrandGradient } from '@/components/layout/BrandGradient';
-import { colors } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 
 interface WaveBannerProps {
   children: ReactNode;
@@ -14,6 +14,7 @@ interface WaveBannerProps {
 
 /** The gradient at the top of a white page, with a wave as its lower edge. */
 export function WaveBanner({ children, className = '' }: WaveBannerProps) {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -27,12 +28,12 @@ export function WaveBanner({ children, className = '' }: WaveBannerProps) {
         <Svg width="100%" height="100%" viewBox="0 0 390 64" preserveAspectRatio="none">
           <Path
             d="M0 22C45 6 95 8 150 20S255 34 305 14C335 2 365 0 390 8V64H0Z"
-            fill={colors.white}
+            fill={colors.surface}
             opacity={0.25}
           />
           <Path
             d="M0 38C50 60 105 64 170 44S275 18 325 32C350 40 372 44 390 40V64H0Z"
-            fill={colors.white}
+            fill={colors.surface}
           />
         </Svg>
       </View>

@@ -4,6 +4,7 @@ import { DocumentScreen } from './documents/DocumentScreen';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import { PaywallScreen } from './paywall/PaywallScreen';
 import { ProfileScreen } from './profile/ProfileScreen';
+import { UnitsScreen } from './settings/UnitsScreen';
 import { SignInScreen } from './signIn/SignInScreen';
 
 export const onboardingScreen = <Stack.Screen name="Onboarding" component={OnboardingScreen} />;
@@ -17,6 +18,7 @@ export const accountScreens = (
       component={PaywallScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
+    <Stack.Screen name="Units" component={UnitsScreen} />
     <Stack.Screen name="Document" component={DocumentScreen} />
   </Stack.Group>
 );

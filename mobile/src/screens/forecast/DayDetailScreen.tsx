@@ -28,7 +28,7 @@ function DayDetail({ title, time, Content, spot }: DayDetailProps & { spot: Fore
   const cursor = useDayCursor(forecast, time);
   const { data, day, format } = forecast;
   const nowButton = forecast.isToday && !cursor.isNow && (
-    <Button label="Now" variant="white" isCompact onPress={cursor.resetToNow} />
+    <Button label="Now" variant="surface" isCompact onPress={cursor.resetToNow} />
   );
   return (
     <>

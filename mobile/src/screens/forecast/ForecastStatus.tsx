@@ -41,7 +41,7 @@ function MissingDataNotice({ forecast }: ForecastProps) {
     <Notice {...content}>
       <Button
         label="Try again"
-        variant="white"
+        variant="surface"
         isCompact
         isLoading={isDownloading}
         onPress={() => void refresh()}
@@ -73,10 +73,14 @@ function SourceLabels({ forecast }: ForecastProps) {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {isSavedCopy && (
-        <Pill icon="cloud-offline" label={isOnline ? 'Couldn’t update' : 'Offline'} tint="amber" />
+        <Pill
+          icon="cloud-offline"
+          label={isOnline ? 'Couldn’t update' : 'Offline'}
+          tint="caution"
+        />
       )}
-      {data?.isSample && <Pill icon="flask" label="Sample weather" tint="violet" />}
-      {zoneLabel !== null && <Pill icon="time" label={`Local time, ${zoneLabel}`} tint="blue" />}
+      {data?.isSample && <Pill icon="flask" label="Sample weather" tint="tertiary" />}
+      {zoneLabel !== null && <Pill icon="time" label={`Local time, ${zoneLabel}`} tint="primary" />}
     </View>
   );
 }

@@ -2,16 +2,17 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/Text';
-import { type ColorName, colors } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
 import { type BiteRating, getBiteRating } from '@/domain/forecast/biteScore';
+import { useColors } from '@/hooks/useTheme';
 
 const RADIUS = 39;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RATING_COLORS: Record<BiteRating, { arc: ColorName; track: ColorName }> = {
-  Excellent: { arc: 'good', track: 'greenFill' },
-  Good: { arc: 'good', track: 'greenFill' },
-  Fair: { arc: 'caution', track: 'amberFill' },
-  Slow: { arc: 'chevron', track: 'divider' },
+  Excellent: { arc: 'success', track: 'successContainer' },
+  Good: { arc: 'success', track: 'successContainer' },
+  Fair: { arc: 'caution', track: 'cautionContainer' },
+  Slow: { arc: 'iconMuted', track: 'divider' },
 };
 
 interface ScoreRingProps {
@@ -21,11 +22,12 @@ interface ScoreRingProps {
 }
 
 export function ScoreRing({ score, size, isLoading = false }: ScoreRingProps) {
+  const colors = useColors();
   const { arc, track } = RATING_COLORS[getBiteRating(score ?? 0)];
   const ring = { r: RADIUS, fill: 'none', strokeWidth: 8 };
   return (
     <View
-      className="items-center justify-center rounded-full bg-white"
+      className="items-center justify-center rounded-full bg-surface"
       style={{ width: size, height: size }}
     >
       <Svg width={size} height={size} viewBox="-48 -48 96 96" style={StyleSheet.absoluteFill}>
@@ -45,7 +47,7 @@ export function ScoreRing({ score, size, isLoading = false }: ScoreRingProps) {
       ) : (
         <Text
           variant={size < 96 ? 'title' : 'score'}
-          color={score === null ? 'secondary' : 'title'}
+          color={score === null ? 'textMuted' : 'textStrong'}
           maxFontSizeMultiplier={1}
         >
           {score ?? '–'}

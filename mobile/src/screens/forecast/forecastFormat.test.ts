@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@/domain/time/dateTime';
+import { METRIC_UNITS } from '@/domain/units/presets';
 
 import { createForecastFormat } from './forecastFormat';
 
@@ -8,7 +9,7 @@ const NOW = Date.parse('2027-05-11T11:45:00Z');
 function createFormat(uses24HourClock: boolean) {
   return createForecastFormat({
     now: NOW,
-    units: 'metric',
+    units: METRIC_UNITS,
     timeZone: 'America/New_York',
     uses24HourClock,
   });

@@ -8,16 +8,16 @@ import {
   WEEKDAY_NAMES,
 } from '@/domain/time/dateTime';
 import {
-  DISPLAY_UNITS,
   formatQuantity,
   formatValue,
+  getDisplayUnit,
   type Quantity,
-  type UnitSystem,
+  type Units,
 } from '@/domain/units/units';
 
 interface FormatOptions {
   now: number;
-  units: UnitSystem;
+  units: Units;
   timeZone: string;
   uses24HourClock: boolean;
 }
@@ -52,7 +52,7 @@ export function createForecastFormat({ now, units, timeZone, uses24HourClock }: 
       return `${isSameHalfOfDay ? time(start).split(' ')[0] : time(start)}–${time(end)}`;
     },
     value: (quantity: Quantity, value: number) => formatValue(quantity, value, units),
-    symbol: (quantity: Quantity) => DISPLAY_UNITS[quantity][units].symbol,
+    symbol: (quantity: Quantity) => getDisplayUnit(quantity, units).symbol,
     quantity: (quantity: Quantity, value: number) => formatQuantity(quantity, value, units),
   };
 }

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import type { TintName } from '@/constants/theme';
+import type { TintName } from '@/constants/colors';
 import { getPressureTendency, type PressureTendency } from '@/domain/forecast/biteScore';
 
 interface TendencyDescription {
@@ -10,11 +10,11 @@ interface TendencyDescription {
 }
 
 const DESCRIPTIONS: Record<PressureTendency, TendencyDescription> = {
-  fallingFast: { name: 'Falling fast', arrow: 'arrow-down', tint: 'amber' },
-  fallingSlowly: { name: 'Falling slowly', arrow: 'arrow-down', tint: 'green' },
-  steady: { name: 'Steady', arrow: 'arrow-forward', tint: 'slate' },
-  risingSlowly: { name: 'Rising slowly', arrow: 'arrow-up', tint: 'amber' },
-  risingFast: { name: 'Rising fast', arrow: 'arrow-up', tint: 'amber' },
+  fallingFast: { name: 'Falling fast', arrow: 'arrow-down', tint: 'caution' },
+  fallingSlowly: { name: 'Falling slowly', arrow: 'arrow-down', tint: 'success' },
+  steady: { name: 'Steady', arrow: 'arrow-forward', tint: 'neutral' },
+  risingSlowly: { name: 'Rising slowly', arrow: 'arrow-up', tint: 'caution' },
+  risingFast: { name: 'Rising fast', arrow: 'arrow-up', tint: 'caution' },
 };
 
 export function describeTendency(changeMb: number | null): TendencyDescription | undefined {

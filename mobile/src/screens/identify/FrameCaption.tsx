@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 export function FrameCaption({ title, detail }: { title: string; detail: string }) {
   return (
     <View className="items-center px-4">
-      <Text variant="rowTitle" color="white" className="text-center" maxFontSizeMultiplier={1.2}>
+      <Text variant="rowTitle" color="onMedia" className="text-center" maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
       <Text

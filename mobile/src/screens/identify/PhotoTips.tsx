@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Pill } from '@/components/Pill';
-import type { TintName } from '@/constants/theme';
+import type { TintName } from '@/constants/colors';
 
 export function PhotoTips({ tint }: { tint: TintName }) {
   return (

@@ -12,7 +12,7 @@ export function QuotaPill() {
     <Pill
       label={text}
       icon={isExhausted ? 'lock-closed' : 'sparkles'}
-      tint={isExhausted ? 'amber' : 'white'}
+      tint={isExhausted ? 'caution' : 'surface'}
       size="large"
     />
   );

@@ -11,11 +11,11 @@ import { Skeleton } from '@/components/feedback/Skeleton';
 import { SyncStatusLine } from '@/components/feedback/SyncStatusLine';
 import { SectionTitle } from '@/components/layout/Card';
 import { ScreenBody } from '@/components/layout/Screen';
-import { colors } from '@/constants/theme';
 import { formatMonth } from '@/domain/catch/catchTime';
 import { usePersonalBests } from '@/hooks/log/useCatches';
 import { useSync } from '@/hooks/log/useSync';
 import { useNow } from '@/hooks/useNow';
+import { useColors } from '@/hooks/useTheme';
 
 import { formatCatchCount, type LogItem } from './logItems';
 import { EmptyLog, NoSearchResults } from './LogStates';
@@ -27,6 +27,7 @@ interface LogListProps {
 }
 
 export function LogList({ query, onClearSearch }: LogListProps) {
+  const colors = useColors();
   const navigation = useNavigation();
   const now = useNow();
   const log = useLogItems(query);

@@ -34,11 +34,11 @@ export function LogScreen({ route }: BottomTabScreenProps<TabRoutes, 'Log'>) {
         isTab
         title={
           <View className="flex-row items-baseline gap-3">
-            <Text variant="title" color="white" role="heading">
+            <Text variant="title" color="onBrand" role="heading">
               Log
             </Text>
             {catchCount > 0 && (
-              <Text color="white" font="label" numberOfLines={1} className="shrink">
+              <Text color="onBrand" font="label" numberOfLines={1} className="shrink">
                 {formatCatchCount(catchCount)}
               </Text>
             )}

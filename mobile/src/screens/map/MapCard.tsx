@@ -45,7 +45,7 @@ export function MapCard({ picture, title, subtitle, onClose, children }: MapCard
 
 export function WaypointDisc() {
   return (
-    <View className="h-12 w-12 items-center justify-center rounded-full bg-waypointTint">
+    <View className="h-12 w-12 items-center justify-center rounded-full bg-waypointContainer">
       <Icon name="flag" size={22} color="waypoint" />
     </View>
   );

@@ -4,7 +4,8 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
 import { PIN_STYLES, type PinKind } from '@/components/map/markers';
 import { Text } from '@/components/Text';
-import { colors, shadows } from '@/constants/theme';
+import { shadows } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 
 export type PinVisibility = Record<PinKind, boolean>;
 
@@ -31,17 +32,17 @@ export function PinFilters({ visibility, onChange }: PinFiltersProps) {
             aria-label={label}
             aria-checked={isShown}
             onPress={() => onChange({ ...visibility, [kind]: !isShown })}
-            className={`h-11 flex-row items-center gap-1.5 rounded-full px-3 active:opacity-70 ${isShown ? 'bg-white' : 'bg-muted'}`}
+            className={`h-11 flex-row items-center gap-1.5 rounded-full px-3 active:opacity-70 ${isShown ? 'bg-surface' : 'bg-surfaceMuted'}`}
             style={shadows.overPhoto}
           >
             <Icon
               name={isShown ? PIN_STYLES[kind].icon : 'eye-off'}
               size={18}
-              color={isShown ? PIN_STYLES[kind].color : 'secondary'}
+              color={isShown ? PIN_STYLES[kind].color : 'textMuted'}
             />
             <Text
               variant="link"
-              color={isShown ? 'title' : 'secondary'}
+              color={isShown ? 'textStrong' : 'textMuted'}
               maxFontSizeMultiplier={1.2}
             >
               {label}
@@ -61,9 +62,10 @@ interface MapButtonsProps {
   onList?: () => void;
 }
 
-const BUTTON_CLASS = 'h-11 w-11 items-center justify-center rounded-full bg-white';
+const BUTTON_CLASS = 'h-11 w-11 items-center justify-center rounded-full bg-surface';
 
 export function MapButtons({ isLocating, onLocate, onAdd, onList }: MapButtonsProps) {
+  const colors = useColors();
   return (
     <View className="gap-2">
       <View className={BUTTON_CLASS} style={shadows.overPhoto}>
@@ -93,9 +95,9 @@ export function CreditsLink({ onPress }: { onPress: () => void }) {
       onPress={onPress}
       className="h-11 justify-center active:opacity-70"
     >
-      <View className="flex-row items-center gap-1 rounded-full bg-white px-2 py-0.5">
-        <Icon name="information-circle-outline" size={14} color="body" />
-        <Text variant="caption" color="body" maxFontSizeMultiplier={1.2}>
+      <View className="flex-row items-center gap-1 rounded-full bg-surface px-2 py-0.5">
+        <Icon name="information-circle-outline" size={14} color="text" />
+        <Text variant="caption" color="text" maxFontSizeMultiplier={1.2}>
           Map data
         </Text>
       </View>

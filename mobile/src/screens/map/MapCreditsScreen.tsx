@@ -47,13 +47,13 @@ export function MapCreditsScreen() {
           <SectionTitle title="What the map shows" />
           <DetailRow
             icon="cloud-offline"
-            tint="green"
+            tint="success"
             title="Works without signal"
             detail="The whole map is stored on your phone."
           />
           <DetailRow
             icon="locate"
-            tint="teal"
+            tint="secondary"
             title="Small waters are missing"
             detail="If your lake or creek is not drawn, set the spot by GPS or type its coordinates."
           />

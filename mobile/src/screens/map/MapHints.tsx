@@ -19,7 +19,7 @@ export function LocationHint({ status, onClose }: LocationHintProps) {
   const isDenied = status === 'denied';
   return (
     <MapCard
-      picture={<IconDisc name="location" tint="amber" size={48} />}
+      picture={<IconDisc name="location" tint="caution" size={48} />}
       title={isDenied ? 'Location is off for Creel' : 'No GPS signal yet'}
       subtitle={
         isDenied
@@ -48,7 +48,7 @@ export function PinsHint({ pins, isHidden }: { pins: MapPins; isHidden: boolean 
   if (pins.retry) {
     return (
       <MapCard
-        picture={<IconDisc name="alert-circle" tint="red" size={48} />}
+        picture={<IconDisc name="alert-circle" tint="error" size={48} />}
         title="Your pins could not be loaded"
         onClose={dismiss}
       >

@@ -8,12 +8,13 @@ import { Screen } from '@/components/layout/Screen';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { ScaleBar } from '@/components/map/ScaleBar';
 import { useMapView } from '@/components/map/useMapView';
-import { BAR_RADIUS, colors } from '@/constants/theme';
+import { BAR_RADIUS } from '@/constants/theme';
 import type { Coordinates } from '@/domain/geo/geo';
 import { getNewWaypointPosition, getStartCamera, SPOT_ZOOM } from '@/domain/map/centering';
 import { usePermission } from '@/hooks/usePermission';
 import { type PositionState, usePosition } from '@/hooks/usePosition';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
+import { useColors } from '@/hooks/useTheme';
 import type { TabRoutes } from '@/navigation/routes';
 
 import { CreditsLink, MapButtons, PinFilters, type PinVisibility } from './MapControls';
@@ -143,6 +144,7 @@ function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
 }
 
 export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
+  const colors = useColors();
   const pins = useMapPins();
   const isFocused = useIsFocused();
   const ownPosition = usePosition({

@@ -40,7 +40,7 @@ function PinRow({ picture, title, detail, onPress }: PinRowProps) {
         </Text>
         <Text variant="caption">{detail}</Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="chevron" />
+      <Icon name="chevron-forward" size={18} color="iconMuted" />
     </Pressable>
   );
 }

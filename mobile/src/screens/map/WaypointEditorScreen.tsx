@@ -2,13 +2,14 @@ import { ActivityIndicator } from 'react-native';
 
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { colors } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useMapPins } from './useMapPins';
 import { WaypointForm } from './WaypointForm';
 
 export function WaypointEditorScreen({ route }: ScreenProps<'WaypointEditor'>) {
+  const colors = useColors();
   const { waypointId, position = null } = route.params;
   const { waypoints, newestPin, isLoading } = useMapPins();
   const waypoint = waypoints.find(({ id }) => id === waypointId);

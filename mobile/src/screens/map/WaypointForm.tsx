@@ -109,7 +109,7 @@ export function WaypointForm({
           )}
         />
         <View className="gap-1.5">
-          <Text variant="link" color="body">
+          <Text variant="link" color="text">
             Location
           </Text>
           <Controller

@@ -5,14 +5,14 @@ import {
   getDistanceKm,
 } from '@/domain/geo/geo';
 import { SAME_POSITION_KM } from '@/domain/map/clustering';
-import { formatDistance, type UnitSystem } from '@/domain/units/units';
+import { formatDistance, type Units } from '@/domain/units/units';
 
 /** Appends where `target` lies, as in "Waypoint · 1.2 km SE of you", when `position` is known. */
 export function appendOffset(
   text: string,
   position: Coordinates | null,
   target: Coordinates,
-  units: UnitSystem,
+  units: Units,
 ): string {
   if (!position) return text;
   const distanceKm = getDistanceKm(position, target);

@@ -9,7 +9,7 @@ import type { SpeciesCatches } from '@/database/speciesCatches';
 import type { Catch } from '@/domain/catch/catch';
 import type { Species } from '@/domain/species/species';
 import { formatDate, toLocalTime } from '@/domain/time/dateTime';
-import { formatQuantity, formatWeight, type UnitSystem } from '@/domain/units/units';
+import { formatQuantity, formatWeight, type Units } from '@/domain/units/units';
 import { useNow } from '@/hooks/useNow';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -39,7 +39,7 @@ export function MyCatches({ species, catches: { totalCount, recentCatches } }: M
         )}
       </SectionTitle>
       {totalCount === 0 ? (
-        <Text color="secondary">You have not logged this species yet.</Text>
+        <Text color="textMuted">You have not logged this species yet.</Text>
       ) : (
         <View className="flex-row flex-wrap gap-2">
           {recentCatches.map((record) => (
@@ -74,7 +74,7 @@ function CatchTile({ record, onPress }: { record: Catch; onPress: () => void }) 
   );
 }
 
-function formatSize({ lengthCm, weightKg }: Catch, units: UnitSystem): string {
+function formatSize({ lengthCm, weightKg }: Catch, units: Units): string {
   if (lengthCm !== null) return formatQuantity('length', lengthCm, units);
   return weightKg === null ? 'No size' : formatWeight(weightKg, units);
 }

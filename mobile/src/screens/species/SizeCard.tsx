@@ -3,10 +3,10 @@ import { type DimensionValue, View } from 'react-native';
 
 import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
 import type { Species } from '@/domain/species/species';
 import { buildSizeScale } from '@/domain/species/speciesSize';
 import { formatQuantity } from '@/domain/units/units';
+import { useColors } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
 
 interface SizeCardProps {
@@ -15,6 +15,7 @@ interface SizeCardProps {
 }
 
 export function SizeCard({ species, bestLengthCm }: SizeCardProps) {
+  const colors = useColors();
   const units = useUnits();
   const scale = buildSizeScale(species, bestLengthCm, units);
   const { bestPosition } = scale;
@@ -36,7 +37,7 @@ export function SizeCard({ species, bestLengthCm }: SizeCardProps) {
       <View aria-hidden className="gap-2">
         <View className="h-2.5 justify-center rounded-full bg-border">
           <LinearGradient
-            colors={[colors.primary, colors.gradientEnd]}
+            colors={[colors.primary, colors.brandEnd]}
             start={{ x: 0, y: 0 }}
             end={{ x: 1, y: 0 }}
             style={{
@@ -48,7 +49,7 @@ export function SizeCard({ species, bestLengthCm }: SizeCardProps) {
           />
           {bestPosition !== null && (
             <View
-              className="absolute -ml-2.5 h-5 w-5 rounded-full border-2 border-white bg-title"
+              className="absolute -ml-2.5 h-5 w-5 rounded-full border-2 border-surface bg-textStrong"
               style={{ left: formatPercentage(bestPosition) }}
             />
           )}

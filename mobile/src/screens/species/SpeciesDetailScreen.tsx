@@ -60,11 +60,11 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
             <Text variant="title" role="heading">
               {species.commonName}
             </Text>
-            <Text font="italic" color="secondary">
+            <Text font="italic" color="textMuted">
               {species.scientificName}
             </Text>
           </View>
-          <Pill label={WATER_LABELS[species.water]} tint="teal" />
+          <Pill label={WATER_LABELS[species.water]} tint="secondary" />
         </View>
         <FadeIn>
           <SizeCard species={species} bestLengthCm={catches?.bestLengthCm ?? null} />

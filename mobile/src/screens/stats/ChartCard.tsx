@@ -14,7 +14,7 @@ export function ChartCard({ title, leaderLabel, children }: ChartCardProps) {
   return (
     <Card>
       <SectionTitle title={title}>
-        {leaderLabel !== undefined && <Pill label={leaderLabel} tint="green" />}
+        {leaderLabel !== undefined && <Pill label={leaderLabel} tint="success" />}
       </SectionTitle>
       {children}
     </Card>

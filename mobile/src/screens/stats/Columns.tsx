@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
 import { findLeadingIndex } from '@/domain/statistics/statistics';
+import { useColors } from '@/hooks/useTheme';
 
 const MAX_COLUMN_HEIGHT = 52;
 const MIN_COLUMN_HEIGHT = 3;
@@ -16,6 +16,7 @@ interface ColumnsProps {
 }
 
 export function Columns({ counts, names }: ColumnsProps) {
+  const colors = useColors();
   const maxCount = counts[findLeadingIndex(counts)];
   const description = counts
     .flatMap((count, index) => (count > 0 ? [`${names[index]}: ${count}`] : []))

@@ -23,7 +23,7 @@ export function LockedCharts() {
     <>
       <Card>
         <View className="flex-row items-center gap-3">
-          <IconDisc name="star" tint="amber" size={48} />
+          <IconDisc name="star" tint="caution" size={48} />
           <View className="flex-1">
             <Text variant="heading" role="heading">
               Learn what catches fish
@@ -42,14 +42,18 @@ export function LockedCharts() {
             className="grow basis-[40%] justify-between gap-3 p-3"
           >
             <View className="flex-row items-center justify-between gap-1">
-              <Text variant="link" color="title" className="shrink">
+              <Text variant="link" color="textStrong" className="shrink">
                 {title}
               </Text>
-              <Icon name="lock-closed" size={14} color="secondary" />
+              <Icon name="lock-closed" size={14} color="textMuted" />
             </View>
             <View className="flex-row items-end gap-1.5">
               {heights.map((height, index) => (
-                <View key={index} className="flex-1 rounded bg-primaryTint" style={{ height }} />
+                <View
+                  key={index}
+                  className="flex-1 rounded bg-primaryContainer"
+                  style={{ height }}
+                />
               ))}
             </View>
           </Card>

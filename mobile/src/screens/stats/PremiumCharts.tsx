@@ -22,7 +22,7 @@ function PersonalBestsLink() {
     <Card className="p-3">
       <DetailRow
         icon="trophy"
-        tint="amber"
+        tint="caution"
         title="Personal bests"
         detail={
           largest

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
 import type { PressureTrend } from '@/domain/catch/snapshot';
 import type { Group } from '@/domain/statistics/statistics';
+import { useColors } from '@/hooks/useTheme';
 
 import { ChartCard } from './ChartCard';
 
@@ -15,17 +15,18 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const GAP = 2;
 
 const TRENDS = {
-  falling: { name: 'Falling', color: colors.chartPressure },
-  steady: { name: 'Steady', color: colors.chartMinor },
-  rising: { name: 'Rising', color: colors.caution },
-  unknown: { name: 'Unknown', color: colors.chevron },
-};
+  falling: { name: 'Falling', color: 'chartPressure' },
+  steady: { name: 'Steady', color: 'chartMinor' },
+  rising: { name: 'Rising', color: 'caution' },
+  unknown: { name: 'Unknown', color: 'iconMuted' },
+} as const;
 
 function sumCounts(groups: Group<PressureTrend>[]): number {
   return groups.reduce((sum, { count }) => sum + count, 0);
 }
 
 export function PressureChart({ groups }: { groups: Group<PressureTrend>[] }) {
+  const colors = useColors();
   const lengthPerCatch = CIRCUMFERENCE / sumCounts(groups);
   const gap = groups.length > 1 ? GAP : 0;
   const leader = groups[0].value;
@@ -43,7 +44,7 @@ export function PressureChart({ groups }: { groups: Group<PressureTrend>[] }) {
               cy={SIZE / 2}
               r={RADIUS}
               fill="none"
-              stroke={TRENDS[value ?? 'unknown'].color}
+              stroke={colors[TRENDS[value ?? 'unknown'].color]}
               strokeWidth={RING_WIDTH}
               strokeDasharray={[Math.max(1, count * lengthPerCatch - gap), CIRCUMFERENCE]}
               transform={`rotate(${(360 * sumCounts(groups.slice(0, index))) / sumCounts(groups) - 90} ${SIZE / 2} ${SIZE / 2})`}
@@ -61,11 +62,14 @@ export function PressureChart({ groups }: { groups: Group<PressureTrend>[] }) {
                 aria-label={`${name}: ${count}`}
                 className="flex-row items-center gap-2"
               >
-                <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
-                <Text variant="link" font="regular" color="body" className="flex-1">
+                <View
+                  className="h-2.5 w-2.5 rounded-full"
+                  style={{ backgroundColor: colors[color] }}
+                />
+                <Text variant="link" font="regular" color="text" className="flex-1">
                   {name}
                 </Text>
-                <Text variant="link" color="title">
+                <Text variant="link" color="textStrong">
                   {count}
                 </Text>
               </View>

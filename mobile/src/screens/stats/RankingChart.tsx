@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Text } from '@/components/Text';
-import type { ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
 import type { Group } from '@/domain/statistics/statistics';
 
 import { ChartCard } from './ChartCard';
@@ -31,10 +31,10 @@ function RankingRow({ name, count, maxCount, color, picture }: RankingRowProps) 
       {picture}
       <View className="flex-1 gap-1">
         <View className="flex-row justify-between gap-2">
-          <Text variant="link" font="regular" color="body" numberOfLines={1} className="shrink">
+          <Text variant="link" font="regular" color="text" numberOfLines={1} className="shrink">
             {name}
           </Text>
-          <Text variant="link" color="title">
+          <Text variant="link" color="textStrong">
             {count}
           </Text>
         </View>
@@ -78,7 +78,7 @@ export function RankingChart<Value>({
           name={value === null ? 'Unknown' : getName(value)}
           count={count}
           maxCount={maxCount}
-          color={value === null ? 'chevron' : color}
+          color={value === null ? 'iconMuted' : color}
           picture={renderPicture?.(value)}
         />
       ))}

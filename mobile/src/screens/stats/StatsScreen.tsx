@@ -62,7 +62,7 @@ export function StatsScreen() {
     <Screen>
       <Header
         title="Stats"
-        actions={isPremium && <Pill label="Premium" icon="star" tint="amber" size="large" />}
+        actions={isPremium && <Pill label="Premium" icon="star" tint="caution" size="large" />}
       />
       <StatsBody isPremium={isPremium} />
     </Screen>

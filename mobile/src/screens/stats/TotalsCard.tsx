@@ -16,7 +16,12 @@ function Total({ label, value }: { label: string; value: string }) {
       aria-label={`${label}: ${value}`}
       className="shrink grow items-center px-1"
     >
-      <Text variant="title" color="primaryDark" maxFontSizeMultiplier={1.1} className="text-center">
+      <Text
+        variant="title"
+        color="primaryStrong"
+        maxFontSizeMultiplier={1.1}
+        className="text-center"
+      >
         {value}
       </Text>
       <Text variant="caption" className="text-center">

@@ -33,8 +33,8 @@ export function VideoCard({ video }: { video: Video }) {
           transition={150}
           style={StyleSheet.absoluteFill}
         />
-        <View className="absolute bottom-2 right-2 rounded-full bg-night/80 px-2.5 py-1">
-          <Text variant="label" color="white">
+        <View className="absolute bottom-2 right-2 rounded-full bg-mediaBackground/80 px-2.5 py-1">
+          <Text variant="label" color="onMedia">
             {formatDuration(video.durationS)}
           </Text>
         </View>
@@ -50,7 +50,7 @@ export function VideoCard({ video }: { video: Video }) {
           </View>
         </View>
         <View className="h-11 w-11 items-center justify-center rounded-full bg-primary pl-0.5">
-          <Icon name="play" color="white" />
+          <Icon name="play" color="onPrimary" />
         </View>
       </View>
     </Card>

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { ScreenBody } from '@/components/layout/Screen';
-import { colors } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 import { describeError } from '@/services/errorDescriptions';
 import { showToast } from '@/services/toast';
 import type { Video, VideoTag } from '@/services/videos';
@@ -114,6 +114,7 @@ function VideoList({ videos, feed }: { videos: Video[]; feed: Feed }) {
 }
 
 function NextPageStatus({ feed }: { feed: Feed }) {
+  const colors = useColors();
   if (feed.isFetchingNextPage) {
     return (
       <ActivityIndicator aria-label="Loading more videos" color={colors.primary} className="p-4" />
@@ -127,7 +128,12 @@ function NextPageStatus({ feed }: { feed: Feed }) {
         title="More videos didn’t load"
         message={describeError(feed.error).message}
       >
-        <Button label="Try again" variant="white" isCompact onPress={() => feed.fetchNextPage()} />
+        <Button
+          label="Try again"
+          variant="surface"
+          isCompact
+          onPress={() => feed.fetchNextPage()}
+        />
       </Notice>
     </View>
   );

@@ -8,8 +8,8 @@ import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useAppStatus';
+import { useColors } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useMediaUrl } from './useMediaUrl';
@@ -21,12 +21,12 @@ export function VideoPlayerScreen({ route, navigation }: ScreenProps<'VideoPlaye
   const [attempt, setAttempt] = useState(0);
   return (
     <View
-      className="flex-1 bg-black"
+      className="flex-1 bg-videoBackground"
       style={{ paddingTop: insets.top + 4, paddingBottom: insets.bottom }}
     >
       <View className="flex-row items-center gap-3 px-4 pb-3">
         <IconButton icon="close" label="Close" variant="translucent" onPress={navigation.goBack} />
-        <Text variant="heading" color="white" role="heading" numberOfLines={2} className="flex-1">
+        <Text variant="heading" color="onMedia" role="heading" numberOfLines={2} className="flex-1">
           {video.title}
         </Text>
       </View>
@@ -37,6 +37,7 @@ export function VideoPlayerScreen({ route, navigation }: ScreenProps<'VideoPlaye
 }
 
 function Playback({ url, onRetry }: { url: string; onRetry: () => void }) {
+  const colors = useColors();
   const player = useVideoPlayer(url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
@@ -54,8 +55,8 @@ function Playback({ url, onRetry }: { url: string; onRetry: () => void }) {
         style={{ width: '100%', height: '100%' }}
       />
       {!hasFirstFrame && status !== 'readyToPlay' && (
-        <View className="absolute inset-0 items-center justify-center bg-black">
-          <ActivityIndicator aria-label="Loading video" size="large" color={colors.white} />
+        <View className="absolute inset-0 items-center justify-center bg-videoBackground">
+          <ActivityIndicator aria-label="Loading video" size="large" color={colors.onMedia} />
         </View>
       )}
     </View>
@@ -66,10 +67,10 @@ function PlaybackError({ onRetry }: { onRetry: () => void }) {
   const isOnline = useIsOnline();
   return (
     <View role="alert" className="flex-1 items-center justify-center gap-2 px-6 pb-14">
-      <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-white/15">
-        <Icon name={isOnline ? 'alert-circle' : 'cloud-offline'} size={46} color="white" />
+      <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-onMedia/15">
+        <Icon name={isOnline ? 'alert-circle' : 'cloud-offline'} size={46} color="onMedia" />
       </View>
-      <Text variant="subtitle" color="white" className="text-center">
+      <Text variant="subtitle" color="onMedia" className="text-center">
         {isOnline ? 'This video didn’t play' : 'Videos need a connection'}
       </Text>
       <Text color="border" className="text-center">
@@ -78,7 +79,7 @@ function PlaybackError({ onRetry }: { onRetry: () => void }) {
       <Button
         label="Try again"
         icon="refresh"
-        variant="white"
+        variant="surface"
         onPress={onRetry}
         className="mt-4 w-full max-w-[320px]"
       />

@@ -1,4 +1,4 @@
-import { colors } from '@/constants/theme';
+import { COLORS_BY_SCHEME } from '@/constants/colors';
 import { Stack, Tab } from '@/navigation/navigators';
 
 import { VideoPlayerScreen } from './VideoPlayerScreen';
@@ -10,6 +10,9 @@ export const videoScreens = (
   <Stack.Screen
     name="VideoPlayer"
     component={VideoPlayerScreen}
-    options={{ animation: 'fade', contentStyle: { backgroundColor: colors.black } }}
+    options={{
+      animation: 'fade',
+      contentStyle: { backgroundColor: COLORS_BY_SCHEME.dark.videoBackground },
+    }}
   />
 );

@@ -1,4 +1,4 @@
-import type { UnitSystem } from '@/domain/units/units';
+import type { UnitPreset } from '@/domain/units/presets';
 
 import { type ApiClient, getResponseData, type Schemas } from '../api/client';
 import type { Account, Login, Receipt } from './types';
@@ -19,7 +19,7 @@ export function fetchAccount(api: ApiClient): Promise<Account> {
   return getResponseData(api.GET('/account'));
 }
 
-export function updateUnits(api: ApiClient, units: UnitSystem): Promise<Account> {
+export function updateUnits(api: ApiClient, units: UnitPreset): Promise<Account> {
   return getResponseData(api.PATCH('/account', { body: { units } }));
 }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { UnitSystem } from '@/domain/units/units';
+import type { UnitPreset } from '@/domain/units/presets';
 
 import type { Account } from './types';
 
@@ -24,7 +24,7 @@ export function defineAccountValue<Value>(name: string) {
 export const cachedAccount = defineAccountValue<Account>('account.v1');
 
 /** A choice of units that the server has not acknowledged. */
-export const unsentUnits = defineAccountValue<UnitSystem>('unsentUnits.v1');
+export const unsentUnits = defineAccountValue<UnitPreset>('unsentUnits.v1');
 
 /** The owner whose records a sign-in claimed; set until they have all moved. */
 export const transferSourceId = defineAccountValue<string | null>('transferSourceId.v1');

@@ -1,11 +1,11 @@
-import { useSettingsStore } from '@/stores/settingsStore';
+import { getUnitChoice, setUnitChoice } from '@/stores/settingsStore';
 
 import type { ApiClient } from '../api/client';
 import { fetchAccount, updateUnits } from './accountApi';
 import { unsentUnits } from './accountStorage';
 import type { Account } from './types';
 
-/** Fetches the account. Units chosen on this phone go up first; otherwise the account's apply. */
+/** Sends `unsentUnits` instead of `GET /account`, whose reply would overwrite them. */
 export async function refreshAccount(
   api: ApiClient,
   userId: string,
@@ -16,6 +16,7 @@ export async function refreshAccount(
   // `signal` aborts when the user chooses units or signs out during the request.
   if (signal.aborted) return account;
   if (units) await unsentUnits.remove(userId);
-  else if (account.units) useSettingsStore.setState({ units: account.units });
+  else if (account.units)
+    setUnitChoice(userId, { ...getUnitChoice(userId), preset: account.units });
   return account;
 }

@@ -1,5 +1,5 @@
-import { saveSession, type SecureStore } from '@/stores/sessionStore';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { getOwnerId, GUEST_OWNER_ID, saveSession, type SecureStore } from '@/stores/sessionStore';
+import { getUnitChoice, setUnitChoice, useSettingsStore } from '@/stores/settingsStore';
 
 import type { ApiClient } from '../api/client';
 import type { Services } from '../types';
@@ -7,6 +7,13 @@ import { deleteAccount, revokeSession } from './accountApi';
 import { clearAccountStorage, transferSourceId, unsentUnits } from './accountStorage';
 import { deleteOwnerData } from './ownerData';
 import type { Login } from './types';
+
+async function moveGuestUnits(userId: string): Promise<void> {
+  const choice = getUnitChoice(GUEST_OWNER_ID);
+  setUnitChoice(userId, choice);
+  setUnitChoice(GUEST_OWNER_ID, undefined);
+  if (choice.preset) await unsentUnits.write(userId, choice.preset);
+}
 
 /** `sourceId` is the owner whose records the account takes over, if any. */
 export async function startSession(
@@ -16,8 +23,7 @@ export async function startSession(
 ): Promise<void> {
   // Written before the session, so that the transfer resumes if the app is killed.
   await transferSourceId.write(userId, sourceId);
-  const { units } = useSettingsStore.getState();
-  if (isNewAccount && units) await unsentUnits.write(userId, units);
+  if (isNewAccount && getOwnerId() === GUEST_OWNER_ID) await moveGuestUnits(userId);
   await saveSession(secureStore, { token, userId, email });
   useSettingsStore.setState({ hasCompletedOnboarding: true });
 }
@@ -38,5 +44,6 @@ export async function eraseAccount(
   await deleteAccount(api);
   await deleteOwnerData(services, userId);
   await clearAccountStorage(userId);
+  setUnitChoice(userId, undefined);
   await saveSession(services.secureStore, null);
 }

@@ -19,7 +19,7 @@ export function LocationRow() {
           detail={isRefused ? 'Off. You can search for a place.' : 'For local tides and catch pins'}
         />
       </View>
-      {status === 'granted' && <Pill label="On" tint="green" icon="checkmark" size="large" />}
+      {status === 'granted' && <Pill label="On" tint="success" icon="checkmark" size="large" />}
       {status === 'blocked' && (
         <Button label="Settings" variant="tinted" isCompact onPress={links.openSettings} />
       )}

@@ -16,19 +16,19 @@ export function OnboardingBanner() {
   return (
     <WaveBanner className="grow">
       <View className="flex-row items-center gap-2.5 pt-1">
-        <View className="overflow-hidden rounded-thumbnail border border-white/40">
+        <View className="overflow-hidden rounded-thumbnail border border-onBrand/40">
           <Image source={require('../../../../assets/images/icon.png')} style={LOGO_STYLE} />
         </View>
-        <Text variant="display" color="white">
+        <Text variant="display" color="onBrand">
           Creel
         </Text>
       </View>
       <View className="grow items-center justify-center">
-        <View className="absolute h-[260px] w-[260px] rounded-full bg-white/5" />
-        <View className="absolute h-[176px] w-[176px] rounded-full bg-white/10" />
-        <View className="absolute left-1 top-5 h-1.5 w-1.5 rounded-full border border-white/50 bg-white/20" />
-        <View className="absolute left-4 top-10 h-3.5 w-3.5 rounded-full border border-white/50 bg-white/20" />
-        <View className="absolute left-2 top-16 h-2 w-2 rounded-full border border-white/50 bg-white/20" />
+        <View className="absolute h-[260px] w-[260px] rounded-full bg-onBrand/5" />
+        <View className="absolute h-[176px] w-[176px] rounded-full bg-onBrand/10" />
+        <View className="absolute left-1 top-5 h-1.5 w-1.5 rounded-full border border-onBrand/50 bg-onBrand/20" />
+        <View className="absolute left-4 top-10 h-3.5 w-3.5 rounded-full border border-onBrand/50 bg-onBrand/20" />
+        <View className="absolute left-2 top-16 h-2 w-2 rounded-full border border-onBrand/50 bg-onBrand/20" />
         <View className="absolute right-0 top-0">
           <FishIllustration species={getSpecies('perca-flavescens')} width={troutWidth * 0.32} />
         </View>

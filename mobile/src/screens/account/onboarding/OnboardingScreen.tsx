@@ -32,7 +32,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         <LocationRow />
         <DetailRow
           icon="camera"
-          tint="teal"
+          tint="secondary"
           title="Your camera"
           detail="Asked for when you first identify a fish"
         />

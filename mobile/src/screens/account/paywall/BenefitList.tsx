@@ -13,23 +13,23 @@ export function BenefitList() {
       />
       <DetailRow
         icon="scan"
-        tint="teal"
+        tint="secondary"
         title={`${PREMIUM_QUOTA_LIMIT} identifications`}
         detail="In each renewal period"
       />
       <DetailRow
         icon="stats-chart"
-        tint="violet"
+        tint="tertiary"
         title="Complete catch statistics"
         detail="By bait, hour, moon and pressure"
       />
       <DetailRow
         icon="shield-checkmark"
-        tint="green"
+        tint="success"
         title="Precise pin privacy"
         detail="Share a catch, keep the spot"
       />
-      <DetailRow icon="eye-off" tint="amber" title="No ads" detail="Anywhere in the app" />
+      <DetailRow icon="eye-off" tint="caution" title="No ads" detail="Anywhere in the app" />
     </View>
   );
 }

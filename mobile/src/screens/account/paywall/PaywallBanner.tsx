@@ -22,13 +22,13 @@ export function PaywallBanner({ isPremium }: { isPremium: boolean }) {
   return (
     <WaveBanner className="grow">
       <View className="min-h-11 flex-row items-center">
-        <Pill label="Creel Premium" tint="amber" icon="star" size="large" />
+        <Pill label="Creel Premium" tint="caution" icon="star" size="large" />
       </View>
       <View className="my-1 grow justify-center gap-1">
         <View className="flex-row items-center">
           <Text
             variant={isExhausted ? 'subtitle' : 'display'}
-            color="white"
+            color="onBrand"
             role="heading"
             className="flex-1"
           >
@@ -36,7 +36,7 @@ export function PaywallBanner({ isPremium }: { isPremium: boolean }) {
           </Text>
           {width / fontScale >= MIN_ILLUSTRATED_WIDTH && (
             <View className="-mb-5 -mr-3 items-center justify-center">
-              <View className="absolute h-36 w-36 rounded-full bg-white/10" />
+              <View className="absolute h-36 w-36 rounded-full bg-onBrand/10" />
               <View style={{ transform: [{ rotate: '8deg' }] }}>
                 <FishIllustration species={getSpecies('thunnus-albacares')} width={width * 0.4} />
               </View>
@@ -47,7 +47,7 @@ export function PaywallBanner({ isPremium }: { isPremium: boolean }) {
           <View className="flex-row">
             <Pill
               label={`Resets on ${formatDayAndTime(quota.windowEnd)}`}
-              tint="white"
+              tint="surface"
               icon="time"
             />
           </View>

@@ -57,7 +57,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         <Notice tone="error" title="Plans couldn’t load" message="Check your signal and try again.">
           <Button
             label="Try again"
-            variant="white"
+            variant="surface"
             isCompact
             onPress={() => missingQueries.forEach((query) => query.refetch())}
           />
@@ -90,7 +90,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           <BenefitList />
           <View className="gap-3">
             {activePlan && (
-              <View className="rounded-card border border-cautionBorder bg-cautionTint p-3">
+              <View className="rounded-card border border-cautionBorder bg-cautionSurface p-3">
                 <ActivePlanRow plan={activePlan} />
               </View>
             )}

@@ -21,11 +21,11 @@ export function PlanOption({ offer, isSelected, isDisabled, onPress }: PlanOptio
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-[70px] flex-row items-center gap-2.5 rounded-card border-2 px-3 py-3.5 active:opacity-70 ${isSelected ? 'border-primary bg-primaryWash' : 'border-border bg-white'} ${hasTrial ? 'mt-3' : ''}`}
+      className={`min-h-[70px] flex-row items-center gap-2.5 rounded-card border-2 px-3 py-3.5 active:opacity-70 ${isSelected ? 'border-primary bg-surfaceTinted' : 'border-border bg-surface'} ${hasTrial ? 'mt-3' : ''}`}
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        color={isSelected ? 'primary' : 'secondary'}
+        color={isSelected ? 'primary' : 'textMuted'}
         size={24}
       />
       <View className="flex-1">
@@ -43,8 +43,8 @@ export function PlanOption({ offer, isSelected, isDisabled, onPress }: PlanOptio
         </View>
       </View>
       {hasTrial && (
-        <View className="absolute -top-3.5 left-11 min-h-6 justify-center rounded-full bg-goodText px-2.5">
-          <Text variant="label" color="white">
+        <View className="absolute -top-3.5 left-11 min-h-6 justify-center rounded-full bg-successText px-2.5">
+          <Text variant="label" color="onPrimary">
             {offer.trialDayCount}-day free trial
           </Text>
         </View>

@@ -9,11 +9,11 @@ export function PlansUnavailable() {
   const navigation = useNavigation();
   return (
     <View className="gap-3.5">
-      <View className="gap-1.5 rounded-card bg-primaryWash p-5">
+      <View className="gap-1.5 rounded-card bg-surfaceTinted p-5">
         <Text variant="heading" role="heading" className="text-center">
           Plans are unavailable
         </Text>
-        <Text color="secondary" className="text-center">
+        <Text color="textMuted" className="text-center">
           Premium can’t be bought right now. Today’s forecast, your log, the map and{' '}
           {FREE_QUOTA_LIMIT} identifications a month are free.
         </Text>

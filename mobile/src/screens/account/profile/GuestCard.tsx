@@ -12,7 +12,7 @@ export function GuestCard() {
       <SectionTitle title="With a free account" />
       <DetailRow
         icon="scan"
-        tint="teal"
+        tint="secondary"
         title="Identify fish"
         detail={`${FREE_QUOTA_LIMIT} a month, from a photo`}
       />

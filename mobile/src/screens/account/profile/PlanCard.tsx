@@ -49,7 +49,7 @@ export function PlanCard() {
     if (isFetching) return <Skeleton heights={[240]} label="Loading your plan" />;
     return (
       <Notice tone="error" title="Your plan couldn’t load" message={describeError(error).message}>
-        <Button label="Try again" variant="white" isCompact onPress={() => refetch()} />
+        <Button label="Try again" variant="surface" isCompact onPress={() => refetch()} />
       </Notice>
     );
   }

@@ -15,11 +15,12 @@ import type { ScreenProps } from '@/navigation/routes';
 import { type Session, useIsSignedIn, useSession } from '@/stores/sessionStore';
 
 import { DOCUMENTS } from '../documents/documents';
+import { ThemeCard } from '../settings/ThemeCard';
+import { UnitsCard } from '../settings/UnitsCard';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { GuestCard } from './GuestCard';
 import { PlanCard } from './PlanCard';
 import { SignOutButton } from './SignOutButton';
-import { UnitsCard } from './UnitsCard';
 
 const DOCUMENT_ROWS = [
   { name: 'credits', icon: 'library' },
@@ -34,17 +35,17 @@ function Identity({ session }: { session: Session | null }) {
     <View className="flex-row items-center gap-3.5 px-1 pb-2 pt-1">
       <IconDisc
         name={isPremium ? 'star' : 'person'}
-        tint={isPremium ? 'amber' : 'white'}
+        tint={isPremium ? 'caution' : 'surface'}
         size={64}
       />
       <View className="flex-1 gap-1.5">
-        <Text variant="heading" color="white">
+        <Text variant="heading" color="onBrand">
           {session ? accountName : 'Guest'}
         </Text>
         <View className="flex-row">
           <Pill
             label={session ? (session.email ?? 'Signed in with Apple') : 'Not signed in'}
-            tint="white"
+            tint="surface"
           />
         </View>
       </View>
@@ -73,12 +74,13 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         )}
         {session ? <PlanCard /> : <GuestCard />}
         <UnitsCard />
+        <ThemeCard />
         <Card className="gap-1 px-4 py-2.5">
           {DOCUMENT_ROWS.map(({ name, icon }) => (
             <DetailRow
               key={name}
               icon={icon}
-              tint="slate"
+              tint="neutral"
               title={DOCUMENTS[name].title}
               onPress={() => navigation.navigate('Document', { name })}
             />

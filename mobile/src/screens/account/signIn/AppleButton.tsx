@@ -28,7 +28,7 @@ export function AppleButton({ onLogin }: { onLogin: (login: Login) => Promise<vo
       <Button
         label="Continue with Apple"
         icon="logo-apple"
-        variant="black"
+        variant="contrast"
         isLoading={signIn.isPending}
         onPress={() => signIn.mutate()}
       />

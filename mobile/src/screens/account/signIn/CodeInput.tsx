@@ -15,9 +15,11 @@ interface CodeInputProps {
 /** One invisible input lies over the digit boxes, so that paste and autofill fill them all. */
 export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
   function getBoxClass(index: number): string {
-    if (hasError) return 'border-error bg-errorTint';
-    if (index === code.length) return 'border-primary bg-white';
-    return index < code.length ? 'border-primaryTint bg-primaryWash' : 'border-border bg-white';
+    if (hasError) return 'border-error bg-errorContainer';
+    if (index === code.length) return 'border-primary bg-surface';
+    return index < code.length
+      ? 'border-primaryContainer bg-surfaceTinted'
+      : 'border-border bg-surface';
   }
 
   return (

@@ -63,7 +63,7 @@ export function CodeStep({ delivery, onDelivery, onLogin, onChangeEmail }: CodeS
       />
       <View>
         {resendWaitSeconds > 0 ? (
-          <Text color="secondary" className="py-3 text-center">
+          <Text color="textMuted" className="py-3 text-center">
             Send a new code in {resendWaitSeconds} s
           </Text>
         ) : (

@@ -12,13 +12,13 @@ interface StepIntroProps {
 export function StepIntro({ picture, title, children }: StepIntroProps) {
   return (
     <View className="mb-2 items-center gap-1.5">
-      <View className="mb-1.5 h-24 w-24 items-center justify-center rounded-full bg-primaryTint">
+      <View className="mb-1.5 h-24 w-24 items-center justify-center rounded-full bg-primaryContainer">
         {picture}
       </View>
       <Text variant="title" role="heading" className="text-center">
         {title}
       </Text>
-      <Text color="secondary" className="w-full text-center">
+      <Text color="textMuted" className="w-full text-center">
         {children}
       </Text>
     </View>

@@ -33,13 +33,13 @@ function FactorRow({ title, detail, icon, tint, factor, weight }: FactorRowProps
         <View>
           <View className="flex-row items-baseline justify-between gap-2">
             <Text variant="rowTitle">{title}</Text>
-            <Text variant="label" color={factor === 1 ? 'goodText' : 'body'}>
+            <Text variant="label" color={factor === 1 ? 'successText' : 'text'}>
               {points}
             </Text>
           </View>
           <Text variant="caption">{detail}</Text>
         </View>
-        <ProgressBar fraction={factor} color={factor === 1 ? 'good' : 'primary'} />
+        <ProgressBar fraction={factor} color={factor === 1 ? 'success' : 'primary'} />
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/Icon';
-import type { TintName } from '@/constants/theme';
+import type { TintName } from '@/constants/colors';
 import { type FactorName, findWithinHour } from '@/domain/forecast/biteScore';
 import type { ScoredHour } from '@/domain/forecast/forecast';
 import { findActiveWindow } from '@/domain/forecast/solunar';
@@ -38,27 +38,27 @@ export function describeFactors(
         ? `${WINDOW_NAMES[window.kind]} window ${format.range(window)}`
         : 'Outside the bite windows',
       icon: 'moon',
-      tint: 'blue',
+      tint: 'primary',
     },
     pressure: {
       title: 'Pressure',
       detail: `${describeTendency(hour.pressureChangeMb)?.name} over 3 hours`,
       icon: 'speedometer',
-      tint: 'violet',
+      tint: 'tertiary',
     },
-    tide: { title: 'Tide', detail: describeTide(forecast, hour), icon: 'water', tint: 'teal' },
+    tide: { title: 'Tide', detail: describeTide(forecast, hour), icon: 'water', tint: 'secondary' },
     weather: {
       title: 'Wind',
       detail: `${describeWind(hour, format)}; a light breeze is best`,
       icon: 'navigate',
-      tint: 'green',
+      tint: 'success',
     },
     light: {
       title: 'Light',
       detail:
         hour.factors.light === 1 ? 'Close to sunrise or sunset' : 'Away from sunrise and sunset',
       icon: 'sunny',
-      tint: 'amber',
+      tint: 'caution',
     },
   };
 }

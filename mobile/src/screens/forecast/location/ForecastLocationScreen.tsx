@@ -113,7 +113,7 @@ export function ForecastLocationScreen({ navigation }: ScreenProps<'ForecastLoca
           sections={sections.filter(({ data }) => data.length > 0)}
           keyExtractor={(option) => getChoiceKey(option.choice)}
           renderSectionHeader={({ section }) => (
-            <Text variant="rowTitle" color="secondary" role="heading" className="px-1 py-2">
+            <Text variant="rowTitle" color="textMuted" role="heading" className="px-1 py-2">
               {section.title}
             </Text>
           )}

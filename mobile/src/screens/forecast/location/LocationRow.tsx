@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, IconDisc, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import type { TintName } from '@/constants/theme';
+import type { TintName } from '@/constants/colors';
 
 import type { LocationChoice } from './useLocationSettings';
 
@@ -13,9 +13,9 @@ export interface LocationOption {
 }
 
 const DISCS: Record<LocationChoice['kind'], { name: IconName; tint: TintName }> = {
-  current: { name: 'navigate', tint: 'blue' },
-  waypoint: { name: 'flag', tint: 'amber' },
-  place: { name: 'location', tint: 'teal' },
+  current: { name: 'navigate', tint: 'primary' },
+  waypoint: { name: 'flag', tint: 'caution' },
+  place: { name: 'location', tint: 'secondary' },
 };
 
 interface LocationRowProps {
@@ -31,7 +31,7 @@ export function LocationRow({ option, isSelected, onPress }: LocationRowProps) {
       aria-label={`${option.name}, ${option.detail}`}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`mb-2 flex-row items-center gap-3 rounded-card border p-2.5 active:opacity-70 ${isSelected ? 'border-primary bg-primaryWash' : 'border-divider bg-white'}`}
+      className={`mb-2 flex-row items-center gap-3 rounded-card border p-2.5 active:opacity-70 ${isSelected ? 'border-primary bg-surfaceTinted' : 'border-divider bg-surface'}`}
     >
       <IconDisc {...DISCS[option.choice.kind]} />
       <View className="flex-1">

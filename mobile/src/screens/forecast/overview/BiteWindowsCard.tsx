@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
 import type { BiteWindow } from '@/domain/forecast/solunar';
+import { useColors } from '@/hooks/useTheme';
 
 import { BiteChart, WINDOW_COLORS } from '../BiteChart';
 import { WINDOW_NAMES } from '../chartDescriptions';
@@ -13,6 +13,7 @@ import type { DayViewProps } from '../useDayCursor';
 import type { Forecast } from '../useForecast';
 
 function WindowTimes({ forecast, kind }: { forecast: Forecast; kind: BiteWindow['kind'] }) {
+  const colors = useColors();
   const ranges = forecast.day.windows
     .filter((window) => window.kind === kind)
     .map(forecast.format.range);
@@ -27,7 +28,7 @@ function WindowTimes({ forecast, kind }: { forecast: Forecast; kind: BiteWindow[
       </View>
       <View className="flex-1 flex-row flex-wrap gap-x-3">
         {(ranges.length > 0 ? ranges : ['None on this day']).map((range) => (
-          <Text key={range} variant="caption" color="body">
+          <Text key={range} variant="caption" color="text">
             {range}
           </Text>
         ))}

@@ -26,18 +26,18 @@ function DayChip({ forecast, day, onSelect }: DayStripProps & { day: ForecastDay
       aria-label={`${name}, ${isLocked ? 'locked, needs Premium' : scoreText}`}
       aria-selected={isSelected}
       onPress={() => (isLocked ? navigation.navigate('Paywall') : onSelect(day.start))}
-      className={`min-h-[52px] min-w-11 grow items-center justify-center rounded-control px-1.5 py-1 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-white'}`}
+      className={`min-h-[52px] min-w-11 grow items-center justify-center rounded-control px-1.5 py-1 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surface'}`}
       style={shadows.card}
     >
-      <Text variant="label" font="label" color={isSelected ? 'white' : 'body'}>
+      <Text variant="label" font="label" color={isSelected ? 'onPrimary' : 'text'}>
         {day === forecast.days[0] ? name : name.slice(0, 3)}
       </Text>
       {isLocked ? (
         <View className="h-[22px] justify-center">
-          <Icon name="lock-closed" size={14} color="secondary" />
+          <Icon name="lock-closed" size={14} color="textMuted" />
         </View>
       ) : (
-        <Text variant="heading" color={isSelected ? 'white' : 'title'}>
+        <Text variant="heading" color={isSelected ? 'onPrimary' : 'textStrong'}>
           {score ?? '–'}
         </Text>
       )}

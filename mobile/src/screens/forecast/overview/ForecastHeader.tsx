@@ -35,11 +35,11 @@ function LocationButton({ name }: { name: string }) {
       onPress={() => navigation.navigate('ForecastLocation')}
       className="min-h-11 flex-row items-center gap-1.5 active:opacity-70"
     >
-      <Icon name="location" size={18} color="white" />
-      <Text variant="heading" color="white" numberOfLines={1} className="shrink">
+      <Icon name="location" size={18} color="onBrand" />
+      <Text variant="heading" color="onBrand" numberOfLines={1} className="shrink">
         {name}
       </Text>
-      <Icon name="chevron-down" size={16} color="white" />
+      <Icon name="chevron-down" size={16} color="onBrand" />
     </Pressable>
   );
 }
@@ -70,18 +70,18 @@ export function ForecastHeader({ forecast }: { forecast: Forecast }) {
           isLoading={isLoading}
         />
         <View className="flex-1 items-start">
-          <Text variant="link" font="label" color="white">
+          <Text variant="link" font="label" color="onBrand">
             {caption}
           </Text>
           <View className="mb-1.5 flex-row items-center gap-1.5">
-            <Text variant={isCompact ? 'title' : 'display'} color="white" className="shrink">
+            <Text variant={isCompact ? 'title' : 'display'} color="onBrand" className="shrink">
               {rating}
             </Text>
-            {bestHour && <Icon name="information-circle-outline" size={20} color="white" />}
+            {bestHour && <Icon name="information-circle-outline" size={20} color="onBrand" />}
           </View>
           {outlook !== undefined && (
             <View className="flex-row">
-              <Pill icon="time" tint="white" label={outlook} />
+              <Pill icon="time" tint="surface" label={outlook} />
             </View>
           )}
         </View>

@@ -5,8 +5,8 @@ import { Skeleton } from '@/components/feedback/Skeleton';
 import { AdSlot } from '@/components/layout/AdSlot';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScreenBody } from '@/components/layout/Screen';
-import { colors } from '@/constants/theme';
 import type { ForecastSpot } from '@/domain/forecast/forecast';
+import { useColors } from '@/hooks/useTheme';
 
 import { ForecastStatus } from '../ForecastStatus';
 import { MissingSpot } from '../location/MissingSpot';
@@ -28,6 +28,7 @@ interface SpotForecastProps {
 }
 
 function SpotForecast({ spot, onRefresh }: SpotForecastProps) {
+  const colors = useColors();
   const [dayStart, setDayStart] = useState<number>();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const forecast = useForecast(spot, dayStart);

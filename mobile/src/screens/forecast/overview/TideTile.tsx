@@ -53,7 +53,7 @@ export function TideTile({ forecast: { data, day, format }, cursor }: DayViewPro
       <Card className="px-3 py-1.5">
         <DetailRow
           icon="water"
-          tint="teal"
+          tint="secondary"
           title="Tides & Weather"
           detail={data.tideStation ? 'Hour by hour' : NO_TIDE_STATION_TEXT}
           onPress={openTidesWeather}
@@ -81,7 +81,7 @@ export function TideTile({ forecast: { data, day, format }, cursor }: DayViewPro
           </View>
         ))}
       </View>
-      <Icon name="chevron-forward" size={18} color="chevron" />
+      <Icon name="chevron-forward" size={18} color="iconMuted" />
     </Card>
   );
 }

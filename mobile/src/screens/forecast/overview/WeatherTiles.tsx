@@ -6,7 +6,7 @@ import { WindArrow } from '@/components/charts/WindArrow';
 import { Icon } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import { tints } from '@/constants/theme';
+import { tints } from '@/constants/colors';
 import { getCompassPoint } from '@/domain/geo/geo';
 import type { Quantity } from '@/domain/units/units';
 
@@ -56,7 +56,7 @@ export function WeatherTiles(props: DayViewProps) {
   return (
     <>
       {!isNow && (
-        <Text variant="label" color="secondary" className="px-1 pt-1">
+        <Text variant="label" color="textMuted" className="px-1 pt-1">
           {`Conditions at ${timeLabel}`}
         </Text>
       )}

@@ -29,7 +29,7 @@ export function ChartCard({ title, detail, accessory, children }: ChartCardProps
 export function EmptyChartCard({ title }: { title: string }) {
   return (
     <ChartCard title={title}>
-      <Text color="secondary">No data for this day</Text>
+      <Text color="textMuted">No data for this day</Text>
     </ChartCard>
   );
 }

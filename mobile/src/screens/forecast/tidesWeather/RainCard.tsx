@@ -4,9 +4,9 @@ import { DayChart, type Plot } from '@/components/charts/DayChart';
 import { ChartLabel } from '@/components/charts/marks';
 import { createScale } from '@/components/charts/series';
 import { Pill } from '@/components/Pill';
-import { colors } from '@/constants/theme';
 import { type ForecastHour, getRemainingHours } from '@/domain/forecast/forecast';
 import { HOUR_MS } from '@/domain/time/dateTime';
+import { useColors } from '@/hooks/useTheme';
 
 import { describeRainChart, sortByValue } from '../chartDescriptions';
 import type { DayViewProps } from '../useDayCursor';
@@ -32,13 +32,14 @@ function RainOutlook({ forecast: { day, now, format } }: { forecast: Forecast })
   if (nextWetHour) {
     const label =
       nextWetHour.time <= now ? 'Rain now' : `Rain from ${format.hour(nextWetHour.time)}`;
-    return <Pill label={label} icon="rainy" tint="blue" />;
+    return <Pill label={label} icon="rainy" tint="primary" />;
   }
   if (remainingHours.some((hour) => hour.precipitationMm === null)) return null;
   return <Pill label="Staying dry" icon="checkmark" />;
 }
 
 export function RainCard({ forecast, cursor }: DayViewProps) {
+  const colors = useColors();
   const { day, format } = forecast;
   const readings = sortByValue(day.hours, 'precipitationMm');
   const wettest = readings.at(-1);

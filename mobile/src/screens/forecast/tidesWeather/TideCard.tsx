@@ -32,7 +32,7 @@ export function TideCard({ forecast: { data, day, format }, cursor }: DayViewPro
       <Card>
         <DetailRow
           icon="water"
-          tint="teal"
+          tint="secondary"
           title={NO_TIDE_STATION_TEXT}
           detail="There is no tide station nearby."
         />
@@ -61,7 +61,7 @@ export function TideCard({ forecast: { data, day, format }, cursor }: DayViewPro
             range={night}
             y={PLOT_TOP}
             height={PLOT_HEIGHT - PLOT_TOP}
-            color="primaryDark"
+            color="primaryStrong"
             opacity={0.05}
           />
         ))}
@@ -95,7 +95,7 @@ export function TideCard({ forecast: { data, day, format }, cursor }: DayViewPro
     <ChartCard
       title="Tide"
       detail={`${format.symbol('height')} above ${datum}`}
-      accessory={nextTide && <Pill tint="teal" {...direction} />}
+      accessory={nextTide && <Pill tint="secondary" {...direction} />}
     >
       <DayChart
         timeline={cursor.timeline}

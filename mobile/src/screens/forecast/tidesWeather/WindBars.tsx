@@ -5,9 +5,10 @@ import { ChartLabel } from '@/components/charts/marks';
 import { createScale } from '@/components/charts/series';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import { WindArrow } from '@/components/charts/WindArrow';
-import { type ColorName, colors } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
 import { findHour, type ForecastHour } from '@/domain/forecast/forecast';
 import { clamp } from '@/domain/numbers';
+import { useColors } from '@/hooks/useTheme';
 
 import { describeWind } from '../chartDescriptions';
 import type { DayViewProps } from '../useDayCursor';
@@ -22,6 +23,7 @@ const HEIGHT = 122;
 
 /** Speed, gusts and direction for as many hours from the cursor as fit. */
 export function WindBars({ forecast, cursor, maxKph }: DayViewProps & { maxKph: number }) {
+  const colors = useColors();
   const { day, now, format } = forecast;
   const { width, onLayout } = useChartWidth();
   const columnCount = Math.floor(width / MIN_COLUMN_WIDTH);
@@ -55,7 +57,7 @@ export function WindBars({ forecast, cursor, maxKph }: DayViewProps & { maxKph: 
           text={format.value('speed', speedKph)}
           x={0}
           y={isLabelInside ? BAR_BOTTOM - labelOffset : y + labelOffset}
-          color={isLabelInside ? 'white' : 'secondary'}
+          color={isLabelInside ? 'onPrimary' : 'textMuted'}
           isBold={isLabelInside}
         />
       </>
@@ -79,7 +81,7 @@ export function WindBars({ forecast, cursor, maxKph }: DayViewProps & { maxKph: 
                 x={0}
                 y={BAR_BOTTOM + 13}
                 windDirDeg={hour.windDirDeg}
-                color="primaryDark"
+                color="primaryStrong"
               />
             )}
             <ChartLabel

@@ -7,7 +7,8 @@ import { DayChart, type Plot } from '@/components/charts/DayChart';
 import { CURSOR_PILL_HEIGHT, CurveDot } from '@/components/charts/marks';
 import { createScale, getValues, toPointRuns } from '@/components/charts/series';
 import { Text } from '@/components/Text';
-import { type ColorName, colors } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
+import { useColors } from '@/hooks/useTheme';
 
 import { describeWind, describeWindChart } from '../chartDescriptions';
 import { getHourlySamples } from '../daySamples';
@@ -20,6 +21,7 @@ const PLOT_HEIGHT = 64;
 const MIN_SCALE_KPH = 25;
 
 function LegendItem({ label, color }: { label: string; color: ColorName }) {
+  const colors = useColors();
   return (
     <View className="flex-row items-center gap-1">
       <View className="h-2.5 w-2.5 rounded-[3px]" style={{ backgroundColor: colors[color] }} />
@@ -30,6 +32,7 @@ function LegendItem({ label, color }: { label: string; color: ColorName }) {
 
 /** The whole day as curves, and under them the hours from the cursor in detail. */
 export function WindCard(props: DayViewProps) {
+  const colors = useColors();
   const { day, format } = props.forecast;
   const { hour, timeline, formatReading } = props.cursor;
   const speeds = getHourlySamples(day, 'windKph');

@@ -2,7 +2,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 
 function SideButton({
   icon,
@@ -20,10 +20,10 @@ function SideButton({
       onPress={onPress}
       className="w-24 items-center gap-1 active:opacity-70"
     >
-      <View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-white/20">
-        <Icon name={icon} size={24} color="white" />
+      <View className="h-[52px] w-[52px] items-center justify-center rounded-full bg-onMedia/20">
+        <Icon name={icon} size={24} color="onMedia" />
       </View>
-      <Text variant="label" font="label" color="white" numberOfLines={1}>
+      <Text variant="label" font="label" color="onMedia" numberOfLines={1}>
         {label}
       </Text>
     </Pressable>
@@ -41,6 +41,7 @@ interface CameraControlsProps {
 }
 
 export function CameraControls(props: CameraControlsProps) {
+  const colors = useColors();
   const { isReady, isBusy, isLocked, isFlashOn } = props;
   return (
     <View className="flex-row items-end justify-evenly">
@@ -51,9 +52,9 @@ export function CameraControls(props: CameraControlsProps) {
         aria-busy={isBusy}
         disabled={isBusy || !(isReady || isLocked)}
         onPress={props.onCapture}
-        className="h-[84px] w-[84px] rounded-full border-4 border-white p-1 active:opacity-70"
+        className="h-[84px] w-[84px] rounded-full border-4 border-onMedia p-1 active:opacity-70"
       >
-        <View className="flex-1 items-center justify-center rounded-full bg-white">
+        <View className="flex-1 items-center justify-center rounded-full bg-onMedia">
           {isBusy ? (
             <ActivityIndicator color={colors.primary} />
           ) : (

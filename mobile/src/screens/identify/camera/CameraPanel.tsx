@@ -42,7 +42,10 @@ export function CameraPanel({ banner, onCameraError }: CameraPanelProps) {
   }
 
   return (
-    <View className="flex-1 overflow-hidden bg-night" style={{ marginVertical: -BAR_RADIUS }}>
+    <View
+      className="flex-1 overflow-hidden bg-mediaBackground"
+      style={{ marginVertical: -BAR_RADIUS }}
+    >
       {isFocused && (
         <services.camera.Preview
           ref={cameraRef}

@@ -36,7 +36,7 @@ const MESSAGES = {
 
 function FramedFish() {
   return (
-    <View className="w-full items-center gap-4 rounded-control bg-primaryDark p-4">
+    <View className="w-full items-center gap-4 rounded-control bg-brandDeep p-4">
       <QuotaPill />
       <View
         className="items-center justify-center"
@@ -68,13 +68,13 @@ export function NoCameraPanel({ reason, banner, onOpenCamera }: NoCameraPanelPro
         <Text variant="subtitle" role="heading" className="text-center">
           {MESSAGES[reason].title}
         </Text>
-        <Text color="secondary" className="text-center">
+        <Text color="textMuted" className="text-center">
           {MESSAGES[reason].detail}
         </Text>
         {resetDate !== undefined && (
           <Text variant="link" color="cautionText">{`Your allowance resets on ${resetDate}`}</Text>
         )}
-        {reason === 'undetermined' && !isShortScreen && <PhotoTips tint="blue" />}
+        {reason === 'undetermined' && !isShortScreen && <PhotoTips tint="primary" />}
       </Card>
       {reason === 'denied' ? (
         <Button

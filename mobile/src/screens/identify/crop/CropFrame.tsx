@@ -41,7 +41,7 @@ export function CropFrame({ photo, size, view }: CropFrameProps) {
     <GestureDetector gesture={Gesture.Simultaneous(pan, pinch)}>
       <View
         collapsable={false}
-        className="flex-1 overflow-hidden bg-white/10"
+        className="flex-1 overflow-hidden bg-onMedia/10"
         style={{ borderRadius: FRAME_RADIUS }}
       >
         <Animated.View style={[photoStyle, { pointerEvents: 'none' }]}>

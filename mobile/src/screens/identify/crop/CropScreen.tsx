@@ -67,7 +67,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'IdentifyCrop'>) {
   }
 
   return (
-    <View className="flex-1 bg-night">
+    <View className="flex-1 bg-mediaBackground">
       <Header title="Frame the fish" />
       <View className="flex-1 justify-evenly gap-2 py-3">
         <View
@@ -103,7 +103,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'IdentifyCrop'>) {
           <Button
             label="Log now, identify later"
             icon="add-circle"
-            variant={isOnline ? 'white' : 'primary'}
+            variant={isOnline ? 'surface' : 'primary'}
             onPress={catchNavigation.logUnidentified}
           />
         )}

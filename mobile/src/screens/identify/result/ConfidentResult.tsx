@@ -39,15 +39,15 @@ function BestMatch({
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="title">{species.commonName}</Text>
-          <Text font="italic" color="secondary">
+          <Text font="italic" color="textMuted">
             {species.scientificName}
           </Text>
         </View>
         {!isNarrowScreen && <FishIllustration species={species} width={width / 4} />}
       </View>
       <View className="flex-row flex-wrap items-center gap-1.5">
-        <Pill label="Best match" icon="checkmark-circle" tint="green" />
-        <Pill label={WATER_LABELS[species.water]} tint="teal" />
+        <Pill label="Best match" icon="checkmark-circle" tint="success" />
+        <Pill label={WATER_LABELS[species.water]} tint="secondary" />
         <Text variant="link" className="ml-auto">
           About ›
         </Text>
@@ -55,9 +55,9 @@ function BestMatch({
       <View className="flex-row items-center gap-2.5">
         <Text variant="caption">Confidence</Text>
         <View className="flex-1">
-          <ProgressBar fraction={confidence} color="good" height={8} />
+          <ProgressBar fraction={confidence} color="success" height={8} />
         </View>
-        <Text variant="subtitle" color="goodText">
+        <Text variant="subtitle" color="successText">
           {formatConfidence(confidence)}
         </Text>
       </View>

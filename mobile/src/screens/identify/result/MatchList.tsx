@@ -49,11 +49,11 @@ function MatchRow({ match: { species, confidence }, isUncertain, onPress }: Matc
           <Text variant="caption" font="italic" className="shrink">
             {species.scientificName}
           </Text>
-          <Pill label={SHORT_WATER_LABELS[species.water]} tint="teal" size="small" />
+          <Pill label={SHORT_WATER_LABELS[species.water]} tint="secondary" size="small" />
         </View>
         <ProgressBar fraction={confidence} color={isUncertain ? 'caution' : 'primary'} />
       </View>
-      <Icon name="chevron-forward" size={16} color="chevron" />
+      <Icon name="chevron-forward" size={16} color="iconMuted" />
     </Pressable>
   );
 }
@@ -76,7 +76,7 @@ export function MatchList({
   return (
     <Card className="px-3 py-1">
       {title !== undefined && matches.length > 0 && (
-        <Text variant="rowTitle" color="slateText" role="heading" className="px-1 pt-2">
+        <Text variant="rowTitle" color="textNeutral" role="heading" className="px-1 pt-2">
           {title}
         </Text>
       )}

@@ -38,10 +38,10 @@ export function NoMatchResult({ identification, photoUri, catchNavigation }: NoM
         <Text variant="subtitle" role="heading" className="text-center">
           {title}
         </Text>
-        <Text color="secondary" className="mb-1 text-center">
+        <Text color="textMuted" className="mb-1 text-center">
           {describePhotoQuality(identification) ?? detail}
         </Text>
-        <PhotoTips tint="blue" />
+        <PhotoTips tint="primary" />
       </Card>
       {!catchNavigation.isLogged && (
         <Button label="Try another photo" icon="camera" onPress={navigation.goBack} />
@@ -57,7 +57,7 @@ export function NoMatchResult({ identification, photoUri, catchNavigation }: NoM
           This photo didn’t count.
         </Text>
       )}
-      <Text variant="label" color="primaryDark" className="-mt-2 text-center">
+      <Text variant="label" color="primaryStrong" className="-mt-2 text-center">
         {allowance.label}
       </Text>
     </PhotoPage>

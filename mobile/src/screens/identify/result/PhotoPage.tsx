@@ -8,7 +8,7 @@ import { Screen, ScreenBody } from '@/components/layout/Screen';
 /** The whole photo, with a blurred copy filling the bars that its shape leaves. */
 export function FittedPhoto({ uri, height }: { uri: string; height: number }) {
   return (
-    <View className="overflow-hidden bg-night" style={{ height }}>
+    <View className="overflow-hidden bg-mediaBackground" style={{ height }}>
       <Image
         source={uri}
         blurRadius={30}

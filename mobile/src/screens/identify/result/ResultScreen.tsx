@@ -3,10 +3,10 @@ import { ActivityIndicator, View } from 'react-native';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import { colors } from '@/constants/theme';
 import { isLowConfidence } from '@/domain/identification/confidence';
 import { getSpecies } from '@/domain/species/speciesLibrary';
 import { useServices } from '@/hooks/useServices';
+import { useColors } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 import { getAttemptCropUri, getAttemptPhoto } from '@/services/identification';
 
@@ -19,6 +19,7 @@ import { UncertainResult } from './UncertainResult';
 import { useIdentification } from './useIdentification';
 
 function PendingResult({ photoUri }: { photoUri: string }) {
+  const colors = useColors();
   return (
     <PhotoPage title="Identify" photoUri={photoUri}>
       <Card className="flex-row items-center gap-4 p-4">

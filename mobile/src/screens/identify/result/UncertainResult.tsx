@@ -30,7 +30,7 @@ export function UncertainResult({
         title="Low confidence — try a clearer side view"
         message={describePhotoQuality(identification)}
       >
-        <PhotoTips tint="amber" />
+        <PhotoTips tint="caution" />
       </Notice>
       <FadeIn>
         <MatchList

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/controls/IconButton';
+import { ThemedModal } from '@/components/dialogs/ThemedModal';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { BrandGradient } from '@/components/layout/BrandGradient';
 import type { Catch } from '@/domain/catch/catch';
@@ -43,19 +44,19 @@ export function CatchHero({ record }: { record: Catch }) {
       <Pressable
         role="button"
         aria-label="View photo"
-        className="bg-night active:opacity-90"
+        className="bg-mediaBackground active:opacity-90"
         style={{ height }}
         onPress={() => setIsEnlarged(true)}
       >
         <Image source={{ uri }} accessibilityLabel={description} style={StyleSheet.absoluteFill} />
       </Pressable>
-      <Modal
+      <ThemedModal
         statusBarTranslucent
         animationType="fade"
         visible={isEnlarged}
         onRequestClose={() => setIsEnlarged(false)}
       >
-        <View className="flex-1 bg-night px-4" style={{ paddingTop: insets.top + 4 }}>
+        <View className="flex-1 bg-mediaBackground px-4" style={{ paddingTop: insets.top + 4 }}>
           <Image
             source={{ uri }}
             accessibilityLabel={description}
@@ -64,7 +65,7 @@ export function CatchHero({ record }: { record: Catch }) {
           />
           <IconButton icon="close" label="Close photo" onPress={() => setIsEnlarged(false)} />
         </View>
-      </Modal>
+      </ThemedModal>
     </>
   );
 }

@@ -29,7 +29,7 @@ export function LocationCard({ record }: { record: Catch }) {
         <MiniMap coordinates={record} />
       </Pressable>
       <View className="flex-row flex-wrap items-center justify-between gap-2 py-2.5 pl-4 pr-3">
-        <Text selectable variant="caption" color="body">
+        <Text selectable variant="caption" color="text">
           {formatCoordinates(record)}
         </Text>
         <Pill icon={icon} label={`${label} when shared`} />

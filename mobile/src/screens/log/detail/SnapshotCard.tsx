@@ -70,7 +70,7 @@ function WeatherReadings({ snapshot }: { snapshot: Snapshot }) {
       )}
       {cloudPct !== null && (
         <Reading value={`${cloudPct}%`} caption="Cloud">
-          <Icon name="cloud" color="chevron" />
+          <Icon name="cloud" color="iconMuted" />
         </Reading>
       )}
       {tideState !== null && tideState !== 'none' && (
@@ -104,11 +104,11 @@ export function SnapshotCard({ record }: { record: Catch }) {
   return (
     <Card className="gap-2.5 px-4 py-3.5">
       <SectionTitle title="Weather at the catch">
-        {snapshot?.status === 'pending' && <Pill tint="amber" icon="time" label="Pending" />}
+        {snapshot?.status === 'pending' && <Pill tint="caution" icon="time" label="Pending" />}
         {snapshot?.status === 'unavailable' && <Pill label="Unavailable" />}
       </SectionTitle>
       {snapshot && snapshot.status !== 'ok' && (
-        <Text color="secondary">{describeMissingWeather(snapshot.status, isOnline)}</Text>
+        <Text color="textMuted">{describeMissingWeather(snapshot.status, isOnline)}</Text>
       )}
       <View className="flex-row flex-wrap gap-y-2.5">
         {snapshot && <WeatherReadings snapshot={snapshot} />}

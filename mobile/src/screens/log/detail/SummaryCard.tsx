@@ -16,9 +16,9 @@ import { IdentifyCatchButton } from './IdentifyCatchButton';
 
 function FactTile({ label, value }: { label: string; value: string }) {
   return (
-    <View className="max-w-full grow rounded-thumbnail bg-primaryWash px-3 py-2">
+    <View className="max-w-full grow rounded-thumbnail bg-surfaceTinted px-3 py-2">
       <Text variant="caption">{label}</Text>
-      <Text variant="heading" color="primaryDark">
+      <Text variant="heading" color="primaryStrong">
         {value}
       </Text>
     </View>
@@ -37,11 +37,11 @@ function CatchTitle({ record }: { record: Catch }) {
         <Text variant="title" role="heading" className="shrink">
           {getCatchName(record)}
         </Text>
-        {speciesId !== null && <Icon name="chevron-forward" size={16} color="chevron" />}
+        {speciesId !== null && <Icon name="chevron-forward" size={16} color="iconMuted" />}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text color="secondary">{formatCatchTime(record)}</Text>
-        {isPersonalBest && <Pill tint="amber" icon="trophy" label="Personal best" />}
+        <Text color="textMuted">{formatCatchTime(record)}</Text>
+        {isPersonalBest && <Pill tint="caution" icon="trophy" label="Personal best" />}
       </View>
     </>
   );

@@ -13,7 +13,7 @@ export function CatchLocationField({ form }: CatchFormProps) {
   const latestCatch = useLiveQuery(['latestCatch'], getLatestCatch);
   return (
     <View className="gap-1.5">
-      <Text variant="link" color="body">
+      <Text variant="link" color="text">
         Location
       </Text>
       {/* The map reads `initialCenter` once, on mount. */}

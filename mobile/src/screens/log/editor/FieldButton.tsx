@@ -16,7 +16,7 @@ export function FieldButton({ label, hasError, onPress, children }: FieldButtonP
       role="button"
       aria-label={label}
       onPress={onPress}
-      className={`min-h-[51px] grow flex-row items-center gap-2.5 rounded-control border-[1.5px] bg-white px-3 py-2 active:opacity-70 ${hasError ? 'border-error' : 'border-border'}`}
+      className={`min-h-[51px] grow flex-row items-center gap-2.5 rounded-control border-[1.5px] bg-surface px-3 py-2 active:opacity-70 ${hasError ? 'border-error' : 'border-border'}`}
     >
       {children}
     </Pressable>

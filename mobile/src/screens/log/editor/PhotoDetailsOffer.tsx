@@ -45,7 +45,7 @@ export function PhotoDetailsOffer({ form, photo }: CatchFormProps & { photo: Pho
       <View className="flex-row gap-2">
         <Button
           isCompact
-          variant="white"
+          variant="surface"
           label="No thanks"
           className="flex-1"
           onPress={() => setIsAnswered(true)}

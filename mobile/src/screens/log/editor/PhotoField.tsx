@@ -94,7 +94,7 @@ export function PhotoField({ form }: CatchFormProps) {
         >
           <Button
             isCompact
-            variant="white"
+            variant="surface"
             label="Open Settings"
             onPress={() => void services.links.openSettings()}
           />

@@ -16,7 +16,7 @@ function LockedPrivacy() {
     <Card className="p-3">
       <DetailRow
         icon="lock-closed"
-        tint="amber"
+        tint="caution"
         title="Your spot stays hidden when shared"
         detail="With Premium you can share it exactly or approximately."
         // Buying would sign a guest in, which closes the editor with its unsaved entries.

@@ -2,14 +2,13 @@ import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { TextField } from '@/components/controls/TextField';
-import { WEIGHT_SYMBOLS } from '@/domain/catch/measurementInput';
-import { DISPLAY_UNITS, type UnitSystem } from '@/domain/units/units';
+import { getDisplayUnit, type Units } from '@/domain/units/units';
 
 import type { CatchFormProps } from './useCatchForm';
 
 const NUMBER_INPUT_PROPS = { inputMode: 'decimal', maxLength: 20 } as const;
 
-export function SizeFields({ form: { control }, units }: CatchFormProps & { units: UnitSystem }) {
+export function SizeFields({ form: { control }, units }: CatchFormProps & { units: Units }) {
   const { field: length } = useController({ control, name: 'length' });
   const { field: weight } = useController({ control, name: 'weight' });
   const { errors } = useFormState({ control, name: ['length', 'weight'] });
@@ -19,24 +18,24 @@ export function SizeFields({ form: { control }, units }: CatchFormProps & { unit
         <TextField
           {...NUMBER_INPUT_PROPS}
           label="Length"
-          suffix={DISPLAY_UNITS.length[units].symbol}
+          suffix={getDisplayUnit('length', units).symbol}
           value={length.value}
           onChangeText={length.onChange}
           error={errors.length?.message}
         />
       </View>
-      <View className={`flex-1 flex-row gap-2 ${units === 'imperial' ? 'min-w-[220px]' : ''}`}>
+      <View className={`flex-1 flex-row gap-2 ${units.weight === 'lb' ? 'min-w-[220px]' : ''}`}>
         <View className="flex-1">
           <TextField
             {...NUMBER_INPUT_PROPS}
             label="Weight"
-            suffix={WEIGHT_SYMBOLS[units]}
+            suffix={units.weight}
             value={weight.value.amount}
             onChangeText={(amount) => weight.onChange({ ...weight.value, amount })}
             error={errors.weight?.message ?? errors.weight?.amount?.message}
           />
         </View>
-        {units === 'imperial' && (
+        {units.weight === 'lb' && (
           <View className="flex-1">
             <TextField
               {...NUMBER_INPUT_PROPS}

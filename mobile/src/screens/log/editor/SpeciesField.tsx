@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FieldError } from '@/components/controls/TextField';
+import { ThemedModal } from '@/components/dialogs/ThemedModal';
 import { FishTile } from '@/components/fish/FishTile';
 import { Icon } from '@/components/Icon';
 import { SpeciesSearch } from '@/components/species/SpeciesSearch';
@@ -20,7 +21,7 @@ interface SpeciesPickerProps {
 
 function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps) {
   return (
-    <Modal statusBarTranslucent animationType="slide" onRequestClose={onClose}>
+    <ThemedModal statusBarTranslucent animationType="slide" onRequestClose={onClose}>
       <SpeciesSearch
         title="Choose species"
         onClose={onClose}
@@ -28,7 +29,7 @@ function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps) {
         onSelect={({ id }) => onSelect({ speciesId: id, speciesText: null })}
         onUseText={(text) => onSelect(resolveTypedSpecies(text))}
       />
-    </Modal>
+    </ThemedModal>
   );
 }
 
@@ -46,7 +47,7 @@ export function SpeciesField({ form }: CatchFormProps) {
 
   return (
     <View className="gap-1.5">
-      <Text variant="link" color="body">
+      <Text variant="link" color="text">
         Species
       </Text>
       <FieldButton
@@ -57,7 +58,7 @@ export function SpeciesField({ form }: CatchFormProps) {
         <FishTile species={species} width={64} height={44} />
         <View className="flex-1">
           {name === null ? (
-            <Text color="secondary">Search, or type a name</Text>
+            <Text color="textMuted">Search, or type a name</Text>
           ) : (
             <Text variant="rowTitle">{name}</Text>
           )}
@@ -67,7 +68,7 @@ export function SpeciesField({ form }: CatchFormProps) {
             </Text>
           )}
         </View>
-        <Icon name="chevron-forward" size={18} color="chevron" />
+        <Icon name="chevron-forward" size={18} color="iconMuted" />
       </FieldButton>
       <FieldError message={fieldState.error?.message} />
       {isPicking && <SpeciesPicker onSelect={selectSpecies} onClose={() => setIsPicking(false)} />}

@@ -36,7 +36,7 @@ export function TimeField({ form: { control } }: CatchFormProps) {
 
   return (
     <View className="gap-1.5">
-      <Text variant="link" color="body">
+      <Text variant="link" color="text">
         Caught at
       </Text>
       <View className="flex-row flex-wrap gap-2">
@@ -46,7 +46,7 @@ export function TimeField({ form: { control } }: CatchFormProps) {
           onPress={() => setPickerMode('date')}
         >
           <Icon name="calendar-outline" />
-          <Text color="title">{day}</Text>
+          <Text color="textStrong">{day}</Text>
         </FieldButton>
         <FieldButton
           label={`Time: ${clock}`}
@@ -54,7 +54,7 @@ export function TimeField({ form: { control } }: CatchFormProps) {
           onPress={() => setPickerMode('time')}
         >
           <Icon name="time-outline" />
-          <Text color="title">{clock}</Text>
+          <Text color="textStrong">{clock}</Text>
         </FieldButton>
       </View>
       <FieldError message={fieldState.error?.message} />

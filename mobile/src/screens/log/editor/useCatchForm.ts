@@ -8,7 +8,7 @@ import {
   createCatchSchema,
   toCatchFormValues,
 } from '@/domain/catch/catchForm';
-import type { UnitSystem } from '@/domain/units/units';
+import type { Units } from '@/domain/units/units';
 import { useServices } from '@/hooks/useServices';
 import type { CatchEditorParams } from '@/navigation/routes';
 
@@ -27,7 +27,7 @@ function getParamSpecies(params: CatchEditorParams): CatchSpecies | null {
 export function useCatchForm(
   original: Catch | null,
   params: CatchEditorParams,
-  units: UnitSystem,
+  units: Units,
 ): CatchForm {
   const { clock } = useServices();
   const getContext = () => ({ units, original, now: clock.now() });

@@ -17,7 +17,7 @@ const LOGO_STYLE = { width: 40, height: 40, borderRadius: 10 };
 
 /** The card is a picture for other people, so it ignores this phone's text size. */
 function CardText(props: TextProps) {
-  return <Text allowFontScaling={false} color="white" {...props} />;
+  return <Text allowFontScaling={false} color="onMedia" {...props} />;
 }
 
 interface ShareCardProps {
@@ -44,12 +44,12 @@ export function ShareCard({
   const pictureHeight =
     width / Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, photoAspectRatio));
   return (
-    <View ref={ref} collapsable={false} className="bg-night" style={{ width }}>
+    <View ref={ref} collapsable={false} className="bg-mediaBackground" style={{ width }}>
       {photoUri === null ? (
         <View className="items-center justify-center" style={{ height: pictureHeight }}>
           <BrandGradient />
           <View
-            className="absolute rounded-full bg-white/10"
+            className="absolute rounded-full bg-onMedia/10"
             style={{ width: width * 0.62, height: width * 0.62 }}
           />
           <View role="img" aria-label="Fish illustration">
@@ -65,7 +65,7 @@ export function ShareCard({
           onError={onPhotoError}
         />
       )}
-      <View className="h-1 bg-gradientEnd" />
+      <View className="h-1 bg-brandEnd" />
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
@@ -81,7 +81,7 @@ export function ShareCard({
             {content.details.map(({ label, value }) => (
               <View
                 key={label}
-                className={`rounded-thumbnail bg-white/10 px-3 py-2 ${label === 'Bait' ? 'shrink grow' : 'grow'}`}
+                className={`rounded-thumbnail bg-onMedia/10 px-3 py-2 ${label === 'Bait' ? 'shrink grow' : 'grow'}`}
               >
                 <CardText variant="caption" color="chartGust">
                   {label}
@@ -95,7 +95,7 @@ export function ShareCard({
         )}
         {content.coordinates !== null && (
           <View className="flex-row items-center gap-1.5">
-            <Icon name="location" size={15} color="gradientEnd" />
+            <Icon name="location" size={15} color="brandEnd" />
             <CardText variant="link" font="label">
               {content.privacy === 'approximate'
                 ? `Near ${content.coordinates}`

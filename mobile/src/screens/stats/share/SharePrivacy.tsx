@@ -25,7 +25,7 @@ export function SharePrivacy({ record }: { record: Catch }) {
     <Card className="p-3">
       <DetailRow
         icon="eye-off"
-        tint="green"
+        tint="success"
         title="Location: hidden"
         detail="Only species and date are on the card. Premium adds size, bait and, if you choose, the spot."
         onPress={() => navigation.navigate('Paywall')}
