@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
   'supercluster',
   'kdbush',
+  'lineclip',
   'suncalc',
   '@shopify/flash-list',
 ];

@@ -5,7 +5,7 @@ import { createWaypoint } from '@/database/waypoints';
 import type { WriteContext } from '@/database/writeContext';
 import type { Services } from '@/services/types';
 
-import { createSampleCatches, SAMPLE_WAYPOINTS, type SampleCatch } from './sampleCatches';
+import { createSampleLog, SAMPLE_WAYPOINTS, type SampleCatch } from './sampleCatches';
 
 /** Writes `samples` in one transaction, so that no snapshot is fetched while it is pending. */
 export function insertSampleCatches(context: WriteContext, samples: SampleCatch[]): Promise<void> {
@@ -18,12 +18,12 @@ export function insertSampleCatches(context: WriteContext, samples: SampleCatch[
   });
 }
 
-/** Adds 48 catches with snapshots, and two waypoints, to the log of an account or the guest. */
+/** Adds 48 catches with snapshots, and three waypoints, to the log of an account or the guest. */
 export async function addSampleCatches(
   { openDatabase, clock, random }: Pick<Services, 'openDatabase' | 'clock' | 'random'>,
   ownerId: string,
 ): Promise<void> {
   const context = { database: await getOwnerDatabase(openDatabase, ownerId), clock, random };
-  await insertSampleCatches(context, createSampleCatches(clock.now()));
+  await insertSampleCatches(context, createSampleLog(clock.now()));
   for (const waypoint of SAMPLE_WAYPOINTS) await createWaypoint(context, waypoint);
 }

@@ -9,6 +9,14 @@ const CREEK = { lat: 32.7905, lon: -79.8812 };
 const JETTY = { lat: 32.7405, lon: -79.8605 };
 const LAKE = { lat: 33.2815, lon: -80.0402 };
 
+/** Around Herdsman Lake in Perth, where the dev server's sample archive has the detailed map. */
+const PERTH_CATCHES = [
+  { speciesId: 'perca-fluviatilis', lengthCm: 34, weightKg: 0.6, lat: -31.9168, lon: 115.7998 },
+  { speciesId: 'cyprinus-carpio', lengthCm: 58, weightKg: 3.1, lat: -31.9272, lon: 115.8068 },
+  { speciesId: 'perca-fluviatilis', lengthCm: 29, weightKg: 0.4, lat: -31.9305, lon: 115.8262 },
+];
+const PERTH_TRIP_DAYS_AGO = 88;
+
 /** `weightKg` is that of a fish of `lengthCm`; weight grows with the cube of length. */
 const SPECIES = [
   { id: 'sciaenops-ocellatus', lengthCm: 74, weightKg: 4.3, bait: 'Shrimp', spot: HARBOR },
@@ -33,6 +41,7 @@ const WIND_DIRECTIONS = ['SW', 'S', 'NE', 'WSW', 'E', 'NNW', 'W'];
 export const SAMPLE_WAYPOINTS: WaypointFields[] = [
   { name: 'Oyster bar', note: 'Best on a falling tide.', lat: 32.7638, lon: -79.8835 },
   { name: 'Boat ramp', note: '', lat: 32.7672, lon: -79.9468 },
+  { name: 'Herdsman reeds', note: 'Redfin at dawn.', lat: -31.9232, lon: 115.8128 },
 ];
 
 export interface SampleCatch {
@@ -77,9 +86,26 @@ function createSampleCatch(index: number, daysAgo: number, now: number): SampleC
   };
 }
 
+function createPerthCatches(now: number): SampleCatch[] {
+  const startOfDay = getStartOfDay(now, 'Australia/Perth', -PERTH_TRIP_DAYS_AGO);
+  return PERTH_CATCHES.map((perthFields, index) => {
+    const { fields, weather } = createSampleCatch(index, PERTH_TRIP_DAYS_AGO, now);
+    const caughtAt = startOfDay + (6 + index) * 60 * MINUTE_MS;
+    return {
+      fields: { ...fields, ...perthFields, caughtAt, bait: 'Worm', notes: '' },
+      weather: { ...weather, tideState: 'none', fetchedAt: caughtAt },
+    };
+  });
+}
+
 /** `count` catches around Charleston, spread over the `dayCount` days before the day of `now`. */
 export function createSampleCatches(now: number, count = 48, dayCount = 90): SampleCatch[] {
   return Array.from({ length: count }, (_, index) =>
     createSampleCatch(index, 1 + Math.floor((index * dayCount) / count), now),
   );
+}
+
+/** 45 catches around Charleston and, before them, three from a day in Perth. */
+export function createSampleLog(now: number): SampleCatch[] {
+  return [...createSampleCatches(now, 45, 84), ...createPerthCatches(now)];
 }
