@@ -5,7 +5,6 @@ import secrets
 from dataclasses import replace
 
 import typer
-from fastapi.middleware.cors import CORSMiddleware
 
 from creel.app import create_app
 from creel.cli import run_commands
@@ -17,7 +16,7 @@ from dev.classifier import load_dev_classifier
 from dev.database import prepare_database
 from dev.environment import DATABASE_URL, SERVER_DIRECTORY
 from dev.receipts import FakeReceiptVerifier
-from dev.router import create_dev_router
+from dev.router import add_dev_routes
 from dev.settings import SMTP_SINK_SETTINGS
 from dev.smtp_sink import run_smtp_sink
 from dev.videos import seed_videos
@@ -37,7 +36,7 @@ commands = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
 
 def load_secret_key() -> str:
-    """A random key that is kept, so that sessions survive a restart."""
+    """A random key that is stored in VAR_DIRECTORY, so that sessions survive a restart."""
     path = VAR_DIRECTORY / "secret-key"
     if not path.exists():
         path.parent.mkdir(exist_ok=True)
@@ -64,16 +63,9 @@ def start_api(context: typer.Context) -> None:
         services = replace(services, receipt_verifier=FakeReceiptVerifier())
         seed_videos(settings, services)
         app = create_app(settings, services)
-        app.include_router(create_dev_router(smtp_sink))
-        app.add_middleware(
-            CORSMiddleware,
-            allow_origins=["*"],
-            allow_methods=["*"],
-            allow_headers=["*"],
-            expose_headers=["Retry-After"],
-        )
+        add_dev_routes(app, smtp_sink)
         # All interfaces, so that a phone on the same network reaches the API.
-        run_server(app, "0.0.0.0", int(os.environ.get("API_PORT", "8000")))
+        run_server(app, settings, "0.0.0.0", int(os.environ.get("API_PORT", "8000")))
 
 
 @commands.command("prepare")

@@ -45,7 +45,7 @@ def create_account(settings: Settings, services: Services, kind: AccountKind = "
             period_start=now,
             period_end=now + timedelta(days=365),
         )
-        record_purchase(services, user.id, purchase)
+        record_purchase(settings, services, user.id, purchase)
     return sign_in
 
 

@@ -33,13 +33,13 @@ def install_wheel(directory: Path) -> Path:
     subprocess.run([*pip, "wheel", "--no-deps", SERVER_DIRECTORY], cwd=directory, check=True)
     [wheel_path] = directory.glob("*.whl")
     with ZipFile(wheel_path) as wheel:
-        stray_names = [name for name in wheel.namelist() if "dev" in Path(name).parts]
-    if stray_names:
-        sys.exit(f"The wheel holds files from dev/: {stray_names}")
+        dev_file_names = [name for name in wheel.namelist() if "dev" in Path(name).parts]
+    if dev_file_names:
+        sys.exit(f"The wheel holds files from dev/: {dev_file_names}")
 
     constraints_path = directory / "constraints.txt"
     constraints_path.write_text(
-        "\n".join(f"{item.name}=={item.version}" for item in distributions())
+        "\n".join(f"{package.name}=={package.version}" for package in distributions())
     )
     subprocess.run(
         [*pip, "install", "--no-compile", "-c", constraints_path, wheel_path], check=True

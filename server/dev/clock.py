@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 
 class FakeClock:
-    """A clock that moves only when it is told to."""
+    """A clock that changes only through `time` and `advance`."""
 
     def __init__(self, time: datetime) -> None:
         self.time = time

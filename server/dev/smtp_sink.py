@@ -20,6 +20,14 @@ class SmtpSink:
         self.port = find_free_port()
         self.codes_by_email: dict[str, str] = {}
         self.on_code = on_code
+        # While set, every recipient gets this SMTP reply, such as "451 4.3.0 Try again later".
+        self.refusal: str | None = None
+
+    async def handle_RCPT(  # noqa: N802
+        self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
+    ) -> str:
+        envelope.rcpt_tos.append(address)
+        return self.refusal or "250 OK"
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         subject = message_from_bytes(envelope.original_content or b"")["Subject"]

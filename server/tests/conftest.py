@@ -38,7 +38,7 @@ def shared_session_factory(database_url):
 
 @pytest.fixture
 def session_factory(shared_session_factory):
-    """Tests commit for real, since many depend on locks, so each starts by deleting all rows."""
+    """Tests commit, since many depend on locks, so each starts by deleting all rows."""
     with shared_session_factory.begin() as session:
         for table in reversed(metadata.sorted_tables):
             session.execute(table.delete())
@@ -46,9 +46,15 @@ def session_factory(shared_session_factory):
 
 
 @pytest.fixture(scope="session")
-def smtp_sink():
+def shared_smtp_sink():
     with run_smtp_sink() as sink:
         yield sink
+
+
+@pytest.fixture
+def smtp_sink(shared_smtp_sink):
+    shared_smtp_sink.refusal = None
+    return shared_smtp_sink
 
 
 @pytest.fixture
@@ -58,7 +64,7 @@ def clock():
 
 @pytest.fixture
 def system_time(clock):
-    """For tests with a server process, which checks their sessions against the real time."""
+    """For tests with a server process, which checks their sessions against the system clock."""
     clock.time = datetime.now(UTC)
 
 
@@ -91,7 +97,7 @@ def client(start_client):
 def start_client(settings, services):
     """A function that starts an API with the named settings and services replaced."""
 
-    def start(**overrides):
+    def create_client(**overrides):
         service_overrides = {
             name: overrides.pop(name) for name in vars(services).keys() & overrides
         }
@@ -101,7 +107,7 @@ def start_client(settings, services):
         return stack.enter_context(TestClient(app))
 
     with ExitStack() as stack:
-        yield start
+        yield create_client
 
 
 @pytest.fixture

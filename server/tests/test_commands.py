@@ -4,6 +4,7 @@ import json
 import subprocess
 
 import httpx
+import psutil
 import pytest
 from pydantic import ValidationError
 from websockets.sync.client import connect
@@ -14,6 +15,7 @@ from dev.settings import create_isolated_settings
 from dev.smtp_sink import find_free_port
 from tests.api_calls import (
     build_bearer_headers,
+    get_error,
     list_files,
     post_sync,
     sign_in_by_email,
@@ -38,6 +40,30 @@ def test_placeholder_secret_is_refused(database_url, tmp_path, secret_key):
         create_isolated_settings(database_url, tmp_path, secret_key=secret_key)
 
 
+@pytest.mark.parametrize(
+    "sender",
+    [
+        "Creel",
+        "creel@",
+        "Creel <creel@example.com",
+        "a@example.com, b@example.com",
+        "a@b.c\nBcc: d",
+    ],
+)
+def test_invalid_mail_sender_is_refused(database_url, tmp_path, sender):
+    with pytest.raises(ValidationError, match="mail_sender"):
+        create_isolated_settings(database_url, tmp_path, mail_sender=sender)
+
+
+@pytest.mark.parametrize(
+    "sender", ["creel@localhost", "Creel Inc. <creel@example.com>", "Crëel <creel@example.com>"]
+)
+def test_valid_mail_sender_is_accepted(database_url, tmp_path, sender):
+    settings = create_isolated_settings(database_url, tmp_path, mail_sender=sender)
+
+    assert settings.mail_sender == sender
+
+
 def test_server_without_a_secret_names_the_setting(settings):
     lines = run_failing_command("start-server", build_environment(settings) | {"SECRET_KEY": ""})
 
@@ -54,19 +80,34 @@ def test_unreachable_database_gets_one_line(settings):
     assert line.startswith("Cannot use PostgreSQL at DATABASE_URL")
 
 
-def test_worker_purges_a_deleted_account(authenticated_client, settings):
+def test_revoke_sessions_invalidates_existing_tokens(authenticated_client, settings):
+    subprocess.run([CREEL_COMMAND, "revoke-sessions"], env=build_environment(settings), check=True)
+
+    assert get_error(authenticated_client.get("/account")) == (401, "unauthorized")
+
+
+@pytest.fixture
+def worker_process(authenticated_client, settings):
+    """`creel start-worker`, once its schedule has erased the photo of a deleted account."""
     upload_photo(authenticated_client)
     authenticated_client.delete("/account")
-
-    with subprocess.Popen(
-        [CREEL_COMMAND, "start-worker"], env=build_environment(settings)
-    ) as worker:
+    with psutil.Popen([CREEL_COMMAND, "start-worker"], env=build_environment(settings)) as process:
         try:
             wait_until(lambda: not list_files(settings.media_directory))
+            yield process
         finally:
-            worker.terminate()
+            if process.is_running():
+                process.kill()
 
-    assert worker.returncode == 0
+
+def test_worker_exits_cleanly_on_sigterm(worker_process):
+    worker_process.terminate()
+
+    assert worker_process.wait(timeout=60) == 0
+
+
+def test_worker_has_no_child_process_that_could_outlive_it(worker_process):
+    assert worker_process.children() == []
 
 
 def test_log_holds_no_token_code_address_or_position(settings, session_factory, smtp_sink):

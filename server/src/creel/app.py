@@ -8,19 +8,20 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from creel.account.router import router as account_router
-from creel.auth.apple.provider import create_apple_provider
 from creel.auth.apple.router import router as apple_router
 from creel.auth.router import router as auth_router
-from creel.body_limit import BodyLimitMiddleware
 from creel.error_handlers import add_error_handlers
 from creel.errors import document_errors
 from creel.health.router import router as health_router
+from creel.health.service import HealthChecker
 from creel.identification.router import router as identification_router
 from creel.images.jpeg import MAX_PHOTO_BYTES
 from creel.logbook.listener import ChangeListener
 from creel.logbook.router import router as logbook_router
 from creel.logbook.schemas import MAX_SYNC_BODY_BYTES
 from creel.media.router import router as media_router
+from creel.media.service import create_decoding_queue
+from creel.request_limits import RequestLimitMiddleware
 from creel.request_log import RequestLogMiddleware
 from creel.services import Services
 from creel.settings import Settings
@@ -71,12 +72,18 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.change_listener = change_listener
-    app.state.apple_provider = create_apple_provider(settings)
+    app.state.health_checker = HealthChecker(services)
+    app.state.decoding_queue = create_decoding_queue()
     app.state.inference_queue = WorkQueue(
         "inference", settings.inference_threads, settings.inference_queue_size
     )
     add_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path_prefix=MAX_BODY_BYTES_BY_PATH_PREFIX)
+    app.add_middleware(
+        RequestLimitMiddleware,
+        settings=settings,
+        services=services,
+        max_bytes_by_path_prefix=MAX_BODY_BYTES_BY_PATH_PREFIX,
+    )
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=5)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:

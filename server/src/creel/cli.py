@@ -8,6 +8,7 @@ from sqlalchemy.exc import OperationalError
 
 from creel import database
 from creel.app import create_app
+from creel.auth.service import revoke_all_credentials
 from creel.classifier.commands import commands as classifier_commands
 from creel.classifier.loader import load_classifier
 from creel.server import run_server
@@ -36,11 +37,18 @@ def migrate_database() -> None:
 
 
 @commands.command()
+def revoke_sessions() -> None:
+    """Sign every phone out. Run it after a restore, which brings revoked sessions back."""
+    session_factory = database.create_session_factory(DatabaseSettings().database_url)
+    typer.echo(f"Sessions revoked: {revoke_all_credentials(session_factory)}")
+
+
+@commands.command()
 def start_server(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API."""
     settings = Settings()
     services = create_services(settings, load_classifier(settings))
-    run_server(create_app(settings, services), host, port)
+    run_server(create_app(settings, services), settings, host, port)
 
 
 @commands.command()

@@ -28,6 +28,11 @@ class NotFoundError(ApiError):
     code = "not_found"
 
 
+class RequestTimeoutError(ApiError):
+    status_code = 408
+    code = "request_timeout"
+
+
 class BodyTooLargeError(ApiError):
     status_code = 413
     code = "body_too_large"
@@ -62,15 +67,25 @@ class ServerBusyError(ApiError):
     status_code = 503
     code = "server_busy"
 
+    RETRY_AFTER_SECONDS = 5
+
     def __init__(self, message: str) -> None:
-        super().__init__(message, retry_after_seconds=5)
+        super().__init__(message, retry_after_seconds=self.RETRY_AFTER_SECONDS)
+
+
+class StorageUnavailableError(ApiError):
+    status_code = 503
+    code = "storage_unavailable"
 
 
 COMMON_ERRORS: tuple[type[ApiError], ...] = (
     MalformedRequestError,
+    RequestTimeoutError,
     BodyTooLargeError,
     InvalidRequestError,
     DatabaseUnavailableError,
+    StorageUnavailableError,
+    ServerBusyError,
 )
 
 
@@ -82,7 +97,7 @@ class ErrorBody(BaseModel):
 def document_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
     """The `responses` argument of a route that raises `error_types` beside the common errors."""
     codes_by_status: dict[int, list[str]] = defaultdict(list)
-    for error_type in (*error_types, *COMMON_ERRORS):
+    for error_type in dict.fromkeys((*error_types, *COMMON_ERRORS)):
         codes_by_status[error_type.status_code].append(f"`{error_type.code}`")
     return {
         status_code: {"model": ErrorBody, "description": ", ".join(codes)}

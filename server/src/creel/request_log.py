@@ -17,7 +17,7 @@ class RequestLogMiddleware:
 
         async def log_and_send(message: Message) -> None:
             if message["type"] == "http.response.start":
-                path = scope["route"].path if "route" in scope else "(no route)"
+                path = scope["route"].path if "route" in scope else "(not routed)"
                 duration_ms = (time.perf_counter() - start) * 1000
                 logger.info(
                     "%s %s %d %.0f ms", scope["method"], path, message["status"], duration_ms

@@ -1,7 +1,8 @@
-"""The outside dependencies of routes and jobs."""
+"""The external dependencies of routes and jobs."""
 
 from dataclasses import dataclass
 
+from creel.auth.apple.provider import AppleProvider, create_apple_provider
 from creel.auth.mailer import Mailer, SmtpMailer
 from creel.classifier.interface import Classifier
 from creel.clock import Clock, SystemClock
@@ -17,6 +18,7 @@ class Services:
     session_factory: SessionFactory
     clock: Clock
     mailer: Mailer
+    apple_provider: AppleProvider | None
     media_store: MediaStore
     weather_store: WeatherStore
     receipt_verifier: ReceiptVerifier
@@ -29,6 +31,7 @@ def create_services(settings: Settings, classifier: Classifier | None = None) ->
         session_factory=create_session_factory(settings.database_url),
         clock=SystemClock(),
         mailer=SmtpMailer(settings),
+        apple_provider=create_apple_provider(settings),
         media_store=MediaStore(settings.media_directory),
         weather_store=WeatherStore(settings),
         receipt_verifier=UnavailableReceiptVerifier(),

@@ -6,6 +6,7 @@ import creel.identification.models
 import creel.logbook.models
 import creel.media.models
 import creel.rate_limits.models
+import creel.retained_usage.models
 import creel.videos.models  # noqa: F401
 from creel.database import Base
 

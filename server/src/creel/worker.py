@@ -1,10 +1,12 @@
 """Assembles the Celery worker and its beat schedule."""
 
 from datetime import timedelta
+from threading import Lock, Thread
 from typing import Any
 
 from celery import Celery
-from celery.beat import ScheduleEntry, Scheduler
+from celery.beat import ScheduleEntry, Scheduler, Service
+from celery.signals import worker_ready
 from sqlalchemy import text
 
 from creel.account.jobs import JOBS as ACCOUNT_JOBS
@@ -15,6 +17,7 @@ from creel.jobs import Job
 from creel.logbook.jobs import JOBS as LOGBOOK_JOBS
 from creel.media.jobs import JOBS as MEDIA_JOBS
 from creel.rate_limits.jobs import JOBS as RATE_LIMIT_JOBS
+from creel.retained_usage.jobs import JOBS as RETAINED_USAGE_JOBS
 from creel.services import Services
 from creel.settings import Settings
 from creel.weather.jobs import JOBS as WEATHER_JOBS
@@ -26,6 +29,7 @@ JOBS = [
     *LOGBOOK_JOBS,
     *MEDIA_JOBS,
     *RATE_LIMIT_JOBS,
+    *RETAINED_USAGE_JOBS,
     *WEATHER_JOBS,
 ]
 
@@ -52,17 +56,23 @@ class ReconnectingScheduler(Scheduler):
 
 def register_job(worker: Celery, job: Job, services: Services) -> None:
     name = job.run.__name__
+    run_lock = Lock()
 
     @worker.task(name=name, shared=False)
     def run_job() -> None:
-        job.run(services)
+        """Skips the run while the previous one lasts, so that a job holds at most one thread."""
+        if run_lock.acquire(blocking=False):
+            try:
+                job.run(services)
+            finally:
+                run_lock.release()
 
     worker.conf.beat_schedule[name] = {
         "task": name,
         "schedule": job.interval,
         # Makes the job due at start.
         "last_run_at": worker.now() - job.interval,
-        # Keeps runs from piling up while no worker takes them.
+        # Discards a message that no worker consumed within one interval.
         "options": {"expires": job.interval.total_seconds()},
     }
 
@@ -71,7 +81,6 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     worker = Celery("creel", broker=settings.celery_broker_url)
     worker.conf.update(
         beat_schedule={},
-        beat_scheduler=ReconnectingScheduler,
         broker_connection_max_retries=None,
         task_ignore_result=True,
     )
@@ -84,20 +93,18 @@ def create_worker(settings: Settings, services: Services) -> Celery:
         register_job(worker, Job(prune_broker_messages, timedelta(hours=1)), services)
     for job in JOBS:
         register_job(worker, job, services)
+    # One thread for each job, so that a slow job delays no other, and one for skipped runs.
+    worker.conf.update(worker_pool="threads", worker_concurrency=len(worker.conf.beat_schedule) + 1)
     return worker
 
 
-def prepare_database_broker(worker: Celery) -> None:
-    """Creates the broker's tables and queue, which worker and beat would otherwise race to do."""
-    with worker.connection_for_write() as connection:
-        channel: Any = connection.default_channel
-        channel.queue_declare(worker.conf.task_default_queue)
-        # The forked beat process must not inherit a pooled connection.
-        channel.session.close()
-        channel.session.bind.dispose()
-
-
 def run_worker(worker: Celery) -> None:
-    if worker.conf.broker_url.startswith("sqla+"):
-        prepare_database_broker(worker)
-    worker.worker_main(["--quiet", "worker", "--beat", "--pool=threads", "--concurrency=4"])
+    beat = Service(worker, scheduler_cls=ReconnectingScheduler)
+
+    # By then the worker has created the broker's queue, which beat would otherwise race to do.
+    @worker_ready.connect
+    def start_beat(**_: Any) -> None:
+        # A thread ends with the worker, whereas the child process of `--beat` survives SIGKILL.
+        Thread(target=beat.start, name="beat", daemon=True).start()
+
+    worker.worker_main(["--quiet", "worker"])

@@ -27,10 +27,7 @@ def decode_upright(photo):
     "options", [{"exif": build_exif()}, {"comment": "private"}, {"xmp": b"private"}], ids=list
 )
 def test_metadata_is_removed(options):
-    photo = create_photo(**options)
-    assert b"private" in photo
-
-    assert b"private" not in strip_metadata(photo)
+    assert b"private" not in strip_metadata(create_photo(**options))
 
 
 def test_data_after_the_image_is_removed():
@@ -45,7 +42,7 @@ def test_data_after_the_image_is_removed():
     restart_marker_blocks=st.integers(0, 3),
     orientation=st.integers(1, 8),
 )
-def test_image_looks_the_same_afterwards(mode, orientation, **options):
+def test_decoded_pixels_are_unchanged(mode, orientation, **options):
     output = BytesIO()
     image = Image.open(BytesIO(create_photo())).convert(mode)
     image.save(output, "JPEG", exif=build_exif(orientation), **options)

@@ -42,9 +42,12 @@ def delete_account(
     responses=document_errors(ReceiptInvalidError, ReceiptInUseError, TrialUsedError),
 )
 def submit_receipt(
-    body: ReceiptRequest, caller: CallerDependency, services: ServicesDependency
+    body: ReceiptRequest,
+    caller: CallerDependency,
+    settings: SettingsDependency,
+    services: ServicesDependency,
 ) -> Account:
     """Records a purchase, renewal, cancellation or restore. An outdated receipt changes nothing."""
     purchase = services.receipt_verifier.verify_receipt(body.receipt)
-    record_purchase(services, caller.user.id, purchase)
+    record_purchase(settings, services, caller.user.id, purchase)
     return service.get_account(services, caller.user)

@@ -16,6 +16,8 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str | None] = mapped_column(unique=True)
     apple_subject: Mapped[str | None] = mapped_column(unique=True)
+    # Kept only to revoke the authorization when the account is deleted.
+    apple_refresh_token: Mapped[str | None]
     units: Mapped[Units | None]
     # The highest revision among the user's logbook rows.
     sync_revision: Mapped[int] = mapped_column(BigInteger, default=0)
@@ -52,6 +54,10 @@ class LoginCode(Base):
     wrong_attempt_count: Mapped[int]
     is_used: Mapped[bool]
     created_at: Mapped[datetime]
+    # The request that used the code and its reply, so that a lost reply can be repeated.
+    attempt_hash: Mapped[str | None]
+    session_id: Mapped[UUID | None]
+    has_created_account: Mapped[bool] = mapped_column(server_default="false")
 
 
 class AppleGrant(Base):
@@ -63,4 +69,14 @@ class AppleGrant(Base):
     code_challenge: Mapped[str]
     subject: Mapped[str]
     verified_email: Mapped[str | None]
+    refresh_token: Mapped[str | None]
     expires_at: Mapped[datetime]
+
+
+class AppleRevocation(Base):
+    """The refresh token of a deleted account, until Apple has confirmed its revocation."""
+
+    __tablename__ = "apple_revocations"
+
+    refresh_token: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime]

@@ -1,8 +1,15 @@
 from fastapi import APIRouter, Request
 
 from creel.auth import errors, login_codes, service
-from creel.auth.dependencies import CallerDependency
-from creel.auth.schemas import AuthMethods, CodeReceipt, CodeRequest, SignIn, VerifyRequest
+from creel.auth.dependencies import CallerDependency, TokenDependency
+from creel.auth.schemas import (
+    AuthMethods,
+    CodeReceipt,
+    CodeRequest,
+    SessionStatus,
+    SignIn,
+    VerifyRequest,
+)
 from creel.dependencies import ServicesDependency, SettingsDependency
 from creel.errors import RateLimitedError, document_errors
 
@@ -10,9 +17,9 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.get("/methods")
-async def get_auth_methods(request: Request) -> AuthMethods:
+async def get_auth_methods(services: ServicesDependency) -> AuthMethods:
     """The sign-in methods that are configured besides e-mail."""
-    return AuthMethods(apple=request.app.state.apple_provider is not None)
+    return AuthMethods(apple=services.apple_provider is not None)
 
 
 @router.post(
@@ -45,8 +52,16 @@ async def request_code(
 def verify_code(
     body: VerifyRequest, settings: SettingsDependency, services: ServicesDependency
 ) -> SignIn:
-    """Trades a code for a session token, and creates the account on its first sign-in."""
-    return login_codes.verify_code(settings, services, body.email, body.code)
+    """Exchanges a code for a session token, and creates the account on its first sign-in."""
+    return login_codes.verify_code(settings, services, body)
+
+
+@router.get("/session", responses=document_errors(errors.UnauthorizedError))
+def get_session_status(
+    token: TokenDependency, settings: SettingsDependency, services: ServicesDependency
+) -> SessionStatus:
+    """Accepts any token that this server signed, and tells why other routes refuse it."""
+    return service.get_session_status(settings, services, token)
 
 
 @router.post("/sign-out", status_code=204, responses=document_errors(errors.UnauthorizedError))

@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
@@ -28,6 +28,11 @@ class CodeReceipt(ApiModel):
 class VerifyRequest(ApiModel):
     email: Email
     code: str = Field(max_length=32, description="Six digits; spaces and hyphens are ignored.")
+    attempt_id: str | None = Field(
+        default=None,
+        pattern=r"^[\x21-\x7e]{16,128}$",
+        description="A random value. A request that repeats it and the code gets the same reply.",
+    )
 
 
 class SignIn(ApiModel):
@@ -35,6 +40,12 @@ class SignIn(ApiModel):
     user_id: UUID
     email: str | None = Field(description="Null for an Apple account without a verified address.")
     is_new_account: bool
+
+
+class SessionStatus(ApiModel):
+    state: Literal["active", "expired", "account_deleted"] = Field(
+        description="`expired` includes a revoked session."
+    )
 
 
 class AuthMethods(ApiModel):

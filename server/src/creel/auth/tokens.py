@@ -23,5 +23,5 @@ def verify_claims(token: str, audience: str, secret_key: SecretStr) -> dict[str,
 
 
 def hash_code(code: str, secret_key: SecretStr) -> str:
-    """Keyed, because a plain hash of six digits is reversed at once."""
+    """Keyed, because a plain hash of six digits can be reversed by brute force."""
     return hmac.new(secret_key.get_secret_value().encode(), code.encode(), "sha256").hexdigest()

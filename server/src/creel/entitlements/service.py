@@ -10,7 +10,9 @@ from creel.entitlements.errors import ReceiptInUseError, TrialUsedError
 from creel.entitlements.models import Subscription
 from creel.entitlements.receipts import Purchase
 from creel.entitlements.schemas import Entitlement
+from creel.retained_usage.service import hash_identities, inherit_usage
 from creel.services import Services
+from creel.settings import Settings
 
 FREE_ENTITLEMENT = Entitlement(
     status="free",
@@ -37,7 +39,14 @@ def get_entitlement(session: Session, user_id: UUID, now: datetime) -> Entitleme
     )
 
 
-def record_purchase(services: Services, user_id: UUID, purchase: Purchase) -> None:
+def hash_subscription_identities(settings: Settings, subscription_id: str) -> list[str]:
+    return hash_identities(settings.secret_key, subscription=subscription_id)
+
+
+def record_purchase(
+    settings: Settings, services: Services, user_id: UUID, purchase: Purchase
+) -> None:
+    identity_hashes = hash_subscription_identities(settings, purchase.subscription_id)
     try:
         with services.session_factory.begin() as session:
             lock_user(session, user_id)
@@ -50,6 +59,7 @@ def record_purchase(services: Services, user_id: UUID, purchase: Purchase) -> No
             session.merge(
                 Subscription(user_id=user_id, has_used_trial=has_used_trial, **asdict(purchase))
             )
+            inherit_usage(session, user_id, identity_hashes, services.clock.now())
     except IntegrityError as error:
         raise ReceiptInUseError("The subscription belongs to another account.") from error
 

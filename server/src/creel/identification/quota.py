@@ -1,4 +1,4 @@
-"""The allowance. It is derived from request rows, so there is no counter to reset or repair."""
+"""The quota. It is derived from request rows, so there is no counter to reset or repair."""
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from creel.entitlements.models import Subscription
 from creel.identification.models import IdentificationRequest
 from creel.identification.schemas import Quota
+from creel.retained_usage.service import get_inherited_count
 
 FREE_LIMIT = 3
 PREMIUM_LIMIT = 25
@@ -26,17 +27,26 @@ class QuotaWindow:
         return PREMIUM_LIMIT if self.is_premium else FREE_LIMIT
 
 
-def get_quota_window(session: Session, user_id: UUID, now: datetime) -> QuotaWindow:
-    subscription = session.get(Subscription, user_id)
-    if subscription is not None and now < subscription.period_end:
-        return QuotaWindow(subscription.period_start, subscription.period_end, is_premium=True)
+def get_free_window(now: datetime) -> QuotaWindow:
     month_start = datetime(now.year, now.month, 1, tzinfo=UTC)
     next_month_start = (month_start + timedelta(days=31)).replace(day=1)
     return QuotaWindow(month_start, next_month_start, is_premium=False)
 
 
+def get_premium_window(subscription: Subscription) -> QuotaWindow:
+    return QuotaWindow(subscription.period_start, subscription.period_end, is_premium=True)
+
+
+def get_quota_window(session: Session, user_id: UUID, now: datetime) -> QuotaWindow:
+    subscription = session.get(Subscription, user_id)
+    if subscription is not None and now < subscription.period_end:
+        return get_premium_window(subscription)
+    return get_free_window(now)
+
+
 def count_requests(session: Session, user_id: UUID, window: QuotaWindow, *statuses: str) -> int:
-    return session.execute(
+    """Includes the count that the account inherited from a deleted one."""
+    own_count = session.execute(
         select(func.count()).where(
             IdentificationRequest.user_id == user_id,
             IdentificationRequest.is_premium == window.is_premium,
@@ -44,12 +54,13 @@ def count_requests(session: Session, user_id: UUID, window: QuotaWindow, *status
             IdentificationRequest.status.in_(statuses),
         )
     ).scalar_one()
+    return own_count + get_inherited_count(session, user_id, window.start, window.is_premium)
 
 
 def get_quota(session: Session, user_id: UUID, now: datetime) -> Quota:
     window = get_quota_window(session, user_id, now)
     return Quota(
-        used=count_requests(session, user_id, window, "done"),
+        used=min(count_requests(session, user_id, window, "done"), window.limit),
         limit=window.limit,
         window_start=window.start,
         window_end=window.end,

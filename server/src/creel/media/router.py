@@ -8,7 +8,7 @@ from creel.auth.errors import UnauthorizedError
 from creel.dependencies import ServicesDependency, SettingsDependency
 from creel.errors import NotFoundError, RangeNotSatisfiableError, document_errors
 from creel.images.errors import PHOTO_ERRORS
-from creel.media.errors import PhotoLimitReachedError
+from creel.media.errors import PhotoExistsError, PhotoLimitReachedError
 from creel.media.responses import create_file_response
 from creel.media.schemas import PHOTO_KEY_PATTERN, VIDEO_NAME_PATTERN
 from creel.media.service import store_photo
@@ -17,11 +17,11 @@ router = APIRouter(prefix="/media", tags=["media"])
 
 PhotoKey = Annotated[str, Path(pattern=PHOTO_KEY_PATTERN)]
 
-BINARY = {"schema": {"type": "string", "format": "binary"}}
+BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
 
 
 def document_file(*media_types: str) -> dict[int | str, dict[str, Any]]:
-    content = dict.fromkeys(media_types, BINARY)
+    content = dict.fromkeys(media_types, BINARY_CONTENT)
     return {
         200: {"content": content},
         206: {"description": "The requested range", "content": content},
@@ -31,8 +31,10 @@ def document_file(*media_types: str) -> dict[int | str, dict[str, Any]]:
 @router.put(
     "/{key}",
     status_code=204,
-    responses=document_errors(UnauthorizedError, PhotoLimitReachedError, *PHOTO_ERRORS),
-    openapi_extra={"requestBody": {"required": True, "content": {"image/jpeg": BINARY}}},
+    responses=document_errors(
+        UnauthorizedError, PhotoLimitReachedError, PhotoExistsError, *PHOTO_ERRORS
+    ),
+    openapi_extra={"requestBody": {"required": True, "content": {"image/jpeg": BINARY_CONTENT}}},
 )
 async def upload_photo(
     key: PhotoKey,
@@ -41,8 +43,9 @@ async def upload_photo(
     settings: SettingsDependency,
     services: ServicesDependency,
 ) -> None:
-    """Stores a JPEG of at most 2 MB without its metadata. Repeating the request is harmless."""
-    await store_photo(settings, services, caller.user.id, key, await request.body())
+    """Stores a JPEG of at most 2 MB without its metadata. A repeat never replaces it."""
+    queue = request.app.state.decoding_queue
+    await store_photo(settings, services, queue, caller.user.id, key, await request.body())
 
 
 @router.get(

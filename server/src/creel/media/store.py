@@ -1,9 +1,10 @@
 """Files under MEDIA_DIRECTORY: `<user_id>/<key>`, `videos/<name>` and `staging/<random>`."""
 
+import logging
 import os
 import shutil
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
 from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -11,6 +12,30 @@ from uuid import UUID, uuid4
 import aiofiles
 import aiofiles.os
 from fastapi.concurrency import run_in_threadpool
+
+from creel.errors import StorageUnavailableError
+
+logger = logging.getLogger(__name__)
+
+
+@contextmanager
+def convert_write_errors() -> Iterator[None]:
+    """Raises StorageUnavailableError for a full, read-only or missing file system."""
+    try:
+        yield
+    except OSError as error:
+        logger.error("Cannot write to MEDIA_DIRECTORY: %s", error.strerror)
+        raise StorageUnavailableError(
+            f"The photo cannot be stored: {error.strerror}.", retry_after_seconds=60
+        ) from error
+
+
+async def write_file(path: Path, content: bytes) -> None:
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    async with aiofiles.open(path, "wb") as file:
+        await file.write(content)
+        await file.flush()
+        await run_in_threadpool(os.fsync, file.fileno())
 
 
 class MediaStore:
@@ -27,23 +52,22 @@ class MediaStore:
     @asynccontextmanager
     async def stage_file(self, content: bytes) -> AsyncIterator[Path]:
         """Yields a complete file on disk, which is deleted unless `publish_file` takes it."""
-        await aiofiles.os.makedirs(self.staging_directory, exist_ok=True)
         path = self.staging_directory / uuid4().hex
         try:
-            async with aiofiles.open(path, "wb") as file:
-                await file.write(content)
-                await file.flush()
-                await run_in_threadpool(os.fsync, file.fileno())
+            with convert_write_errors():
+                await write_file(path, content)
             yield path
         finally:
-            with suppress(FileNotFoundError):
+            # `purge_staged_files` deletes a file that cannot be removed here.
+            with suppress(OSError):
                 await aiofiles.os.remove(path)
 
     def publish_file(self, staged_path: Path, user_id: UUID, key: str) -> None:
         """An atomic rename: a reader sees the whole file or none."""
         path = self.get_user_path(user_id, key)
-        path.parent.mkdir(parents=True, exist_ok=True)
-        staged_path.replace(path)
+        with convert_write_errors():
+            path.parent.mkdir(parents=True, exist_ok=True)
+            staged_path.replace(path)
 
     def delete_file(self, user_id: UUID, key: str) -> None:
         self.get_user_path(user_id, key).unlink(missing_ok=True)

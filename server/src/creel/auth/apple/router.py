@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Form, Query, Request
+from fastapi import APIRouter, Depends, Form, Query
 from fastapi.responses import RedirectResponse
 
 from creel.auth.apple import service
@@ -18,8 +18,8 @@ router = APIRouter(
 )
 
 
-async def get_provider(request: Request) -> AppleProvider:
-    provider: AppleProvider | None = request.app.state.apple_provider
+async def get_provider(services: ServicesDependency) -> AppleProvider:
+    provider = services.apple_provider
     if provider is None:
         raise AppleNotConfiguredError("APPLE_CLIENT_ID and APPLE_CALLBACK_URL are not both set.")
     return provider
@@ -45,7 +45,7 @@ def receive_apple_callback(
     settings: SettingsDependency,
     services: ServicesDependency,
 ) -> str:
-    """Takes Apple's form post. Redirects to the app with `state` and either `code` or `error`."""
+    """Receives Apple's form post. Redirects to the app with `state` and `code` or `error`."""
     return service.finish_authorization(settings, services, provider, form)
 
 
@@ -53,5 +53,5 @@ def receive_apple_callback(
 def finish_apple_sign_in(
     body: AppleTokenRequest, settings: SettingsDependency, services: ServicesDependency
 ) -> SignIn:
-    """Trades the one-time code and its PKCE verifier for a session token."""
+    """Exchanges the one-time code and its PKCE verifier for a session token."""
     return service.redeem_grant(settings, services, body)

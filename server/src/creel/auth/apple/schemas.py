@@ -18,6 +18,7 @@ class AppleCallback(BaseModel):
     """The form that Apple posts."""
 
     state: str
+    code: str = ""
     id_token: str = ""
     error: str = ""
 

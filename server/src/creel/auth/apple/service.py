@@ -11,7 +11,7 @@ import jwt
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from creel.auth.apple.provider import AppleProvider
+from creel.auth.apple.provider import AppleProvider, AppleRequestError
 from creel.auth.apple.schemas import AppleCallback, AppleTokenRequest, AuthorizationRequest
 from creel.auth.errors import AppleSignInFailedError
 from creel.auth.models import AppleGrant, User
@@ -30,7 +30,7 @@ GRANT_LIFETIME = timedelta(minutes=2)
 def start_authorization(
     settings: Settings, provider: AppleProvider, request: AuthorizationRequest
 ) -> str:
-    """Returns Apple's URL. The app's request travels in the signed state, so nothing is stored."""
+    """Returns Apple's URL. The app's request is part of the signed state, so nothing is stored."""
     nonce = secrets.token_urlsafe()
     state = sign_claims(
         {"request": request.model_dump(), "nonce": nonce}, STATE_AUDIENCE, settings.secret_key
@@ -58,6 +58,11 @@ def finish_authorization(
     except jwt.PyJWTError as error:
         logger.warning("Apple identity token refused with %s", type(error).__name__)
         return build_redirect_uri(error="server_error")
+    try:
+        refresh_token = provider.fetch_refresh_token(callback.code)
+    except AppleRequestError as error:
+        logger.warning("Apple's authorization code was not exchanged: %s", error)
+        return build_redirect_uri(error="server_error")
 
     code = secrets.token_urlsafe()
     with services.session_factory.begin() as session:
@@ -67,6 +72,7 @@ def finish_authorization(
                 code_challenge=request.code_challenge,
                 subject=identity.subject,
                 verified_email=identity.verified_email,
+                refresh_token=refresh_token,
                 expires_at=services.clock.now() + GRANT_LIFETIME,
             )
         )
@@ -88,7 +94,9 @@ def redeem_grant(settings: Settings, services: Services, request: AppleTokenRequ
         )
         if grant is None:
             raise AppleSignInFailedError("code is unknown, expired or not for this codeVerifier.")
-        return start_session(session, settings, resolve_user(session, grant, now), now)
+        user = resolve_user(session, grant, now)
+        user.apple_refresh_token = grant.refresh_token or user.apple_refresh_token
+        return start_session(session, settings, user, now)
 
 
 def resolve_user(session: Session, grant: AppleGrant, now: datetime) -> User:
