@@ -1,7 +1,9 @@
 """Harmonic tide prediction. Times are hours since 1 January 00:00 UTC of a given year."""
 
-from dataclasses import dataclass
+import math
+from dataclasses import dataclass, replace
 from functools import cache
+from itertools import pairwise
 
 import numpy as np
 from numpy.typing import NDArray
@@ -22,7 +24,9 @@ SEARCH_STEP_HOURS = 0.1
 # Covers a diurnal cycle plus a subordinate station's time offset, so that every requested hour
 # lies between two extremes.
 SEARCH_MARGIN_HOURS = 48
-MIN_EXTREME_DIFFERENCE_M = 0.01
+MIN_PAIR_RANGE_M = 0.01
+LOW_CLEARANCE_M = 0.011
+MIN_EXTREME_INTERVAL_HOURS = 0.1
 
 FloatArray = NDArray[np.float64]
 
@@ -84,7 +88,7 @@ class HarmonicCurve:
         fractions = slopes[indices] / (slopes[indices] - slopes[indices + 1])
         extreme_hours = hours[indices] + fractions * SEARCH_STEP_HOURS
         heights = self.compute_heights(extreme_hours)
-        return drop_shallow_extremes(
+        return drop_degenerate_pairs(
             [
                 Extreme(float(hour), float(height), bool(is_high))
                 for hour, height, is_high in zip(
@@ -97,13 +101,21 @@ class HarmonicCurve:
         return np.outer(hours, self._speeds) + self._phases
 
 
-def drop_shallow_extremes(extremes: list[Extreme]) -> list[Extreme]:
-    """Remove neighbouring pairs that differ by under 1 cm, the smallest difference first."""
+def get_pair_range_m(earlier: Extreme, later: Extreme) -> float:
+    """Return the high's height above the low, or -inf if the two are not in time order."""
+    if later.hour - earlier.hour < MIN_EXTREME_INTERVAL_HOURS:
+        return -math.inf
+    high, low = (earlier, later) if earlier.is_high else (later, earlier)
+    return high.height_m - low.height_m
+
+
+def drop_degenerate_pairs(extremes: list[Extreme]) -> list[Extreme]:
+    """Remove adjacent pairs that are out of order or under 1 cm apart, the smallest range first."""
     remaining = list(extremes)
     while len(remaining) > 1:
-        differences = np.abs(np.diff([extreme.height_m for extreme in remaining]))
-        index = int(differences.argmin())
-        if differences[index] >= MIN_EXTREME_DIFFERENCE_M:
+        ranges_m = [get_pair_range_m(earlier, later) for earlier, later in pairwise(remaining)]
+        index = int(np.argmin(ranges_m))
+        if ranges_m[index] >= MIN_PAIR_RANGE_M:
             break
         del remaining[index : index + 2]
     return remaining
@@ -117,6 +129,23 @@ def apply_offsets(extreme: Extreme, offsets: Offsets) -> Extreme:
     else:
         height_m = extreme.height_m + height_offset
     return Extreme(extreme.hour + minutes / 60, height_m, extreme.is_high)
+
+
+def limit_lows(extremes: list[Extreme]) -> list[Extreme]:
+    """Keep each low below its adjacent highs.
+
+    Highs and lows have separate height offsets, which can invert a shallow pair. Its times are
+    still valid, and in a lagoon every pair of a week can be inverted, so it is not dropped.
+    """
+    limited = []
+    for index, extreme in enumerate(extremes):
+        if extreme.is_high:
+            limited.append(extreme)
+            continue
+        adjacent = extremes[max(index - 1, 0) : index + 2]
+        ceilings_m = [other.height_m - LOW_CLEARANCE_M for other in adjacent if other.is_high]
+        limited.append(replace(extreme, height_m=min([extreme.height_m, *ceilings_m])))
+    return limited
 
 
 def interpolate_heights(extremes: list[Extreme], hours: FloatArray) -> FloatArray:
@@ -136,10 +165,8 @@ def predict_tides(station: Station, year: int, hours: FloatArray) -> Prediction:
         curve = HarmonicCurve(station, year)
         return Prediction(curve.find_extremes(*search_range), curve.compute_heights(hours))
 
-    reference_curve = HarmonicCurve(load_station_catalog().get_reference(station), year)
-    extremes = [
-        apply_offsets(extreme, station.offsets)
-        for extreme in reference_curve.find_extremes(*search_range)
-    ]
-    extremes.sort(key=lambda extreme: extreme.hour)
+    reference_curve = HarmonicCurve(load_station_catalog().get_harmonic_station(station), year)
+    reference_extremes = reference_curve.find_extremes(*search_range)
+    offset_extremes = [apply_offsets(extreme, station.offsets) for extreme in reference_extremes]
+    extremes = drop_degenerate_pairs(limit_lows(offset_extremes))
     return Prediction(extremes, interpolate_heights(extremes, hours))

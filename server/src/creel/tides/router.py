@@ -13,6 +13,7 @@ from creel.tides.schemas import TideForecast
 from creel.tides.service import get_tide_forecast, preload_tide_data
 
 MAX_DAY_COUNT = 10
+MAX_STATION_ID_LENGTH = 200
 
 
 @asynccontextmanager
@@ -33,9 +34,17 @@ def get_tides(
         datetime.date | None, Query(description="The first UTC day. Defaults to today.")
     ] = None,
     days: Annotated[int, Query(ge=1, le=MAX_DAY_COUNT, description="UTC days to cover.")] = 1,
+    station_id: Annotated[
+        str | None,
+        Query(
+            alias="stationId",
+            max_length=MAX_STATION_ID_LENGTH,
+            description="Selects a station at any distance. An unknown id is ignored.",
+        ),
+    ] = None,
 ) -> TideForecast:
-    """Predicted tides at the station nearest to a position. Needs no token."""
+    """Predicted tides at a station near a position. Needs no token."""
     date = date or services.clock.now().date()
     if not FIRST_YEAR <= date.year <= LAST_YEAR:
         raise InvalidRequestError(f"date must be in the years {FIRST_YEAR} to {LAST_YEAR}.")
-    return get_tide_forecast(lat, lon, date, days)
+    return get_tide_forecast(lat, lon, date, days, station_id)
