@@ -1,6 +1,6 @@
 """Sample weather for the dev entry, served only while nothing is imported.
 
-It is a function of position and time alone, so every process and restart agrees on it.
+It is a function of position and time alone, so it is equal across processes and restarts.
 """
 
 from dataclasses import replace
@@ -20,7 +20,7 @@ HOURS_PER_YEAR = 365.2425 * 24
 
 
 def generate_weather(lat: float, lon: float, hours: FloatArray) -> FloatArray:
-    """Return [hour, WeatherField] values: lows that travel east, on a daily and a yearly cycle."""
+    """Return [hour, WeatherField] values: eastward pressure waves, plus daily and yearly cycles."""
 
     def compute_wave(period_hours: float, lead_hours: float = 0) -> FloatArray:
         local_hours = hours + lead_hours - 2 * lon + 1.3 * lat
@@ -79,6 +79,11 @@ class SampleWeatherStore(WeatherStore):
 
     def get_coverage(self) -> Coverage:
         return super().get_coverage() or self._get_sample_coverage()
+
+    def has_run_after(self, hour: float) -> bool:
+        if not self.is_empty():
+            return super().has_run_after(hour)
+        return self._get_sample_coverage().latest_run_hour > hour
 
     def _get_sample_coverage(self) -> Coverage:
         hour = int(to_epoch_hours(self._clock.now()))

@@ -33,3 +33,9 @@ def test_global_grid_wraps_at_the_prime_meridian():
 @pytest.mark.parametrize(("lat", "lon"), [(36.2, 0), (56.6, 0), (40, -11.8), (40, 18.6)])
 def test_regional_grid_has_no_weights_outside_its_bounds(lat, lon):
     assert EUROPE_GRID.get_cell_weights(lat, lon) == {}
+
+
+def test_subsampled_quarter_degree_grid_equals_the_half_degree_grid():
+    quarter_degree_grid = Grid(721, 1440, -90.0, 0.0, 0.25, 0.25)
+
+    assert quarter_degree_grid.subsample(2) == Grid(361, 720, -90.0, 0.0, 0.5, 0.5)

@@ -155,6 +155,21 @@ def test_import_after_a_killed_one_publishes_only_its_own_hours(
     assert [get_report(hours)["status"] for hours in (0, 6)] == ["ok", "pending"]
 
 
+def test_grid_stride_keeps_the_values_at_the_remaining_points(
+    dataset_directory, import_sources, get_report, settings, store
+):
+    path = dataset_directory / "weather/gfs_1p00_global_2026082512_f006.grib2"
+    query = {"lat": 50, "lon": -2, "at": "2026-08-25T18:00:00Z"}
+    import_sources(path)
+    expected = get_report(**query)["conditions"]
+    store.delete_hours_before(sys.maxsize)
+    settings.weather_grid_stride = 2
+
+    import_sources(path)
+
+    assert get_report(**query)["conditions"] == expected
+
+
 def test_concurrent_import_is_refused(store, import_run):
     with store.begin_import(), pytest.raises(ImportInProgressError):
         import_run({0: {}})

@@ -5,14 +5,17 @@ from http.server import BaseHTTPRequestHandler, HTTPServer
 import httpx
 import pytest
 
+from creel.weather.epoch_hours import from_epoch_hours
 from creel.weather.errors import WeatherImportError
 from creel.weather.fields import WeatherField
 from creel.weather.file_source import find_local_runs
 from creel.weather.grib import scan_file
 from creel.weather.url_source import UrlSource, list_steps, parse_index
-from tests.weather.grib_files import RUN_TIME, write_run
+from tests.weather.grib_files import RUN_TIME, encode_step, write_run
 
 TWO_STEPS = {0: {}, 1: {}}
+V16_PATH_FORMAT = "atmos/gfs.t{:%H}z.pgrb2.0p25.f{:03}"
+V17_PATH_FORMAT = "products/atmos/grib2/0p25/gfs.t{:%H}z.pres_a.0p25.f{:03}.grib2"
 
 
 class RangeHandler(BaseHTTPRequestHandler):
@@ -45,12 +48,13 @@ class RangeHandler(BaseHTTPRequestHandler):
 
 @pytest.fixture
 def server(tmp_path):
-    """Serves `directory`. Each entry of `faults` spoils one range request."""
+    """Serves `directory`. Each entry of `faults` makes one range request fail."""
     with HTTPServer(("127.0.0.1", 0), RangeHandler) as server:
         server.directory = tmp_path / "gfs"
         server.faults = []
         server.range_request_count = 0
-        server.template = f"http://127.0.0.1:{server.server_port}/{{date}}{{hour}}/f{{step}}"
+        server.root_url = f"http://127.0.0.1:{server.server_port}"
+        server.template = server.root_url + "/{date}{hour}/f{step}"
         threading.Thread(target=server.serve_forever, args=[0.01]).start()
         yield server
         server.shutdown()
@@ -72,6 +76,39 @@ def test_latest_complete_run_is_imported(server, import_sources, get_report):
     import_sources(server.template, max_step=1)
 
     assert [get_report(hours)["status"] for hours in (-6, 1, 6)] == ["unavailable", "ok", "pending"]
+
+
+def write_noaa_tree(directory, path_format, run_time, values=None):
+    for step in (0, 1):
+        content, index = encode_step(step, values, run_time)
+        path = directory / f"gfs.{run_time:%Y%m%d/%H}" / path_format.format(run_time, step)
+        path.parent.mkdir(parents=True, exist_ok=True)
+        path.write_bytes(content)
+        path.with_name(f"{path.name}.idx").write_text(index)
+
+
+@pytest.mark.parametrize("path_format", [V16_PATH_FORMAT, V17_PATH_FORMAT])
+def test_root_url_finds_either_gfs_version(server, import_sources, get_report, path_format):
+    write_noaa_tree(server.directory, path_format, RUN_TIME)
+
+    import_sources(server.root_url, max_step=1)
+
+    assert get_report(1)["status"] == "ok"
+
+
+@pytest.mark.parametrize(
+    ("older_format", "newer_format"),
+    [(V16_PATH_FORMAT, V17_PATH_FORMAT), (V17_PATH_FORMAT, V16_PATH_FORMAT)],
+)
+def test_newest_run_is_imported_across_a_version_change(
+    server, import_sources, older_format, newer_format
+):
+    write_noaa_tree(server.directory, older_format, RUN_TIME - timedelta(hours=6))
+    write_noaa_tree(server.directory, newer_format, RUN_TIME)
+
+    [run] = import_sources(f"{server.root_url}/", max_step=1)
+
+    assert from_epoch_hours(run.run_hour) == RUN_TIME
 
 
 def test_selected_run_is_imported(server, import_sources, get_report):
@@ -103,7 +140,7 @@ def test_transient_failure_is_retried(server, import_sources, get_report, fault)
     assert get_report(1)["status"] == "ok"
 
 
-def test_lasting_failure_in_a_later_step_publishes_nothing(server, import_sources, store):
+def test_persistent_failure_in_a_later_step_publishes_nothing(server, import_sources, store):
     write_run(server.directory, TWO_STEPS)
     server.faults = [None] * 8 + [503] * 6
 
@@ -181,7 +218,7 @@ def test_noaa_file_decodes_the_same_by_byte_range(server, dataset_directory):
 
     with httpx.Client() as client:
         source = UrlSource(server.template, client, retry_delay_seconds=0)
-        messages = source.get_run(local_run.run_hour, [6]).read_step(6)
+        messages = source.find_run([local_run.run_hour], [6]).read_step(6)
 
     assert {message.header: message.values.tobytes() for message in messages} == {
         message.header: message.values.tobytes() for message in local_run.read_step(6)

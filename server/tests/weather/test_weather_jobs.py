@@ -20,7 +20,7 @@ def test_refresh_does_nothing_without_weather_source(settings, services):
     assert not settings.weather_directory.exists()
 
 
-def test_refresh_yields_to_an_import_in_progress(tmp_path, settings, services, store):
+def test_refresh_is_skipped_while_an_import_is_in_progress(tmp_path, settings, services, store):
     settings.weather_source = str(write_run(tmp_path, {0: {}}))
 
     with store.begin_import():

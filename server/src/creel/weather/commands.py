@@ -20,7 +20,10 @@ def run_weather_import(
     sources: Annotated[
         list[str] | None,
         typer.Argument(
-            help="GRIB2 files, directories, or one URL template with {date}, {hour} and {step}.",
+            help=(
+                "GRIB2 files, directories, or one URL: the root of NOAA's GFS tree, or a template"
+                " with {date}, {hour} and {step}."
+            ),
             show_default="WEATHER_SOURCE",
         ),
     ] = None,
@@ -28,7 +31,7 @@ def run_weather_import(
         datetime | None,
         typer.Option(
             formats=["%Y%m%d%H"],
-            help="The UTC date and hour of the run to fetch from a URL template.",
+            help="The UTC date and hour of the run to fetch from a URL.",
             show_default="the latest complete run",
         ),
     ] = None,
@@ -40,7 +43,7 @@ def run_weather_import(
     settings = WeatherSettings()
     if not sources:
         if settings.weather_source is None:
-            sys.exit("Pass a file, a directory or a URL template, or set WEATHER_SOURCE.")
+            sys.exit("Pass a file, a directory or a URL, or set WEATHER_SOURCE.")
         sources = [settings.weather_source]
     options = ImportOptions(max_step=max_step, run_time=run.replace(tzinfo=UTC) if run else None)
 

@@ -39,12 +39,12 @@ def list_grib_files(path: Path) -> list[Path]:
     if path.is_dir():
         return sorted(child for child in path.rglob("*") if child.is_file() and is_grib_file(child))
     if not path.is_file():
-        raise WeatherImportError(f"{path} is not a file, a directory or an http(s) URL template.")
+        raise WeatherImportError(f"{path} is not a file, a directory or an http(s) URL.")
     return [path]
 
 
 def is_grib_file(path: Path) -> bool:
-    """NOAA's file names have no GRIB suffix, so the signature counts too."""
+    """NOAA's file names have no GRIB suffix, so the signature is checked too."""
     with path.open("rb") as file:
         return path.suffix.lower() in GRIB_SUFFIXES or file.read(4) == b"GRIB"
 

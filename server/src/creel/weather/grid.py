@@ -1,7 +1,7 @@
 """A regular latitude-longitude grid and bilinear interpolation on it."""
 
 import math
-from dataclasses import astuple, dataclass
+from dataclasses import astuple, dataclass, replace
 from typing import Self
 
 
@@ -24,6 +24,16 @@ class Grid:
     def to_key(self) -> str:
         """Encode the grid as a directory name, such as `721_1440_-90.0_0.0_0.25_0.25`."""
         return "_".join(map(str, astuple(self)))
+
+    def subsample(self, stride: int) -> Self:
+        """Return the grid of every `stride`-th row and column, from the south-west corner."""
+        return replace(
+            self,
+            row_count=math.ceil(self.row_count / stride),
+            column_count=math.ceil(self.column_count / stride),
+            latitude_step=self.latitude_step * stride,
+            longitude_step=self.longitude_step * stride,
+        )
 
     def get_cell_weights(self, lat: float, lon: float) -> dict[int, float]:
         """Map the row-major indices of the cells around a point to their bilinear weights.

@@ -7,7 +7,7 @@ need no lock.
 
 import os
 import struct
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from pathlib import Path
 
 import numpy as np
@@ -42,8 +42,12 @@ def read_cells(path: str | Path, cell_indices: Iterable[int] = ()) -> tuple[int,
         os.close(descriptor)
 
 
-def read_run_hours(paths: Iterable[Path]) -> list[int]:
-    return [content[0] for path in paths if (content := read_cells(path))]
+def read_run_hours(paths: Iterable[Path]) -> Iterator[int]:
+    """Yield the run hour of each file that exists, opening the files one at a time."""
+    for path in paths:
+        if content := read_cells(path):
+            run_hour, _ = content
+            yield run_hour
 
 
 class StagedImport:

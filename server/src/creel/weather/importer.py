@@ -1,4 +1,4 @@
-"""Imports GFS runs into the store, all or nothing."""
+"""Imports GFS runs into the store, atomically."""
 
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
@@ -23,19 +23,19 @@ from creel.weather.file_source import find_local_runs
 from creel.weather.grib import ModelRun
 from creel.weather.grid import Grid
 from creel.weather.store import WeatherStore
-from creel.weather.url_source import UrlSource, list_steps
+from creel.weather.url_source import UrlSource, list_recent_run_hours, list_steps
 
 DEFAULT_MAX_STEP = 192
 HTTP_TIMEOUT_SECONDS = 60
 MAX_PRECIPITATION_INTERVAL_HOURS = 6
-"""A mean over a longer interval says too little about one hour, so it is stored as missing."""
+"""A mean over a longer interval is too coarse for an hourly value, and is stored as missing."""
 
 
 @dataclass(frozen=True)
 class ImportOptions:
     max_step: int = DEFAULT_MAX_STEP
     run_time: datetime | None = None
-    """The run to fetch from a URL template; None selects the latest complete one."""
+    """The run to fetch from a URL; None selects the latest complete one."""
     skip_stored_runs: bool = False
     retry_delay_seconds: float = 1
 
@@ -47,7 +47,7 @@ def import_weather(
     now: datetime,
     report_progress: Callable[[int, int], None],
 ) -> list[ModelRun]:
-    """Import files and directories, or one URL template, and return the runs imported.
+    """Import files and directories, or one URL, and return the runs imported.
 
     `report_progress` receives the completed and the total step count.
     """
@@ -67,7 +67,13 @@ def import_weather(
             completed_count = 0
             for run in runs:
                 for step, grid, cells in pack_steps(run):
-                    staged_import.write_hour(grid, run.run_hour + step, run.run_hour, cells)
+                    stride = store.settings.weather_grid_stride
+                    staged_import.write_hour(
+                        grid.subsample(stride),
+                        run.run_hour + step,
+                        run.run_hour,
+                        cells[::stride, ::stride],
+                    )
                     completed_count += 1
                     report_progress(completed_count, step_count)
     except OSError as error:
@@ -80,15 +86,15 @@ def find_runs(
 ) -> list[ModelRun]:
     if not any(source.lower().startswith(("http://", "https://")) for source in sources):
         if options.run_time:
-            raise WeatherImportError("A run can be selected only for a URL template.")
+            raise WeatherImportError("A run can be selected only for a URL.")
         return find_local_runs([Path(source).expanduser() for source in sources], options.max_step)
     if len(sources) > 1:
-        raise WeatherImportError("A URL template must be the only source.")
+        raise WeatherImportError("A URL must be the only source.")
     source = UrlSource(sources[0], client, options.retry_delay_seconds)
     steps = list_steps(options.max_step, step_hours)
     if options.run_time:
-        return [source.get_run(int(to_epoch_hours(options.run_time)), steps)]
-    return [source.find_latest_run(int(to_epoch_hours(now)), steps)]
+        return [source.find_run([int(to_epoch_hours(options.run_time))], steps)]
+    return [source.find_run(list_recent_run_hours(int(to_epoch_hours(now))), steps)]
 
 
 def pack_steps(run: ModelRun) -> Iterator[tuple[int, Grid, PackedArray]]:

@@ -46,6 +46,9 @@ class WeatherReport(ApiModel):
     hourly: list[WeatherHour] = Field(
         description="With `hourly=true`, every UTC hour from 30 before `at` to 174 after it."
     )
+    run_at: datetime | None = Field(
+        description="The start of the newest model run in the reply. Null without imported data."
+    )
     is_sample: bool = Field(description="True for the development server's sample weather.")
 
 

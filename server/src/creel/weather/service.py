@@ -48,11 +48,13 @@ def get_weather_report(
 
     conditions = build_conditions(build_weather_hours(series, [at])[0])
     series_hours = range(first_hour, last_hour + 1) if include_hourly else range(0)
+    run_hour = series.latest_run_hour
     return WeatherReport(
         status=get_status(store, series, at_hour, has_conditions=conditions is not None),
         conditions=conditions,
         tide_state=get_tide_state(lat, lon, at),
         hourly=build_weather_hours(series, [from_epoch_hours(hour) for hour in series_hours]),
+        run_at=None if run_hour is None else from_epoch_hours(run_hour),
         is_sample=series.is_sample,
     )
 
@@ -75,14 +77,13 @@ def get_weather_health(store: WeatherStore, now: datetime) -> WeatherHealth:
 def get_status(
     store: WeatherStore, series: PointSeries, hour: float, *, has_conditions: bool
 ) -> WeatherStatus:
-    # The usual case is decided from `series`, since the coverage costs one read for each file.
-    is_recent = series.is_sample or hour - series.latest_run_hour <= STALE_RUN_AGE_HOURS
-    if has_conditions and is_recent:
+    run_hour = series.latest_run_hour
+    is_stale = run_hour is not None and hour - run_hour > STALE_RUN_AGE_HOURS
+    if has_conditions and not is_stale:
         return "ok"
-    coverage = store.get_coverage()
-    # A later run can still supply an hour only if the latest run started before it. A snapshot is
-    # kept for good, so it waits for that run instead of taking a forecast that is days old.
-    if coverage is None or hour >= coverage.latest_run_hour:
+    # A future import can supply `hour` only if no stored run started after it. Snapshots are
+    # permanent, so they wait for that import instead of storing a stale forecast.
+    if not store.has_run_after(hour):
         return "pending"
     return "ok" if has_conditions else "unavailable"
 

@@ -2,6 +2,7 @@
 
 import fcntl
 import math
+import os
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -31,8 +32,8 @@ class PointSeries:
     """Ascending epoch hours. Hours without data are absent."""
     values: FloatArray
     """Indexed [hour, WeatherField]; NaN where a field is missing."""
-    latest_run_hour: float = -math.inf
-    """The newest run that supplied one of `hours`."""
+    latest_run_hour: int | None = None
+    """The newest run that supplied one of `hours`; None for no hours and for sample data."""
     is_sample: bool = False
 
 
@@ -75,22 +76,39 @@ class WeatherStore:
         return PointSeries(
             hours=np.array(list(rows_by_hour), dtype=np.float64),
             values=np.array(list(rows_by_hour.values())).reshape(-1, FIELD_COUNT),
-            latest_run_hour=max((run_hour for _, run_hour, _ in candidates), default=-math.inf),
+            latest_run_hour=max((run_hour for _, run_hour, _ in candidates), default=None),
         )
 
     def is_empty(self) -> bool:
         return not any(self._list_files())
 
     def get_coverage(self) -> Coverage | None:
+        """Opens every hour file, so it is too slow to call for each lookup."""
         paths = list(self._list_files())
-        run_hours = read_run_hours(paths)
+        run_hours = list(read_run_hours(paths))
         if not run_hours:
             return None
         hours = [parse_file_hour(path) for path in paths]
         return Coverage(min(hours), max(hours), max(run_hours))
 
+    def has_run_after(self, hour: float) -> bool:
+        """Return whether a stored run started after the epoch `hour`.
+
+        Only files valid after `hour` can hold such a run. The last one is read first, and usually
+        decides.
+        """
+        boundary_name = get_file_name(math.floor(hour))
+        for grid_directory in self._data_directory.glob("*_*"):
+            names = [
+                entry.name for entry in os.scandir(grid_directory) if entry.name > boundary_name
+            ]
+            paths = (grid_directory / name for name in sorted(names, reverse=True))
+            if any(run_hour > hour for run_hour in read_run_hours(paths)):
+                return True
+        return False
+
     def has_step(self, run_hour: int, step: int) -> bool:
-        """Tell whether the hour `run_hour + step` is stored from that run or a newer one."""
+        """Return whether the hour `run_hour + step` is stored from that run or a newer one."""
         paths = self._data_directory.glob(f"*/{get_file_name(run_hour + step)}")
         return any(stored_run_hour >= run_hour for stored_run_hour in read_run_hours(paths))
 
@@ -111,7 +129,7 @@ class WeatherStore:
                 raise ImportInProgressError(
                     f"Another import into {self._directory} is in progress."
                 ) from None
-            # A killed import leaves its staging directory behind.
+            # A killed import does not remove its staging directory.
             shutil.rmtree(staging_directory, ignore_errors=True)
             try:
                 staged_import = StagedImport(staging_directory, self._data_directory)

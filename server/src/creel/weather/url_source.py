@@ -2,6 +2,7 @@
 
 import logging
 from functools import partial
+from itertools import product
 from string import Formatter
 
 import httpx
@@ -23,6 +24,8 @@ RUN_SEARCH_HOURS = 48
 LAST_HOURLY_STEP = 120
 MAX_ATTEMPTS = 6
 PLACEHOLDERS = {"date", "hour", "step"}
+GFS_V17_PATH = "gfs.{date}/{hour}/products/atmos/grib2/0p25/gfs.t{hour}z.pres_a.0p25.f{step}.grib2"
+GFS_V16_PATH = "gfs.{date}/{hour}/atmos/gfs.t{hour}z.pgrb2.0p25.f{step}"
 # S3 answers 403 for an absent key when listing is not allowed.
 ABSENT_STATUS_CODES = {403, 404}
 
@@ -70,6 +73,25 @@ def validate_template(template: str) -> None:
         )
 
 
+def list_templates(url: str) -> list[str]:
+    """Expand the root URL of NOAA's tree to a template for each GFS version; keep a template."""
+    if "{" in url or "}" in url:
+        validate_template(url)
+        return [url]
+    return [f"{url.rstrip('/')}/{path}" for path in (GFS_V17_PATH, GFS_V16_PATH)]
+
+
+def list_recent_run_hours(current_hour: int) -> list[int]:
+    """Return the start hours of the runs in the last RUN_SEARCH_HOURS, newest first."""
+    newest_hour = current_hour - current_hour % RUN_INTERVAL_HOURS
+    return list(range(newest_hour, newest_hour - RUN_SEARCH_HOURS - 1, -RUN_INTERVAL_HOURS))
+
+
+def format_url(template: str, run_hour: int, step: int) -> str:
+    run_time = from_epoch_hours(run_hour)
+    return template.format(date=f"{run_time:%Y%m%d}", hour=f"{run_time:%H}", step=f"{step:03}")
+
+
 def is_transient(error: BaseException) -> bool:
     if isinstance(error, httpx.HTTPStatusError):
         return error.response.is_server_error or error.response.status_code == 429
@@ -77,9 +99,8 @@ def is_transient(error: BaseException) -> bool:
 
 
 class UrlSource:
-    def __init__(self, template: str, client: httpx.Client, retry_delay_seconds: float) -> None:
-        validate_template(template)
-        self._template = template
+    def __init__(self, url: str, client: httpx.Client, retry_delay_seconds: float) -> None:
+        self._templates = list_templates(url)
         self._client = client
         self._retrying = Retrying(
             retry=retry_if_exception(is_transient),
@@ -89,25 +110,24 @@ class UrlSource:
             reraise=True,
         )
 
-    def get_run(self, run_hour: int, steps: list[int]) -> ModelRun:
-        return ModelRun(run_hour, steps, partial(self._read_step, run_hour))
-
-    def find_latest_run(self, current_hour: int, steps: list[int]) -> ModelRun:
-        """Return the newest run whose last step is published; NOAA uploads steps in order."""
-        newest_hour = current_hour - current_hour % RUN_INTERVAL_HOURS
-        for run_hour in range(newest_hour, newest_hour - RUN_SEARCH_HOURS - 1, -RUN_INTERVAL_HOURS):
+    def find_run(self, run_hours: list[int], steps: list[int]) -> ModelRun:
+        """Return the first of `run_hours` whose last step exists; NOAA uploads steps in order."""
+        for run_hour, template in product(run_hours, self._templates):
             try:
-                self._download(f"{self._format_url(run_hour, steps[-1])}.idx")
+                self._download(f"{format_url(template, run_hour, steps[-1])}.idx")
             except RemoteFileNotFoundError:
                 continue
-            return self.get_run(run_hour, steps)
+            return ModelRun(run_hour, steps, partial(self._read_step, template, run_hour))
+        first_urls = [
+            f"{format_url(template, run_hours[0], steps[-1])}.idx" for template in self._templates
+        ]
         raise WeatherImportError(
-            f"No run of the last {RUN_SEARCH_HOURS} hours has step {steps[-1]}."
-            f" The first URL tried was {self._format_url(newest_hour, steps[-1])}.idx"
+            f"No run since {from_epoch_hours(run_hours[-1]):%Y-%m-%d %H:%M} UTC has step"
+            f" {steps[-1]}. The first URLs requested: {', '.join(first_urls)}"
         )
 
-    def _read_step(self, run_hour: int, step: int) -> list[Message]:
-        url = self._format_url(run_hour, step)
+    def _read_step(self, template: str, run_hour: int, step: int) -> list[Message]:
+        url = format_url(template, run_hour, step)
         try:
             ranges = parse_index(self._download(f"{url}.idx").decode())
         except ValueError as error:
@@ -128,12 +148,6 @@ class UrlSource:
                 )
             messages.append(message)
         return messages
-
-    def _format_url(self, run_hour: int, step: int) -> str:
-        run_time = from_epoch_hours(run_hour)
-        return self._template.format(
-            date=f"{run_time:%Y%m%d}", hour=f"{run_time:%H}", step=f"{step:03}"
-        )
 
     def _download(self, url: str, byte_range: str | None = None) -> bytes:
         try:
