@@ -39,13 +39,17 @@ const MISSING_HOUR: Omit<Schemas['WeatherHour'], 'time'> = {
 const HOURS_BEFORE = 30;
 const HOURS_AFTER = 174;
 
-/** The only tide station; every position further than STATION_RANGE_KM from it is inland. */
-const STATION = { id: 'charleston', name: 'Charleston', datum: 'MLLW' };
-const STATION_POSITION = { lat: 32.7808, lon: -79.9236 };
+/** Every position further than STATION_RANGE_KM from both is inland. Their tides are equal. */
+const STATIONS = [
+  { id: 'charleston', name: 'Charleston', isOfficial: true, lat: 32.7808, lon: -79.9236 },
+  { id: 'shem-creek', name: 'Shem Creek', isOfficial: false, lat: 32.7933, lon: -79.8817 },
+];
 const STATION_RANGE_KM = 25;
 const TIDE_TURN_INTERVAL_MS = 6.2 * HOUR_MS;
 /** 04:38 in Charleston. */
 const REFERENCE_HIGH_TIDE = Date.parse('2027-05-11T08:38:00Z');
+const RANGE_PEAK_INTERVAL_MS = 7.38 * DAY_MS;
+const REFERENCE_SPRING_TIDE = Date.parse('2027-05-07T12:00:00Z');
 
 function toIsoString(epochMs: number): string {
   return new Date(epochMs).toISOString();
@@ -76,11 +80,44 @@ function getTideHeight(epochMs: number): Schemas['TideHeight'] {
   };
 }
 
+/** Nearest first; with none in range, only the nearest. */
+function listNearbyStations(position: Coordinates): Schemas['TideStation'][] {
+  return STATIONS.map(({ lat, lon, ...station }) => ({
+    ...station,
+    datum: 'MLLW',
+    distanceKm: getDistanceKm(position, { lat, lon }),
+  }))
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+    .filter(({ distanceKm }, index) => index === 0 || distanceKm <= STATION_RANGE_KM);
+}
+
+function selectStation(position: Coordinates, stationId: string | null) {
+  const stations = listNearbyStations(position);
+  const stationsInRange = stations.filter(({ distanceKm }) => distanceKm <= STATION_RANGE_KM);
+  return (
+    stations.find(({ id }) => id === stationId) ??
+    stationsInRange.find(({ isOfficial }) => isOfficial) ??
+    stationsInRange.at(0)
+  );
+}
+
+function listRangePeaks(start: number, end: number): Schemas['RangePeak'][] {
+  const firstIndex = Math.floor((start - REFERENCE_SPRING_TIDE) / RANGE_PEAK_INTERVAL_MS);
+  const lastIndex = Math.ceil((end - REFERENCE_SPRING_TIDE) / RANGE_PEAK_INTERVAL_MS);
+  const firstTime = REFERENCE_SPRING_TIDE + firstIndex * RANGE_PEAK_INTERVAL_MS;
+  return listInstants(firstTime, lastIndex - firstIndex + 1, RANGE_PEAK_INTERVAL_MS).map(
+    (time, index) => ({
+      time: toIsoString(time),
+      type: (firstIndex + index) % 2 === 0 ? 'SPRING' : 'NEAP',
+    }),
+  );
+}
+
 function getTideState(
   epochMs: number,
   position: Coordinates,
 ): Schemas['WeatherReport']['tideState'] {
-  if (getDistanceKm(position, STATION_POSITION) > STATION_RANGE_KM) return 'none';
+  if (!selectStation(position, null)) return 'none';
   const turnCount = getTurnCount(epochMs);
   const nearestTurn = Math.round(turnCount);
   if (Math.abs(turnCount - nearestTurn) * TIDE_TURN_INTERVAL_MS <= HOUR_MS / 2) {
@@ -93,9 +130,11 @@ function predictTides(
   position: Coordinates,
   start: number,
   dayCount: number,
+  stationId: string | null,
 ): Schemas['TideForecast'] {
-  const distanceKm = getDistanceKm(position, STATION_POSITION);
-  if (distanceKm > STATION_RANGE_KM) return { station: null, tides: [], hourly: [] };
+  const station = selectStation(position, stationId);
+  const nearbyStations = listNearbyStations(position);
+  if (!station) return { station: null, nearbyStations, tides: [], hourly: [], rangePeaks: [] };
   const firstTurn = Math.ceil(getTurnCount(start));
   const turnTimes = listInstants(
     REFERENCE_HIGH_TIDE + firstTurn * TIDE_TURN_INTERVAL_MS,
@@ -103,7 +142,9 @@ function predictTides(
     TIDE_TURN_INTERVAL_MS,
   );
   return {
-    station: { ...STATION, distanceKm },
+    station,
+    nearbyStations,
+    rangePeaks: listRangePeaks(start, start + dayCount * DAY_MS),
     tides: turnTimes.map((time, index) => ({
       ...getTideHeight(time),
       type: (firstTurn + index) % 2 === 0 ? 'HIGH' : 'LOW',
@@ -114,6 +155,7 @@ function predictTides(
 
 export function createFakeWeather({ clock }: Pick<FakeContext, 'clock'>) {
   let conditionsSource: ConditionsSource = () => ({});
+  let runAgeMs = 5 * HOUR_MS;
 
   function getHour(epochMs: number, position: Coordinates): Schemas['WeatherHour'] {
     const overrides = conditionsSource(epochMs, position);
@@ -136,6 +178,7 @@ export function createFakeWeather({ clock }: Pick<FakeContext, 'clock'>) {
       conditions: isMissing ? null : { ...DEFAULT_CONDITIONS, ...overrides, time: toIsoString(at) },
       tideState: getTideState(at, position),
       hourly: listInstants(firstHour, hourCount, HOUR_MS).map((time) => getHour(time, position)),
+      runAt: isMissing ? null : toIsoString(clock.now() - runAgeMs),
       isSample: false,
     };
   }
@@ -143,16 +186,21 @@ export function createFakeWeather({ clock }: Pick<FakeContext, 'clock'>) {
   function getTides(url: URL): Schemas['TideForecast'] {
     const date = url.searchParams.get('date') ?? toIsoString(clock.now()).slice(0, 10);
     const dayCount = Number(url.searchParams.get('days') ?? 1);
-    return predictTides(parsePosition(url), Date.parse(date), dayCount);
+    const stationId = url.searchParams.get('stationId');
+    return predictTides(parsePosition(url), Date.parse(date), dayCount, stationId);
   }
 
   function setConditions(source: ConditionsSource): void {
     conditionsSource = source;
   }
 
+  function setRunAge(ageMs: number): void {
+    runAgeMs = ageMs;
+  }
+
   const routes: FakeRoutes = {
     '/weather': { get: ({ url }) => getReport(url) },
     '/tides': { get: ({ url }) => getTides(url) },
   };
-  return { routes, setConditions };
+  return { routes, setConditions, setRunAge };
 }
