@@ -17,6 +17,7 @@ from dev.database import prepare_database
 from dev.environment import DATABASE_URL, SERVER_DIRECTORY
 from dev.receipts import FakeReceiptVerifier
 from dev.router import add_dev_routes
+from dev.sample_map import seed_map
 from dev.settings import SMTP_SINK_SETTINGS
 from dev.smtp_sink import run_smtp_sink
 from dev.videos import seed_videos
@@ -27,6 +28,7 @@ DEFAULT_ENVIRONMENT = {
     "DATABASE_URL": DATABASE_URL,
     "MEDIA_DIRECTORY": str(VAR_DIRECTORY / "media"),
     "WEATHER_DIRECTORY": str(VAR_DIRECTORY / "weather"),
+    "MAP_DIRECTORY": str(VAR_DIRECTORY / "map"),
     # Parallel end-to-end tests share one IP address and repeat on one database.
     "CODES_PER_IP_PER_HOUR": "100000",
     "CODES_PER_EMAIL_PER_DAY": "1000",
@@ -62,6 +64,7 @@ def start_api(context: typer.Context) -> None:
         services = add_sample_weather(create_services(settings, load_dev_classifier(settings)))
         services = replace(services, receipt_verifier=FakeReceiptVerifier())
         seed_videos(settings, services)
+        seed_map(settings.map_directory)
         app = create_app(settings, services)
         add_dev_routes(app, smtp_sink)
         # All interfaces, so that a phone on the same network reaches the API.

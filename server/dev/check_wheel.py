@@ -17,6 +17,7 @@ import typer
 from creel.settings import Settings
 from dev.database import create_temporary_database
 from dev.environment import DATASET_DIRECTORY, SERVER_DIRECTORY
+from dev.sample_map import SAMPLE_ARCHIVE_PATH
 from dev.server_process import build_environment, start_server_process
 from dev.settings import create_isolated_settings
 from dev.smtp_sink import SmtpSink, run_smtp_sink
@@ -54,6 +55,7 @@ def check_api(settings: Settings, command: Path, smtp_sink: SmtpSink) -> None:
         httpx.Client(base_url=server.url, timeout=60) as client,
     ):
         client.get("/species").raise_for_status()
+        client.get("/map/tiles/light/14/13462/9726.png").raise_for_status()
         client.get("/tides?lat=37.8&lon=-122.5&date=2026-06-15").raise_for_status()
         client.post("/auth/code", json={"email": email}).raise_for_status()
         body = {"email": email, "code": smtp_sink.codes_by_email[email]}
@@ -87,6 +89,7 @@ def check_wheel() -> None:
         )
         environment = build_environment(settings)
         subprocess.run([command, "migrate-database"], env=environment, check=True)
+        subprocess.run([command, "import-map", SAMPLE_ARCHIVE_PATH], env=environment, check=True)
         if BACKBONE_DIRECTORY.is_dir():
             subprocess.run([command, "download-backbone"], env=environment, check=True)
         check_api(settings, command, smtp_sink)

@@ -18,6 +18,7 @@ def create_isolated_settings(database_url: str, directory: Path, **overrides: An
         "database_url": database_url,
         "media_directory": directory / "media",
         "weather_directory": directory / "weather",
+        "map_directory": directory / "map",
         "secret_key": secrets.token_hex(),
     }
     return Settings(**(values | SMTP_SINK_SETTINGS | overrides))

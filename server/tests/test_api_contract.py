@@ -28,6 +28,8 @@ PUBLIC_ROUTES = {
     "GET /weather",
     "GET /tides",
     "GET /videos",
+    "GET /map/coverage",
+    "GET /map/tiles/{theme}/{z}/{x}/{y}.png",
 }
 
 schema = schemathesis.openapi.from_path(OPENAPI_PATH)

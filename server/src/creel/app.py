@@ -19,6 +19,8 @@ from creel.images.jpeg import MAX_PHOTO_BYTES
 from creel.logbook.listener import ChangeListener
 from creel.logbook.router import router as logbook_router
 from creel.logbook.schemas import MAX_SYNC_BODY_BYTES
+from creel.map.router import router as map_router
+from creel.map.service import TileProvider
 from creel.media.router import router as media_router
 from creel.media.service import create_decoding_queue
 from creel.request_limits import RequestLimitMiddleware
@@ -43,6 +45,7 @@ ROUTERS = (
     weather_router,
     tides_router,
     videos_router,
+    map_router,
 )
 
 MULTIPART_OVERHEAD_BYTES = 4096
@@ -55,10 +58,11 @@ MAX_BODY_BYTES_BY_PATH_PREFIX = {
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     change_listener = ChangeListener(settings.database_url)
+    tile_provider = TileProvider(settings)
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with change_listener.run():
+        async with change_listener.run(), tile_provider.run():
             yield
 
     app = FastAPI(
@@ -72,6 +76,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.change_listener = change_listener
+    app.state.tile_provider = tile_provider
     app.state.health_checker = HealthChecker(services)
     app.state.decoding_queue = create_decoding_queue()
     app.state.inference_queue = WorkQueue(

@@ -11,6 +11,7 @@ from creel.app import create_app
 from creel.auth.service import revoke_all_credentials
 from creel.classifier.commands import commands as classifier_commands
 from creel.classifier.loader import load_classifier
+from creel.map.commands import commands as map_commands
 from creel.server import run_server
 from creel.services import create_services
 from creel.settings import DatabaseSettings, Settings
@@ -27,6 +28,7 @@ commands = typer.Typer(
 commands.add_typer(classifier_commands)
 commands.add_typer(weather_commands)
 commands.add_typer(video_commands)
+commands.add_typer(map_commands)
 
 
 @commands.command()

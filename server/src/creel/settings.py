@@ -11,6 +11,7 @@ from pydantic import Field, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from creel.classifier.settings import ModelSettings
+from creel.map.settings import MapSettings
 from creel.weather.settings import WeatherSettings
 
 MIN_SECRET_LENGTH = 32
@@ -31,7 +32,7 @@ class StorageSettings(DatabaseSettings):
     media_directory: Path
 
 
-class Settings(StorageSettings, ModelSettings, WeatherSettings):
+class Settings(StorageSettings, ModelSettings, WeatherSettings, MapSettings):
     secret_key: SecretStr
     celery_broker_url: str | None = None
 

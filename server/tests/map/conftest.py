@@ -8,7 +8,6 @@ from pmtiles.tile import zxy_to_tileid
 from creel.map.tiles import TILE_SIZE
 from dev.map_archives import write_archive
 
-
 EXTENT = 4096
 
 

@@ -47,7 +47,7 @@ class LineLabel:
 
 def merge_lines_by_name(features: list[Feature]) -> dict[str, shapely.Geometry]:
     """Joins the pieces of each named line and clips them to the inside of the tile."""
-    parts_by_name = defaultdict(list)
+    parts_by_name: dict[str, list[list[Point]]] = defaultdict(list)
     for feature in features:
         if name := get_name(feature):
             parts_by_name[name] += [part for part in feature.decode_parts() if len(part) > 1]
