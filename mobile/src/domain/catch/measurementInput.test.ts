@@ -2,7 +2,12 @@ import fc from 'fast-check';
 
 import { IMPERIAL_UNITS, METRIC_UNITS } from '../units/presets';
 import { formatWeight } from '../units/units';
-import { createLengthSchema, createWeightSchema, toWeightInput } from './measurementInput';
+import {
+  changeWeightAmount,
+  createLengthSchema,
+  createWeightSchema,
+  toWeightInput,
+} from './measurementInput';
 
 function parseWeight(units, amount: string, ounces = '') {
   return createWeightSchema(units).safeParse({ amount, ounces });
@@ -67,4 +72,40 @@ test('a stored weight fills its fields to within half a tenth of an ounce', () =
       },
     ),
   );
+});
+
+test.each(['15 3/4', '15¾', '15 ¾', '15-3/4', '15 3/4"', '15,75 in', '15.75 inches'])(
+  'a length of %s is stored as 40.005 cm',
+  (text) => {
+    expect(createLengthSchema(IMPERIAL_UNITS).parse(text)).toBeCloseTo(40.005, 6);
+  },
+);
+
+test.each(['153/4', '15 3/0', '15 3/', 'abc'])('a length of "%s" in asks for inches', (text) => {
+  expect(createLengthSchema(IMPERIAL_UNITS).safeParse(text).error?.issues[0].message).toBe(
+    'Enter inches, like 16, 16.5 or 15 3/4',
+  );
+});
+
+test('a typed 12.25 oz fills its field unrounded', () => {
+  const weight = { amount: '0', ounces: '12.25' };
+  const weightKg = createWeightSchema(IMPERIAL_UNITS).parse(weight);
+
+  expect(toWeightInput(weightKg, IMPERIAL_UNITS)).toEqual(weight);
+});
+
+test('typing 7.5 key by key over 2 lb 11.6 oz clears the ounces', () => {
+  const weight = ['7', '7.', '7.5'].reduce(changeWeightAmount, { amount: '2', ounces: '11.6' });
+
+  expect(weight).toEqual({ amount: '7.5', ounces: '' });
+});
+
+test('typing whole pounds keeps the ounces', () => {
+  expect(changeWeightAmount({ amount: '2', ounces: '11.6' }, '3').ounces).toBe('11.6');
+});
+
+test('decimal pounds together with ounces are refused', () => {
+  const result = createWeightSchema(IMPERIAL_UNITS).safeParse({ amount: '7.5', ounces: '4' });
+
+  expect(result.error?.issues[0].message).toBe('Use decimal pounds or ounces, not both');
 });

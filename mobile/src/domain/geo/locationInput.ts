@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { type Coordinates, formatCoordinates } from './geo';
-import { parseCoordinates } from './parseCoordinates';
+import { type HemisphereQuestion, parseCoordinates } from './parseCoordinates';
 
 /** A form's location. `coordinates` is unrounded, and null while `text` is not a valid position. */
 export interface LocationInput {
   text: string;
   coordinates: Coordinates | null;
+  /** Why typed `text` is not a position. */
+  problem?: { message: string; question?: HemisphereQuestion };
 }
 
 export function toLocationInput(position: Coordinates | null): LocationInput {
@@ -17,17 +19,22 @@ export function toLocationInput(position: Coordinates | null): LocationInput {
   };
 }
 
-export function parseLocationInput(text: string): LocationInput {
-  const result = parseCoordinates(text);
-  return { text, coordinates: result.isValid ? result.coordinates : null };
+/** `reference` is a position near the angler, by which a missing S or W is noticed. */
+export function parseLocationInput(
+  text: string,
+  reference: Coordinates | null = null,
+): LocationInput {
+  if (text.trim() === '') return { text, coordinates: null };
+  const result = parseCoordinates(text, reference);
+  return result.isValid
+    ? { text, coordinates: result.coordinates }
+    : { text, coordinates: null, problem: result };
 }
 
 export const locationInputSchema = z
   .custom<LocationInput>()
-  .transform(({ text, coordinates }, context) => {
+  .transform(({ coordinates, problem }, context) => {
     if (coordinates) return coordinates;
-    const result = parseCoordinates(text);
-    if (result.isValid) return result.coordinates;
-    context.addIssue(text.trim() === '' ? 'Tap the map or enter coordinates' : result.message);
+    context.addIssue(problem?.message ?? 'Tap the map or enter coordinates');
     return z.NEVER;
   });

@@ -66,3 +66,44 @@ test.each([
     message: expect.stringMatching(`^${axis}`),
   });
 });
+
+test.each([
+  ['32-46.272N 079-53.676W', 32.7712, -79.8946],
+  ['32-46-16.3N 079-53-40.6W', 32.7712, -79.8946],
+  ['32 46.272 79 53.676 W', 32.7712, -79.8946],
+  ['geo:52.37,4.89', 52.37, 4.89],
+  ['geo:52,4,12;u=35', 52, 4],
+  ['geo:0,0?q=-33.85,151.21(Jetty)', -33.85, 151.21],
+  ['48,2 N 16,37 O', 48.2, 16.37],
+  ['\u200e52.37, \u202a4.89\u202c', 52.37, 4.89],
+])('reads %s as %s, %s', (text, lat, lon) => {
+  expect(parseCoordinates(text)).toEqual({
+    isValid: true,
+    coordinates: { lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) },
+  });
+});
+
+describe('with a reference position', () => {
+  const CHARLESTON = { lat: 32.78, lon: -79.93 };
+
+  test.each([
+    ['32 46.272 79 53.676', CHARLESTON, 'Is the W missing? 32.7712, -79.8946 is much nearer.'],
+    ['33.85, 151.21', { lat: -33.9, lon: 151 }, 'Is the S missing? -33.8500, 151.2100'],
+    ['40,4 N 3,7 O', { lat: 40.5, lon: -3.6 }, 'Is the W missing? 40.4000, -3.7000'],
+  ])('%s gives a question', (text, reference, expectedMessage) => {
+    expect(parseCoordinates(text, reference)).toMatchObject({
+      isValid: false,
+      message: expect.stringContaining(expectedMessage),
+    });
+  });
+
+  test.each([
+    ['32 46.272 N 79 53.676 E', CHARLESTON],
+    ['32.7712, +79.8946', CHARLESTON],
+    ['geo:32.7712,79.8946', CHARLESTON],
+    ['52.37, 4.89', CHARLESTON],
+    ['52.37, 4.89', { lat: 51.45, lon: -0.97 }],
+  ])('%s is read as written', (text, reference) => {
+    expect(parseCoordinates(text, reference)).toEqual(parseCoordinates(text));
+  });
+});

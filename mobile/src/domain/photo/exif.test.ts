@@ -28,3 +28,16 @@ test('the capture time keeps its UTC offset', () => {
 test.each([undefined, '0000:00:00 00:00:00', 'yesterday'])('%s is not a capture time', (text) => {
   expect(readExifCaptureTime({ DateTimeOriginal: text })).toBeNull();
 });
+
+test('DateTime is the capture time of a photo without DateTimeOriginal', () => {
+  expect(readExifCaptureTime({ DateTime: '2026:12:28 21:30:00' })).toEqual({
+    localTime: '2026-12-28T21:30:00',
+    utcOffsetMinutes: null,
+  });
+});
+
+test('DateTimeOriginal takes precedence over DateTime, which an editor rewrites', () => {
+  const tags = { DateTimeOriginal: '2026:12:28 21:30:00', DateTime: '2027:01:05 09:00:00' };
+
+  expect(readExifCaptureTime(tags)?.localTime).toBe('2026-12-28T21:30:00');
+});

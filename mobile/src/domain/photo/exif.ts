@@ -18,12 +18,26 @@ export function readExifPosition(tags: ExifTags): Coordinates | null {
   return lat === 0 && lon === 0 ? null : { lat, lon };
 }
 
-export function readExifCaptureTime(tags: ExifTags): CaptureTime | null {
-  const localTime = String(tags.DateTimeOriginal).replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T');
+/** In order of preference; some cameras and editors write only the last. */
+const TIME_TAG_NAMES = [
+  { time: 'DateTimeOriginal', offset: 'OffsetTimeOriginal' },
+  { time: 'DateTimeDigitized', offset: 'OffsetTimeDigitized' },
+  { time: 'DateTime', offset: 'OffsetTime' },
+];
+
+function parseCaptureTime(timeTag: unknown, offsetTag: unknown): CaptureTime | null {
+  const localTime = String(timeTag).replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T');
   if (!/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/.test(localTime) || Number.isNaN(Date.parse(localTime)))
     return null;
-  const offset = /^([+-])(\d\d):(\d\d)$/.exec(String(tags.OffsetTimeOriginal));
+  const offset = /^([+-])(\d\d):(\d\d)$/.exec(String(offsetTag));
   if (!offset) return { localTime, utcOffsetMinutes: null };
   const minutes = Number(offset[2]) * 60 + Number(offset[3]);
   return { localTime, utcOffsetMinutes: offset[1] === '-' ? -minutes : minutes };
+}
+
+export function readExifCaptureTime(tags: ExifTags): CaptureTime | null {
+  const captureTimes = TIME_TAG_NAMES.map(({ time, offset }) =>
+    parseCaptureTime(tags[time], tags[offset]),
+  );
+  return captureTimes.find((captureTime) => captureTime !== null) ?? null;
 }

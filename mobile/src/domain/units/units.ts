@@ -68,7 +68,7 @@ const CONVERSION_TOLERANCE = 1e-7;
  * Keeps every decimal of a `value` that was typed in this unit, such as 16.25 in. One that was
  * converted from another unit has endless decimals, and is rounded to `decimalCount`.
  */
-function roundMeasurement(value: number, decimalCount: number): number {
+export function roundMeasurement(value: number, decimalCount: number): number {
   const typedValue = Number(value.toFixed(MAX_TYPED_DECIMAL_COUNT));
   const isTyped = Math.abs(typedValue - value) < CONVERSION_TOLERANCE;
   return isTyped ? typedValue : Number(value.toFixed(decimalCount));
