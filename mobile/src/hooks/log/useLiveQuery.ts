@@ -7,19 +7,22 @@ import { DATABASE_QUERY_KEY, useDatabase } from './useDatabase';
 interface LiveQueryOptions {
   /** Keeps the last result while the one for a new `key` loads, so that a list does not flash. */
   keepsPreviousData?: boolean;
+  /** While false the last result stays, and a write is read only once it is true again. */
+  isEnabled?: boolean;
 }
 
 /** The result of `read`, refreshed after every write. `key` must hold all that `read` depends on. */
 export function useLiveQuery<Result>(
   key: readonly unknown[],
   read: (database: Database) => Promise<Result>,
-  { keepsPreviousData = false }: LiveQueryOptions = {},
+  { keepsPreviousData = false, isEnabled = true }: LiveQueryOptions = {},
 ): UseQueryResult<Result> {
   const database = useDatabase();
   return useQuery({
     queryKey: [...DATABASE_QUERY_KEY, ...key],
     queryFn: () => read(database),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    enabled: isEnabled,
     staleTime: Infinity,
     // A result without observers is not refreshed, so it must not be shown again later.
     gcTime: 0,
