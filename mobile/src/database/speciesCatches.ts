@@ -1,6 +1,7 @@
-import { and, eq, gt, max } from 'drizzle-orm';
+import { and, count, desc, eq, gt, max } from 'drizzle-orm';
 
 import type { Catch } from '@/domain/catch/catch';
+import type { Coordinates } from '@/domain/geo/geo';
 
 import { countCatches, listCatchesBySpecies } from './catchQueries';
 import type { Database } from './database';
@@ -31,4 +32,26 @@ export async function getSpeciesCatches(
     ),
   ]);
   return { totalCount, recentCatches, bestLengthCm };
+}
+
+export interface CatchHistory {
+  /** The library species in the log, most often caught first. */
+  speciesIds: string[];
+  latestPosition: Coordinates | null;
+}
+
+export function getCatchHistory(database: Database): Promise<CatchHistory> {
+  return database.read(async (queries) => {
+    const speciesRows = await queries
+      .select({ speciesId: catches.speciesId })
+      .from(catches)
+      .groupBy(catches.speciesId)
+      .orderBy(desc(count()));
+    const [latestPosition = null] = await queries
+      .select({ lat: catches.lat, lon: catches.lon })
+      .from(catches)
+      .orderBy(desc(catches.caughtAt))
+      .limit(1);
+    return { speciesIds: speciesRows.flatMap(({ speciesId }) => speciesId ?? []), latestPosition };
+  });
 }

@@ -32,6 +32,14 @@ REGION_EXCEPTIONS = {
 }
 # The reference's spelling, keyed by the library's.
 REFERENCE_SPELLINGS = {"Arripis georgianus": "Arripis georgiana"}
+# The reference reports venom or a toxin, but on too little evidence for more than a handling tip.
+DANGER_EXCEPTIONS = {
+    "Centropristis striata",
+    "Chelidonichthys kumu",
+    "Pagellus erythrinus",
+    "Stenotomus chrysops",
+}
+REFERENCE_DANGERS = {"venomous", "poisonous to eat", "reports of ciguatera poisoning"}
 MIN_REFERENCE_COVERAGE = 0.96
 MIN_NAME_AGREEMENT = 0.99
 
@@ -121,7 +129,17 @@ def test_typical_length_does_not_exceed_the_maximum(species_with_reference):
     assert oversized == MAX_LENGTH_EXCEPTIONS
 
 
-def test_dangerous_species_have_a_warning(species_with_reference):
+def test_venomous_and_poisonous_species_have_a_danger(species_with_reference):
+    missing = {
+        species.scientific_name
+        for species, row in species_with_reference
+        if row["danger"] in REFERENCE_DANGERS and not species.danger
+    }
+
+    assert missing == DANGER_EXCEPTIONS
+
+
+def test_every_species_that_the_reference_flags_has_a_warning(species_with_reference):
     missing = [
         species.id
         for species, row in species_with_reference

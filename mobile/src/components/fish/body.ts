@@ -2,8 +2,10 @@ import type { FishShape } from './fishShape';
 import {
   type Bounds,
   type ControlPoint,
+  createSteps,
   getBounds,
   interpolateNumber,
+  parseCurve,
   parsePoints,
   type Point,
   sampleCurve,
@@ -18,6 +20,9 @@ export interface Body {
   bounds: Bounds;
   eye: Point & { radius: number };
   gillX: number;
+  /** From the tip of the jaw backwards. The snout alone where the mouth is hidden. */
+  mouth: Point[];
+  lateralLine: Point[];
   hasVisibleBelly: boolean;
   /** Where the tail fin starts. */
   tailX: number;
@@ -46,6 +51,15 @@ export function buildBody(shape: FishShape): Body {
   const { tops, bottoms } = buildEdgeTables(outline, firstX);
   const [x, y, radius] = shape.eye;
 
+  function getPoint(pointX: number, depth: number): Point {
+    const clampedX = Math.min(Math.max(pointX, firstX), lastX);
+    const index = Math.floor(clampedX) - firstX;
+    const ratio = clampedX - Math.floor(clampedX);
+    const top = interpolateNumber(tops[index], tops[index + 1], ratio);
+    const bottom = interpolateNumber(bottoms[index], bottoms[index + 1], ratio);
+    return { x: pointX, y: interpolateNumber(top, bottom, depth) };
+  }
+
   return {
     outline,
     bounds,
@@ -53,15 +67,17 @@ export function buildBody(shape: FishShape): Body {
     gillX: shape.gillX,
     hasVisibleBelly: shape.shading !== 'top',
     tailX: backEnd.x,
-    getPoint(pointX, depth) {
-      const clampedX = Math.min(Math.max(pointX, firstX), lastX);
-      const index = Math.floor(clampedX) - firstX;
-      const ratio = clampedX - Math.floor(clampedX);
-      const top = interpolateNumber(tops[index], tops[index + 1], ratio);
-      const bottom = interpolateNumber(bottoms[index], bottoms[index + 1], ratio);
-      return { x: pointX, y: interpolateNumber(top, bottom, depth) };
-    },
+    mouth: shape.mouth ? parseCurve(shape.mouth) : [back[0]],
+    lateralLine: listLateralLineDepths(shape, backEnd.x).map((point) => getPoint(point.x, point.y)),
+    getPoint,
   };
+}
+
+/** Returns samples of the lateral line, each with its depth as `y`. */
+function listLateralLineDepths({ lateralLine, gillX }: FishShape, tailX: number): Point[] {
+  if (lateralLine) return parseCurve(lateralLine);
+  const xValues = createSteps(gillX - 2, tailX, 6);
+  return xValues.map((x, index) => ({ x, y: interpolateNumber(0.3, 0.5, index / xValues.length) }));
 }
 
 /** Returns the least and greatest y of `outline` at each whole x, indexed from `firstX`. */

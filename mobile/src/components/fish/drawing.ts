@@ -1,14 +1,18 @@
 import type { Illustration, MarkingKind } from '@/domain/species/species';
 
+import { buildNamedFins, type FinName } from './fins';
 import type { FishShape } from './fishShape';
-import { createRange, formatPathNumber, interpolateNumber } from './geometry';
-import { BODY_MARKINGS, type BodyMarkingKind, buildDepthBand } from './markings';
+import { createRange, formatPathNumber, formatPolygon, interpolateNumber } from './geometry';
+import { BODY_MARKING_STYLES, FIN_MARKING_STYLES } from './markings';
+import { buildDepthBand } from './markings/primitives';
 import { buildShapePaths, type ShapePaths } from './shapePaths';
 import { FISH_SHAPES } from './shapes';
 
 /** The props of one SVG path. */
 export interface Layer {
   d: string;
+  /** Path data outside which the layer is hidden. */
+  clip?: string;
   fill?: string;
   stroke?: string;
   strokeWidth?: number;
@@ -20,111 +24,144 @@ export interface Drawing {
   viewBox: string;
   transform: string | undefined;
   outline: string;
-  gradient: { top: number; bottom: number; stops: { offset: number; colour: string }[] };
+  /** The outlines of the body, fins and barbels together. */
+  silhouette: string;
+  gradient: { top: number; bottom: number; stops: { offset: number; color: string }[] };
   behindBody: Layer[];
   /** Clipped to `outline`. */
   onBody: Layer[];
   aboveBody: Layer[];
 }
 
+// These are the fish's own pigments, so they are the same in both themes.
 const OUTLINE_COLOR = '#0B1220';
-const IRIS_COLOUR = '#EBD590';
-const WHITE = '#FFFFFF';
+const IRIS_COLOR = '#EBD590';
+const HIGHLIGHT_COLOR = '#FFFFFF';
 
-// Path data depends on the shape alone, so species share it and a list row only picks colours.
+const FIN_MARKING_OPACITY = 0.9;
+const FINS_BEHIND_BODY: FinName[] = [
+  'frontDorsal',
+  'rearDorsal',
+  'finlets',
+  'pelvic',
+  'anal',
+  'tail',
+];
+
+// Path data depends on the shape alone, so species share it and a list row only computes colors.
 const shapePathCache = new Map<string, ShapePaths>();
 const markingPathCache = new Map<string, string>();
+const namedFinCache = new Map<string, ReturnType<typeof buildNamedFins>>();
+
+export function getShapePaths(shapeName: string): ShapePaths {
+  return getOrCreate(shapePathCache, shapeName, () => buildShapePaths(FISH_SHAPES[shapeName]));
+}
+
+export function getNamedFins(shapeName: string): ReturnType<typeof buildNamedFins> {
+  return getOrCreate(namedFinCache, shapeName, () =>
+    buildNamedFins(getShapePaths(shapeName).body, FISH_SHAPES[shapeName]),
+  );
+}
 
 /** `isDetailed` adds scales, fin rays and other lines that a thumbnail is too small to show. */
 export function buildDrawing(illustration: Illustration, isDetailed: boolean): Drawing {
   const shape = FISH_SHAPES[illustration.shape];
-  if (!shape) throw new Error(`Unknown fish shape "${illustration.shape}".`);
-  const paths = getOrCreate(shapePathCache, illustration.shape, () => buildShapePaths(shape));
+  const paths = getShapePaths(illustration.shape);
   const { left, top, width } = paths.canvas;
-  const selectVisible = (layers: (Layer | false)[]): Layer[] =>
-    layers.filter((layer): layer is Layer => layer !== false && layer.d !== '');
 
-  const { back, flank, belly } = illustration.colours;
+  const { back, flank, belly } = illustration.colors;
   // Fin membranes are translucent, so they look paler than their pigment.
-  const fins = mixColours(illustration.colours.fins, WHITE, 0.1);
-  const lineColour = mixColours(back, OUTLINE_COLOR, 0.45);
-  const finLineColour = mixColours(fins, OUTLINE_COLOR, 0.42);
+  const finColor = mixColors(illustration.colors.fins, HIGHLIGHT_COLOR, 0.1);
+  const lineColor = mixColors(back, OUTLINE_COLOR, 0.45);
   const buildLine = (d: string, strokeWidth: number, strokeOpacity: number): Layer => ({
     d,
-    stroke: lineColour,
+    stroke: lineColor,
     strokeWidth,
     strokeOpacity,
   });
-  const buildFin = (d: string, fill = fins): Layer => ({
+  const buildFin = (d: string, fill = finColor): Layer => ({
     d,
     fill,
-    stroke: mixColours(fill, OUTLINE_COLOR, 0.42),
+    stroke: mixColors(fill, OUTLINE_COLOR, 0.42),
     strokeWidth: 0.7,
   });
-  const buildRays = (d: string): Layer => ({ ...buildLine(d, 0.55, 0.55), stroke: finLineColour });
-  const findColour = (kind: MarkingKind): string | undefined =>
-    illustration.markings.find((marking) => marking.kind === kind)?.colour;
-  const finTipColour = findColour('fin-tips');
-  const tailColour = findColour('tail');
+  const buildRays = (d: string): Layer => ({
+    ...buildLine(d, 0.55, 0.55),
+    stroke: mixColors(finColor, OUTLINE_COLOR, 0.42),
+  });
+  const findColor = (kind: MarkingKind): string | undefined =>
+    illustration.markings.find((marking) => marking.kind === kind)?.color;
+  const finTipColor = findColor('fin-tips');
+  const tailColor = findColor('tail');
+  const irisColor = findColor('iris');
+  const barbelColor = findColor('barbels');
 
   return {
     viewBox: [left, top, width, width / 2].map(formatPathNumber).join(' '),
     transform: shape.isMirrored ? `translate(${2 * left + width} 0) scale(-1 1)` : undefined,
     outline: paths.outline,
+    silhouette: paths.outline + paths.dorsalFins + paths.ventralFins + paths.tail + paths.barbels,
     gradient: buildGradient(shape, paths, illustration),
-    behindBody: selectVisible([
+    behindBody: selectVisibleLayers([
       buildFin(paths.dorsalFins),
-      buildFin(paths.ventralFins, findColour('lower-fins')),
-      buildFin(paths.tail, tailColour),
-      finTipColour !== undefined && { d: paths.finTips, fill: finTipColour, fillOpacity: 0.8 },
+      buildFin(paths.ventralFins, findColor('lower-fins')),
+      buildFin(paths.tail, tailColor),
+      finTipColor !== undefined && { d: paths.finTips, fill: finTipColor, fillOpacity: 0.8 },
+      ...buildFinMarkingLayers(illustration, FINS_BEHIND_BODY),
       isDetailed && buildRays(paths.finRays),
     ]),
-    onBody: selectVisible([
+    onBody: selectVisibleLayers([
       ...(shape.shading === 'bands' ? buildShadingBands(paths, illustration) : []),
-      ...buildMarkingLayers(paths, illustration),
-      tailColour !== undefined && { d: paths.bodyTip, fill: tailColour, fillOpacity: 0.8 },
+      ...buildBodyMarkingLayers(paths, illustration),
+      tailColor !== undefined && { d: paths.bodyTip, fill: tailColor, fillOpacity: 0.8 },
       isDetailed && buildLine(paths.scales, 0.5, 0.17),
       isDetailed && buildLine(paths.lateralLine, 0.7, 0.3),
       isDetailed && buildLine(paths.outline, 5, 0.08),
     ]),
-    aboveBody: selectVisible([
+    aboveBody: selectVisibleLayers([
       buildLine(paths.outline, 0.8, 0.85),
-      { ...buildLine(paths.scutes, 0.5, 0.7), fill: mixColours(flank, WHITE, 0.45) },
+      { ...buildLine(paths.scutes, 0.5, 0.7), fill: mixColors(flank, HIGHLIGHT_COLOR, 0.45) },
       buildLine(paths.creases, 0.9, 0.55),
       buildLine(paths.mouth, 1, 0.95),
-      { ...buildFin(paths.pectoralFin, mixColours(fins, belly, 0.25)), fillOpacity: 0.92 },
+      { ...buildFin(paths.pectoralFin, mixColors(finColor, belly, 0.25)), fillOpacity: 0.92 },
+      ...buildFinMarkingLayers(illustration, ['pectoral']),
       isDetailed && buildRays(paths.pectoralRays),
-      buildLine(paths.barbels, 1.2, 1),
-      { ...buildLine(paths.irises, 0.7, 1), fill: IRIS_COLOUR },
-      { d: paths.pupils, fill: OUTLINE_COLOR },
-      isDetailed && { d: paths.eyeHighlights, fill: WHITE },
+      buildLine(paths.barbels, barbelColor ? 2 : 1.2, 1),
+      barbelColor !== undefined && { d: paths.barbels, stroke: barbelColor, strokeWidth: 1.2 },
+      { ...buildLine(paths.irises, 0.7, 1), fill: irisColor ?? IRIS_COLOR },
+      { d: irisColor ? paths.smallPupils : paths.pupils, fill: OUTLINE_COLOR },
+      isDetailed && { d: paths.eyeHighlights, fill: HIGHLIGHT_COLOR },
     ]),
   };
+}
+
+function selectVisibleLayers(layers: (Layer | false)[]): Layer[] {
+  return layers.filter((layer): layer is Layer => layer !== false && layer.d !== '');
 }
 
 function buildGradient(
   shape: FishShape,
   { body }: ShapePaths,
-  { colours: { back, flank, belly } }: Illustration,
+  { colors: { back, flank, belly } }: Illustration,
 ): Drawing['gradient'] {
-  const [topColour, middleColour, bottomColour] = {
+  const [topColor, middleColor, bottomColor] = {
     side: [back, flank, belly] as const,
-    top: [back, mixColours(back, flank, 0.75), back] as const,
+    top: [back, mixColors(back, flank, 0.75), back] as const,
     bands: [flank, flank, flank] as const,
   }[shape.shading ?? 'side'];
   return {
     top: body.bounds.top,
     bottom: body.bounds.bottom,
     stops: [
-      { offset: 0.06, colour: topColour },
-      { offset: 0.48, colour: middleColour },
-      { offset: 0.88, colour: bottomColour },
+      { offset: 0.06, color: topColor },
+      { offset: 0.48, color: middleColor },
+      { offset: 0.88, color: bottomColor },
     ],
   };
 }
 
 /** A vertical gradient cannot follow a winding body, so translucent bands approximate one. */
-function buildShadingBands({ body }: ShapePaths, { shape, colours }: Illustration): Layer[] {
+function buildShadingBands({ body }: ShapePaths, { shape, colors }: Illustration): Layer[] {
   const buildBand = (startDepth: number, endDepth: number, fill: string): Layer => ({
     d: getOrCreate(markingPathCache, `${shape} ${startDepth} ${endDepth}`, () =>
       buildDepthBand(body, startDepth, endDepth),
@@ -133,31 +170,47 @@ function buildShadingBands({ body }: ShapePaths, { shape, colours }: Illustratio
     fillOpacity: 0.5,
   });
   return [
-    buildBand(-0.2, 0.42, colours.back),
-    buildBand(-0.2, 0.24, colours.back),
-    buildBand(0.68, 1.2, colours.belly),
-    buildBand(0.82, 1.2, colours.belly),
+    buildBand(-0.2, 0.42, colors.back),
+    buildBand(-0.2, 0.24, colors.back),
+    buildBand(0.68, 1.2, colors.belly),
+    buildBand(0.82, 1.2, colors.belly),
   ];
 }
 
-/** The most distinctive marking is painted last, above the others. */
-function buildMarkingLayers({ body }: ShapePaths, { shape, markings }: Illustration): Layer[] {
-  return [...markings].reverse().flatMap(({ kind, colour }) => {
-    if (!isBodyMarking(kind)) return [];
-    const style = BODY_MARKINGS[kind];
+/** Returns the layers in reverse order of `markings`, so that the first is painted on top. */
+function buildBodyMarkingLayers({ body }: ShapePaths, { shape, markings }: Illustration): Layer[] {
+  return [...markings].reverse().flatMap(({ kind, color }) => {
+    const style = BODY_MARKING_STYLES[kind];
+    if (!style) return [];
     const d = getOrCreate(markingPathCache, `${shape} ${kind}`, () => style.buildPath(body));
-    return { d, fill: colour, fillOpacity: style.opacity };
+    return buildMarkingLayer(d, color, style.opacity, style.strokeWidth);
   });
 }
 
-function isBodyMarking(kind: MarkingKind): kind is BodyMarkingKind {
-  return kind in BODY_MARKINGS;
+/** Like `buildBodyMarkingLayers`, for the markings on `finNames`. */
+function buildFinMarkingLayers({ shape, markings }: Illustration, finNames: FinName[]): Layer[] {
+  return [...markings].reverse().flatMap(({ kind, color }) => {
+    const style = FIN_MARKING_STYLES[kind];
+    if (!style) return [];
+    return style.finNames
+      .filter((finName) => finNames.includes(finName))
+      .flatMap((finName) => getNamedFins(shape)[finName])
+      .map((fin) => ({
+        ...buildMarkingLayer(style.buildPath(fin), color, FIN_MARKING_OPACITY, style.strokeWidth),
+        clip: formatPolygon(fin.outline),
+      }));
+  });
 }
 
-function mixColours(first: string, second: string, ratio: number): string {
+function buildMarkingLayer(d: string, color: string, opacity: number, strokeWidth?: number): Layer {
+  if (strokeWidth === undefined) return { d, fill: color, fillOpacity: opacity };
+  return { d, stroke: color, strokeOpacity: opacity, strokeWidth };
+}
+
+function mixColors(first: string, second: string, ratio: number): string {
   const channels = createRange(3).map((index) => {
-    const readChannel = (colour: string): number =>
-      parseInt(colour.slice(1 + 2 * index, 3 + 2 * index), 16);
+    const readChannel = (color: string): number =>
+      parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16);
     const value = Math.round(interpolateNumber(readChannel(first), readChannel(second), ratio));
     return value.toString(16).padStart(2, '0');
   });

@@ -12,10 +12,16 @@ import {
   sampleCurve,
 } from './geometry';
 
+/** A fish with one dorsal fin has it as both `frontDorsal` and `rearDorsal`. */
+export type FinName =
+  'frontDorsal' | 'rearDorsal' | 'finlets' | 'pectoral' | 'pelvic' | 'anal' | 'tail';
+
 export interface FinGeometry {
   outline: Point[];
   rays: [base: Point, tip: Point][];
   isSpined?: boolean;
+  /** Maps the coordinates of the fin's profile in finProfiles.ts to the canvas. */
+  getPoint(x: number, y: number): Point;
 }
 
 const RAY_SPACING = 4.2;
@@ -27,6 +33,28 @@ const SPINE_STYLES = {
   plumes: { spacing: 8, notchHeight: 0.25 },
   finlets: { spacing: 7, notchHeight: 0 },
 };
+
+/** Returns the fins of `shape` that each name denotes. A name that the shape lacks has none. */
+export function buildNamedFins(body: Body, shape: FishShape): Record<FinName, FinGeometry[]> {
+  const { dorsalFins = [], ventralFins = [], pectoralFin, tail } = shape;
+  const buildDorsal = (fin: Fin): FinGeometry => buildEdgeFin(body, fin, 'back');
+  const buildVentral = (fin: Fin): FinGeometry => buildEdgeFin(body, fin, 'belly');
+  const isFinlets = ([kind]: Fin): boolean => kind === 'finlets';
+  const mainDorsalFins = dorsalFins.filter((fin) => !isFinlets(fin) && fin[0] !== 'adipose');
+  const mainVentralFins = ventralFins.filter((fin) => !isFinlets(fin));
+  return {
+    frontDorsal: mainDorsalFins.slice(0, 1).map(buildDorsal),
+    rearDorsal: mainDorsalFins.slice(-1).map(buildDorsal),
+    finlets: [
+      ...dorsalFins.filter(isFinlets).map(buildDorsal),
+      ...ventralFins.filter(isFinlets).map(buildVentral),
+    ],
+    pectoral: pectoralFin ? [buildPectoralFin(body, pectoralFin)] : [],
+    pelvic: mainVentralFins.slice(0, 1).map(buildVentral),
+    anal: mainVentralFins.slice(-1).map(buildVentral),
+    tail: tail ? [buildTail(body, tail)] : [],
+  };
+}
 
 /** Builds a dorsal or ventral fin by bending its profile along that edge of the body. */
 export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinGeometry {
@@ -40,6 +68,7 @@ export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinG
   const projectBase = ({ x }: Point): Point => project({ x, y: -BASE_OVERLAP / height });
   const baseLine = createSteps(1, 0, 8 / (endX - startX)).map((x) => projectBase({ x, y: 0 }));
   const profile = parseCurve(outline);
+  const getPoint = (x: number, y: number): Point => project({ x, y });
 
   if (texture === 'rays' || texture === 'smooth') {
     // An outline may overhang its base; the rays of that part fan out from the base's end.
@@ -51,6 +80,7 @@ export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinG
     return {
       outline: [...profile.map(project), ...baseLine],
       rays: texture === 'rays' ? spaceRays(rays) : [],
+      getPoint,
     };
   }
 
@@ -66,6 +96,7 @@ export function buildEdgeFin(body: Body, fin: Fin, edge: 'back' | 'belly'): FinG
     outline: [...edgePoints.map(project), ...baseLine],
     rays: tips.map((tip) => [projectBase(tip), project(tip)]),
     isSpined: true,
+    getPoint,
   };
 }
 
@@ -74,17 +105,17 @@ export function buildTail(body: Body, tail: NonNullable<FishShape['tail']>): Fin
   const profile = TAIL_PROFILES[kind];
   const top = body.getPoint(body.tailX - BASE_OVERLAP, 0.02);
   const bottom = body.getPoint(body.tailX - BASE_OVERLAP, 0.98);
-  const centreY = interpolateNumber(top.y, bottom.y, 0.5);
+  const centerY = interpolateNumber(top.y, bottom.y, 0.5);
+  const getPoint = (x: number, y: number): Point => ({
+    x: body.tailX + x * length,
+    y: centerY + y * halfHeight,
+  });
   const outline = sampleCurve([
     { ...top, isCorner: true },
-    ...parsePoints(profile.outline).map(({ x, y, isCorner }) => ({
-      x: body.tailX + x * length,
-      y: centreY + y * halfHeight,
-      isCorner,
-    })),
+    ...parsePoints(profile.outline).map(({ x, y, isCorner }) => ({ ...getPoint(x, y), isCorner })),
     { ...bottom, isCorner: true },
   ]);
-  return { outline, rays: profile.hasRays ? spreadRays(outline, top, bottom) : [] };
+  return { outline, rays: profile.hasRays ? spreadRays(outline, top, bottom) : [], getPoint };
 }
 
 export function buildPectoralFin(
@@ -101,7 +132,7 @@ export function buildPectoralFin(
   });
   const outline = parseCurve(profile.outline).map(project);
   const rays = spreadRays(outline, project({ x: 0, y: -0.07 }), project({ x: 0, y: 0.07 }));
-  return { outline, rays: profile.hasRays ? rays : [] };
+  return { outline, rays: profile.hasRays ? rays : [], getPoint: (x, y) => project({ x, y }) };
 }
 
 /** Fans rays out from a short base to the part of `outline` that is far from it. */

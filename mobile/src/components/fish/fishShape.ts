@@ -15,7 +15,7 @@ export interface FishShape {
   ventralFins?: Fin[];
   pectoralFin?: [kind: PectoralKind, length: number];
   tail?: [kind: TailKind, length: number, halfHeight: number];
-  /** Free outlines in the fin colour, behind the body. */
+  /** Free outlines in the fin color, behind the body. */
   extraFins?: Curve[];
   eye: [x: number, y: number, radius: number];
   secondEye?: [x: number, y: number, radius: number];
@@ -24,6 +24,8 @@ export interface FishShape {
   /** Default: `cover`. */
   gill?: 'cover' | 'slits' | 'none';
   mouth?: Curve;
+  /** Points as `"x,depth"`, where depth runs from 0 (back) to 1 (belly). Default: a gentle slope. */
+  lateralLine?: Curve;
   barbels?: Curve[];
   /** Thin lines on the body. */
   creases?: Curve[];

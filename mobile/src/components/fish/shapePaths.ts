@@ -8,7 +8,6 @@ import {
   formatPathNumber,
   formatPolygon,
   getBounds,
-  interpolateNumber,
   interpolatePoint,
   parseCurve,
   type Point,
@@ -22,12 +21,14 @@ const RAYED_TIP_RATIO = 0.21;
 const SMOOTH_TIP_RATIO = 0.42;
 const BODY_TIP_RADIUS = 36;
 
-/** The SVG path data of one shape, without colours. A part that the shape lacks is `''`. */
+/** The SVG path data of one shape, without colors. A part that the shape lacks is `''`. */
 export type ShapePaths = ReturnType<typeof buildShapePaths>;
+
+type FinOutline = Omit<FinGeometry, 'getPoint'>;
 
 export function buildShapePaths(shape: FishShape) {
   const body = buildBody(shape);
-  const dorsalFins: FinGeometry[] = [
+  const dorsalFins: FinOutline[] = [
     ...(shape.dorsalFins ?? []).map((fin) => buildEdgeFin(body, fin, 'back')),
     ...(shape.extraFins ?? []).map((curve) => ({ outline: parseCurve(curve), rays: [] })),
   ];
@@ -55,7 +56,7 @@ export function buildShapePaths(shape: FishShape) {
     dorsalFins: formatOutlines(dorsalFins),
     ventralFins: formatOutlines(ventralFins),
     tail: formatOutlines(tails),
-    /** Stands in for the tail fin of an eel or a ray, when a species' tail has its own colour. */
+    /** Stands in for the tail fin of an eel or a ray, when a species' tail has its own color. */
     bodyTip: shape.tail ? '' : formatEllipse(body.getPoint(body.tailX, 0.5), BODY_TIP_RADIUS),
     finRays: formatRays(rearFins),
     finTips: rearFins
@@ -66,17 +67,19 @@ export function buildShapePaths(shape: FishShape) {
     pectoralRays: formatRays(pectoralFins),
     scales: shape.scaleSize ? buildScales(body, shape.scaleSize) : '',
     scutes: (shape.scuteDepths ?? []).map((depth) => buildScutes(body, depth)).join(''),
-    lateralLine: body.hasVisibleBelly && shape.tail ? buildLateralLine(body) : '',
+    lateralLine: body.hasVisibleBelly && shape.tail ? formatLine(body.lateralLine) : '',
     creases: buildGill(body, shape.gill) + (shape.creases ?? []).map(formatCurve).join(''),
     mouth: shape.mouth ? formatCurve(shape.mouth) : '',
     barbels: barbels.map(formatLine).join(''),
     irises: formatEyes(1),
     pupils: formatEyes(0.65),
+    /** Leave more of the iris visible, for a species that is known by its eye color. */
+    smallPupils: formatEyes(0.48),
     eyeHighlights: formatEyes(0.22, 0.27),
   };
 }
 
-/** Returns the 2:1 rectangle that is centred on `points` and contains them all. */
+/** Returns the 2:1 rectangle that is centerd on `points` and contains them all. */
 function fitCanvas(points: Point[]): { left: number; top: number; width: number } {
   const { left, top, right, bottom } = getBounds(points);
   const width = Math.max(
@@ -91,16 +94,16 @@ function formatCurve(curve: string): string {
   return formatLine(parseCurve(curve));
 }
 
-function formatOutlines(fins: FinGeometry[]): string {
+function formatOutlines(fins: FinOutline[]): string {
   return fins.map(({ outline }) => formatPolygon(outline)).join('');
 }
 
-function formatRays(fins: FinGeometry[]): string {
+function formatRays(fins: FinOutline[]): string {
   return fins.flatMap(({ rays }) => rays.map(formatLine)).join('');
 }
 
 /** The outer margin of a rayed fin, or the end of a smooth fin that is furthest from the body. */
-function buildFinTip(body: Body, { outline, rays }: FinGeometry): string {
+function buildFinTip(body: Body, { outline, rays }: FinOutline): string {
   if (rays.length > 0) {
     const innerEdge = rays.map(([base, tip]) => interpolatePoint(tip, base, RAYED_TIP_RATIO));
     return formatPolygon([...rays.map(([, tip]) => tip), ...innerEdge.reverse()]);
@@ -155,15 +158,6 @@ function buildGill(body: Body, kind: FishShape['gill'] = 'cover'): string {
   return cover + cheek;
 }
 
-function buildLateralLine(body: Body): string {
-  const xValues = createSteps(body.gillX - 2, body.tailX, 6);
-  return formatLine(
-    xValues.map((x, index) =>
-      body.getPoint(x, interpolateNumber(0.3, 0.5, index / xValues.length)),
-    ),
-  );
-}
-
 function buildScales(body: Body, size: number): string {
   const arc = `q${formatPathNumber(size * 0.7)} ${formatPathNumber(size / 2)} 0 ${formatPathNumber(size)}`;
   return createSteps(body.gillX + 1, body.tailX, size * 0.85)
@@ -177,8 +171,8 @@ function buildScales(body: Body, size: number): string {
 
 function buildScutes(body: Body, depth: number): string {
   return createSteps(body.gillX + 6, body.tailX - 4, 9)
-    .map((centreX) => {
-      const { x, y } = body.getPoint(centreX, depth);
+    .map((centerX) => {
+      const { x, y } = body.getPoint(centerX, depth);
       return formatLine([{ x: x - 3.2, y }]) + 'l3.2 -2.4 3.2 2.4 -3.2 2.4Z';
     })
     .join('');

@@ -9,27 +9,24 @@ import { Text } from '../Text';
 
 interface SpeciesRowProps {
   species: Species;
-  /** The other name that the search matched, which explains why the row is listed. */
-  matchedName: string | undefined;
+  title: string;
+  /** A second name, which explains why the row matches the query. */
+  note: string | undefined;
   onPress: () => void;
 }
 
-export function SpeciesRow({ species, matchedName, onPress }: SpeciesRowProps) {
+export function SpeciesRow({ species, title, note, onPress }: SpeciesRowProps) {
   return (
-    <Card
-      label={species.commonName}
-      onPress={onPress}
-      className="mb-2 flex-row items-center gap-3 p-2"
-    >
+    <Card label={title} onPress={onPress} className="mb-2 flex-row items-center gap-3 p-2">
       <FishTile species={species} />
       <View className="flex-1">
-        <Text variant="rowTitle">{species.commonName}</Text>
+        <Text variant="rowTitle">{title}</Text>
         <Text variant="caption" font="italic">
           {species.scientificName}
         </Text>
-        {matchedName !== undefined && (
+        {note !== undefined && (
           <Text variant="caption" color="primary">
-            Also called {matchedName}
+            {note}
           </Text>
         )}
       </View>

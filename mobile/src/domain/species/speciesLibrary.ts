@@ -23,8 +23,13 @@ export function listSpecies(): Species[] {
 
 /** Returns the matches, best first. A blank `query` returns every species, popular first. */
 export function searchSpecies(query: string): Species[] {
+  return searchSpeciesIndex(getSpeciesIndex(), query);
+}
+
+/** Returns the search index, popular species first. */
+export function getSpeciesIndex(): SpeciesIndex {
   searchIndex ??= buildSpeciesIndex(listSpecies());
-  return searchSpeciesIndex(searchIndex, query);
+  return searchIndex;
 }
 
 export function getLookAlikes(species: Species): Species[] {

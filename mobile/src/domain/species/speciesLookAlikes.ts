@@ -1,43 +1,53 @@
+import { listComparableIds } from './decidingMarks';
 import type { Species } from './species';
 import { comparePopularity } from './speciesPopularity';
 
 const MAX_LOOK_ALIKE_COUNT = 6;
 
 /**
- * Region weighs most, since an angler can only mistake a fish for one that lives nearby. Taxonomy
- * outweighs a confusion, since the classifier also confuses fish that share a photo's setting.
+ * A pair with deciding marks outranks every pair without. Taxonomy outweighs a confusion, because
+ * the classifier also confuses species whose photos share a background.
  */
-const WEIGHTS = { sameRegion: 3, sameGenus: 2, sameFamily: 1, confused: 2 };
-/** A confusion alone is not enough. */
-const MIN_SCORE = 3;
+const WEIGHTS = { hasDecidingMarks: 8, sameGenus: 2, sameFamily: 1, sameShape: 1, confused: 2 };
+/** Excludes a relative of another genus and shape, and a confusion with an unrelated species. */
+const MIN_SCORE = 2;
 
-/** Ranks the classifier's confusions together with relatives of the same genus or body shape. */
+/** Returns the species that share a region with `species` and resemble it, most similar first. */
 export function findLookAlikes(species: Species, library: readonly Species[]): Species[] {
-  const confused = species.confusedIds.flatMap((id) => library.filter((other) => other.id === id));
-  const relatives = library.filter((other) => isSimilarRelative(species, other));
-  return [...new Set([...confused, ...relatives.sort(comparePopularity)])]
-    .map((candidate) => ({ candidate, score: scoreCandidate(species, candidate) }))
+  const comparableIds = listComparableIds(species.id);
+  return library
+    .filter((other) => isCandidate(species, other, comparableIds) && sharesRegion(species, other))
+    .map((other) => ({ other, score: scoreCandidate(species, other, comparableIds) }))
     .filter(({ score }) => score >= MIN_SCORE)
-    .sort((first, second) => second.score - first.score)
+    .sort(
+      (first, second) => second.score - first.score || comparePopularity(first.other, second.other),
+    )
     .slice(0, MAX_LOOK_ALIKE_COUNT)
-    .map(({ candidate }) => candidate);
+    .map(({ other }) => other);
 }
 
-function isSimilarRelative(species: Species, other: Species): boolean {
-  if (other.id === species.id || other.family !== species.family) return false;
+function isCandidate(species: Species, other: Species, comparableIds: string[]): boolean {
+  if (other.id === species.id) return false;
+  if (other.family === species.family || comparableIds.includes(other.id)) return true;
+  return species.confusedIds.includes(other.id) && hasSameShape(species, other);
+}
+
+function sharesRegion(species: Species, other: Species): boolean {
+  return other.regions.some((region) => species.regions.includes(region));
+}
+
+function scoreCandidate(species: Species, other: Species, comparableIds: string[]): number {
   return (
-    getGenus(other) === getGenus(species) || other.illustration.shape === species.illustration.shape
+    (comparableIds.includes(other.id) ? WEIGHTS.hasDecidingMarks : 0) +
+    (getGenus(other) === getGenus(species) ? WEIGHTS.sameGenus : 0) +
+    (other.family === species.family ? WEIGHTS.sameFamily : 0) +
+    (hasSameShape(species, other) ? WEIGHTS.sameShape : 0) +
+    (species.confusedIds.includes(other.id) ? WEIGHTS.confused : 0)
   );
 }
 
-function scoreCandidate(species: Species, candidate: Species): number {
-  const sharesRegion = candidate.regions.some((region) => species.regions.includes(region));
-  return (
-    (sharesRegion ? WEIGHTS.sameRegion : 0) +
-    (getGenus(candidate) === getGenus(species) ? WEIGHTS.sameGenus : 0) +
-    (candidate.family === species.family ? WEIGHTS.sameFamily : 0) +
-    (species.confusedIds.includes(candidate.id) ? WEIGHTS.confused : 0)
-  );
+function hasSameShape(species: Species, other: Species): boolean {
+  return other.illustration.shape === species.illustration.shape;
 }
 
 function getGenus({ scientificName }: Species): string {

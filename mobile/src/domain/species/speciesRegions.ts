@@ -1,3 +1,6 @@
+import type { Coordinates } from '../geo/geo';
+import { REGION_BOXES } from './regionBoxes.generated';
+
 /** Ordered so that a group of FAO areas is matched before its members. */
 const SEA_NAMES: [name: string, regions: string[]][] = [
   [
@@ -41,6 +44,23 @@ const CONTINENT_NAMES: [name: string, regions: string[]][] = [
   ['Asia', ['inland-asia']],
   ['Oceania', ['inland-oceania']],
 ];
+
+/** Widens every box, because the outlines are coarse and a coast can lie just outside its sea. */
+const BOX_MARGIN_DEGREES = 1;
+
+/** Returns the regions at `position`. A coast has both an inland region and a sea. */
+export function findRegionsAt({ lat, lon }: Coordinates): string[] {
+  const isBetween = (value: number, min: number, max: number): boolean =>
+    value >= min - BOX_MARGIN_DEGREES && value <= max + BOX_MARGIN_DEGREES;
+  return Object.keys(REGION_BOXES).filter((region) =>
+    REGION_BOXES[region].some(
+      ([south, north, west, east]) =>
+        isBetween(lat, south, north) &&
+        // `east` exceeds 180 in a box that crosses the antimeridian.
+        (isBetween(lon, west, east) || isBetween(lon + 360, west, east)),
+    ),
+  );
+}
 
 /** Names the continents whose inland waters are among `regions`. */
 export function listContinentNames(regions: string[]): string[] {

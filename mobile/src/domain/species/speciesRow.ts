@@ -1,4 +1,4 @@
-import type { MarkingKind, Species, Water } from './species';
+import type { Danger, MarkingKind, Species, Water } from './species';
 
 /** A species as the bundle stores it: a tuple, so that field names are not repeated per row. */
 type SpeciesRow = [
@@ -11,17 +11,18 @@ type SpeciesRow = [
   maxLengthCm: number,
   regions: string[],
   isPopular: boolean,
-  warning: string | null,
+  danger: Danger | null,
+  handlingTip: string | null,
   description: string,
   shape: string,
-  colours: [back: string, flank: string, belly: string, fins: string],
-  markings: [kind: MarkingKind, colour: string][],
-  isRecognisable: boolean,
+  colors: [back: string, flank: string, belly: string, fins: string],
+  markings: [kind: MarkingKind, color: string][],
+  hasTrainingPhotos: boolean,
   confusedIds: string[],
 ];
 
 export function encodeSpeciesRow(species: Species): string {
-  const { shape, colours, markings } = species.illustration;
+  const { shape, colors, markings } = species.illustration;
   const row: SpeciesRow = [
     species.commonName,
     species.scientificName,
@@ -32,12 +33,13 @@ export function encodeSpeciesRow(species: Species): string {
     species.maxLengthCm,
     species.regions,
     species.isPopular,
-    species.warning,
+    species.danger,
+    species.handlingTip,
     species.description,
     shape,
-    [colours.back, colours.flank, colours.belly, colours.fins],
-    markings.map(({ kind, colour }) => [kind, colour]),
-    species.isRecognisable,
+    [colors.back, colors.flank, colors.belly, colors.fins],
+    markings.map(({ kind, color }) => [kind, color]),
+    species.hasTrainingPhotos,
     species.confusedIds,
   ];
   return JSON.stringify(row);
@@ -54,12 +56,13 @@ export function decodeSpeciesRow(id: string, encodedRow: string): Species {
     maxLengthCm,
     regions,
     isPopular,
-    warning,
+    danger,
+    handlingTip,
     description,
     shape,
     [back, flank, belly, fins],
     markings,
-    isRecognisable,
+    hasTrainingPhotos,
     confusedIds,
   ] = JSON.parse(encodedRow) as SpeciesRow;
   return {
@@ -73,14 +76,15 @@ export function decodeSpeciesRow(id: string, encodedRow: string): Species {
     maxLengthCm,
     regions,
     isPopular,
-    warning,
+    danger,
+    handlingTip,
     description,
     illustration: {
       shape,
-      colours: { back, flank, belly, fins },
-      markings: markings.map(([kind, colour]) => ({ kind, colour })),
+      colors: { back, flank, belly, fins },
+      markings: markings.map(([kind, color]) => ({ kind, color })),
     },
-    isRecognisable,
+    hasTrainingPhotos,
     confusedIds,
   };
 }

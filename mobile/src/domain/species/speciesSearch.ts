@@ -20,29 +20,29 @@ interface IndexEntry {
 export type SpeciesIndex = IndexEntry[];
 
 /** How well a query matches a name, best first. */
-const MATCH = { exact: 0, lastWords: 1, wordPrefix: 2, anyOrder: 3, substring: 4, none: 5 };
+const MATCH_RANKS = { exact: 0, lastWords: 1, wordPrefix: 2, anyOrder: 3, substring: 4, none: 5 };
 
 /** A common name's last words ("Northern pike" for "pike") tie with an exact alias. */
 const ALIAS_PENALTY = 1;
 
-/** A shorter query is one mistake away from too many names. */
+/** A shorter query is one edit away from too many names. */
 const MIN_NEAR_MATCH_LENGTH = 5;
 
 export function buildSpeciesIndex(library: readonly Species[]): SpeciesIndex {
   return [...library].sort(comparePopularity).map((species) => {
-    const commonName = toSearchText(species.commonName);
-    const aliases = [species.scientificName, ...species.otherNames].map(toSearchText);
-    const allKeys = [commonName, ...aliases, toSearchText(species.family)]
+    const commonName = parseSearchText(species.commonName);
+    const aliases = [species.scientificName, ...species.otherNames].map(parseSearchText);
+    const allKeys = [commonName, ...aliases, parseSearchText(species.family)]
       .map(({ key }) => key)
       .join(' ');
     return { species, commonName, aliases, allKeys };
   });
 }
 
-/** Returns the matches, best first and popular first among equals. A blank query matches all. */
+/** Returns the matches, best first and in the order of `index` among equals. Blank matches all. */
 export function searchSpeciesIndex(index: SpeciesIndex, queryText: string): Species[] {
   if (queryText.trim() === '') return index.map(({ species }) => species);
-  const query = toSearchText(queryText);
+  const query = parseSearchText(queryText);
   if (query.key === '') return [];
   const matches = index
     .filter(({ allKeys }) => query.words.every((word) => allKeys.includes(word)))
@@ -52,18 +52,18 @@ export function searchSpeciesIndex(index: SpeciesIndex, queryText: string): Spec
   return entries.map(({ species }) => species);
 }
 
-/** Returns the entries with a name that is one typing mistake from containing `key`. */
+/** Returns the entries with a name that is one edit (insertion, deletion, substitution or swap) from containing `key`. */
 function findNearMatches(index: SpeciesIndex, key: string): SpeciesIndex {
   if (key.length < MIN_NEAR_MATCH_LENGTH) return [];
-  const variants = [...key].flatMap((letter, position) => {
-    const head = key.slice(0, position);
-    const missingLetter = `${head}\\w${key.slice(position)}`;
-    const wrongOrExtraLetter = `${head}\\w?${key.slice(position + 1)}`;
-    const swappedLetters = `${head}${key.charAt(position + 1)}${letter}${key.slice(position + 2)}`;
+  const variants = [...key].flatMap((letter, offset) => {
+    const head = key.slice(0, offset);
+    const missingLetter = `${head}\\w${key.slice(offset)}`;
+    const wrongOrExtraLetter = `${head}\\w?${key.slice(offset + 1)}`;
+    const swappedLetters = `${head}${key.charAt(offset + 1)}${letter}${key.slice(offset + 2)}`;
     return [missingLetter, wrongOrExtraLetter, swappedLetters];
   });
   const pattern = new RegExp(variants.join('|'));
-  // One mistake leaves one half of `key` intact, which is far cheaper to test than `pattern`.
+  // One edit leaves one half of `key` intact, which is far cheaper to test than `pattern`.
   const middle = Math.floor(key.length / 2);
   const halves = [key.slice(0, middle), key.slice(middle + 1)];
   const entries = index.filter(
@@ -73,12 +73,14 @@ function findNearMatches(index: SpeciesIndex, key: string): SpeciesIndex {
   return [...new Set([...commonNameEntries, ...entries])];
 }
 
-/** Returns the other name through which `queryText` matched, if no displayed name matches it. */
+/** Returns the other name that best matches `queryText`, if no displayed name matches it. */
 export function findMatchedOtherName(species: Species, queryText: string): string | undefined {
-  const query = toSearchText(queryText);
-  const isMatch = (name: string): boolean => rankName(toSearchText(name), query) < MATCH.none;
+  const query = parseSearchText(queryText);
+  const getRank = (name: string): number => rankName(parseSearchText(name), query);
+  const isMatch = (name: string): boolean => getRank(name) < MATCH_RANKS.none;
   if (isMatch(species.commonName) || isMatch(species.scientificName)) return undefined;
-  return species.otherNames.find(isMatch);
+  const matches = species.otherNames.filter(isMatch);
+  return matches.sort((first, second) => getRank(first) - getRank(second))[0];
 }
 
 function rankEntry({ commonName, aliases }: IndexEntry, query: SearchText): number {
@@ -87,22 +89,22 @@ function rankEntry({ commonName, aliases }: IndexEntry, query: SearchText): numb
 }
 
 function rankName(name: SearchText, query: SearchText): number {
-  if (name.key === query.key) return MATCH.exact;
+  if (name.key === query.key) return MATCH_RANKS.exact;
   let remainder = name.key;
   let isWordPrefix = false;
   for (const word of name.words) {
-    if (remainder === query.key) return MATCH.lastWords;
+    if (remainder === query.key) return MATCH_RANKS.lastWords;
     isWordPrefix ||= remainder.startsWith(query.key);
     remainder = remainder.slice(word.length);
   }
-  if (isWordPrefix) return MATCH.wordPrefix;
+  if (isWordPrefix) return MATCH_RANKS.wordPrefix;
   if (query.words.every((prefix) => name.words.some((word) => word.startsWith(prefix)))) {
-    return MATCH.anyOrder;
+    return MATCH_RANKS.anyOrder;
   }
-  return name.key.includes(query.key) ? MATCH.substring : MATCH.none;
+  return name.key.includes(query.key) ? MATCH_RANKS.substring : MATCH_RANKS.none;
 }
 
-function toSearchText(text: string): SearchText {
+function parseSearchText(text: string): SearchText {
   const words = foldText(text)
     .replace(/['‘’ʻ]/g, '')
     .split(/[^a-z0-9]+/)

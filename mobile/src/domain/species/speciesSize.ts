@@ -32,7 +32,7 @@ export function buildSizeScale(
   const [minLabel, maxLabel] = [species.minLengthCm, species.maxLengthCm].map((lengthCm) =>
     formatNumber(convert(lengthCm), decimalCount),
   );
-  const scaleEnd = roundUp(
+  const scaleEnd = roundUpScaleEnd(
     convert(Math.max(species.maxLengthCm / MAX_RANGE_END, bestLengthCm ?? 0)),
   );
   const rangeStart = convert(species.minLengthCm) / scaleEnd;
@@ -54,7 +54,7 @@ export function buildSizeScale(
   };
 }
 
-function roundUp(value: number): number {
+function roundUpScaleEnd(value: number): number {
   const step = [50, 10, 5].find((candidate) => value >= candidate * 4) ?? 1;
   return Math.ceil(value / step) * step;
 }

@@ -1,14 +1,13 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
-import { FishIllustration } from '@/components/fish/FishIllustration';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { FadeIn } from '@/components/layout/FadeIn';
-import { Header } from '@/components/layout/Header';
-import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { Pill } from '@/components/Pill';
+import { DangerNotice } from '@/components/species/DangerNotice';
+import { OftenConfusedWith } from '@/components/species/OftenConfusedWith';
 import { Text } from '@/components/Text';
 import { getSpeciesCatches } from '@/database/speciesCatches';
 import { WATER_LABELS } from '@/domain/species/species';
@@ -16,11 +15,11 @@ import { getSpecies } from '@/domain/species/speciesLibrary';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { LookAlikes } from './LookAlikes';
+import { CollapsingSpeciesPage } from './CollapsingSpeciesPage';
 import { MyCatches } from './MyCatches';
 import { SizeCard } from './SizeCard';
 import { SpeciesFacts } from './SpeciesFacts';
-import { SpeciesHero } from './SpeciesHero';
+import { UnknownSpeciesScreen } from './UnknownSpeciesScreen';
 
 export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesDetail'>) {
   const { speciesId, editorParams } = route.params;
@@ -29,32 +28,12 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
     getSpeciesCatches(database, speciesId),
   );
 
-  // A newer server or a synced catch can name a species that this release does not have.
-  if (!species) {
-    return (
-      <Screen>
-        <Header title="Species" />
-        <EmptyState
-          picture={<FishIllustration species={undefined} width={104} />}
-          title="This species is new to Creel"
-          message="Update the app to read about it."
-        >
-          <Button
-            label="Browse the library"
-            onPress={() => navigation.replace('SpeciesSearch', { mode: 'browse' })}
-          />
-        </EmptyState>
-      </Screen>
-    );
-  }
+  if (!species) return <UnknownSpeciesScreen />;
 
   const openEditor = () => navigation.navigate('CatchEditor', { ...editorParams, speciesId });
   return (
     <Screen>
-      <Header title="Species">
-        <SpeciesHero species={species} />
-      </Header>
-      <ScreenBody>
+      <CollapsingSpeciesPage species={species}>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <View className="shrink">
             <Text variant="title" role="heading">
@@ -66,26 +45,22 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
           </View>
           <Pill label={WATER_LABELS[species.water]} tint="secondary" />
         </View>
+        <DangerNotice speciesList={[species]} showsNames={false} />
         <FadeIn>
           <SizeCard species={species} bestLengthCm={catches?.bestLengthCm ?? null} />
         </FadeIn>
         <Text>{species.description}</Text>
-        {species.warning !== null && (
-          <Notice tone="caution" icon="warning" title="Take care" message={species.warning} />
+        {species.handlingTip !== null && (
+          <Notice icon="hand-left" title="Handling tip" message={species.handlingTip} />
         )}
-        {!species.isRecognisable && (
+        <OftenConfusedWith species={species} editorParams={editorParams} />
+        {!species.hasTrainingPhotos && (
           <Notice
             icon="camera"
-            title="Not yet recognised from photos"
-            message="Identify will not suggest this species. You can still log it by name."
+            title="Creel has seen no photos of this species"
+            message="Identify can only suggest it from its close relatives, so check the marks yourself."
           />
         )}
-        <FadeIn index={1}>
-          <LookAlikes
-            species={species}
-            onSelect={({ id }) => navigation.push('SpeciesDetail', { speciesId: id, editorParams })}
-          />
-        </FadeIn>
         {catches && <MyCatches species={species} catches={catches} />}
         {!editorParams && (
           <Button
@@ -97,10 +72,10 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
           />
         )}
         {isError && <Notice tone="error" title="Your catches could not be loaded" />}
-        <FadeIn index={2}>
+        <FadeIn index={1}>
           <SpeciesFacts species={species} />
         </FadeIn>
-      </ScreenBody>
+      </CollapsingSpeciesPage>
       {editorParams && (
         <BottomBar>
           <Button

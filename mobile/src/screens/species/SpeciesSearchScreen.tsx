@@ -12,14 +12,15 @@ export function SpeciesSearchScreen({ navigation, route }: ScreenProps<'SpeciesS
   }
 
   const { photo, catchId } = route.params;
+  const openEditor = (speciesId: string | undefined, speciesText: string | undefined) =>
+    navigation.replace('CatchEditor', { speciesId, speciesText, photo, catchId });
   return (
     <SpeciesSearch
       title="Which fish is it?"
       autoFocus
-      onSelect={({ id }) => navigation.replace('CatchEditor', { speciesId: id, photo, catchId })}
-      onUseText={(speciesText) =>
-        navigation.replace('CatchEditor', { speciesText, photo, catchId })
-      }
+      position={photo?.position}
+      onSelect={({ id }, otherName) => openEditor(id, otherName)}
+      onUseText={(text) => openEditor(undefined, text)}
     />
   );
 }

@@ -1,53 +1,33 @@
-from typing import Annotated, Literal
+from typing import Annotated, Literal, NamedTuple
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from creel.schemas import ApiModel
 
-Colour = Annotated[str, Field(pattern=r"^#[0-9A-F]{6}$")]
-
-MarkingKind = Literal[
-    "bars",
-    "wide-bars",
-    "three-bars",
-    "stripe",
-    "stripes",
-    "band",
-    "blotchy-stripe",
-    "spots",
-    "speckles",
-    "dashes",
-    "mottling",
-    "saddles",
-    "wavy-lines",
-    "tail-spot",
-    "shoulder-spot",
-    "flank-spot",
-    "ear-flap",
-    "eye-bar",
-    "tail",
-    "lower-fins",
-    "fin-tips",
-    "head",
-]
+Color = Annotated[str, Field(pattern=r"^#[0-9A-F]{6}$")]
 
 
 class Marking(ApiModel):
-    kind: MarkingKind
-    colour: Colour
+    kind: str = Field(description="A pattern that the app can draw, such as `bars`.")
+    color: Color = Field(alias="colour")
 
 
-class IllustrationColours(ApiModel):
-    back: Colour
-    flank: Colour
-    belly: Colour
-    fins: Colour
+class IllustrationColors(ApiModel):
+    back: Color
+    flank: Color
+    belly: Color
+    fins: Color
 
 
 class Illustration(ApiModel):
     shape: str
-    colours: IllustrationColours
+    colors: IllustrationColors = Field(alias="colours")
     markings: list[Marking]
+
+
+class Danger(ApiModel):
+    kind: Literal["venom", "toxin", "bite", "injury"]
+    text: str
 
 
 class Species(ApiModel):
@@ -61,6 +41,24 @@ class Species(ApiModel):
     max_length_cm: int = Field(description="The upper end of what anglers typically land.")
     regions: list[str] = Field(description="FAO fishing areas, such as `atlantic-nw`.")
     is_popular: bool
-    warning: str | None = Field(description="How to handle a venomous or dangerous species.")
+    danger: Danger | None = Field(
+        description="A risk of envenomation, poisoning or serious injury."
+    )
+    handling_tip: str | None = Field(description="How to avoid a minor cut or puncture.")
     description: str
     illustration: Illustration
+
+    @computed_field(description="`danger.text` and `handlingTip`, joined.")  # type: ignore[prop-decorator]
+    @property
+    def warning(self) -> str | None:
+        sentences = [self.danger.text if self.danger else None, self.handling_tip]
+        return " ".join(filter(None, sentences)) or None
+
+
+class Box(NamedTuple):
+    """Degrees. `east` exceeds 180 in a box that crosses the antimeridian."""
+
+    south: float
+    north: float
+    west: float
+    east: float

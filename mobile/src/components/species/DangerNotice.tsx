@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import type { Danger, Species } from '@/domain/species/species';
+
+import { Notice } from '../feedback/Notice';
+
+const DANGER_TITLES: Record<Danger['kind'], string> = {
+  venom: 'Venomous',
+  toxin: 'Risk of poisoning',
+  bite: 'Serious bite',
+  injury: 'Dangerous to handle',
+};
+
+interface DangerNoticeProps {
+  speciesList: Species[];
+  /** False on a page that is about one species only. */
+  showsNames?: boolean;
+}
+
+/** One notice for each danger among `speciesList`. Renders nothing when there is none. */
+export function DangerNotice({ speciesList, showsNames = true }: DangerNoticeProps) {
+  const notices = speciesList.flatMap(({ id, commonName, danger }) => {
+    if (!danger) return [];
+    const title = DANGER_TITLES[danger.kind];
+    return (
+      <Notice
+        key={id}
+        tone="error"
+        icon="warning"
+        title={showsNames ? `${commonName}: ${title.toLowerCase()}` : title}
+        message={danger.text}
+      />
+    );
+  });
+  return notices.length > 0 ? <View className="gap-2">{notices}</View> : null;
+}

@@ -1,0 +1,74 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { Header } from '@/components/layout/Header';
+import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { Pill } from '@/components/Pill';
+import { DangerNotice } from '@/components/species/DangerNotice';
+import type { Photo } from '@/domain/photo/photo';
+import { findDecidingMarks } from '@/domain/species/decidingMarks';
+import { getSpecies } from '@/domain/species/speciesLibrary';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ComparedDrawings } from './ComparedDrawings';
+import { DescriptionComparison, MarkTable } from './ComparisonTables';
+import { UnknownSpeciesScreen } from './UnknownSpeciesScreen';
+
+/** A taller photo is letterboxed, so that the drawings start on the first screenful. */
+const MIN_PHOTO_ASPECT_RATIO = 1.8;
+
+export function SpeciesCompareScreen({ navigation, route }: ScreenProps<'SpeciesCompare'>) {
+  const { speciesId, otherSpeciesId, editorParams } = route.params;
+  const first = getSpecies(speciesId);
+  const second = getSpecies(otherSpeciesId);
+  if (!first || !second) return <UnknownSpeciesScreen />;
+
+  const marks = findDecidingMarks(first.id, second.id);
+  const actionLabel = editorParams?.catchId === undefined ? 'Log as' : 'Use';
+  return (
+    <Screen>
+      <Header title="Compare" />
+      <ScreenBody>
+        {editorParams?.photo && <ComparedPhoto photo={editorParams.photo} />}
+        <ComparedDrawings
+          pair={[first, second]}
+          features={marks.map(({ feature }) => feature)}
+          onSelect={({ id }) => navigation.push('SpeciesDetail', { speciesId: id, editorParams })}
+        />
+        {marks.length > 0 ? (
+          <MarkTable pair={[first, second]} marks={marks} />
+        ) : (
+          <DescriptionComparison pair={[first, second]} />
+        )}
+        <DangerNotice speciesList={[first, second]} />
+        {editorParams &&
+          [first, second].map(({ id, commonName }) => (
+            <Button
+              key={id}
+              variant="tinted"
+              icon="add-circle"
+              label={`${actionLabel} ${commonName}`}
+              onPress={() => navigation.navigate('CatchEditor', { ...editorParams, speciesId: id })}
+            />
+          ))}
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+function ComparedPhoto({ photo }: { photo: Photo }) {
+  return (
+    <View className="overflow-hidden rounded-card bg-mediaBackground">
+      <Image
+        source={{ uri: photo.uri }}
+        accessibilityLabel="Your photo"
+        contentFit="contain"
+        style={{ aspectRatio: Math.max(photo.width / photo.height, MIN_PHOTO_ASPECT_RATIO) }}
+      />
+      <View aria-hidden className="absolute left-2 top-2">
+        <Pill label="Your photo" tint="surface" />
+      </View>
+    </View>
+  );
+}
