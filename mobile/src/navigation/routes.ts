@@ -64,6 +64,8 @@ type MapRoutes = {
 type SpeciesRoutes = {
   /** With `editorParams`, the page has a button that opens the catch editor with its species. */
   SpeciesDetail: { speciesId: string; editorParams?: CatchEditorParams };
+  /** With `editorParams`, the screen shows their photo and can open the editor with either species. */
+  SpeciesCompare: { speciesId: string; otherSpeciesId: string; editorParams?: CatchEditorParams };
   /** In `log` mode the chosen species opens the catch editor, with the other parameters. */
   SpeciesSearch: { mode: 'browse' } | ({ mode: 'log' } & CatchEditorParams);
 };

@@ -1,7 +1,6 @@
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { Card } from '@/components/layout/Card';
@@ -9,6 +8,7 @@ import { FadeIn } from '@/components/layout/FadeIn';
 import { PhotoHeader } from '@/components/layout/PhotoHeader';
 import { Screen, useBottomPadding } from '@/components/layout/Screen';
 import { Pill } from '@/components/Pill';
+import { DangerNotice } from '@/components/species/DangerNotice';
 import { Text } from '@/components/Text';
 import { formatConfidence } from '@/domain/identification/confidence';
 import { WATER_LABELS } from '@/domain/species/species';
@@ -72,7 +72,7 @@ export function ConfidentResult({
   catchNavigation,
 }: MatchResultProps) {
   const [bestMatch, ...otherMatches] = matches;
-  const { id, warning } = bestMatch.species;
+  const { id } = bestMatch.species;
   const { height } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
   return (
@@ -91,9 +91,7 @@ export function ConfidentResult({
             </Card>
           </FadeIn>
           {identification.isSample && <SampleNotice />}
-          {warning !== null && (
-            <Notice tone="caution" icon="warning" title="Handle with care" message={warning} />
-          )}
+          <DangerNotice speciesList={matches.map(({ species }) => species)} />
           <FadeIn index={1}>
             <MatchList
               title="Other possible matches"
