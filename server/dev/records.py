@@ -28,7 +28,9 @@ def build_catch(**fields: Any) -> JsonObject:
         "privacy": "hidden",
         "approximateLat": None,
         "approximateLon": None,
+        "disposition": None,
         "updatedAt": UPDATED_AT,
+        "fieldUpdatedAt": {},
         **fields,
     }
 
@@ -42,7 +44,7 @@ def build_snapshot(catch: JsonObject, **fields: Any) -> JsonObject:
         "lat": catch["lat"],
         "lon": catch["lon"],
         "status": "pending",
-        **dict.fromkeys([*weather_fields, "tideState", "fetchedAt"]),
+        **dict.fromkeys([*weather_fields, "tideState", "fetchedAt", "staleValues"]),
         **fields,
     }
 
@@ -56,8 +58,18 @@ def build_waypoint(**fields: Any) -> JsonObject:
         "lon": 4.8,
         "createdAt": UPDATED_AT,
         "updatedAt": UPDATED_AT,
+        "fieldUpdatedAt": {},
         **fields,
     }
+
+
+def build_change(record: JsonObject, time_of_day: str, **fields: Any) -> JsonObject:
+    """An edit of only `fields`, made at `time_of_day` (hh:mm) on the day of UPDATED_AT."""
+    return {"id": record["id"], "updatedAt": format_time(time_of_day), **fields}
+
+
+def format_time(time_of_day: str) -> str:
+    return f"2026-06-15T{time_of_day}:00.000Z"
 
 
 def build_tombstone(record: JsonObject, **fields: Any) -> JsonObject:

@@ -71,6 +71,7 @@ function createSampleCatch(index: number, daysAgo: number, now: number): SampleC
       caughtAt,
       notes: getCyclicItem(NOTES, index),
       privacy: 'hidden',
+      disposition: null,
     },
     weather: {
       status: 'ok',

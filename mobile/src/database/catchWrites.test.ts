@@ -64,7 +64,8 @@ test('a deletion leaves only an id and a time', async () => {
     {
       recordType: 'catch',
       id: record.id,
-      updatedAt: 5001,
+      updatedAt: 0,
+      editedAt: 5000,
       syncState: 'local',
       rejectionCode: null,
     },

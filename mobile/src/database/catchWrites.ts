@@ -1,31 +1,32 @@
-import { and, between, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, between, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 
 import type { Catch, CatchFields } from '@/domain/catch/catch';
 import { chooseApproximatePoint, SHARED_POINT_RADIUS_KM } from '@/domain/catch/privacy';
-import { isSameSubject } from '@/domain/catch/snapshot';
+import {
+  adaptSnapshot,
+  createPendingSnapshot,
+  type SnapshotWeather,
+} from '@/domain/catch/snapshot';
 import { AppError } from '@/domain/errors';
 import { getDistanceKm } from '@/domain/geo/geo';
 import type { RandomSource } from '@/domain/sources';
-import { getNextUpdatedAt, getSyncStatusAfterEdit } from '@/domain/syncStatus';
+import { CATCH_FIELDS, listChangedFields, recordEdit } from '@/domain/syncStatus';
 import { findTimeZone } from '@/domain/time/timeZones';
 
+import { splitIntoBatches, upsertRows } from './bulkWrites';
 import type { Queries } from './database';
-import { catches } from './schema';
-import { resetSnapshot } from './snapshots';
-import { saveTombstone } from './tombstones';
+import { catches, snapshots } from './schema';
+import { removeTombstones, saveTombstones } from './tombstones';
 import type { WriteContext } from './writeContext';
 
 const SHARED_POINT_RADIUS_DEGREES =
   SHARED_POINT_RADIUS_KM / getDistanceKm({ lat: 0, lon: 0 }, { lat: 1, lon: 0 });
 
-async function addApproximatePoint(
+async function addApproximatePoint<Row extends Catch>(
   transaction: Queries,
   random: RandomSource,
-  record: Catch,
-  isMoved: boolean,
-): Promise<Catch> {
-  const needsPoint = record.approximateLat === null ? record.privacy === 'approximate' : isMoved;
-  if (!needsPoint) return record;
+  record: Row,
+): Promise<Row> {
   const { id, lat, lon, approximateLat, approximateLon } = catches;
   const nearbyPins = await transaction
     .selectDistinct({ lat, lon, approximateLat, approximateLon })
@@ -45,31 +46,55 @@ async function addApproximatePoint(
   return { ...record, approximateLat: point.lat, approximateLon: point.lon };
 }
 
+function lacksApproximatePoint({ privacy, approximateLat }: Catch): boolean {
+  return privacy === 'approximate' && approximateLat === null;
+}
+
+/**
+ * Inserts `records`, whose `syncState` must be `local` and whose `updatedAt` must be the current
+ * time. Each gets a snapshot, which is pending unless `weatherById` has its weather.
+ */
+export async function insertCatches(
+  transaction: Queries,
+  records: Catch[],
+  weatherById: ReadonlyMap<string, SnapshotWeather> = new Map(),
+): Promise<void> {
+  await upsertRows(transaction, catches, await removeTombstones(transaction, 'catch', records));
+  await upsertRows(
+    transaction,
+    snapshots,
+    records.map((record) => ({
+      ...createPendingSnapshot(record),
+      ...weatherById.get(record.id),
+    })),
+  );
+}
+
 /** Also creates the catch's pending snapshot. */
 export function createCatch(
   { database, clock, random }: WriteContext,
   fields: CatchFields,
 ): Promise<Catch> {
   return database.write(async (transaction) => {
-    const created: Catch = {
+    let record: Catch = {
       ...fields,
       id: random.createUuid(),
       timeZone: findTimeZone(fields),
       approximateLat: null,
       approximateLon: null,
-      uploadedPhotoKey: null,
       updatedAt: clock.now(),
       syncState: 'local',
       rejectionCode: null,
     };
-    const record = await addApproximatePoint(transaction, random, created, false);
-    await transaction.insert(catches).values(record);
-    await resetSnapshot(transaction, record);
-    return record;
+    if (lacksApproximatePoint(record))
+      record = await addApproximatePoint(transaction, random, record);
+    await insertCatches(transaction, [record]);
+    const [stored] = await transaction.select().from(catches).where(eq(catches.id, record.id));
+    return stored;
   });
 }
 
-/** Resolves to the catch as it was before. A new time or position resets the snapshot. */
+/** Resolves to the catch as it was before. Only the values that differ count as edited. */
 export function updateCatch(
   { database, clock, random }: WriteContext,
   id: string,
@@ -78,28 +103,52 @@ export function updateCatch(
   return database.write(async (transaction) => {
     const [previous] = await transaction.select().from(catches).where(eq(catches.id, id));
     if (!previous) throw new AppError('catch_deleted');
-    const changed = { ...previous, ...changes };
-    const isMoved = changed.lat !== previous.lat || changed.lon !== previous.lon;
-    const updated: Catch = {
-      ...changed,
-      ...getSyncStatusAfterEdit(previous),
-      timeZone: isMoved ? findTimeZone(changed) : previous.timeZone,
-      updatedAt: getNextUpdatedAt(previous.updatedAt, clock.now()),
-    };
-    const record = await addApproximatePoint(transaction, random, updated, isMoved);
+    let record = { ...previous, ...changes };
+    const editedFields = listChangedFields(CATCH_FIELDS, previous, record);
+    if (editedFields.length === 0) return previous;
+    record = recordEdit(record, editedFields, clock.now());
+
+    if (editedFields.includes('position')) {
+      // A move always carries a point, since another phone may set the privacy to `approximate`.
+      record = await addApproximatePoint(transaction, random, record);
+      record.timeZone = findTimeZone(record);
+    } else if (lacksApproximatePoint(record)) {
+      record = await addApproximatePoint(transaction, random, record);
+      // The earliest possible time makes the new point lose to a move on another phone.
+      record = recordEdit(record, ['position'], record.fieldEditedAt.position ?? 0);
+    }
     await transaction.update(catches).set(record).where(eq(catches.id, id));
-    if (!isSameSubject(previous, record)) await resetSnapshot(transaction, record);
+
+    if (editedFields.includes('position') || editedFields.includes('caughtAt')) {
+      const [stored] = await transaction.select().from(snapshots).where(eq(snapshots.catchId, id));
+      await upsertRows(transaction, snapshots, [adaptSnapshot(stored, record)]);
+    }
     return previous;
   });
 }
 
+/** Resolves to the deleted catches. The caller deletes their photos. */
+export async function deleteCatches(
+  transaction: Queries,
+  ids: string[],
+  now: number,
+): Promise<Catch[]> {
+  const deleted = [];
+  for (const batch of splitIntoBatches(ids))
+    deleted.push(
+      ...(await transaction.delete(catches).where(inArray(catches.id, batch)).returning()),
+    );
+  await saveTombstones(transaction, 'catch', deleted, now);
+  return deleted;
+}
+
 /** Resolves to the deleted catch, or to null if there was none. The caller deletes the photo. */
-export function deleteCatch({ database, clock }: WriteContext, id: string): Promise<Catch | null> {
-  return database.write(async (transaction) => {
-    const [deleted] = await transaction.delete(catches).where(eq(catches.id, id)).returning();
-    if (!deleted) return null;
-    const updatedAt = getNextUpdatedAt(deleted.updatedAt, clock.now());
-    await saveTombstone(transaction, { recordType: 'catch', id, updatedAt });
-    return deleted;
-  });
+export async function deleteCatch(
+  { database, clock }: WriteContext,
+  id: string,
+): Promise<Catch | null> {
+  const [deleted] = await database.write((transaction) =>
+    deleteCatches(transaction, [id], clock.now()),
+  );
+  return deleted ?? null;
 }

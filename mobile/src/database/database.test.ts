@@ -8,7 +8,7 @@ import {
 import { countCatches } from './catchQueries';
 import { createCatch } from './catchWrites';
 import { getOwnerDatabase } from './database';
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS } from './migrations.generated';
 import { catches, TABLES } from './schema';
 
 const clock = { now: () => 1000 };
@@ -59,7 +59,7 @@ test('a failed write is rolled back and does not affect a concurrent write', asy
   expect(await countCatches(context.database)).toBe(2);
 });
 
-test('listeners receive the origin of each committed write', async () => {
+test('listeners receive the origin and the tables of each committed write', async () => {
   const context = await createMemoryWriteContext(clock);
   const listener = jest.fn();
   context.database.subscribe(listener);
@@ -67,5 +67,8 @@ test('listeners receive the origin of each committed write', async () => {
   await createCatch(context, createCatchFields());
   await context.database.write((transaction) => transaction.delete(catches), 'sync');
 
-  expect(listener.mock.calls).toEqual([['local'], ['sync']]);
+  expect(listener.mock.calls).toEqual([
+    [{ origin: 'local', tableNames: new Set(['tombstones', 'catches', 'snapshots']) }],
+    [{ origin: 'sync', tableNames: new Set(['catches']) }],
+  ]);
 });

@@ -3,10 +3,20 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { ExecuteSql, OpenDatabase } from './driver';
 import { applyMigrations } from './migrations';
 
-export type Queries = SqliteRemoteDatabase;
+export type Queries = SqliteRemoteDatabase & { executeSql: ExecuteSql };
 
-/** `sync` marks the sync engine's own writes, which must not trigger another push. */
-type ChangeOrigin = 'local' | 'sync';
+/**
+ * `sync` marks the sync engine's own writes, which must not trigger another push. A `silent` write
+ * changes nothing that a screen shows, and reaches no listener.
+ */
+type ChangeOrigin = 'local' | 'sync' | 'silent';
+
+export interface DatabaseChange {
+  origin: ChangeOrigin;
+  tableNames: ReadonlySet<string>;
+}
+
+const WRITTEN_TABLE_PATTERN = /^\s*(?:insert(?: or \w+)? into|update|delete from) "?(\w+)/i;
 
 /**
  * One connection serves all callers, so reads and writes run one at a time, in order. A callback
@@ -19,8 +29,8 @@ export interface Database {
     run: (transaction: Queries) => PromiseLike<Result>,
     origin?: ChangeOrigin,
   ): Promise<Result>;
-  /** Returns the unsubscriber. */
-  subscribe(listener: (origin: ChangeOrigin) => void): () => void;
+  /** Returns the function that unsubscribes. A cascading deletion names only its parent table. */
+  subscribe(listener: (change: DatabaseChange) => void): () => void;
 }
 
 async function runInTransaction<Result>(
@@ -39,17 +49,22 @@ async function runInTransaction<Result>(
   }
 }
 
+function createQueries(executeSql: ExecuteSql): Queries {
+  const queries = drizzle(async (sql, params, method) => {
+    const rows = await executeSql(sql, params);
+    return { rows: method === 'get' ? rows[0] : rows };
+  });
+  return Object.assign(queries, { executeSql });
+}
+
 async function createDatabase(executeSql: ExecuteSql): Promise<Database> {
   await executeSql('PRAGMA foreign_keys = ON');
   // Overwrites deleted rows, so that a deleted spot cannot be recovered from the file.
   await executeSql('PRAGMA secure_delete = ON');
   await runInTransaction(executeSql, () => applyMigrations(executeSql));
 
-  const queries = drizzle(async (sql, params, method) => {
-    const rows = await executeSql(sql, params);
-    return { rows: method === 'get' ? rows[0] : rows };
-  });
-  const listeners = new Set<(origin: ChangeOrigin) => void>();
+  const readQueries = createQueries(executeSql);
+  const listeners = new Set<(change: DatabaseChange) => void>();
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(run: () => PromiseLike<Result>): Promise<Result> {
@@ -59,10 +74,16 @@ async function createDatabase(executeSql: ExecuteSql): Promise<Database> {
   }
 
   return {
-    read: (run) => enqueueTask(() => run(queries)),
+    read: (run) => enqueueTask(() => run(readQueries)),
     async write(run, origin = 'local') {
-      const result = await enqueueTask(() => runInTransaction(executeSql, () => run(queries)));
-      listeners.forEach((listener) => listener(origin));
+      const tableNames = new Set<string>();
+      const transaction = createQueries((sql, params) => {
+        const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+        if (tableName !== undefined) tableNames.add(tableName);
+        return executeSql(sql, params);
+      });
+      const result = await enqueueTask(() => runInTransaction(executeSql, () => run(transaction)));
+      if (origin !== 'silent') listeners.forEach((listener) => listener({ origin, tableNames }));
       return result;
     },
     subscribe(listener) {

@@ -1,5 +1,3 @@
-import { getSyncSummary } from '@/sync/syncSummary';
-
 import type { Database } from './database';
 import { catches, waypoints } from './schema';
 
@@ -13,8 +11,4 @@ export function countRecords(database: Database): Promise<RecordCounts> {
     catchCount: await queries.$count(catches),
     waypointCount: await queries.$count(waypoints),
   }));
-}
-
-export async function countUnsyncedChanges(database: Database): Promise<number> {
-  return (await getSyncSummary(database)).unsyncedCount;
 }

@@ -1,9 +1,23 @@
-/** The tables as `migrations.ts` creates them. Instants are epoch milliseconds. */
-import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+/** Instants are epoch milliseconds. After a change, run `npm run generate:migrations`. */
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  primaryKey,
+  real,
+  type SQLiteTable,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 
-import type { Privacy } from '@/domain/catch/catch';
-import type { PressureTrend, SnapshotStatus, TideState } from '@/domain/catch/snapshot';
-import type { SyncState } from '@/domain/syncStatus';
+import type { Disposition, Privacy } from '@/domain/catch/catch';
+import type {
+  PressureTrend,
+  SnapshotStatus,
+  StaleValues,
+  TideState,
+} from '@/domain/catch/snapshot';
+import type { FieldTimes, SyncState } from '@/domain/syncStatus';
 
 const positionColumns = { lat: real('lat').notNull(), lon: real('lon').notNull() };
 
@@ -12,52 +26,112 @@ const syncColumns = {
   rejectionCode: text('rejection_code'),
 };
 
-export const catches = sqliteTable('catches', {
-  id: text('id').primaryKey(),
-  speciesId: text('species_id'),
-  speciesText: text('species_text'),
-  photoKey: text('photo_key'),
-  lengthCm: real('length_cm'),
-  weightKg: real('weight_kg'),
-  bait: text('bait'),
-  ...positionColumns,
-  caughtAt: integer('caught_at').notNull(),
-  timeZone: text('time_zone').notNull(),
-  notes: text('notes').notNull(),
-  privacy: text('privacy').$type<Privacy>().notNull(),
-  approximateLat: real('approximate_lat'),
-  approximateLon: real('approximate_lon'),
-  uploadedPhotoKey: text('uploaded_photo_key'),
-  updatedAt: integer('updated_at').notNull(),
-  ...syncColumns,
-});
+/** See `FieldVersions`. A row that is inserted as `local` needs none of them. */
+const fieldVersionColumns = {
+  fieldUpdatedAt: text('field_updated_at', { mode: 'json' })
+    .$type<FieldTimes>()
+    .notNull()
+    .default({}),
+  fieldEditedAt: text('field_edited_at', { mode: 'json' })
+    .$type<FieldTimes>()
+    .notNull()
+    .default({}),
+  unsentFields: text('unsent_fields', { mode: 'json' }).$type<string[]>().notNull().default([]),
+};
+
+export const catches = sqliteTable(
+  'catches',
+  {
+    id: text('id').primaryKey(),
+    speciesId: text('species_id'),
+    speciesText: text('species_text'),
+    photoKey: text('photo_key'),
+    lengthCm: real('length_cm'),
+    weightKg: real('weight_kg'),
+    bait: text('bait'),
+    ...positionColumns,
+    caughtAt: integer('caught_at').notNull(),
+    timeZone: text('time_zone').notNull(),
+    notes: text('notes').notNull(),
+    privacy: text('privacy').$type<Privacy>().notNull(),
+    approximateLat: real('approximate_lat'),
+    approximateLon: real('approximate_lon'),
+    updatedAt: integer('updated_at').notNull(),
+    ...syncColumns,
+    ...fieldVersionColumns,
+    disposition: text('disposition').$type<Disposition>(),
+    /** The `photoKey` that this phone last pulled, by which the server detects a conflict. */
+    basePhotoKey: text('base_photo_key'),
+  },
+  (table) => [
+    // Covers the log's order, its search and its month counts.
+    index('catches_by_time').on(
+      table.caughtAt,
+      table.id,
+      table.speciesId,
+      table.speciesText,
+      table.bait,
+      table.timeZone,
+    ),
+    index('catches_by_species_size').on(
+      table.speciesId,
+      table.speciesText,
+      sql`coalesce(weight_kg, 0) DESC`,
+      sql`coalesce(length_cm, 0) DESC`,
+      table.caughtAt,
+    ),
+    index('catches_by_bait').on(table.bait, table.caughtAt),
+    index('catches_shifted_by_lat')
+      .on(table.lat)
+      .where(sql`approximate_lat IS NOT NULL`),
+    index('catches_by_sync_state').on(table.syncState),
+    index('catches_by_photo').on(table.photoKey),
+  ],
+);
+
+export const SNAPSHOT_NEEDS_FETCH = sql`(status = 'pending' OR stale_values IS NOT NULL)`;
 
 /** Every catch has one row, for its current time and position. Deleting the catch cascades. */
-export const snapshots = sqliteTable('snapshots', {
-  catchId: text('catch_id').primaryKey(),
-  caughtAt: integer('caught_at').notNull(),
-  ...positionColumns,
-  status: text('status').$type<SnapshotStatus>().notNull(),
-  tempC: real('temp_c'),
-  pressureMb: real('pressure_mb'),
-  pressureTrend: text('pressure_trend').$type<PressureTrend>(),
-  windKph: real('wind_kph'),
-  windDir: text('wind_dir'),
-  cloudPct: integer('cloud_pct'),
-  tideState: text('tide_state').$type<TideState>(),
-  fetchedAt: integer('fetched_at'),
-  ...syncColumns,
-});
+export const snapshots = sqliteTable(
+  'snapshots',
+  {
+    catchId: text('catch_id')
+      .primaryKey()
+      .references(() => catches.id, { onDelete: 'cascade' }),
+    caughtAt: integer('caught_at').notNull(),
+    ...positionColumns,
+    status: text('status').$type<SnapshotStatus>().notNull(),
+    tempC: real('temp_c'),
+    pressureMb: real('pressure_mb'),
+    pressureTrend: text('pressure_trend').$type<PressureTrend>(),
+    windKph: real('wind_kph'),
+    windDir: text('wind_dir'),
+    cloudPct: integer('cloud_pct'),
+    tideState: text('tide_state').$type<TideState>(),
+    fetchedAt: integer('fetched_at'),
+    ...syncColumns,
+    staleValues: text('stale_values').$type<StaleValues>(),
+  },
+  (table) => [
+    index('snapshots_to_fetch').on(table.caughtAt).where(SNAPSHOT_NEEDS_FETCH),
+    index('snapshots_by_sync_state').on(table.syncState),
+  ],
+);
 
-export const waypoints = sqliteTable('waypoints', {
-  id: text('id').primaryKey(),
-  name: text('name').notNull(),
-  note: text('note').notNull(),
-  ...positionColumns,
-  createdAt: integer('created_at').notNull(),
-  updatedAt: integer('updated_at').notNull(),
-  ...syncColumns,
-});
+export const waypoints = sqliteTable(
+  'waypoints',
+  {
+    id: text('id').primaryKey(),
+    name: text('name').notNull(),
+    note: text('note').notNull(),
+    ...positionColumns,
+    createdAt: integer('created_at').notNull(),
+    updatedAt: integer('updated_at').notNull(),
+    ...syncColumns,
+    ...fieldVersionColumns,
+  },
+  (table) => [index('waypoints_by_sync_state').on(table.syncState)],
+);
 
 /** This phone's deletions. A synced one stays, to be sent again if the server is restored. */
 export const tombstones = sqliteTable(
@@ -65,16 +139,42 @@ export const tombstones = sqliteTable(
   {
     recordType: text('record_type').$type<'catch' | 'waypoint'>().notNull(),
     id: text('id').notNull(),
+    /** On the server's clock. Until the correction, the last version of the deleted record. */
     updatedAt: integer('updated_at').notNull(),
     ...syncColumns,
+    /** The time of the deletion on this phone's clock; null once it has been corrected. */
+    editedAt: integer('edited_at'),
   },
-  (table) => [primaryKey({ columns: [table.recordType, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.recordType, table.id] }),
+    index('tombstones_by_sync_state').on(table.syncState),
+  ],
 );
 
 /** The position of the last pull in the server's change log. */
 export const syncCursors = sqliteTable('sync_cursors', {
   name: text('name').primaryKey(),
   cursor: text('cursor').notNull(),
+  /** The `PULL_FORMAT_VERSION` of the release that stored the rows up to `cursor`. */
+  formatVersion: integer('format_version').notNull().default(1),
+  hasCompletedPull: integer('has_completed_pull', { mode: 'boolean' }).notNull().default(true),
 });
 
-export const TABLES = [snapshots, catches, waypoints, tombstones, syncCursors];
+/** The photos that this phone has and the server lacks. */
+export const photoUploads = sqliteTable('photo_uploads', {
+  photoKey: text('photo_key').primaryKey(),
+  rejectionCode: text('rejection_code'),
+});
+
+/** A copy of the server's list of photos that lost a conflict. The catch may have been deleted. */
+export const lostPhotos = sqliteTable('lost_photos', {
+  photoKey: text('photo_key').primaryKey(),
+  catchId: text('catch_id').notNull(),
+  expiresAt: integer('expires_at').notNull(),
+  isDismissed: integer('is_dismissed', { mode: 'boolean' }).notNull().default(false),
+});
+
+/** The sync engine's own state. */
+export const SYNC_TABLES: SQLiteTable[] = [syncCursors, photoUploads, lostPhotos];
+
+export const TABLES: SQLiteTable[] = [snapshots, catches, waypoints, tombstones, ...SYNC_TABLES];

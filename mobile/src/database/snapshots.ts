@@ -1,15 +1,22 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 
-import type { Catch } from '@/domain/catch/catch';
 import {
-  PENDING_WEATHER,
+  applyFetchedWeather,
+  isSameSnapshotKey,
+  needsFetch,
   type Snapshot,
   type SnapshotKey,
   type SnapshotWeather,
 } from '@/domain/catch/snapshot';
 
-import type { Database, Queries } from './database';
-import { snapshots } from './schema';
+import { upsertRows } from './bulkWrites';
+import type { Database } from './database';
+import { SNAPSHOT_NEEDS_FETCH, snapshots } from './schema';
+
+export interface FetchedWeather {
+  requested: SnapshotKey & Pick<Snapshot, 'catchId'>;
+  weather: SnapshotWeather;
+}
 
 export async function getSnapshot(database: Database, catchId: string): Promise<Snapshot | null> {
   const [snapshot] = await database.read((queries) =>
@@ -18,56 +25,40 @@ export async function getSnapshot(database: Database, catchId: string): Promise<
   return snapshot ?? null;
 }
 
-/** Newest catch first. */
-export function listPendingSnapshots(database: Database, limit: number): Promise<Snapshot[]> {
+/** The pending and stale snapshots, newest catch first. */
+export function listSnapshotsToFetch(database: Database, limit: number): Promise<Snapshot[]> {
   return database.read((queries) =>
     queries
       .select()
       .from(snapshots)
-      .where(eq(snapshots.status, 'pending'))
+      .where(SNAPSHOT_NEEDS_FETCH)
       .orderBy(desc(snapshots.caughtAt))
       .limit(limit),
   );
 }
 
-/** Replaces the snapshot of a catch with a pending one for its time and position. */
-export async function resetSnapshot(
-  transaction: Queries,
-  { id, caughtAt, lat, lon }: Pick<Catch, 'id' | 'caughtAt' | 'lat' | 'lon'>,
-): Promise<void> {
-  const snapshot: Snapshot = {
-    ...PENDING_WEATHER,
-    catchId: id,
-    caughtAt,
-    lat,
-    lon,
-    syncState: 'local',
-    rejectionCode: null,
-  };
-  await transaction
-    .insert(snapshots)
-    .values(snapshot)
-    .onConflictDoUpdate({ target: snapshots.catchId, set: snapshot });
+/** Discards the weather of a catch whose time or position has changed since it was requested. */
+export function fillSnapshots(database: Database, results: FetchedWeather[]): Promise<void> {
+  const resultsById = new Map(results.map((result) => [result.requested.catchId, result]));
+  return database.write(async (transaction) => {
+    const storedRows = await transaction
+      .select()
+      .from(snapshots)
+      .where(inArray(snapshots.catchId, [...resultsById.keys()]));
+    const filledRows = storedRows.flatMap((stored) => {
+      const result = resultsById.get(stored.catchId);
+      return result && needsFetch(stored) && isSameSnapshotKey(stored, result.requested)
+        ? [applyFetchedWeather(stored, result.weather)]
+        : [];
+    });
+    await upsertRows(transaction, snapshots, filledRows);
+  });
 }
 
-/** Discards `weather` if the catch's time or position has changed since `requested` was read. */
-export async function fillSnapshot(
+export function fillSnapshot(
   database: Database,
-  requested: SnapshotKey & Pick<Snapshot, 'catchId'>,
+  requested: FetchedWeather['requested'],
   weather: SnapshotWeather,
 ): Promise<void> {
-  await database.write((transaction) =>
-    transaction
-      .update(snapshots)
-      .set({ ...weather, syncState: 'dirty', rejectionCode: null })
-      .where(
-        and(
-          eq(snapshots.catchId, requested.catchId),
-          eq(snapshots.status, 'pending'),
-          eq(snapshots.caughtAt, requested.caughtAt),
-          eq(snapshots.lat, requested.lat),
-          eq(snapshots.lon, requested.lon),
-        ),
-      ),
-  );
+  return fillSnapshots(database, [{ requested, weather }]);
 }

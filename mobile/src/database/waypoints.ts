@@ -1,12 +1,13 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 
 import { AppError } from '@/domain/errors';
 import type { Waypoint, WaypointFields } from '@/domain/map/waypoint';
-import { getNextUpdatedAt, getSyncStatusAfterEdit } from '@/domain/syncStatus';
+import { listChangedFields, recordEdit, WAYPOINT_FIELDS } from '@/domain/syncStatus';
 
-import type { Database } from './database';
+import { splitIntoBatches, upsertRows } from './bulkWrites';
+import type { Database, Queries } from './database';
 import { waypoints } from './schema';
-import { saveTombstone } from './tombstones';
+import { removeTombstones, saveTombstones } from './tombstones';
 import type { WriteContext } from './writeContext';
 
 /** Newest first. */
@@ -14,6 +15,12 @@ export function listWaypoints(database: Database): Promise<Waypoint[]> {
   return database.read((queries) =>
     queries.select().from(waypoints).orderBy(desc(waypoints.createdAt)),
   );
+}
+
+/** `syncState` of each of `records` must be `local`, and `updatedAt` the current time. */
+export async function insertWaypoints(transaction: Queries, records: Waypoint[]): Promise<void> {
+  const rows = await removeTombstones(transaction, 'waypoint', records);
+  await upsertRows(transaction, waypoints, rows);
 }
 
 export async function createWaypoint(
@@ -29,10 +36,11 @@ export async function createWaypoint(
     syncState: 'local',
     rejectionCode: null,
   };
-  await database.write((transaction) => transaction.insert(waypoints).values(waypoint));
+  await database.write((transaction) => insertWaypoints(transaction, [waypoint]));
   return waypoint;
 }
 
+/** Only the values that differ count as edited. */
 export function updateWaypoint(
   { database, clock }: WriteContext,
   id: string,
@@ -41,19 +49,30 @@ export function updateWaypoint(
   return database.write(async (transaction) => {
     const [previous] = await transaction.select().from(waypoints).where(eq(waypoints.id, id));
     if (!previous) throw new AppError('waypoint_deleted');
-    const updatedAt = getNextUpdatedAt(previous.updatedAt, clock.now());
+    const record = { ...previous, ...changes };
+    const editedFields = listChangedFields(WAYPOINT_FIELDS, previous, record);
+    if (editedFields.length === 0) return;
     await transaction
       .update(waypoints)
-      .set({ ...changes, ...getSyncStatusAfterEdit(previous), updatedAt })
+      .set(recordEdit(record, editedFields, clock.now()))
       .where(eq(waypoints.id, id));
   });
 }
 
+export async function deleteWaypoints(
+  transaction: Queries,
+  ids: string[],
+  now: number,
+): Promise<void> {
+  for (const batch of splitIntoBatches(ids)) {
+    const deleted = await transaction
+      .delete(waypoints)
+      .where(inArray(waypoints.id, batch))
+      .returning();
+    await saveTombstones(transaction, 'waypoint', deleted, now);
+  }
+}
+
 export function deleteWaypoint({ database, clock }: WriteContext, id: string): Promise<void> {
-  return database.write(async (transaction) => {
-    const [deleted] = await transaction.delete(waypoints).where(eq(waypoints.id, id)).returning();
-    if (!deleted) return;
-    const updatedAt = getNextUpdatedAt(deleted.updatedAt, clock.now());
-    await saveTombstone(transaction, { recordType: 'waypoint', id, updatedAt });
-  });
+  return database.write((transaction) => deleteWaypoints(transaction, [id], clock.now()));
 }

@@ -3,13 +3,10 @@ import { fetch as expoFetch } from 'expo/fetch';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { Headers, Request } from 'whatwg-fetch';
 
-import { createCatch } from '@/database/catchWrites';
 import { createApiClient, getResponseData } from '@/services/api/client';
 import { submitAttempt } from '@/services/identification';
-import { downloadPhoto, uploadNextPhoto } from '@/sync/photoTransfer';
+import { downloadPhoto, uploadPhoto } from '@/sync/photoTransfer';
 
-import { createCatchFields } from '../../tests/support/catchFields';
-import { createMemoryWriteContext } from '../../tests/support/memoryDatabase';
 import { createDeviceServices } from './createDeviceServices';
 
 const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
@@ -73,12 +70,10 @@ test('a stored photo is sent as a multipart file', async () => {
 });
 
 test('a catch photo is sent as raw bytes', async () => {
-  const context = await createMemoryWriteContext({ now: () => 0 });
-  await createCatch(context, createCatchFields({ photoKey: 'a.jpg' }));
   await files.writeBytes('owner/photos/a.jpg', encodeText('JPEG'));
   mockResponse({ status: 204, body: '' });
 
-  await uploadNextPhoto({ api, files, ownerId: 'owner', database: context.database });
+  await uploadPhoto({ api, files, ownerId: 'owner' }, 'a.jpg');
 
   const { method, headers, body } = getSentRequest();
   expect([method, headers.get('Content-Type'), body]).toEqual(['PUT', 'image/jpeg', 'JPEG']);

@@ -1,170 +1,138 @@
 /**
- * Stores what the server returned. A row with an unsent change is skipped without comparing times:
- * if that change loses when it is pushed, the server returns the winner again.
+ * Stores a pulled page. A value with an unsent edit is skipped without comparing times: if that
+ * edit loses when it is pushed, the server returns the winner again.
  */
-import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, eq, inArray } from 'drizzle-orm';
 
+import { upsertRows } from '@/database/bulkWrites';
 import type { Queries } from '@/database/database';
 import { catches, snapshots, tombstones, waypoints } from '@/database/schema';
-import { isSameSubject, PENDING_WEATHER, type Snapshot } from '@/domain/catch/snapshot';
+import {
+  adaptSnapshot,
+  getSnapshotRank,
+  isSameSnapshotKey,
+  type Snapshot,
+} from '@/domain/catch/snapshot';
+import {
+  CATCH_FIELDS,
+  listUnsentFields,
+  mergePulledFields,
+  type RecordType,
+  WAYPOINT_FIELDS,
+} from '@/domain/syncStatus';
 
-import type { CatchChange, Changes, SnapshotChange, Tombstone } from './changes';
+import type { CatchRow, Changes, Tombstone, WaypointRow } from './changes';
 
-const SYNCED = { syncState: 'synced', rejectionCode: null } as const;
+type PhotoKeys = (string | null)[];
 
-/** The `set` of an upsert that overwrites every column. */
-function getInsertedValues(table: SQLiteTable): Record<string, SQL> {
-  return Object.fromEntries(
-    Object.entries(getTableColumns(table)).map(([key, column]) => [
-      key,
-      sql`excluded.${sql.identifier(column.name)}`,
-    ]),
-  );
+function listIds(rows: { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
 }
 
-/** Omits the rows with an unsent deletion. A row outdates its synced tombstone, which is removed. */
-async function resolveDeletions<Row extends { id: string }>(
+/** Omits the rows with an unsent deletion. A pulled row replaces its synced tombstone. */
+async function omitDeletedRows<Row extends { id: string }>(
   transaction: Queries,
-  recordType: Tombstone['recordType'],
+  recordType: RecordType,
   rows: Row[],
 ): Promise<Row[]> {
   if (rows.length === 0) return rows;
-  const ids = rows.map(({ id }) => id);
-  const isForRows = and(eq(tombstones.recordType, recordType), inArray(tombstones.id, ids));
-  await transaction.delete(tombstones).where(and(isForRows, eq(tombstones.syncState, 'synced')));
-  const deletions = await transaction
-    .select({ id: tombstones.id })
-    .from(tombstones)
-    .where(isForRows);
-  const deletedIds = new Set(deletions.map(({ id }) => id));
+  const hasRowId = and(
+    eq(tombstones.recordType, recordType),
+    inArray(tombstones.id, listIds(rows)),
+  );
+  const deletions = await transaction.select().from(tombstones).where(hasRowId);
+  if (deletions.length === 0) return rows;
+  await transaction.delete(tombstones).where(and(hasRowId, eq(tombstones.syncState, 'synced')));
+  const deletedIds = new Set(listIds(deletions.filter(({ syncState }) => syncState !== 'synced')));
   return rows.filter(({ id }) => !deletedIds.has(id));
 }
 
-/** Resolves to the keys of the photos that were replaced. */
-async function applyCatches(
-  transaction: Queries,
-  changes: CatchChange[],
-): Promise<(string | null)[]> {
-  if (changes.length === 0) return [];
-  const { id, syncState, photoKey, uploadedPhotoKey } = catches;
-  const localRows = await transaction
-    .select({ id, syncState, photoKey, uploadedPhotoKey })
-    .from(catches)
-    .where(
-      inArray(
-        id,
-        changes.map((change) => change.id),
-      ),
-    );
-  const localRowsById = new Map(localRows.map((row) => [row.id, row]));
+function mergeCatch(local: CatchRow | undefined, pulled: CatchRow): CatchRow {
+  const hasUnsentPhoto = local && listUnsentFields(CATCH_FIELDS, local).includes('photoKey');
+  const { basePhotoKey } = hasUnsentPhoto ? local : pulled;
+  return { ...mergePulledFields(CATCH_FIELDS, local, pulled), basePhotoKey };
+}
 
-  const rows = [];
-  const replacedPhotoKeys = [];
-  for (const change of changes) {
-    const local = localRowsById.get(change.id);
-    if (local && local.syncState !== 'synced') continue;
-    const hasSamePhoto = local?.photoKey === change.photoKey;
-    if (local && !hasSamePhoto) replacedPhotoKeys.push(local.photoKey);
-    // A photo that is new to this phone is the other phone's to upload.
-    rows.push({
-      ...change,
-      ...SYNCED,
-      uploadedPhotoKey: hasSamePhoto ? local.uploadedPhotoKey : change.photoKey,
-    });
-  }
-  if (rows.length > 0) {
-    await transaction
-      .insert(catches)
-      .values(rows)
-      .onConflictDoUpdate({ target: id, set: getInsertedValues(catches) });
-  }
-  return replacedPhotoKeys;
+/** Resolves to the photo keys that the catches had before. */
+async function applyCatches(transaction: Queries, pulledRows: CatchRow[]): Promise<PhotoKeys> {
+  if (pulledRows.length === 0) return [];
+  const localRows = await transaction
+    .select()
+    .from(catches)
+    .where(inArray(catches.id, listIds(pulledRows)));
+  const localRowsById = new Map(localRows.map((row) => [row.id, row]));
+  const mergedRows = pulledRows.map((pulled) => mergeCatch(localRowsById.get(pulled.id), pulled));
+  await upsertRows(transaction, catches, mergedRows);
+  return localRows.map(({ photoKey }) => photoKey);
+}
+
+async function applyWaypoints(transaction: Queries, pulledRows: WaypointRow[]): Promise<void> {
+  if (pulledRows.length === 0) return;
+  const localRows = await transaction
+    .select()
+    .from(waypoints)
+    .where(inArray(waypoints.id, listIds(pulledRows)));
+  const localRowsById = new Map(localRows.map((row) => [row.id, row]));
+  const mergedRows = pulledRows.map((pulled) =>
+    mergePulledFields(WAYPOINT_FIELDS, localRowsById.get(pulled.id), pulled),
+  );
+  await upsertRows(transaction, waypoints, mergedRows);
 }
 
 /** Leaves each of `catchIds` with a snapshot for its current time and position. */
 async function applySnapshots(
   transaction: Queries,
-  changes: SnapshotChange[],
+  pulledRows: Snapshot[],
   catchIds: string[],
 ): Promise<void> {
-  const changesById = new Map(changes.map((change) => [change.catchId, change]));
-  const affectedIds = [...new Set([...catchIds, ...changesById.keys()])];
+  const pulledRowsById = new Map(pulledRows.map((row) => [row.catchId, row]));
+  const affectedIds = [...new Set([...catchIds, ...pulledRowsById.keys()])];
   if (affectedIds.length === 0) return;
-  const subjects = await transaction
-    .select({ catchId: catches.id, caughtAt: catches.caughtAt, lat: catches.lat, lon: catches.lon })
+  const { id, caughtAt, lat, lon } = catches;
+  const affectedCatches = await transaction
+    .select({ id, caughtAt, lat, lon })
     .from(catches)
-    .where(inArray(catches.id, affectedIds));
+    .where(inArray(id, affectedIds));
   const localRows = await transaction
     .select()
     .from(snapshots)
     .where(inArray(snapshots.catchId, affectedIds));
   const localRowsById = new Map(localRows.map((row) => [row.catchId, row]));
 
-  const rows = subjects.flatMap((subject): Snapshot[] => {
-    const local = localRowsById.get(subject.catchId);
-    const change = changesById.get(subject.catchId);
-    const isLocalCurrent = local !== undefined && isSameSubject(local, subject);
-    const hasUnsentWeather =
-      isLocalCurrent && local.syncState !== 'synced' && local.status !== 'pending';
-    if (change && isSameSubject(change, subject) && !hasUnsentWeather)
-      return [{ ...change, ...SYNCED }];
-    if (isLocalCurrent) return [];
-    return [{ ...PENDING_WEATHER, ...subject, syncState: 'local', rejectionCode: null }];
+  const mergedRows = affectedCatches.map((record) => {
+    const local = adaptSnapshot(localRowsById.get(record.id), record);
+    const pulled = pulledRowsById.get(record.id);
+    if (!pulled || !isSameSnapshotKey(pulled, record)) return local;
+    const isLocalBetter =
+      local.syncState !== 'synced' && getSnapshotRank(local) > getSnapshotRank(pulled);
+    return isLocalBetter ? local : pulled;
   });
-  if (rows.length === 0) return;
-  await transaction
-    .insert(snapshots)
-    .values(rows)
-    .onConflictDoUpdate({ target: snapshots.catchId, set: getInsertedValues(snapshots) });
+  await upsertRows(transaction, snapshots, mergedRows);
 }
 
-async function applyWaypoints(transaction: Queries, changes: Changes['waypoints']): Promise<void> {
-  if (changes.length === 0) return;
-  await transaction
-    .insert(waypoints)
-    .values(changes.map((change) => ({ ...change, ...SYNCED })))
-    .onConflictDoUpdate({
-      target: waypoints.id,
-      set: getInsertedValues(waypoints),
-      setWhere: eq(waypoints.syncState, 'synced'),
-    });
-}
-
-/** Resolves to the photo keys of the deleted catches. */
-async function applyTombstones(
-  transaction: Queries,
-  changes: Tombstone[],
-): Promise<(string | null)[]> {
-  if (changes.length === 0) return [];
-  function isDeleted(
-    table: typeof catches | typeof waypoints,
-    recordType: Tombstone['recordType'],
-  ) {
-    const ids = changes.filter((change) => change.recordType === recordType).map(({ id }) => id);
-    return and(inArray(table.id, ids), eq(table.syncState, 'synced'));
-  }
-  await transaction.delete(waypoints).where(isDeleted(waypoints, 'waypoint'));
-  const deleted = await transaction
+/** Resolves to the photo keys of the deleted catches. A row with an unsent edit stays. */
+async function applyTombstones(transaction: Queries, deletions: Tombstone[]): Promise<PhotoKeys> {
+  const catchIds = listIds(deletions.filter(({ recordType }) => recordType === 'catch'));
+  const waypointIds = listIds(deletions.filter(({ recordType }) => recordType === 'waypoint'));
+  if (waypointIds.length > 0)
+    await transaction
+      .delete(waypoints)
+      .where(and(inArray(waypoints.id, waypointIds), eq(waypoints.syncState, 'synced')));
+  if (catchIds.length === 0) return [];
+  const deletedRows = await transaction
     .delete(catches)
-    .where(isDeleted(catches, 'catch'))
+    .where(and(inArray(catches.id, catchIds), eq(catches.syncState, 'synced')))
     .returning({ photoKey: catches.photoKey });
-  return deleted.map(({ photoKey }) => photoKey);
+  return deletedRows.map(({ photoKey }) => photoKey);
 }
 
-/** Resolves to the keys of the photos that no catch uses any more. */
+/** Resolves to the keys of the photos that may no longer be in use. */
 export async function applyChanges(transaction: Queries, changes: Changes): Promise<string[]> {
-  const catchChanges = await resolveDeletions(transaction, 'catch', changes.catches);
-  const replacedPhotoKeys = await applyCatches(transaction, catchChanges);
-  await applySnapshots(
-    transaction,
-    changes.snapshots,
-    catchChanges.map(({ id }) => id),
-  );
-  await applyWaypoints(
-    transaction,
-    await resolveDeletions(transaction, 'waypoint', changes.waypoints),
-  );
+  const catchRows = await omitDeletedRows(transaction, 'catch', changes.catches);
+  const previousPhotoKeys = await applyCatches(transaction, catchRows);
+  await applySnapshots(transaction, changes.snapshots, listIds(catchRows));
+  const waypointRows = await omitDeletedRows(transaction, 'waypoint', changes.waypoints);
+  await applyWaypoints(transaction, waypointRows);
   const deletedPhotoKeys = await applyTombstones(transaction, changes.tombstones);
-  return [...replacedPhotoKeys, ...deletedPhotoKeys].filter((key) => key !== null);
+  return [...previousPhotoKeys, ...deletedPhotoKeys].filter((key) => key !== null);
 }

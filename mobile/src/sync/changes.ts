@@ -1,28 +1,26 @@
-import type { tombstones } from '@/database/schema';
-import type { Catch } from '@/domain/catch/catch';
+import type { catches, waypoints } from '@/database/schema';
 import type { Snapshot } from '@/domain/catch/snapshot';
-import type { Waypoint } from '@/domain/map/waypoint';
-import type { SyncStatus } from '@/domain/syncStatus';
+import type { RecordType } from '@/domain/syncStatus';
 
-/** The fields that travel between phones, without this phone's own bookkeeping. */
-export type CatchChange = Omit<Catch, keyof SyncStatus | 'uploadedPhotoKey'>;
-export type SnapshotChange = Omit<Snapshot, keyof SyncStatus>;
-type WaypointChange = Omit<Waypoint, keyof SyncStatus>;
-export type Tombstone = Omit<typeof tombstones.$inferSelect, keyof SyncStatus>;
+export type CatchRow = typeof catches.$inferSelect;
+export type WaypointRow = typeof waypoints.$inferSelect;
 
+export interface Tombstone {
+  recordType: RecordType;
+  id: string;
+  updatedAt: number;
+}
+
+/** The rows of one push, or of one pulled page. */
 export interface Changes {
-  catches: CatchChange[];
-  snapshots: SnapshotChange[];
-  waypoints: WaypointChange[];
+  catches: CatchRow[];
+  snapshots: Snapshot[];
+  waypoints: WaypointRow[];
   tombstones: Tombstone[];
 }
 
-export interface Rejection {
-  kind: 'catch' | 'snapshot' | 'waypoint';
-  id: string;
-  code: string;
-}
+export const NO_CHANGES: Changes = { catches: [], snapshots: [], waypoints: [], tombstones: [] };
 
-export function isEmpty({ catches, snapshots, waypoints, tombstones }: Changes): boolean {
-  return [catches, snapshots, waypoints, tombstones].every((records) => records.length === 0);
+export function hasChanges({ catches, snapshots, waypoints, tombstones }: Changes): boolean {
+  return [catches, snapshots, waypoints, tombstones].some((rows) => rows.length > 0);
 }

@@ -1,10 +1,17 @@
 import type { Database } from '@/database/database';
-import { AppError } from '@/domain/errors';
+import { AppError, hasErrorCode } from '@/domain/errors';
 import { type ApiClient, getResponseData } from '@/services/api/client';
-import { getPhotoPath } from '@/services/catchPhotos';
+import { deletePhoto, getPhotoPath } from '@/services/catchPhotos';
 import type { FileStore } from '@/services/types';
 
-import { getNextUnsentPhoto, markPhotoSent } from './photoQueue';
+import type { FailureTracker } from './failureTracker';
+import {
+  completeUpload,
+  listQueuedUploads,
+  listUsedPhotoKeys,
+  rejectUpload,
+  selectUnusedKeys,
+} from './photoQueue';
 
 export interface PhotoContext {
   api: ApiClient;
@@ -12,42 +19,57 @@ export interface PhotoContext {
   ownerId: string;
 }
 
-/** Refusals of one file, which must not hold up the others. */
-const FILE_REJECTION_CODES = ['invalid_photo', 'photo_too_large', 'body_too_large'];
-
-/** Resolves to the server's reason for refusing the file, or to null. */
-async function uploadPhoto(
-  { api, files, ownerId }: PhotoContext,
-  key: string,
-): Promise<string | null> {
-  const path = getPhotoPath(ownerId, key);
-  // Without the file, it is the phone that took the photo which uploads it.
-  if (!files.hasFile(path)) return null;
-  const bytes = await files.readBytes(path);
-  try {
-    await getResponseData(
-      api.PUT('/media/{key}', {
-        params: { path: { key } },
-        headers: { 'Content-Type': 'image/jpeg' },
-        // The generated type of a binary body is `string`, and the default serializer writes JSON.
-        body: '',
-        bodySerializer: () => bytes,
-      }),
-    );
-    return null;
-  } catch (error) {
-    if (error instanceof AppError && FILE_REJECTION_CODES.includes(error.code)) return error.code;
-    throw error;
-  }
+export interface PhotoQueueContext extends PhotoContext {
+  database: Database;
+  /** Aborted when the account is closed on this phone; no reply is stored after that. */
+  signal?: AbortSignal;
 }
 
-/** Resolves to false when no photo was waiting. */
+/** Refusals of a file that a retry cannot change. */
+const FILE_REJECTION_CODES = ['invalid_photo', 'photo_too_large', 'body_too_large'];
+
+export function hasPhotoFile({ files, ownerId }: PhotoContext, key: string): boolean {
+  return files.hasFile(getPhotoPath(ownerId, key));
+}
+
+export async function uploadPhoto(
+  { api, files, ownerId }: PhotoContext,
+  key: string,
+): Promise<void> {
+  const bytes = await files.readBytes(getPhotoPath(ownerId, key));
+  await getResponseData(
+    api.PUT('/media/{key}', {
+      params: { path: { key } },
+      headers: { 'Content-Type': 'image/jpeg' },
+      // The generated type of a binary body is `string`, and the default serializer writes JSON.
+      body: '',
+      bodySerializer: () => bytes,
+    }),
+  );
+}
+
+async function uploadQueuedPhoto(context: PhotoQueueContext, key: string): Promise<void> {
+  try {
+    // The angler may have replaced the photo since it was queued.
+    if (hasPhotoFile(context, key)) await uploadPhoto(context, key);
+  } catch (error) {
+    if (error instanceof AppError && FILE_REJECTION_CODES.includes(error.code))
+      return rejectUpload(context.database, key, error.code);
+    if (!hasErrorCode(error, 'photo_exists')) throw error;
+  }
+  await completeUpload(context.database, key);
+}
+
+/** Resolves to false when every queued photo has been tried in this pass of `failures`. */
 export async function uploadNextPhoto(
-  context: PhotoContext & { database: Database },
+  context: PhotoQueueContext,
+  failures: FailureTracker,
 ): Promise<boolean> {
-  const photo = await getNextUnsentPhoto(context.database);
-  if (!photo) return false;
-  await markPhotoSent(context.database, photo, await uploadPhoto(context, photo.photoKey));
+  const queuedKeys = await listQueuedUploads(context.database, failures.failureCount + 1);
+  const key = queuedKeys.find((queuedKey) => !failures.hasFailed(queuedKey));
+  if (key === undefined) return false;
+  failures.throwOnRepeatedFailures();
+  await failures.attemptItem(key, () => uploadQueuedPhoto(context, key));
   return true;
 }
 
@@ -61,7 +83,34 @@ export async function downloadPhoto(
   const expectedByteCount = Number((await request).response.headers.get('Content-Length'));
   // On Android, expo/fetch resolves a body that was cut off with the bytes received so far.
   if (buffer.byteLength < expectedByteCount) throw new AppError('network');
-  // The account may have been erased from this phone during the download.
-  if (signal?.aborted) return;
-  await files.writeBytes(getPhotoPath(ownerId, key), new Uint8Array(buffer));
+  const path = getPhotoPath(ownerId, key);
+  // During the download, the account may have been erased, or another download may have finished.
+  if (!signal?.aborted && !files.hasFile(path))
+    await files.writeBytes(path, new Uint8Array(buffer));
+}
+
+export async function deleteUnusedPhotos(
+  context: PhotoQueueContext,
+  keys: string[],
+): Promise<void> {
+  for (const key of await selectUnusedKeys(context.database, keys))
+    await deletePhoto(context, context.ownerId, key);
+}
+
+/** Downloads the photos that this phone lacks, so that they show offline. */
+export async function downloadMissingPhotos(
+  context: PhotoQueueContext,
+  failures: FailureTracker,
+): Promise<void> {
+  for (const key of await listUsedPhotoKeys(context.database)) {
+    if (context.signal?.aborted) return;
+    if (failures.hasFailed(key) || hasPhotoFile(context, key)) continue;
+    failures.throwOnRepeatedFailures();
+    await failures.attemptItem(key, async () => {
+      await downloadPhoto(context, key, context.signal);
+      // The catch may have been deleted during the download.
+      await deleteUnusedPhotos(context, [key]);
+    });
+  }
+  failures.finishPass();
 }

@@ -1,43 +1,80 @@
-/** Converts between the database's epoch milliseconds and the API's ISO 8601 records. */
+/** Converts between the database's rows, with epoch milliseconds, and the API's records. */
+import {
+  CATCH_FIELDS,
+  type FieldTimes,
+  type FieldVersions,
+  listUnsentFields,
+  pickFieldValues,
+  WAYPOINT_FIELDS,
+} from '@/domain/syncStatus';
 import { findTimeZone, isKnownTimeZone } from '@/domain/time/timeZones';
 import type { Schemas } from '@/services/api/client';
 
-import type { Changes } from './changes';
+import type { CatchRow, Changes, WaypointRow } from './changes';
 
-type Records = Pick<Schemas['SyncResponse'], keyof Changes>;
-
-const LOCAL_FIELDS = {
-  syncState: undefined,
-  rejectionCode: undefined,
-  uploadedPhotoKey: undefined,
-};
+const SYNCED = { syncState: 'synced', rejectionCode: null } as const;
 
 function toIsoTime(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
-/** JSON leaves out the undefined LOCAL_FIELDS. */
-export function toRecords({ catches, snapshots, waypoints, tombstones }: Changes): Records {
+/** `fieldUpdatedAt` lists only the fields whose time is not `updatedAt`. */
+function toRecordTimes(row: FieldVersions, fields: string[]) {
+  const getVersion = (field: string) => row.fieldUpdatedAt[field] ?? 0;
+  const updatedAt = Math.max(...fields.map(getVersion));
+  const earlierFields = fields.filter((field) => getVersion(field) < updatedAt);
   return {
-    catches: catches.map((row) => ({
-      ...row,
-      ...LOCAL_FIELDS,
-      caughtAt: toIsoTime(row.caughtAt),
-      updatedAt: toIsoTime(row.updatedAt),
+    updatedAt: toIsoTime(updatedAt),
+    fieldUpdatedAt: Object.fromEntries(
+      earlierFields.map((field) => [field, toIsoTime(getVersion(field))]),
+    ),
+  };
+}
+
+function toFieldVersions(
+  fields: object,
+  record: Schemas['CatchRecord'] | Schemas['WaypointRecord'],
+): FieldVersions {
+  const updatedAt = Date.parse(record.updatedAt);
+  const fieldUpdatedAt: FieldTimes = {};
+  for (const field of Object.keys(fields)) {
+    const time = record.fieldUpdatedAt[field];
+    fieldUpdatedAt[field] = time === undefined ? updatedAt : Date.parse(time);
+  }
+  return { ...SYNCED, updatedAt, fieldUpdatedAt, fieldEditedAt: {}, unsentFields: [] };
+}
+
+function toCatchChange(row: CatchRow): Schemas['CatchChange'] {
+  const fields = listUnsentFields(CATCH_FIELDS, row);
+  const record = { ...row, caughtAt: toIsoTime(row.caughtAt) };
+  return {
+    ...pickFieldValues(CATCH_FIELDS, record, fields),
+    ...toRecordTimes(row, fields),
+    id: row.id,
+    basePhotoKey: fields.includes('photoKey') ? row.basePhotoKey : undefined,
+  };
+}
+
+function toWaypointChange(row: WaypointRow): Schemas['WaypointChange'] {
+  const fields = listUnsentFields(WAYPOINT_FIELDS, row);
+  const record = { ...row, createdAt: toIsoTime(row.createdAt) };
+  return {
+    ...pickFieldValues(WAYPOINT_FIELDS, record, fields),
+    ...toRecordTimes(row, fields),
+    id: row.id,
+  };
+}
+
+export function toRequestRecords(batch: Changes): Omit<Schemas['SyncRequest'], 'cursor'> {
+  return {
+    catches: batch.catches.map(toCatchChange),
+    snapshots: batch.snapshots.map(({ syncState, rejectionCode, ...snapshot }) => ({
+      ...snapshot,
+      caughtAt: toIsoTime(snapshot.caughtAt),
+      fetchedAt: snapshot.fetchedAt === null ? null : toIsoTime(snapshot.fetchedAt),
     })),
-    snapshots: snapshots.map((row) => ({
-      ...row,
-      ...LOCAL_FIELDS,
-      caughtAt: toIsoTime(row.caughtAt),
-      fetchedAt: row.fetchedAt === null ? null : toIsoTime(row.fetchedAt),
-    })),
-    waypoints: waypoints.map((row) => ({
-      ...row,
-      ...LOCAL_FIELDS,
-      createdAt: toIsoTime(row.createdAt),
-      updatedAt: toIsoTime(row.updatedAt),
-    })),
-    tombstones: tombstones.map(({ recordType, id, updatedAt }) => ({
+    waypoints: batch.waypoints.map(toWaypointChange),
+    tombstones: batch.tombstones.map(({ recordType, id, updatedAt }) => ({
       kind: recordType,
       id,
       updatedAt: toIsoTime(updatedAt),
@@ -45,26 +82,29 @@ export function toRecords({ catches, snapshots, waypoints, tombstones }: Changes
   };
 }
 
-export function toChanges({ catches, snapshots, waypoints, tombstones }: Records): Changes {
+export function toPulledChanges(response: Schemas['SyncResponse']): Changes {
   return {
-    catches: catches.map((record) => ({
+    catches: response.catches.map((record) => ({
       ...record,
+      ...toFieldVersions(CATCH_FIELDS, record),
       // A newer release on another phone may name a zone that this one's table lacks.
       timeZone: isKnownTimeZone(record.timeZone) ? record.timeZone : findTimeZone(record),
       caughtAt: Date.parse(record.caughtAt),
-      updatedAt: Date.parse(record.updatedAt),
+      basePhotoKey: record.photoKey,
     })),
-    snapshots: snapshots.map((record) => ({
+    snapshots: response.snapshots.map((record) => ({
       ...record,
+      ...SYNCED,
       caughtAt: Date.parse(record.caughtAt),
       fetchedAt: record.fetchedAt === null ? null : Date.parse(record.fetchedAt),
+      staleValues: record.staleValues ?? null,
     })),
-    waypoints: waypoints.map((record) => ({
+    waypoints: response.waypoints.map((record) => ({
       ...record,
+      ...toFieldVersions(WAYPOINT_FIELDS, record),
       createdAt: Date.parse(record.createdAt),
-      updatedAt: Date.parse(record.updatedAt),
     })),
-    tombstones: tombstones.map(({ kind, id, updatedAt }) => ({
+    tombstones: response.tombstones.map(({ kind, id, updatedAt }) => ({
       recordType: kind,
       id,
       updatedAt: Date.parse(updatedAt),

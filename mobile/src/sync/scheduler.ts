@@ -12,7 +12,7 @@ export interface Scheduler {
  */
 export function createScheduler(
   task: (signal: AbortSignal) => Promise<void>,
-  onSettled: (error: unknown) => void,
+  onSettled?: (error: unknown) => void,
 ): Scheduler {
   const controller = new AbortController();
   let lastRun = Promise.resolve();
@@ -31,7 +31,7 @@ export function createScheduler(
     if (controller.signal.aborted) return;
     failureCount = error === null ? 0 : failureCount + 1;
     if (error !== null) retryTimer = setTimeout(requestRun, getRetryDelayMs(failureCount));
-    onSettled(error);
+    onSettled?.(error);
   }
 
   function requestRun(): Promise<void> {

@@ -1,10 +1,9 @@
-import { and, isNotNull, not } from 'drizzle-orm';
+import { and, count, eq, isNotNull, max, not } from 'drizzle-orm';
 
-import type { Database } from '@/database/database';
-import { catches, tombstones, waypoints } from '@/database/schema';
+import type { Database, Queries } from '@/database/database';
+import { catches, photoUploads, tombstones, waypoints } from '@/database/schema';
 
 import { isUnsynced } from './outbox';
-import { HAS_UNSENT_PHOTO } from './photoQueue';
 
 export interface SyncSummary {
   /** Catches, waypoints and deletions of which the server lacks the row or the photo. */
@@ -13,24 +12,39 @@ export interface SyncSummary {
   rejectionCode: string | null;
 }
 
+export const SYNC_SUMMARY_TABLES = [catches, waypoints, tombstones, photoUploads];
+
+async function summarizeRows(queries: Queries): Promise<SyncSummary> {
+  const summary: SyncSummary = { unsyncedCount: 0, rejectionCode: null };
+  for (const table of [catches, waypoints, tombstones]) {
+    summary.unsyncedCount += await queries.$count(table, isUnsynced(table));
+    const [rejected] = await queries
+      .select({ code: table.rejectionCode })
+      .from(table)
+      .where(and(isUnsynced(table), isNotNull(table.rejectionCode)))
+      .limit(1);
+    summary.rejectionCode ??= rejected?.code ?? null;
+  }
+  return summary;
+}
+
+/** Covers the photos of synced catches, so that no catch is counted twice. */
+async function summarizeUploads(queries: Queries): Promise<SyncSummary> {
+  const [summary] = await queries
+    .select({ unsyncedCount: count(), rejectionCode: max(photoUploads.rejectionCode) })
+    .from(photoUploads)
+    .innerJoin(catches, eq(catches.photoKey, photoUploads.photoKey))
+    .where(not(isUnsynced(catches)));
+  return summary;
+}
+
 export function getSyncSummary(database: Database): Promise<SyncSummary> {
-  const backlogs = [
-    { table: catches, filter: isUnsynced(catches) },
-    { table: catches, filter: and(HAS_UNSENT_PHOTO, not(isUnsynced(catches))) },
-    { table: waypoints, filter: isUnsynced(waypoints) },
-    { table: tombstones, filter: isUnsynced(tombstones) },
-  ];
   return database.read(async (queries) => {
-    const summary: SyncSummary = { unsyncedCount: 0, rejectionCode: null };
-    for (const { table, filter } of backlogs) {
-      summary.unsyncedCount += await queries.$count(table, filter);
-      const [rejected] = await queries
-        .select({ code: table.rejectionCode })
-        .from(table)
-        .where(and(filter, isNotNull(table.rejectionCode)))
-        .limit(1);
-      summary.rejectionCode ??= rejected?.code ?? null;
-    }
-    return summary;
+    const rows = await summarizeRows(queries);
+    const uploads = await summarizeUploads(queries);
+    return {
+      unsyncedCount: rows.unsyncedCount + uploads.unsyncedCount,
+      rejectionCode: rows.rejectionCode ?? uploads.rejectionCode,
+    };
   });
 }

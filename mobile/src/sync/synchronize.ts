@@ -1,28 +1,42 @@
 /** The phone's side of the protocol in docs/sync.md. */
-import type { Database } from '@/database/database';
 import { hasErrorCode } from '@/domain/errors';
+import type { Clock } from '@/domain/sources';
+import type { ToServerTime } from '@/domain/syncStatus';
 import { getResponseData, type Schemas } from '@/services/api/client';
-import { deletePhoto } from '@/services/catchPhotos';
 
+import { acknowledgeBatch } from './acknowledgements';
 import { applyChanges } from './applyChanges';
-import { type Changes, isEmpty } from './changes';
+import { type Changes, hasChanges, NO_CHANGES } from './changes';
+import { FailureTracker } from './failureTracker';
+import { clearTransientRejections, markAllRowsUnsent, prepareBatch } from './outbox';
+import { replaceLostPhotos, replaceUploadQueue } from './photoQueue';
 import {
-  clearTransientRejections,
-  getCursor,
-  getNextBatch,
-  hasTransientRejections,
-  markBatchSent,
-  resetSyncState,
-  saveCursor,
-} from './outbox';
-import { markPhotosMissing } from './photoQueue';
-import { type PhotoContext, uploadNextPhoto } from './photoTransfer';
-import { toChanges, toRecords } from './records';
+  deleteUnusedPhotos,
+  hasPhotoFile,
+  type PhotoQueueContext,
+  uploadNextPhoto,
+} from './photoTransfer';
+import {
+  getPullProgress,
+  PULL_FORMAT_VERSION,
+  restartPull,
+  savePullProgress,
+} from './pullProgress';
+import { toPulledChanges, toRequestRecords } from './records';
 
-export interface SyncContext extends PhotoContext {
-  database: Database;
-  /** Aborted when the account is closed on this phone; no reply is stored after that. */
-  signal?: AbortSignal;
+export interface SyncContext extends PhotoQueueContext {
+  clock: Clock;
+}
+
+interface Exchange {
+  hasMore: boolean;
+  toServerTime: ToServerTime;
+}
+
+/** Call it when the response arrives: its latency then keeps every result in the server's past. */
+function createTimeConverter(clock: Clock, serverTime: string): ToServerTime {
+  const offsetMs = Date.parse(serverTime) - clock.now();
+  return (phoneTime) => Math.min(phoneTime, clock.now()) + offsetMs;
 }
 
 async function storeResponse(
@@ -30,48 +44,71 @@ async function storeResponse(
   batch: Changes,
   response: Schemas['SyncResponse'],
 ): Promise<void> {
-  const catchesWithoutPhoto = batch.catches.filter(
-    ({ photoKey }) => photoKey !== null && response.missingPhotoKeys.includes(photoKey),
-  );
-  const unusedPhotoKeys = await context.database.write(async (transaction) => {
-    await markBatchSent(transaction, batch, response.rejections);
-    await markPhotosMissing(
-      transaction,
-      catchesWithoutPhoto.map(({ id }) => id),
+  const releasedPhotoKeys = await context.database.write(async (transaction) => {
+    await acknowledgeBatch(transaction, batch, response.rejections);
+    const previousKeys = await applyChanges(transaction, toPulledChanges(response));
+    const expiredKeys = await replaceLostPhotos(transaction, response.lostPhotos);
+    await replaceUploadQueue(transaction, response.missingPhotoKeys, (key) =>
+      hasPhotoFile(context, key),
     );
-    await saveCursor(transaction, response.cursor);
-    return applyChanges(transaction, toChanges(response));
+    const progress = await getPullProgress(transaction);
+    await savePullProgress(transaction, {
+      ...progress,
+      cursor: response.cursor,
+      hasCompletedPull: progress.hasCompletedPull || !response.hasMore,
+    });
+    return [...previousKeys, ...expiredKeys];
   }, 'sync');
-  for (const key of unusedPhotoKeys) await deletePhoto(context, context.ownerId, key);
+  await deleteUnusedPhotos(context, releasedPhotoKeys);
 }
 
-/** Sends `batch` and stores one page of changes. Resolves to true if the server has more. */
-async function exchangeBatch(context: SyncContext, batch: Changes): Promise<boolean> {
-  const { api, database, signal } = context;
-  const cursor = await database.read(getCursor);
+/** Sends `batch` and stores one page of changes. */
+async function exchangeBatch(context: SyncContext, batch: Changes): Promise<Exchange> {
+  const { api, clock, database, signal } = context;
+  const { cursor } = await database.read(getPullProgress);
   try {
     const response = await getResponseData(
-      api.POST('/sync', { body: { cursor, ...toRecords(batch) } }),
+      api.POST('/sync', { body: { cursor, ...toRequestRecords(batch) } }),
     );
-    const hasNews = !isEmpty(batch) || response.cursor !== cursor;
-    if (hasNews && !signal?.aborted) await storeResponse(context, batch, response);
-    return response.hasMore;
+    const toServerTime = createTimeConverter(clock, response.serverTime);
+    if (!signal?.aborted) await storeResponse(context, batch, response);
+    return { hasMore: response.hasMore, toServerTime };
   } catch (error) {
-    if (!hasErrorCode(error, 'cursor_unknown')) throw error;
-    await database.write(resetSyncState, 'sync');
-    return true;
+    if (!hasErrorCode(error, 'cursor_unknown') || signal?.aborted) throw error;
+    await database.write(async (transaction) => {
+      await markAllRowsUnsent(transaction);
+      await restartPull(transaction);
+    }, 'sync');
+    return exchangeBatch(context, NO_CHANGES);
   }
 }
 
-/** Runs until nothing is left to push or pull. Rows go before photos, also between two uploads. */
-export async function syncLogbook(context: SyncContext): Promise<void> {
+/** The first request of a run pushes nothing, because edits need the server's time. */
+async function startRun(context: SyncContext): Promise<Exchange> {
   const { database, signal } = context;
-  if (await database.read(hasTransientRejections))
-    await database.write(clearTransientRejections, 'sync');
-  let needsPull = true;
+  await database.write(clearTransientRejections, 'sync');
+  const exchange = await exchangeBatch(context, NO_CHANGES);
+  // The old cursor was sent first, so that a server that was restored from a backup is detected.
+  const { formatVersion } = await database.read(getPullProgress);
+  if (formatVersion === PULL_FORMAT_VERSION || signal?.aborted) return exchange;
+  await database.write(restartPull, 'sync');
+  return { ...exchange, hasMore: true };
+}
+
+/** Runs until nothing is left to push or pull. Rows go before photos, also between two uploads. */
+export async function syncLogbook(
+  context: SyncContext,
+  uploadFailures = new FailureTracker(),
+): Promise<void> {
+  const { database, signal } = context;
+  let exchange = await startRun(context);
   while (!signal?.aborted) {
-    const batch = await database.read(getNextBatch);
-    if (needsPull || !isEmpty(batch)) needsPull = await exchangeBatch(context, batch);
-    else if (!(await uploadNextPhoto(context))) return;
+    const { hasMore, toServerTime } = exchange;
+    const batch = await database.write(
+      (transaction) => prepareBatch(transaction, toServerTime),
+      'silent',
+    );
+    if (hasMore || hasChanges(batch)) exchange = await exchangeBatch(context, batch);
+    else if (!(await uploadNextPhoto(context, uploadFailures))) return uploadFailures.finishPass();
   }
 }

@@ -14,6 +14,7 @@ export function createCatchFields(overrides: Partial<CatchFields> = {}): CatchFi
     caughtAt: Date.parse('2027-05-11T11:12:00Z'),
     notes: '',
     privacy: 'hidden',
+    disposition: null,
     ...overrides,
   };
 }

@@ -44,23 +44,37 @@ def kill_server_during(authenticated_client, settings, session_factory):
     return send_request
 
 
-def test_killed_push_stores_nothing_and_can_be_repeated(authenticated_client, kill_server_during):
+@pytest.fixture
+def killed_push(kill_server_during):
+    """The batches of a push that was killed after it had written the catch."""
     catch = build_catch()
     batches = {"catches": [catch], "snapshots": [build_snapshot(catch)]}
-
-    # The catch is already written when the push reaches the snapshots.
     kill_server_during("snapshots", "POST", "/sync", json={"cursor": 0, **batches})
-
-    assert post_sync(authenticated_client)["catches"] == []
-    assert post_sync(authenticated_client, **batches)["catches"] == [catch]
+    return batches
 
 
-def test_killed_upload_shows_no_photo_and_can_be_repeated(authenticated_client, kill_server_during):
+@pytest.fixture
+def killed_upload_path(kill_server_during):
+    """The path of an upload that was killed after it had staged the file."""
     path = f"/media/{create_photo_key()}"
-
-    # The file is already staged when the upload reaches its row.
     kill_server_during("photos", "PUT", path, content=PHOTO)
+    return path
 
-    assert authenticated_client.get(path).status_code == 404
-    authenticated_client.put(path, content=PHOTO)
-    assert authenticated_client.get(path).content == PHOTO
+
+@pytest.mark.usefixtures("killed_push")
+def test_killed_push_stores_nothing(authenticated_client):
+    assert post_sync(authenticated_client)["catches"] == []
+
+
+def test_killed_push_can_be_repeated(authenticated_client, killed_push):
+    assert post_sync(authenticated_client, **killed_push)["catches"] == killed_push["catches"]
+
+
+def test_killed_upload_stores_no_photo(authenticated_client, killed_upload_path):
+    assert authenticated_client.get(killed_upload_path).status_code == 404
+
+
+def test_killed_upload_can_be_repeated(authenticated_client, killed_upload_path):
+    authenticated_client.put(killed_upload_path, content=PHOTO)
+
+    assert authenticated_client.get(killed_upload_path).content == PHOTO

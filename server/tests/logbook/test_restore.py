@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import select
 
 from creel.tables import metadata
-from dev.records import build_catch
-from tests.api_calls import get_error, post_sync
+from dev.records import build_catch, create_photo_key
+from tests.api_calls import PHOTO, get_error, post_sync
 
 
 def dump_tables(session_factory):
@@ -56,3 +56,14 @@ def test_retained_cursor_pulls_what_was_pushed_after_the_restore(authenticated_c
     post_sync(authenticated_client, catches=[catch])
 
     assert post_sync(authenticated_client, cursors["retained"])["catches"] == [catch]
+
+
+def test_photo_uploaded_after_the_backup_is_requested_again(authenticated_client, session_factory):
+    key = create_photo_key()
+    cursor = post_sync(authenticated_client, catches=[build_catch(photoKey=key)])["cursor"]
+    backup = dump_tables(session_factory)
+    authenticated_client.put(f"/media/{key}", content=PHOTO)
+
+    restore_tables(session_factory, backup)
+
+    assert post_sync(authenticated_client, cursor)["missingPhotoKeys"] == [key]

@@ -1,8 +1,6 @@
 import pytest
 
-from creel.logbook.jobs import fill_pending_snapshots
-from dev.records import build_catch, build_snapshot, build_tombstone
-from dev.weather import add_sample_weather
+from dev.records import build_catch, build_change, build_snapshot, build_tombstone, format_time
 from tests.api_calls import post_sync
 
 LATER = "2026-06-15T11:00:00.000Z"
@@ -66,42 +64,36 @@ def test_deleting_a_catch_deletes_its_snapshot(authenticated_client):
     assert post_sync(authenticated_client, tombstones=[build_tombstone(catch)])["snapshots"] == []
 
 
-def test_job_fills_a_snapshot_with_the_weather_of_the_catch(
-    authenticated_client, start_client, services
+@pytest.mark.parametrize(
+    ("change", "expected_pressures"),
+    [
+        ({"lat": 52.4145}, [1008]),
+        ({"lat": 52.4155}, []),
+        ({"lon": 4.97}, [1008]),
+        ({"caughtAt": format_time("06:30")}, [1008]),
+        ({"caughtAt": format_time("06:31")}, []),
+    ],
+    ids=str,
+)
+def test_weather_is_kept_within_5_km_and_30_minutes(
+    authenticated_client, change, expected_pressures
 ):
-    services = add_sample_weather(services)
-    catch, cursor = push_pending_catch(authenticated_client)
-    query = {"lat": catch["lat"], "lon": catch["lon"], "at": catch["caughtAt"]}
-    report = start_client(weather_store=services.weather_store).get("/weather", params=query).json()
+    catch, _ = push_pending_catch(authenticated_client)
+    post_sync(authenticated_client, snapshots=[build_snapshot(catch, status="ok", pressureMb=1008)])
 
-    fill_pending_snapshots(services)
+    page = post_sync(authenticated_client, catches=[{**catch, **change, "updatedAt": LATER}])
 
-    [snapshot] = post_sync(authenticated_client, cursor)["snapshots"]
-    assert (snapshot["status"], snapshot["pressureMb"]) == (
-        "ok",
-        report["conditions"]["pressureMb"],
-    )
+    assert [snapshot["pressureMb"] for snapshot in page["snapshots"]] == expected_pressures
 
 
-def test_job_does_not_change_the_catch(authenticated_client, services):
-    _, cursor = push_pending_catch(authenticated_client)
+@pytest.mark.parametrize(("status", "expected_pressure"), [("ok", 1016), ("unavailable", 1008)])
+def test_only_new_weather_replaces_kept_weather(authenticated_client, status, expected_pressure):
+    catch, _ = push_pending_catch(authenticated_client)
+    post_sync(authenticated_client, snapshots=[build_snapshot(catch, status="ok", pressureMb=1008)])
+    caught_at = format_time("06:10")
+    post_sync(authenticated_client, catches=[build_change(catch, "11:00", caughtAt=caught_at)])
+    refetched = build_snapshot(catch, caughtAt=caught_at, status=status, pressureMb=1016)
 
-    fill_pending_snapshots(add_sample_weather(services))
+    [snapshot] = post_sync(authenticated_client, snapshots=[refetched])["snapshots"]
 
-    assert post_sync(authenticated_client, cursor)["catches"] == []
-
-
-def test_job_marks_a_catch_before_the_history_unavailable(authenticated_client, services):
-    push_pending_catch(authenticated_client, caughtAt="1999-01-01T00:00:00.000Z")
-
-    fill_pending_snapshots(add_sample_weather(services))
-
-    assert post_sync(authenticated_client)["snapshots"][0]["status"] == "unavailable"
-
-
-def test_job_leaves_a_snapshot_pending_without_weather_data(authenticated_client, services):
-    push_pending_catch(authenticated_client)
-
-    fill_pending_snapshots(services)
-
-    assert post_sync(authenticated_client)["snapshots"][0]["status"] == "pending"
+    assert snapshot["pressureMb"] == expected_pressure

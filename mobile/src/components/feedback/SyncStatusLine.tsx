@@ -2,23 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
 
 import { AppError } from '@/domain/errors';
-import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 import { useSync } from '@/hooks/log/useSync';
+import { useSyncSummary } from '@/hooks/log/useSyncSummary';
 import { useIsOnline } from '@/hooks/useAppStatus';
 import { describeError } from '@/services/errorDescriptions';
 import { useSession } from '@/stores/sessionStore';
-import { getSyncSummary } from '@/sync/syncSummary';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-/** Says what the server lacks and why. Renders nothing for a guest, or when all is synced. */
+/** Shows the count of unsynced changes and its cause. Renders nothing for a guest, or when all is synced. */
 export function SyncStatusLine() {
   const navigation = useNavigation();
   const session = useSession();
   const isOnline = useIsOnline();
   const { error, requestSync } = useSync();
-  const { data: summary } = useLiveQuery(['syncSummary'], getSyncSummary);
+  const { data: summary } = useSyncSummary();
   if (!session || !summary || summary.unsyncedCount === 0) return null;
   const { unsyncedCount, rejectionCode } = summary;
 

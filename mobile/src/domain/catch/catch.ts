@@ -5,10 +5,13 @@ import { foldText } from '../text';
 export const PRIVACY_LEVELS = ['hidden', 'approximate', 'exact'] as const;
 export type Privacy = (typeof PRIVACY_LEVELS)[number];
 
-/** The `speciesText` of a catch that was logged to be identified later. */
-export const UNIDENTIFIED_SPECIES_TEXT = 'Unidentified fish';
+export const DISPOSITIONS = ['kept', 'released'] as const;
+export type Disposition = (typeof DISPOSITIONS)[number];
 
-/** At least one of the two is set. */
+/**
+ * `speciesText` is a typed name or, beside `speciesId`, another name that the angler chose for that
+ * species. Both are null for an unidentified catch.
+ */
 export interface CatchSpecies {
   speciesId: string | null;
   speciesText: string | null;
@@ -27,17 +30,16 @@ export interface CatchFields extends CatchSpecies, CatchSize, Coordinates {
   caughtAt: number;
   notes: string;
   privacy: Privacy;
+  disposition: Disposition | null;
 }
 
 export interface Catch extends CatchFields, SyncStatus {
   id: string;
   /** The IANA zone at `lat`, `lon`. */
   timeZone: string;
-  /** The shifted point that a shared card shows; set once `privacy` has been `approximate`. */
+  /** The shifted point that a shared card shows; always set while `privacy` is `approximate`. */
   approximateLat: number | null;
   approximateLon: number | null;
-  /** The server has the photo when this equals `photoKey`. */
-  uploadedPhotoKey: string | null;
   updatedAt: number;
 }
 
@@ -46,7 +48,7 @@ export interface CatchPin extends Coordinates {
 }
 
 export function isUnidentified({ speciesId, speciesText }: CatchSpecies): boolean {
-  return speciesId === null && speciesText === UNIDENTIFIED_SPECIES_TEXT;
+  return speciesId === null && speciesText === null;
 }
 
 /** Equal for spellings that differ only in case, accents or white space. */

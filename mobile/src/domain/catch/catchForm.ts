@@ -26,7 +26,8 @@ interface PhotoInput {
 
 export interface CatchFormValues {
   photo: PhotoInput;
-  species: CatchSpecies;
+  /** Null until the angler chooses. */
+  species: CatchSpecies | null;
   length: string;
   weight: WeightInput;
   bait: string;
@@ -52,7 +53,7 @@ export interface CatchFormContext {
 export function toCatchFormValues({ units, now, original }: CatchFormContext): CatchFormValues {
   return {
     photo: { photoKey: original?.photoKey ?? null, newPhoto: null },
-    species: { speciesId: original?.speciesId ?? null, speciesText: original?.speciesText ?? null },
+    species: original && { speciesId: original.speciesId, speciesText: original.speciesText },
     length: toLengthInput(original?.lengthCm ?? null, units),
     weight: toWeightInput(original?.weightKg ?? null, units),
     bait: original?.bait ?? '',
@@ -73,7 +74,8 @@ const speciesSchema = z
     speciesId: z.string().nullable(),
     speciesText: createTextSchema(TEXT_LIMITS.speciesText).nullable(),
   })
-  .refine(({ speciesId, speciesText }) => speciesId || speciesText, 'Choose or name the species');
+  .nullable()
+  .refine((species) => species !== null, 'Choose or name the species');
 
 function createTimeSchema(timeZone: string | undefined, { now, original }: CatchFormContext) {
   return z
@@ -127,6 +129,7 @@ export function createCatchSchema(
         caughtAt: time,
         notes,
         privacy,
+        disposition: original?.disposition ?? null,
       },
     }));
 }
@@ -142,6 +145,7 @@ const FIELD_GROUPS: (keyof CatchFields)[][] = [
   ['caughtAt'],
   ['notes'],
   ['privacy'],
+  ['disposition'],
 ];
 
 /** Leaves out untouched fields, which sync may have changed while the editor was open. */

@@ -1,6 +1,8 @@
 import type { Species } from '../species/species';
 import { getSpecies, searchSpecies } from '../species/speciesLibrary';
-import { type CatchSpecies, getTextKey, UNIDENTIFIED_SPECIES_TEXT } from './catch';
+import { type CatchSpecies, getTextKey } from './catch';
+
+const UNIDENTIFIED_LABEL = 'Unidentified fish';
 
 /** Undefined for a typed species, and for an id from a newer release of the library. */
 export function getCatchSpecies({ speciesId }: CatchSpecies): Species | undefined {
@@ -8,7 +10,7 @@ export function getCatchSpecies({ speciesId }: CatchSpecies): Species | undefine
 }
 
 export function getCatchName(record: CatchSpecies): string {
-  return getCatchSpecies(record)?.commonName ?? record.speciesText ?? UNIDENTIFIED_SPECIES_TEXT;
+  return record.speciesText ?? getCatchSpecies(record)?.commonName ?? UNIDENTIFIED_LABEL;
 }
 
 /** A typed name that is a library species' common name becomes that species. */

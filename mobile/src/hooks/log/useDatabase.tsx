@@ -1,14 +1,23 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type Query, useQueryClient } from '@tanstack/react-query';
+import { getTableName, type Table } from 'drizzle-orm';
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 
 import { type Database, getOwnerDatabase } from '@/database/database';
+import { SYNC_TABLES, TABLES } from '@/database/schema';
 import type { WriteContext } from '@/database/writeContext';
 import { useOwnerId } from '@/stores/sessionStore';
 
 import { useServices } from '../useServices';
 
-/** Queries under this key are read again after every write. */
+/** A query under this key is read again after a write to one of its `meta.tables`. */
 export const DATABASE_QUERY_KEY = ['database'] as const;
+
+const DEFAULT_TABLES = TABLES.filter((table) => !SYNC_TABLES.includes(table));
+
+function readsAnyTable(query: Query, tableNames: ReadonlySet<string>): boolean {
+  const tables = (query.meta?.tables as Table[] | undefined) ?? DEFAULT_TABLES;
+  return tables.some((table) => tableNames.has(getTableName(table)));
+}
 
 const DatabaseContext = createContext<Database | null>(null);
 
@@ -28,10 +37,14 @@ export function DatabaseProvider({ children }: { children: ReactNode }) {
 
   useEffect(
     () =>
-      database?.subscribe(() => {
+      database?.subscribe(({ tableNames }) => {
+        const filters = {
+          queryKey: DATABASE_QUERY_KEY,
+          predicate: (query: Query) => readsAnyTable(query, tableNames),
+        };
         // Invalidation alone does not restart a query that is still on its first read.
-        void queryClient.cancelQueries({ queryKey: DATABASE_QUERY_KEY });
-        void queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
+        void queryClient.cancelQueries(filters);
+        void queryClient.invalidateQueries(filters);
       }),
     [database, queryClient],
   );

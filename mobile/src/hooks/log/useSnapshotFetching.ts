@@ -1,45 +1,42 @@
-import { useQueries } from '@tanstack/react-query';
+import { getTableName } from 'drizzle-orm';
+import { useEffect } from 'react';
 
-import { fillSnapshot, listPendingSnapshots } from '@/database/snapshots';
-import type { Snapshot } from '@/domain/catch/snapshot';
+import { snapshots } from '@/database/schema';
 import { MINUTE_MS } from '@/domain/time/dateTime';
-import { fetchSnapshotWeather } from '@/services/snapshots';
+import { createScheduler } from '@/sync/scheduler';
+import { SnapshotFetcher } from '@/sync/snapshotFetcher';
 
 import { useApi } from '../useApi';
-import { useIsOnline } from '../useAppStatus';
+import { useIsForeground, useIsOnline } from '../useAppStatus';
 import { useServices } from '../useServices';
 import { useDatabase } from './useDatabase';
-import { useLiveQuery } from './useLiveQuery';
 
-/** The newest pending snapshots are fetched; each that fills makes room for an older one. */
-const MAX_CONCURRENT_FETCHES = 12;
 const RETRY_INTERVAL_MS = 2 * MINUTE_MS;
 
-/** Fills pending snapshots after a save, on start, on reconnect, on foreground and periodically. */
+/** Fills snapshots on start, reconnect and foreground, after a save, and periodically. */
 export function useSnapshotFetching(): void {
   const database = useDatabase();
   const api = useApi();
   const { clock } = useServices();
   const isOnline = useIsOnline();
-  const { data: pendingSnapshots = [] } = useLiveQuery(['pendingSnapshots'], () =>
-    listPendingSnapshots(database, MAX_CONCURRENT_FETCHES),
-  );
+  const isForeground = useIsForeground();
 
-  async function fetchAndFillSnapshot(snapshot: Snapshot) {
-    const weather = await fetchSnapshotWeather(api, clock, snapshot);
-    if (weather.status !== 'pending') await fillSnapshot(database, snapshot, weather);
-    return weather.status;
-  }
-
-  useQueries({
-    queries: pendingSnapshots.map((snapshot) => ({
-      queryKey: ['snapshotFetch', snapshot.catchId, snapshot.caughtAt, snapshot.lat, snapshot.lon],
-      queryFn: () => fetchAndFillSnapshot(snapshot),
-      enabled: isOnline,
-      // The first request after a reconnect often fails.
-      retry: 2,
-      refetchInterval: RETRY_INTERVAL_MS,
-      gcTime: 0,
-    })),
-  });
+  useEffect(() => {
+    if (!isOnline || !isForeground) return;
+    const fetcher = new SnapshotFetcher(api, database, clock);
+    const scheduler = createScheduler((signal) => fetcher.fetchSnapshots(signal));
+    void scheduler.requestRun();
+    const unsubscribe = database.subscribe(({ tableNames }) => {
+      if (tableNames.has(getTableName(snapshots))) void scheduler.requestRun();
+    });
+    const retryTimer = setInterval(() => {
+      fetcher.releaseDeferredSnapshots();
+      void scheduler.requestRun();
+    }, RETRY_INTERVAL_MS);
+    return () => {
+      clearInterval(retryTimer);
+      unsubscribe();
+      scheduler.stop();
+    };
+  }, [api, clock, database, isForeground, isOnline]);
 }

@@ -1,8 +1,10 @@
 import { createContext, type ReactNode, use, useEffect, useMemo, useRef, useState } from 'react';
 
 import { markSessionExpired, useIsSignedIn, useOwnerId, useSession } from '@/stores/sessionStore';
-import { getCursor } from '@/sync/outbox';
+import { FailureTracker } from '@/sync/failureTracker';
+import { downloadMissingPhotos } from '@/sync/photoTransfer';
 import { listenForPullEvents } from '@/sync/pullEvents';
+import { getPullProgress } from '@/sync/pullProgress';
 import { createScheduler, type Scheduler } from '@/sync/scheduler';
 import { syncLogbook } from '@/sync/synchronize';
 
@@ -20,9 +22,9 @@ interface SyncControls {
 
 const SyncControlsContext = createContext<SyncControls | null>(null);
 
-/** Syncs on start, foreground and reconnect, after each local change, and when the server says so. */
+/** Syncs on start, foreground and reconnect, after each local change, and on a WebSocket message. */
 export function SyncProvider({ children }: { children: ReactNode }) {
-  const { files, transport } = useServices();
+  const { clock, files, transport } = useServices();
   const database = useDatabase();
   const api = useApi();
   const ownerId = useOwnerId();
@@ -36,19 +38,29 @@ export function SyncProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (token === null) return;
+    const context = { api, clock, database, files, ownerId };
+    const uploadFailures = new FailureTracker();
+    const downloadFailures = new FailureTracker();
+    const downloadScheduler = createScheduler((signal) =>
+      downloadMissingPhotos({ ...context, signal }, downloadFailures),
+    );
     const scheduler = createScheduler(
-      (signal) => syncLogbook({ api, database, files, ownerId, signal }),
-      setError,
+      (signal) => syncLogbook({ ...context, signal }, uploadFailures),
+      (runError) => {
+        setError(runError);
+        void downloadScheduler.requestRun();
+      },
     );
     schedulerRef.current = scheduler;
-    const unsubscribe = database.subscribe(
-      (origin) => origin === 'local' && scheduler.requestRun(),
-    );
+    const unsubscribe = database.subscribe(({ origin }) => {
+      if (origin === 'local') void scheduler.requestRun();
+    });
     return () => {
       unsubscribe();
       scheduler.stop();
+      downloadScheduler.stop();
     };
-  }, [api, database, files, ownerId, token]);
+  }, [api, clock, database, files, ownerId, token]);
 
   useEffect(() => {
     const scheduler = schedulerRef.current;
@@ -57,7 +69,8 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     return listenForPullEvents(transport, token, {
       async onPull(cursor) {
         await firstSync;
-        if (cursor !== (await database.read(getCursor))) void scheduler.requestRun();
+        const progress = await database.read(getPullProgress);
+        if (cursor !== progress.cursor) void scheduler.requestRun();
       },
       onUnauthorized: () => markSessionExpired(token),
     });

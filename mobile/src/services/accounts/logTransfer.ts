@@ -44,10 +44,7 @@ async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelec
   );
   for (const photoKey of photoKeys) await copyPhoto(transfer, photoKey);
   await target.write(async (transaction) => {
-    await transaction
-      .insert(catches)
-      .values(rows.map((row) => ({ ...markUnsent(row), uploadedPhotoKey: null })))
-      .onConflictDoNothing();
+    await transaction.insert(catches).values(rows.map(markUnsent)).onConflictDoNothing();
     await transaction.insert(snapshots).values(snapshotRows.map(markUnsent)).onConflictDoNothing();
   });
   for (const photoKey of photoKeys) await deletePhoto(services, sourceId, photoKey);

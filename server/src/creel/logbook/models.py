@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from creel.auth.models import UserOwned
@@ -11,12 +12,10 @@ from creel.weather.schemas import PressureTrend, WeatherStatus
 
 Privacy = Literal["exact", "approximate", "hidden"]
 DeletableKind = Literal["catch", "waypoint"]
+Disposition = Literal["kept", "released"]
+StaleValues = Literal["all", "tide"]
 
-
-def create_revision_index() -> Index:
-    # The predicate holds for every row. It keeps the planner from using this index for a lookup by
-    # id, which it does for a log that is newer than the table statistics, scanning the whole log.
-    return Index(None, "user_id", "revision", postgresql_where=text("revision IS NOT NULL"))
+SNAPSHOT_NEEDS_FETCH = text("(status = 'pending' OR stale_values IS NOT NULL)")
 
 
 class SyncedRow(UserOwned):
@@ -26,11 +25,22 @@ class SyncedRow(UserOwned):
     revision: Mapped[int] = mapped_column(BigInteger)
 
 
-class Catch(SyncedRow):
-    __tablename__ = "catches"
-    __table_args__ = (create_revision_index(), Index(None, "photo_key"))
+class VersionedRow(SyncedRow):
+    """A catch or waypoint, which is merged by field."""
+
+    __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    # The latest edit of any field.
+    updated_at: Mapped[datetime]
+    # ISO 8601 times by field name, for the fields whose last edit was earlier.
+    field_updated_at: Mapped[dict[str, str]] = mapped_column(JSONB, server_default="{}")
+
+
+class Catch(VersionedRow):
+    __tablename__ = "catches"
+    __table_args__ = (Index(None, "user_id", "revision"), Index(None, "photo_key"))
+
     species_id: Mapped[str | None]
     species_text: Mapped[str | None]
     photo_key: Mapped[str | None]
@@ -45,7 +55,7 @@ class Catch(SyncedRow):
     privacy: Mapped[Privacy]
     approximate_lat: Mapped[float | None]
     approximate_lon: Mapped[float | None]
-    updated_at: Mapped[datetime]
+    disposition: Mapped[Disposition | None]
 
 
 class Snapshot(SyncedRow):
@@ -56,8 +66,8 @@ class Snapshot(SyncedRow):
         ForeignKeyConstraint(
             ["user_id", "catch_id"], [Catch.user_id, Catch.id], ondelete="CASCADE"
         ),
-        create_revision_index(),
-        Index(None, "user_id", postgresql_where=text("status = 'pending'")),
+        Index(None, "user_id", "revision"),
+        Index(None, "attempted_at", postgresql_where=SNAPSHOT_NEEDS_FETCH),
     )
 
     catch_id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -73,24 +83,25 @@ class Snapshot(SyncedRow):
     cloud_pct: Mapped[int | None]
     tide_state: Mapped[TideState | None]
     fetched_at: Mapped[datetime | None]
+    stale_values: Mapped[StaleValues | None]
+    # When the worker last tried to fill this row. It is not synced.
+    attempted_at: Mapped[datetime | None]
 
 
-class Waypoint(SyncedRow):
+class Waypoint(VersionedRow):
     __tablename__ = "waypoints"
-    __table_args__ = (create_revision_index(),)
+    __table_args__ = (Index(None, "user_id", "revision"),)
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
     name: Mapped[str]
     note: Mapped[str]
     lat: Mapped[float]
     lon: Mapped[float]
     created_at: Mapped[datetime]
-    updated_at: Mapped[datetime]
 
 
 class Tombstone(SyncedRow):
     __tablename__ = "tombstones"
-    __table_args__ = (create_revision_index(),)
+    __table_args__ = (Index(None, "user_id", "revision"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     kind: Mapped[DeletableKind] = mapped_column(primary_key=True)
@@ -104,3 +115,21 @@ class RevisionRange(UserOwned):
 
     last_revision: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     first_revision: Mapped[int] = mapped_column(BigInteger)
+
+
+class ClampedChange(UserOwned):
+    """A change that had a future time. Its retry would be clamped to a later time, and win."""
+
+    __tablename__ = "clamped_changes"
+
+    digest: Mapped[str] = mapped_column(primary_key=True)
+
+
+class LostPhoto(UserOwned):
+    """A photo that lost a conflict. Its catch may have been deleted."""
+
+    __tablename__ = "lost_photos"
+
+    photo_key: Mapped[str] = mapped_column(primary_key=True)
+    catch_id: Mapped[UUID]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

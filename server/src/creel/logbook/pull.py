@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from creel.logbook.models import Catch, RevisionRange, Snapshot, SyncedRow, Tombstone, Waypoint
-from creel.logbook.schemas import SyncRequest
+from creel.logbook.schemas import Push
 
 PAGE_SIZE = 1000
 
@@ -59,20 +59,21 @@ def read_page(
     return rows, page_end
 
 
-def read_superseding_rows(session: Session, user_id: UUID, request: SyncRequest) -> list[SyncedRow]:
-    """The stored rows that beat a pushed record and lie behind the device's cursor.
+def read_superseding_rows(
+    session: Session, user_id: UUID, cursor: int, push: Push
+) -> list[SyncedRow]:
+    """Returns the rows that `push` left unchanged and whose revision is at most `cursor`.
 
-    The device has skipped such a row, because it had an unsent change when the row arrived.
+    The device has skipped values of such a row, because it had an unsent change when they arrived.
     """
-    ids = {catch.id for catch in request.catches}
-    ids |= {waypoint.id for waypoint in request.waypoints}
-    ids |= {tombstone.id for tombstone in request.tombstones}
-    ids |= {snapshot.catch_id for snapshot in request.snapshots}
+    ids = {catch.id for catch in push.catches}
+    ids |= {waypoint.id for waypoint in push.waypoints}
+    ids |= {tombstone.id for tombstone in push.tombstones}
+    ids |= {snapshot.catch_id for snapshot in push.snapshots}
     if not ids:
         return []
     rows: list[SyncedRow] = []
     for model, id_column in ID_COLUMNS_BY_MODEL.items():
         stored = session.scalars(select(model).where(model.user_id == user_id, id_column.in_(ids)))
-        # Filtered here, since PostgreSQL might otherwise scan the revision index of the whole log.
-        rows += [row for row in stored if row.revision <= request.cursor]
+        rows += [row for row in stored if row.revision <= cursor]
     return rows

@@ -1,151 +1,195 @@
-"""Merges pushed records into the stored ones."""
+"""Applies pushed changes to the stored records."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import NamedTuple
+from hashlib import sha256
 from uuid import UUID
 
+from pydantic import ValidationError
 from sqlalchemy import delete, select
 
-from creel.logbook.models import Catch, DeletableKind, Tombstone, Waypoint
-from creel.logbook.records import CatchRecord, TombstoneRecord, WaypointRecord
-from creel.logbook.schemas import Rejection, SyncRequest
+from creel.logbook.merge import RecordState, get_latest_time, merge_change, merge_deletion
+from creel.logbook.models import (
+    Catch,
+    ClampedChange,
+    DeletableKind,
+    Tombstone,
+    VersionedRow,
+    Waypoint,
+)
+from creel.logbook.photos import update_photo_retention
+from creel.logbook.records import (
+    CatchChange,
+    CatchRecord,
+    Change,
+    StoredRecord,
+    TombstoneRecord,
+    WaypointRecord,
+)
+from creel.logbook.schemas import Push, Rejection, RejectionCode, create_validation_rejection
 from creel.logbook.snapshots import merge_snapshots
 from creel.logbook.writer import LogbookWriter
-from creel.media.service import release_photos
 
 CLOCK_TOLERANCE = timedelta(minutes=5)
-
-Change = CatchRecord | WaypointRecord | TombstoneRecord
-
-
-class Version(NamedTuple):
-    """The greater version wins: the later one, and at equal times the deletion."""
-
-    updated_at: datetime
-    is_deletion: bool
+TIME_RESOLUTION = timedelta(milliseconds=1)
 
 
-def push_records(
-    writer: LogbookWriter, request: SyncRequest, max_record_count: int
-) -> list[Rejection]:
-    """`request` must hold valid records only."""
-    latest_caught_at = writer.now + CLOCK_TOLERANCE
-    rejections = [
-        Rejection(
-            kind="catch",
-            id=str(record.id),
-            code="caught_in_future",
-            field="caughtAt",
-            message="caughtAt is more than 5 minutes ahead of the server's clock.",
-        )
-        for record in request.catches
-        if record.caught_at > latest_caught_at
-    ]
-    catches = [record for record in request.catches if record.caught_at <= latest_caught_at]
-
-    catch_changes, catch_rejections = select_winners(
-        writer, Catch, "catch", [*catches, *request.tombstones], max_record_count
-    )
-    release_replaced_photos(writer, catch_changes)
-    write_changes(writer, Catch, "catch", catch_changes)
-    waypoint_changes, waypoint_rejections = select_winners(
-        writer, Waypoint, "waypoint", [*request.waypoints, *request.tombstones], max_record_count
-    )
-    write_changes(writer, Waypoint, "waypoint", waypoint_changes)
-    snapshot_rejections = merge_snapshots(writer, request.snapshots, set(catch_changes))
-    return rejections + catch_rejections + waypoint_rejections + snapshot_rejections
+@dataclass(frozen=True)
+class RecordType:
+    kind: DeletableKind
+    model: type[VersionedRow]
+    record_class: type[StoredRecord]
 
 
-def read_versions(
-    writer: LogbookWriter, model: type[Catch | Waypoint], kind: DeletableKind, ids: list[UUID]
-) -> dict[UUID, Version]:
-    if not ids:
-        return {}
-    rows = writer.session.execute(
-        select(model.id, model.updated_at).where(model.user_id == writer.user_id, model.id.in_(ids))
-    )
-    versions = {row.id: Version(row.updated_at, is_deletion=False) for row in rows}
-    for tombstone in writer.session.scalars(
-        select(Tombstone).filter_by(user_id=writer.user_id, kind=kind).where(Tombstone.id.in_(ids))
-    ):
-        versions[tombstone.id] = Version(tombstone.updated_at, is_deletion=True)
-    return versions
+CATCH = RecordType("catch", Catch, CatchRecord)
+WAYPOINT = RecordType("waypoint", Waypoint, WaypointRecord)
 
 
-def select_winners(
-    writer: LogbookWriter,
-    model: type[Catch | Waypoint],
-    kind: DeletableKind,
-    pushed: Sequence[Change],
-    max_record_count: int,
-) -> tuple[dict[UUID, Change], list[Rejection]]:
-    """The changes of `kind` that beat the stored version, with future times clamped.
+class RejectedChangeError(Exception):
+    def __init__(self, rejection: Rejection) -> None:
+        super().__init__(rejection.message)
+        self.rejection = rejection
 
-    Each new id adds to the user's `record_count`. At `max_record_count` a new record is rejected,
-    and the deletion of an unknown id is ignored.
-    """
-    changes = [
-        item for item in pushed if not isinstance(item, TombstoneRecord) or item.kind == kind
-    ]
-    versions = read_versions(writer, model, kind, [change.id for change in changes])
-    winners: dict[UUID, Change] = {}
-    rejections = []
-    for change in changes:
-        version = Version(min(change.updated_at, writer.now), isinstance(change, TombstoneRecord))
-        if change.id in versions:
-            if version <= versions[change.id]:
-                continue
-        elif writer.user.record_count < max_record_count:
-            writer.user.record_count += 1
+
+def push_records(writer: LogbookWriter, push: Push, max_record_count: int) -> list[Rejection]:
+    catches = RecordMerger(writer, CATCH, max_record_count)
+    catches.merge_changes(push.catches, push.tombstones)
+    waypoints = RecordMerger(writer, WAYPOINT, max_record_count)
+    waypoints.merge_changes(push.waypoints, push.tombstones)
+
+    accepted_catches = [item for item in catches.accepted_changes if isinstance(item, CatchChange)]
+    update_photo_retention(writer, accepted_catches, catches.previous_states, catches.states)
+    snapshot_rejections = merge_snapshots(writer, push.snapshots, catches.changed_ids)
+    return catches.rejections + waypoints.rejections + snapshot_rejections
+
+
+def compute_digest(change: Change | TombstoneRecord) -> str:
+    return sha256(change.model_dump_json(exclude_unset=True).encode()).hexdigest()
+
+
+class RecordMerger:
+    """Merges one request's changes and deletions of one record type, and writes the results."""
+
+    def __init__(
+        self, writer: LogbookWriter, record_type: RecordType, max_record_count: int
+    ) -> None:
+        self.writer = writer
+        self.record_type = record_type
+        self.max_record_count = max_record_count
+        self.previous_states: dict[UUID, RecordState] = {}
+        self.states: dict[UUID, RecordState] = {}
+        self.changed_ids: set[UUID] = set()
+        self.accepted_changes: list[Change | TombstoneRecord] = []
+        self.rejections: list[Rejection] = []
+
+    def merge_changes(self, edits: Sequence[Change], tombstones: Sequence[TombstoneRecord]) -> None:
+        deletions = [item for item in tombstones if item.kind == self.record_type.kind]
+        changes: list[Change | TombstoneRecord] = [*edits, *deletions]
+        if not changes:
+            return
+        self.previous_states = self.read_states([change.id for change in changes])
+        self.states = dict(self.previous_states)
+        for change in self.omit_clamped_retries(changes):
+            try:
+                self.apply_change(change)
+            except RejectedChangeError as error:
+                self.rejections.append(error.rejection)
+        self.write_states()
+
+    def read_states(self, ids: list[UUID]) -> dict[UUID, RecordState]:
+        session, user_id, model = self.writer.session, self.writer.user_id, self.record_type.model
+        states: dict[UUID, RecordState] = dict.fromkeys(ids)
+        for row in session.scalars(
+            select(model).where(model.user_id == user_id, model.id.in_(ids))
+        ):
+            states[row.id] = self.record_type.record_class.model_validate(row)
+        for tombstone in session.scalars(
+            select(Tombstone)
+            .filter_by(user_id=user_id, kind=self.record_type.kind)
+            .where(Tombstone.id.in_(ids))
+        ):
+            states[tombstone.id] = TombstoneRecord.model_validate(tombstone)
+        return states
+
+    def omit_clamped_retries(
+        self, changes: list[Change | TombstoneRecord]
+    ) -> list[Change | TombstoneRecord]:
+        changes_by_digest = {compute_digest(change): change for change in changes}
+        for digest in self.writer.session.scalars(
+            select(ClampedChange.digest)
+            .filter_by(user_id=self.writer.user_id)
+            .where(ClampedChange.digest.in_(changes_by_digest))
+        ):
+            del changes_by_digest[digest]
+        return list(changes_by_digest.values())
+
+    def apply_change(self, change: Change | TombstoneRecord) -> None:
+        state = self.states[change.id]
+        is_account_full = self.writer.user.record_count >= self.max_record_count
+        if state is None and is_account_full:
+            if isinstance(change, TombstoneRecord):
+                return
+            message = f"An account holds {self.max_record_count} catches and waypoints."
+            raise self.create_error(change, "record_limit_reached", message)
+
+        # An edit that follows the stored version must be able to win within the same millisecond.
+        max_time = self.writer.now
+        if state is not None:
+            max_time = max(max_time, state.updated_at + TIME_RESOLUTION)
+        if isinstance(change, TombstoneRecord):
+            merged = merge_deletion(state, change, max_time)
         else:
-            if not version.is_deletion:
-                rejections.append(reject_past_limit(kind, change.id, max_record_count))
-            continue
-        versions[change.id] = version
-        winners[change.id] = change.model_copy(update={"updated_at": version.updated_at})
-    return winners, rejections
+            merged = self.merge_edit(state, change, max_time)
 
+        self.accepted_changes.append(change)
+        if state is None:
+            self.writer.user.record_count += 1
+        if merged is not state:
+            self.states[change.id] = merged
+            self.changed_ids.add(change.id)
+        if get_latest_time(change) > max_time:
+            self.writer.session.add(
+                ClampedChange(user_id=self.writer.user_id, digest=compute_digest(change))
+            )
 
-def reject_past_limit(kind: DeletableKind, record_id: UUID, max_record_count: int) -> Rejection:
-    return Rejection(
-        kind=kind,
-        id=str(record_id),
-        code="record_limit_reached",
-        field=None,
-        message=f"An account holds {max_record_count} catches and waypoints.",
-    )
+    def merge_edit(self, state: RecordState, change: Change, max_time: datetime) -> RecordState:
+        caught_at = change.caught_at if isinstance(change, CatchChange) else None
+        if caught_at is not None and caught_at > self.writer.now + CLOCK_TOLERANCE:
+            message = "caughtAt is more than 5 minutes ahead of the server's clock."
+            raise self.create_error(change, "caught_in_future", message, field="caughtAt")
+        try:
+            return merge_change(state, change, self.record_type.record_class, max_time)
+        except ValidationError as error:
+            is_incomplete = error.errors()[0]["type"] == "missing"
+            code: RejectionCode = "record_incomplete" if is_incomplete else "invalid_record"
+            raise RejectedChangeError(
+                create_validation_rejection(self.record_type.kind, str(change.id), code, error)
+            ) from error
 
+    def create_error(
+        self, change: Change, code: RejectionCode, message: str, field: str | None = None
+    ) -> RejectedChangeError:
+        kind = self.record_type.kind
+        return RejectedChangeError(
+            Rejection(kind=kind, id=str(change.id), code=code, field=field, message=message)
+        )
 
-def write_changes(
-    writer: LogbookWriter,
-    model: type[Catch | Waypoint],
-    kind: DeletableKind,
-    changes: dict[UUID, Change],
-) -> None:
-    """Leaves exactly one of a row and a tombstone for each id."""
-    if not changes:
-        return
-    tombstones = {key: item for key, item in changes.items() if isinstance(item, TombstoneRecord)}
-    records = {key: item for key, item in changes.items() if key not in tombstones}
-    writer.session.execute(
-        delete(model).where(model.user_id == writer.user_id, model.id.in_(tombstones))
-    )
-    writer.session.execute(
-        delete(Tombstone)
-        .filter_by(user_id=writer.user_id, kind=kind)
-        .where(Tombstone.id.in_(records))
-    )
-    writer.write_records(model, records.values())
-    writer.write_records(Tombstone, tombstones.values())
-
-
-def release_replaced_photos(writer: LogbookWriter, catch_changes: dict[UUID, Change]) -> None:
-    if not catch_changes:
-        return
-    stored_keys = writer.session.scalars(
-        select(Catch.photo_key).where(Catch.user_id == writer.user_id, Catch.id.in_(catch_changes))
-    )
-    new_keys = {item.photo_key for item in catch_changes.values() if isinstance(item, CatchRecord)}
-    replaced_keys = {key for key in stored_keys if key is not None and key not in new_keys}
-    release_photos(writer.session, writer.user_id, replaced_keys, writer.now)
+    def write_states(self) -> None:
+        """Leaves exactly one of a row and a tombstone for each changed id."""
+        session, user_id, model = self.writer.session, self.writer.user_id, self.record_type.model
+        changed = [state for key, state in self.states.items() if key in self.changed_ids]
+        records = [state for state in changed if isinstance(state, StoredRecord)]
+        tombstones = [state for state in changed if isinstance(state, TombstoneRecord)]
+        session.execute(
+            delete(model).where(
+                model.user_id == user_id, model.id.in_(tombstone.id for tombstone in tombstones)
+            )
+        )
+        session.execute(
+            delete(Tombstone)
+            .filter_by(user_id=user_id, kind=self.record_type.kind)
+            .where(Tombstone.id.in_(record.id for record in records))
+        )
+        self.writer.write_records(model, records)
+        self.writer.write_records(Tombstone, tombstones)

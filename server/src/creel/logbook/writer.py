@@ -3,8 +3,6 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import JSON, cast, func, literal, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -15,16 +13,12 @@ from creel.notifications import notify_devices
 
 
 def upsert_rows(session: Session, model: type[SyncedRow], rows: list[dict[str, Any]]) -> None:
-    """Sends `rows` as one JSON parameter, which is several times faster than a statement a row."""
-    column_names = model.__table__.columns.keys()
-    source = func.json_populate_recordset(
-        literal_column(f"NULL::{model.__tablename__}"), cast(literal(to_json(rows).decode()), JSON)
-    ).table_valued(*column_names)
-    statement = insert(model).from_select(column_names, select(source))
-    session.execute(
+    statement = insert(model)
+    session.connection().execute(
         statement.on_conflict_do_update(
             index_elements=model.__table__.primary_key, set_=dict(statement.excluded)
-        )
+        ),
+        rows,
     )
 
 
@@ -46,8 +40,8 @@ class LogbookWriter:
     def write_records(self, model: type[SyncedRow], records: Collection[Record]) -> None:
         if not records:
             return
-        # Revisions keep up with the clock, in microseconds, so that those which a restore from a
-        # backup has lost are never issued again.
+        # A revision is at least the time in microseconds, so that the revisions which a restore
+        # from a backup has lost are never issued again.
         first_revision = max(self.user.sync_revision + 1, int(self.now.timestamp() * 1_000_000))
         rows: list[dict[str, Any]] = [
             {**record.model_dump(), "user_id": self.user_id, "revision": revision}

@@ -65,15 +65,10 @@ def publish_photo(
         services.media_store.publish_file(staged_path, user_id, key)
 
 
-def release_photos(session: Session, user_id: UUID, keys: Collection[str], now: datetime) -> None:
-    """Makes `keys` due for the purge job, which keeps those that another catch refers to."""
+def release_photos(
+    session: Session, user_id: UUID, keys: Collection[str], purge_at: datetime
+) -> None:
+    """From `purge_at`, the purge job deletes those of `keys` that no catch refers to."""
     session.execute(
-        update(Photo).where(Photo.user_id == user_id, Photo.key.in_(keys)).values(purge_at=now)
+        update(Photo).where(Photo.user_id == user_id, Photo.key.in_(keys)).values(purge_at=purge_at)
     )
-
-
-def find_missing_photo_keys(session: Session, user_id: UUID, keys: set[str]) -> list[str]:
-    stored_keys = session.scalars(
-        select(Photo.key).where(Photo.user_id == user_id, Photo.key.in_(keys))
-    )
-    return sorted(keys.difference(stored_keys))

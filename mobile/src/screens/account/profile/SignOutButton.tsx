@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { Button } from '@/components/controls/Button';
 import { FieldError } from '@/components/controls/TextField';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
-import { countUnsyncedChanges } from '@/database/recordCounts';
-import { useLiveQuery } from '@/hooks/log/useLiveQuery';
+import { useSyncSummary } from '@/hooks/log/useSyncSummary';
 import { useApi } from '@/hooks/useApi';
 import { useServices } from '@/hooks/useServices';
 import { endSession } from '@/services/accounts/sessions';
@@ -22,7 +21,7 @@ export function SignOutButton() {
   const { secureStore } = useServices();
   const api = useApi();
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsynced = useLiveQuery(['unsyncedChangeCount'], countUnsyncedChanges);
+  const summary = useSyncSummary();
   const signOut = useMutation({
     mutationFn: () => endSession(secureStore, api),
     onSuccess: () => showToast('Signed out'),
@@ -36,9 +35,9 @@ export function SignOutButton() {
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={isConfirming && !unsynced.isPending}
+        isVisible={isConfirming && !summary.isPending}
         title="Sign out?"
-        message={getWarning(unsynced.data ?? 0)}
+        message={getWarning(summary.data?.unsyncedCount ?? 0)}
         confirmLabel="Yes, sign out"
         isDestructive
         onConfirm={() => signOut.mutate()}

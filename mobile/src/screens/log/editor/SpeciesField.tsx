@@ -36,9 +36,8 @@ function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps) {
 export function SpeciesField({ form }: CatchFormProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'species' });
   const [isPicking, setIsPicking] = useState(false);
-  const hasValue = field.value.speciesId !== null || field.value.speciesText !== null;
-  const species = getCatchSpecies(field.value);
-  const name = hasValue ? getCatchName(field.value) : null;
+  const species = field.value ? getCatchSpecies(field.value) : undefined;
+  const name = field.value && getCatchName(field.value);
 
   function selectSpecies(selection: CatchSpecies) {
     field.onChange(selection);

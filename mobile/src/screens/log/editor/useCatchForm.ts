@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { type Catch, type CatchSpecies, UNIDENTIFIED_SPECIES_TEXT } from '@/domain/catch/catch';
+import type { Catch, CatchSpecies } from '@/domain/catch/catch';
 import {
   type CatchDraft,
   type CatchFormValues,
@@ -20,8 +20,8 @@ export interface CatchFormProps {
 
 function getParamSpecies(params: CatchEditorParams): CatchSpecies | null {
   if (params.speciesId) return { speciesId: params.speciesId, speciesText: null };
-  const speciesText = params.isUnidentified ? UNIDENTIFIED_SPECIES_TEXT : params.speciesText;
-  return speciesText ? { speciesId: null, speciesText } : null;
+  if (params.isUnidentified) return { speciesId: null, speciesText: null };
+  return params.speciesText ? { speciesId: null, speciesText: params.speciesText } : null;
 }
 
 export function useCatchForm(

@@ -1,0 +1,1 @@
+ALTER TABLE `catches` DROP COLUMN `uploaded_photo_key`;
