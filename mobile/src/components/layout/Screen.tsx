@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, type RefAttributes, useContext } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,10 @@ export function useBottomPadding(): number {
 }
 
 /** The scrolling body of a screen, with the page margin and the gap between cards. */
-export function ScreenBody({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function ScreenBody({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & RefAttributes<ScrollView>) {
   const paddingBottom = useBottomPadding();
   return (
     <ScrollView

@@ -19,12 +19,8 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { type LocationOption, LocationRow } from './LocationRow';
 import { CURRENT_LOCATION_NAME } from './useForecastSpot';
-import {
-  getChoiceKey,
-  type LocationChoice,
-  type SavedPlace,
-  useLocationSettings,
-} from './useLocationSettings';
+import { getChoiceKey, type LocationChoice, type SavedPlace } from '@/domain/forecast/location';
+import { useLocationSettings } from '@/hooks/useLocationSettings';
 
 function toPlaceOption({ name, region, country, timeZone, lat, lon }: SavedPlace): LocationOption {
   return {

@@ -4,7 +4,7 @@ import { Icon, IconDisc, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { TintName } from '@/constants/colors';
 
-import type { LocationChoice } from './useLocationSettings';
+import type { LocationChoice } from '@/domain/forecast/location';
 
 export interface LocationOption {
   choice: LocationChoice;

@@ -8,7 +8,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { usePosition } from '@/hooks/usePosition';
 
 import { useForecastCache } from '../useForecastData';
-import { useLocationSettings } from './useLocationSettings';
+import { useLocationSettings } from '@/hooks/useLocationSettings';
 
 export const CURRENT_LOCATION_NAME = 'Current location';
 
