@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Coordinates } from '@/domain/geo/geo';
+import type { MapCamera } from '@/domain/map/viewport';
 import type { Photo } from '@/domain/photo/photo';
 import type { IdentificationAttempt } from '@/services/identification';
 import type { Video } from '@/services/videos';
@@ -11,7 +12,7 @@ export type TabRoutes = {
   Forecast: undefined;
   Identify: undefined;
   Log: { query?: string } | undefined;
-  Map: { catchId?: string; waypointId?: string } | undefined;
+  Map: { catchId?: string; waypointId?: string; camera?: MapCamera } | undefined;
   Videos: undefined;
 };
 
@@ -59,6 +60,7 @@ type MapRoutes = {
   /** Edits `waypointId`, or adds a waypoint, at `position` if there is one. */
   WaypointEditor: { waypointId?: string; position?: Coordinates | null };
   MapCredits: undefined;
+  SavedAreas: undefined;
 };
 
 type SpeciesRoutes = {

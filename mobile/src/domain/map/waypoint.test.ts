@@ -1,5 +1,5 @@
 import { parseLocationInput, toLocationInput } from '../geo/locationInput';
-import { waypointFormSchema } from './waypoint';
+import { getChangedFields, waypointFormSchema } from './waypoint';
 
 const POSITION = { lat: 32.77123456, lon: -79.89461234 };
 
@@ -35,4 +35,15 @@ test.each([
   ['location', parseLocationInput('10, 200'), 'Longitude must be between -180 and 180'],
 ])('an invalid %s has its own message (%#)', (field, value, message) => {
   expect(parseForm({ [field]: value }).error.issues).toMatchObject([{ path: [field], message }]);
+});
+
+test.each([
+  [{}, {}],
+  [{ name: 'Reed point' }, { name: 'Reed point' }],
+  [{ note: '' }, { note: '' }],
+  [{ lat: 3 }, { lat: 3, lon: 2 }],
+])('after the edit %j the changed fields are %j', (edit, expected) => {
+  const initial = { name: 'Reed bay', note: 'Drop-off', lat: 1, lon: 2 };
+
+  expect(getChangedFields(initial, { ...initial, ...edit })).toEqual(expected);
 });

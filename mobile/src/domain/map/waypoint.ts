@@ -17,8 +17,8 @@ export interface Waypoint extends WaypointFields, SyncStatus {
   updatedAt: number;
 }
 
-const MAX_WAYPOINT_NAME_LENGTH = 60;
-const MAX_WAYPOINT_NOTE_LENGTH = 500;
+export const MAX_WAYPOINT_NAME_LENGTH = 60;
+export const MAX_WAYPOINT_NOTE_LENGTH = 500;
 
 export const waypointFormSchema = z
   .object({
@@ -27,3 +27,16 @@ export const waypointFormSchema = z
     location: locationInputSchema,
   })
   .transform(({ name, note, location }): WaypointFields => ({ name, note, ...location }));
+
+/** Saving only these keeps an edit that another phone made to the other fields meanwhile. */
+export function getChangedFields(
+  initial: WaypointFields,
+  edited: WaypointFields,
+): Partial<WaypointFields> {
+  const hasMoved = edited.lat !== initial.lat || edited.lon !== initial.lon;
+  return {
+    ...(edited.name !== initial.name && { name: edited.name }),
+    ...(edited.note !== initial.note && { note: edited.note }),
+    ...(hasMoved && { lat: edited.lat, lon: edited.lon }),
+  };
+}
