@@ -112,10 +112,10 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
     ]),
     onBody: selectVisibleLayers([
       ...(shape.shading === 'bands' ? buildShadingBands(paths, illustration) : []),
+      isDetailed && buildLine(paths.lateralLine, 0.8, shape.lateralLine ? 0.85 : 0.3),
       ...buildBodyMarkingLayers(paths, illustration),
       tailColor !== undefined && { d: paths.bodyTip, fill: tailColor, fillOpacity: 0.8 },
       isDetailed && buildLine(paths.scales, 0.5, 0.17),
-      isDetailed && buildLine(paths.lateralLine, 0.7, 0.3),
       isDetailed && buildLine(paths.outline, 5, 0.08),
     ]),
     aboveBody: selectVisibleLayers([

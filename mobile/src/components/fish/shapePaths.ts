@@ -37,6 +37,7 @@ export function buildShapePaths(shape: FishShape) {
   const pectoralFins = shape.pectoralFin ? [buildPectoralFin(body, shape.pectoralFin)] : [];
   const rearFins = [...dorsalFins, ...ventralFins, ...tails];
   const barbels = (shape.barbels ?? []).map(parseCurve);
+  const hasLateralLine = Boolean(shape.lateralLine ?? (body.hasVisibleBelly && shape.tail));
   const eyes = shape.secondEye ? [shape.eye, shape.secondEye] : [shape.eye];
   const formatEyes = (scale: number, offset = 0): string =>
     eyes
@@ -67,7 +68,7 @@ export function buildShapePaths(shape: FishShape) {
     pectoralRays: formatRays(pectoralFins),
     scales: shape.scaleSize ? buildScales(body, shape.scaleSize) : '',
     scutes: (shape.scuteDepths ?? []).map((depth) => buildScutes(body, depth)).join(''),
-    lateralLine: body.hasVisibleBelly && shape.tail ? formatLine(body.lateralLine) : '',
+    lateralLine: hasLateralLine ? formatLine(body.lateralLine) : '',
     creases: buildGill(body, shape.gill) + (shape.creases ?? []).map(formatCurve).join(''),
     mouth: shape.mouth ? formatCurve(shape.mouth) : '',
     barbels: barbels.map(formatLine).join(''),

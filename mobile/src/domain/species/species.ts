@@ -43,6 +43,7 @@ export type MarkingKind =
   | 'dorsal-base-spots'
   | 'tail-spot'
   | 'tail-saddle'
+  | 'tail-dots'
   | 'shoulder-spot'
   | 'flank-spot'
   | 'rear-flank-spot'

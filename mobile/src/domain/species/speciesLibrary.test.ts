@@ -10,14 +10,18 @@ const anySpecies = fc.constantFrom(...listSpecies());
 
 describe('getSpecies', () => {
   it('returns every row of the source file unchanged', () => {
-    expect(sourceRows.map(({ id }) => getSpecies(id))).toMatchObject(sourceRows);
+    const expectedRows = JSON.parse(
+      JSON.stringify(sourceRows).replace(/"colour(s?)":/g, '"color$1":'),
+    );
+
+    expect(sourceRows.map(({ id }) => getSpecies(id))).toMatchObject(expectedRows);
   });
 
   it.each(['no-such-fish', '', 'constructor'])('returns undefined for the id "%s"', (id) => {
     expect(getSpecies(id)).toBeUndefined();
   });
 
-  it('knows every species that the classifier confuses with another', () => {
+  it('resolves every id in confusedIds', () => {
     const confusedIds = listSpecies().flatMap((species) => species.confusedIds);
 
     expect(confusedIds.filter((id) => !getSpecies(id))).toEqual([]);
@@ -53,7 +57,7 @@ describe('searchSpecies', () => {
     ['bluegills', 'Bluegill'],
     ['wallaye', 'Walleye'],
     ['rainbow truot', 'Rainbow trout'],
-  ])('forgives the one typing mistake in "%s"', (query, expectedName) => {
+  ])('finds the species at one edit from "%s"', (query, expectedName) => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
@@ -75,10 +79,13 @@ describe('searchSpecies', () => {
     expect(names.indexOf('American eel')).toBeLessThan(names.indexOf('Rainbow trout'));
   });
 
-  it('lists every species for a blank query, top catches first', () => {
-    const ids = searchSpecies('  ').map((species) => species.id);
+  it('lists every species for a blank query', () => {
+    expect(searchSpecies('  ')).toHaveLength(sourceRows.length);
+  });
 
-    expect(ids).toHaveLength(sourceRows.length);
+  it('lists the top catches first for a blank query', () => {
+    const ids = searchSpecies('').map((species) => species.id);
+
     expect(ids.slice(0, TOP_CATCH_IDS.length)).toEqual(TOP_CATCH_IDS);
   });
 
@@ -114,6 +121,12 @@ describe('searchSpecies', () => {
 describe('findMatchedOtherName', () => {
   it('returns the other name that matched', () => {
     expect(findMatchedOtherName(getSpecies('coryphaena-hippurus'), 'dora')).toBe('Dorado');
+  });
+
+  it('prefers the other name that matches best', () => {
+    const species = { ...getSpecies('esox-lucius'), otherNames: ['Jackfish', 'Jack'] };
+
+    expect(findMatchedOtherName(species, 'jack')).toBe('Jack');
   });
 
   it('returns undefined when the common name matches too', () => {

@@ -24,6 +24,10 @@ const CHEST_SPOTS: FlankPosition[] = [
   [0.16, 0.77],
   [0.22, 0.82],
 ];
+const TAIL_DOTS: FlankPosition[] = [
+  [0.86, 0.1],
+  [0.92, 0.1],
+];
 
 /** Spots and blotches on the flank. */
 export const SPOT_MARKINGS = {
@@ -133,6 +137,7 @@ export const SPOT_MARKINGS = {
     opacity: 0.9,
     buildPath: (body) => formatEllipse(body.getPoint(body.tailX - 13, 0.04), 6, 5.5),
   },
+  'tail-dots': { opacity: 0.95, buildPath: (body) => buildSpots(body, TAIL_DOTS, 1.7) },
   'shoulder-spot': {
     opacity: 0.82,
     buildPath: (body) => formatEllipse(body.getPoint(body.gillX + 7, 0.36), 3.8, 4.3),

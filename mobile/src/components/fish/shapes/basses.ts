@@ -70,7 +70,7 @@ const crappie: FishShape = {
   back: '18,60! 28,55 44,46 66,33 100,26 136,35 165,50 180,53 192,52',
   belly: '22,67 42,81 72,92 104,94 138,85 165,72 180,69 192,70',
   dorsalFins: [
-    ['spinyLevel', 92, 124, 14],
+    ['spinyLevel', 78, 124, 14],
     ['round', 120, 164, 25],
   ],
   ventralFins: [
@@ -204,6 +204,63 @@ const barramundi: FishShape = {
   scaleSize: 6,
 };
 
+const longearSunfish: FishShape = {
+  ...sunfish,
+  pectoralFin: ['round', 25],
+};
+
+const whiteCrappie: FishShape = {
+  ...crappie,
+  back: '18,60! 28,56 44,49 66,37 100,30 136,38 165,51 180,53 192,52',
+  dorsalFins: [
+    ['spinyLevel', 92, 124, 14],
+    ['round', 120, 164, 24],
+  ],
+};
+
+const ruffe: FishShape = {
+  ...perch,
+  dorsalFins: [
+    ['spiny', 58, 132, 22],
+    ['round', 122, 166, 16],
+  ],
+  eye: [29, 57, 5.2],
+  mouth: '10,64 16,65 22,67',
+};
+
+const fatSnook: FishShape = {
+  ...barramundi,
+  dorsalFins: snook.dorsalFins,
+  ventralFins: snook.ventralFins,
+  tail: snook.tail,
+  eye: [28, 63, 4],
+  scaleSize: 4.2,
+};
+
+const macquariePerch: FishShape = {
+  ...rockBass,
+  tail: ['rounded', 32, 22],
+  mouth: '18,62 24,63 31,66',
+};
+
+const goldenPerch: FishShape = {
+  ...barramundi,
+  back: '12,66! 22,61 38,52 58,33 90,25 126,32 160,46 184,51 200,50',
+  belly: '14,71 34,82 66,91 100,93 134,88 164,77 184,72 200,73',
+  dorsalFins: rockBass.dorsalFins,
+  eye: [30, 62, 3],
+  mouth: '12,66 21,69 32,74',
+  scaleSize: 4,
+};
+
+const estuaryPerch: FishShape = {
+  ...rockBass,
+  back: '10,63! 22,58 42,48 70,32 106,29 142,37 168,49 182,52 194,51',
+  belly: '13,68 42,81 76,91 110,92 142,85 168,73 182,70 194,71',
+  eye: [36, 58, 4.4],
+  mouth: '10,63.5 22,66 35,73',
+};
+
 /** Basses, sunfishes, perches and snooks. */
 export const BASS_SHAPES = {
   bass,
@@ -218,4 +275,11 @@ export const BASS_SHAPES = {
   whiteBass,
   snook,
   barramundi,
+  longearSunfish,
+  whiteCrappie,
+  ruffe,
+  fatSnook,
+  macquariePerch,
+  goldenPerch,
+  estuaryPerch,
 };

@@ -18,13 +18,14 @@ const cod: FishShape = {
   eye: [30, 54, 4.2],
   gillX: 60,
   mouth: '9,64 20,65 32,68',
-  barbels: ['18,70 18,75 20,79'],
+  barbels: ['18,70 18,76 21,82'],
+  lateralLine: '58,.28 88,.2 116,.3 140,.48 204,.5',
 };
 
 const pollack: FishShape = {
   ...cod,
   back: '8,61! 18,55 40,46 66,40 96,39 132,44 166,52 190,56 204,55',
-  belly: '10,65 36,76 68,83 100,83 134,77 166,69 190,65 204,66',
+  belly: '5,62! 12,68 36,76 68,83 100,83 134,77 166,69 190,65 204,66',
   dorsalFins: [
     ['triangle', 68, 92, 17],
     ['sloped', 98, 146, 15],
@@ -247,6 +248,56 @@ const stickleback: FishShape = {
   mouth: '10,60.5 14,62 19,64',
 };
 
+const haddock: FishShape = {
+  ...cod,
+  dorsalFins: [
+    ['blade', 66, 94, 26],
+    ['sloped', 100, 144, 15],
+    ['sloped', 150, 186, 13],
+  ],
+  tail: ['concave', 29, 21],
+  mouth: '10,65 16,65.5 23,68',
+  barbels: ['18,70 18,73'],
+};
+
+const coalfish: FishShape = {
+  ...pollack,
+  belly: '12,66 36,76 68,83 100,83 134,77 166,69 190,65 204,66',
+  lateralLine: '58,.34 130,.4 204,.5',
+};
+
+const europeanWhiting: FishShape = {
+  ...coalfish,
+  back: '8,62 17,56 40,48 66,43 96,42 132,46 166,53 190,56 204,55',
+  belly: '14,67 36,75 68,80 100,80 134,75 166,68 190,65 204,66',
+  tail: cod.tail,
+  mouth: '9,64 20,65 31,68',
+  lateralLine: cod.lateralLine,
+};
+
+const hake: FishShape = {
+  ...burbot,
+  back: '7,61! 16,56 38,50 68,46 104,46 144,50 180,55 208,57',
+  belly: '5,63! 14,68 36,74 70,78 104,76 144,72 180,67 208,64',
+  dorsalFins: [
+    ['triangle', 66, 88, 16],
+    ['level', 94, 200, 10],
+  ],
+  pectoralFin: ['pointed', 28],
+  tail: ['square', 26, 15],
+  eye: [28, 57, 3.5],
+  gillX: 58,
+  mouth: '7,62 20,64 33,68',
+  barbels: undefined,
+};
+
+const greenling: FishShape = {
+  ...lingcod,
+  eye: [26, 54, 3.5],
+  gillX: 54,
+  mouth: '6,62.5 12,63.5 19,66',
+};
+
 /** Cods, gobies, sculpins and other fish of the bottom. */
 export const BOTTOM_FISH_SHAPES = {
   cod,
@@ -263,4 +314,9 @@ export const BOTTOM_FISH_SHAPES = {
   weever,
   monkfish,
   stickleback,
+  haddock,
+  coalfish,
+  europeanWhiting,
+  hake,
+  greenling,
 };

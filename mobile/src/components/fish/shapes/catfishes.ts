@@ -9,7 +9,7 @@ const catfish: FishShape = {
   ],
   ventralFins: [
     ['pelvic', 106, 122, 14],
-    ['level', 134, 176, 15],
+    ['round', 136, 176, 17],
   ],
   pectoralFin: ['low', 27],
   tail: ['forked', 38, 28],
@@ -43,11 +43,11 @@ const bullhead: FishShape = {
 
 const flatheadCatfish: FishShape = {
   ...bullhead,
-  back: '10,61 18,56 44,51 76,45 108,44 142,47 172,51 200,51',
-  belly: '14,67 40,75 76,81 110,81 144,75 172,70 200,70',
+  back: '13,59! 22,56 44,52 76,45 108,44 142,47 172,51 200,51',
+  belly: '7,59! 12,66 40,75 76,81 110,81 144,75 172,70 200,70',
   eye: [28, 57, 2],
   gillX: 60,
-  mouth: '10,61 19,63 28,65',
+  mouth: '12,59.5 19,62 28,65',
 };
 
 const wels: FishShape = {
@@ -107,6 +107,26 @@ const pleco: FishShape = {
   scaleSize: 9,
 };
 
+const blueCatfish: FishShape = {
+  ...catfish,
+  back: '14,63 21,57 44,47 74,35 108,39 142,47 172,53 196,53',
+  ventralFins: [
+    ['pelvic', 100, 116, 14],
+    ['sloped', 124, 186, 19],
+  ],
+};
+
+const whiteCatfish: FishShape = {
+  ...bullhead,
+  tail: ['lobed', 33, 24],
+};
+
+const gafftopsail: FishShape = {
+  ...catfish,
+  extraFins: ['79,22! 88,8 112,2! 90,11 85,24!'],
+  barbels: ['24,64 40,80 70,90 104,92', '22,69 22,76 25,82'],
+};
+
 /** Catfishes. */
 export const CATFISH_SHAPES = {
   catfish,
@@ -115,4 +135,7 @@ export const CATFISH_SHAPES = {
   wels,
   eelCatfish,
   pleco,
+  blueCatfish,
+  whiteCatfish,
+  gafftopsail,
 };

@@ -116,6 +116,48 @@ const tilefish: FishShape = {
   scaleSize: 4.6,
 };
 
+const beardedDrum: FishShape = {
+  ...blackDrum,
+  barbels: ['20,75 19,81', '24,77 24,83', '28,78 29,84', '33,80 34,85'],
+};
+
+const kingfish: FishShape = {
+  ...drum,
+  back: '10,66 16,58 38,47 66,42 98,42 132,46 164,53 186,56 202,55',
+  belly: '17,71 38,75 68,78 102,78 136,75 164,70 186,67 202,68',
+  eye: [29, 58, 3.1],
+  barbels: ['19,72 19,77'],
+  scaleSize: 4.2,
+};
+
+const northernKingfish: FishShape = {
+  ...kingfish,
+  extraFins: ['76,30! 84,16 100,6! 87,18 83,30!'],
+};
+
+const mulloway: FishShape = {
+  ...seatrout,
+  back: '6,62! 16,55 38,46 66,39 98,38 132,43 164,51 186,56 202,55',
+  tail: ['rounded', 31, 20],
+  scaleSize: 4.4,
+};
+
+const teraglin: FishShape = {
+  ...seatrout,
+  tail: ['concave', 31, 22],
+};
+
+const kingThreadfin: FishShape = {
+  ...threadfin,
+  barbels: [
+    '54,78 84,91 136,96',
+    '52,78 80,94 130,102',
+    '50,78 74,97 120,107',
+    '48,78 66,98 104,110',
+    '46,78 58,97 84,111',
+  ],
+};
+
 /** Drums and other fish of sandy shores. */
 export const DRUM_SHAPES = {
   drum,
@@ -125,4 +167,10 @@ export const DRUM_SHAPES = {
   goatfish,
   threadfin,
   tilefish,
+  beardedDrum,
+  kingfish,
+  northernKingfish,
+  mulloway,
+  teraglin,
+  kingThreadfin,
 };

@@ -14,14 +14,14 @@ const flounder: FishShape = {
   secondEye: [40, 50, 3.2],
   gillX: 62,
   mouth: '16,63.5 25,66 33,72',
-  creases: ['64,52 84,47 108,58 196,60'],
+  lateralLine: '64,.4 74,.3 86,.28 106,.46 196,.5',
   shading: 'top',
 };
 
 const plaice: FishShape = {
   ...flounder,
   mouth: '16,63.5 21,65 26,68',
-  creases: ['64,55 84,53 108,59 196,60'],
+  lateralLine: '64,.44 80,.44 100,.47 130,.5 196,.5',
   isMirrored: true,
 };
 
@@ -47,7 +47,7 @@ const sole: FishShape = {
   secondEye: [31, 51, 2.5],
   gillX: 50,
   mouth: '16,68 23,66 29,68',
-  creases: ['52,60 120,60 204,60'],
+  lateralLine: '52,.5 120,.5 204,.5',
   scaleSize: 4,
   shading: 'top',
   isMirrored: true,
@@ -64,6 +64,38 @@ const tonguesole: FishShape = {
   isMirrored: undefined,
 };
 
+const dab: FishShape = {
+  ...plaice,
+  lateralLine: flounder.lateralLine,
+};
+
+const sanddab: FishShape = {
+  ...flounder,
+  lateralLine: plaice.lateralLine,
+};
+
+const starryFlounder: FishShape = {
+  ...plaice,
+  tail: ['square', 30, 20],
+  isMirrored: undefined,
+};
+
+const turbot: FishShape = {
+  ...flounder,
+  back: '30,63! 40,48 62,26 96,14 128,17 156,34 176,51 184,54 190,53',
+  belly: '36,73 60,94 96,106 128,103 156,86 176,70 184,67 190,68',
+  dorsalFins: [['fringe', 42, 180, 13]],
+  ventralFins: [
+    ['pelvic', 52, 62, 8],
+    ['fringe', 66, 180, 13],
+  ],
+  eye: [48, 57, 2.8],
+  secondEye: [53, 49, 2.8],
+  gillX: 72,
+  mouth: '30,63.5 38,67 45,74',
+  lateralLine: '74,.42 84,.35 96,.34 114,.47 188,.5',
+};
+
 /** Flatfishes, seen from their eyed side. */
 export const FLATFISH_SHAPES = {
   flounder,
@@ -71,4 +103,8 @@ export const FLATFISH_SHAPES = {
   halibut,
   sole,
   tonguesole,
+  dab,
+  sanddab,
+  starryFlounder,
+  turbot,
 };

@@ -113,6 +113,44 @@ const silverside: FishShape = {
   scaleSize: 5,
 };
 
+const hickoryShad: FishShape = {
+  ...shad,
+  back: '16,58! 24,53 42,45 70,38 100,36 134,42 164,51 184,55 196,54',
+  belly: '10,56! 17,67 38,79 68,87 102,88 136,82 164,72 184,67 196,68',
+  mouth: '15,58 21,63 27,68',
+};
+
+const alewife: FishShape = {
+  ...shad,
+  eye: [30, 56, 6],
+};
+
+const threadfinShad: FishShape = {
+  ...shad,
+  extraFins: ['119,37! 138,31 160,35! 138,33.5 122,39!'],
+};
+
+const gizzardShad: FishShape = {
+  ...threadfinShad,
+  back: '14,62 19,53 42,42 70,34 100,32 134,40 164,51 184,55 196,54',
+  belly: '19,69 38,81 68,90 102,92 136,84 164,72 184,67 196,68',
+  mouth: '16,66.5 21,66 26,68',
+};
+
+const sandeel: FishShape = {
+  ...ladyfish,
+  back: '8,60! 22,57 44,54 76,53 110,53 150,54 186,57 210,58',
+  belly: '4,61! 20,65 44,67 76,68 110,68 150,67 186,64 210,63',
+  dorsalFins: [['level', 62, 200, 5]],
+  ventralFins: [['level', 140, 200, 5]],
+  pectoralFin: ['low', 14],
+  tail: ['forked', 22, 11],
+  eye: [25, 59.5, 2.2],
+  gillX: 46,
+  mouth: '8,60.5 14,62 21,63',
+  scaleSize: undefined,
+};
+
 /** Silvery shoaling fish. */
 export const HERRING_SHAPES = {
   herring,
@@ -122,4 +160,9 @@ export const HERRING_SHAPES = {
   ladyfish,
   mullet,
   silverside,
+  hickoryShad,
+  alewife,
+  threadfinShad,
+  gizzardShad,
+  sandeel,
 };

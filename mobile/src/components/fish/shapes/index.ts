@@ -1,14 +1,11 @@
 import type { FishShape } from '../fishShape';
 import { BASS_SHAPES } from './basses';
-import { BILLFISH_SHAPES } from './billfishes';
 import { BOTTOM_FISH_SHAPES } from './bottomFish';
 import { CATFISH_SHAPES } from './catfishes';
-import { CICHLID_SHAPES } from './cichlids';
 import { DRUM_SHAPES } from './drums';
 import { EEL_SHAPES } from './eels';
 import { FLATFISH_SHAPES } from './flatfishes';
 import { HERRING_SHAPES } from './herrings';
-import { INVERTEBRATE_SHAPES } from './invertebrates';
 import { JACK_SHAPES } from './jacks';
 import { MINNOW_SHAPES } from './minnows';
 import { PIKE_SHAPES } from './pikes';
@@ -25,15 +22,12 @@ import { WRASSE_SHAPES } from './wrasses';
 /** Keyed by the `illustration.shape` of a species. */
 export const FISH_SHAPES: Readonly<Record<string, FishShape>> = {
   ...BASS_SHAPES,
-  ...BILLFISH_SHAPES,
   ...BOTTOM_FISH_SHAPES,
   ...CATFISH_SHAPES,
-  ...CICHLID_SHAPES,
   ...DRUM_SHAPES,
   ...EEL_SHAPES,
   ...FLATFISH_SHAPES,
   ...HERRING_SHAPES,
-  ...INVERTEBRATE_SHAPES,
   ...JACK_SHAPES,
   ...MINNOW_SHAPES,
   ...PIKE_SHAPES,

@@ -212,6 +212,64 @@ const mahiMahi: FishShape = {
   mouth: '12,65 20,66 28,69',
 };
 
+const floridaPompano: FishShape = {
+  ...pompano,
+  back: '22,62 27,52 46,41 78,31 108,28 138,38 166,53 180,56 190,56',
+  belly: '27,70 46,81 78,90 110,92 140,82 166,68 180,65 190,65',
+  dorsalFins: [
+    ['finlets', 78, 104, 4],
+    ['sickle', 106, 176, 15],
+  ],
+  ventralFins: [
+    ['pelvic', 76, 85, 8],
+    ['sickle', 114, 176, 13],
+  ],
+  tail: ['forked', 38, 32],
+};
+
+const permit: FishShape = {
+  ...pompano,
+  dorsalFins: [
+    ['finlets', 78, 104, 4],
+    ['sickle', 106, 176, 33],
+  ],
+  ventralFins: [
+    ['pelvic', 76, 85, 8],
+    ['sickle', 114, 176, 26],
+  ],
+};
+
+const palometa: FishShape = {
+  ...floridaPompano,
+  extraFins: ['104,30! 128,12 196,8! 140,19 122,36!', '112,90! 134,107 196,112! 144,100 128,85!'],
+  tail: pompano.tail,
+};
+
+const horseEyeJack: FishShape = {
+  ...jack,
+  eye: [39, 52, 6.8],
+};
+
+const almacoJack: FishShape = {
+  ...amberjack,
+  back: '10,62 18,53 40,40 70,32 102,30 136,38 168,52 186,57 198,57',
+  belly: '15,68 38,80 72,88 104,89 138,81 168,69 186,64 198,64',
+  dorsalFins: [
+    ['spiny', 76, 98, 7],
+    ['sickle', 100, 184, 31],
+  ],
+  ventralFins: [
+    ['pelvic', 66, 80, 14],
+    ['sickle', 136, 184, 22],
+  ],
+};
+
+const samsonfish: FishShape = {
+  ...amberjack,
+  back: '10,64 14,51 36,39 70,34 102,34 136,41 168,53 186,57 198,57',
+  mouth: '10,65 18,66 28,69',
+};
+
 /** Jacks, pompanos and similar open-water hunters. */
 export const JACK_SHAPES = {
   jack,
@@ -227,4 +285,10 @@ export const JACK_SHAPES = {
   cobia,
   remora,
   mahiMahi,
+  floridaPompano,
+  permit,
+  palometa,
+  horseEyeJack,
+  almacoJack,
+  samsonfish,
 };

@@ -82,7 +82,7 @@ const buffalo: FishShape = {
 const roach: FishShape = {
   back: '14,61! 21,55 40,45 68,35 100,32 134,39 164,50 184,54 197,53',
   belly: '18,66 38,76 68,85 102,88 136,82 164,72 184,67 197,68',
-  dorsalFins: [['triangle', 102, 130, 22]],
+  dorsalFins: [['triangle', 96, 124, 22]],
   ventralFins: [
     ['pelvic', 96, 112, 17],
     ['triangle', 142, 168, 16],
@@ -101,7 +101,7 @@ const chub: FishShape = {
   dorsalFins: [['triangle', 104, 128, 20]],
   ventralFins: [
     ['pelvic', 98, 114, 15],
-    ['triangle', 144, 166, 16],
+    ['round', 144, 166, 15],
   ],
   pectoralFin: ['low', 24],
   tail: ['lobed', 33, 23],
@@ -167,6 +167,69 @@ const tigerfish: FishShape = {
   mouth: '8,61! 12,59! 14,64! 17,60! 20,66! 23,62! 26,67! 32,67!',
 };
 
+const crucianCarp: FishShape = {
+  ...crucian,
+  dorsalFins: [['round', 98, 166, 19]],
+  tail: ['square', 33, 26],
+};
+
+const rudd: FishShape = {
+  ...roach,
+  back: '14,57! 22,53 40,45 68,34 100,30 134,37 164,50 184,54 197,53',
+  belly: '17,64 38,77 68,87 102,90 136,83 164,72 184,67 197,68',
+  dorsalFins: [['triangle', 120, 144, 21]],
+  ventralFins: [
+    ['pelvic', 92, 108, 17],
+    ['triangle', 142, 168, 17],
+  ],
+  mouth: '14,57.5 18,61 21,65',
+};
+
+const ide: FishShape = {
+  ...roach,
+  dorsalFins: [['triangle', 104, 130, 21]],
+  scaleSize: 4.6,
+};
+
+const silverBream: FishShape = {
+  ...bream,
+  eye: [38, 59, 5.6],
+  scaleSize: 7,
+};
+
+const bigmouthBuffalo: FishShape = {
+  ...buffalo,
+  back: '14,60! 21,54 38,44 64,35 96,32 132,37 164,47 184,50 198,49',
+  belly: '17,68 38,81 68,88 102,90 136,86 164,76 184,72 198,73',
+  mouth: '14,60.5 19,65 25,71',
+};
+
+const blackBuffalo: FishShape = {
+  ...bigmouthBuffalo,
+  back: '14,66 20,57 38,45 64,36 96,33 132,38 164,47 184,50 198,49',
+  belly: carp.belly,
+  mouth: buffalo.mouth,
+};
+
+const gudgeon: FishShape = {
+  ...barbel,
+  eye: [32, 56, 4],
+  barbels: ['21,71 24,77 23,83'],
+};
+
+const loach: FishShape = {
+  ...barbel,
+  back: '8,64 15,57 36,51 66,48 98,47 132,49 164,52 186,54 204,53',
+  belly: '14,69 36,73 68,75 102,75 136,73 164,70 186,68 204,69',
+  dorsalFins: [['round', 104, 126, 17]],
+  tail: ['square', 28, 16],
+  eye: [28, 58, 2.4],
+  gillX: 48,
+  mouth: '10,67.5 15,67 20,69',
+  barbels: ['19,69 23,75 23,81', '14,68 14,74 12,79', '10,67 7,72 3,75'],
+  scaleSize: undefined,
+};
+
 /** Carps, minnows, suckers and other soft-finned freshwater fish. */
 export const MINNOW_SHAPES = {
   carp,
@@ -181,4 +244,12 @@ export const MINNOW_SHAPES = {
   bream,
   bigheadCarp,
   tigerfish,
+  crucianCarp,
+  rudd,
+  ide,
+  silverBream,
+  bigmouthBuffalo,
+  blackBuffalo,
+  gudgeon,
+  loach,
 };

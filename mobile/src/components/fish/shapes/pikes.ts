@@ -154,6 +154,20 @@ const paddlefish: FishShape = {
   scuteDepths: undefined,
 };
 
+const muskellunge: FishShape = {
+  ...pike,
+  tail: ['forked', 31, 24],
+};
+
+const spottedGar: FishShape = {
+  ...gar,
+  back: '6,61! 20,58.5 38,55 58,50 100,47 150,48 184,53 206,54',
+  belly: '8,64 22,65 40,67 62,71 104,74 150,73 184,68 206,66',
+  eye: [39, 58.5, 2.6],
+  gillX: 60,
+  mouth: '7,62 22,62 36,62.8',
+};
+
 /** Pikes, gars, sturgeons and other fish with fins set far back. */
 export const PIKE_SHAPES = {
   killifish,
@@ -166,4 +180,6 @@ export const PIKE_SHAPES = {
   shortGar,
   sturgeon,
   paddlefish,
+  muskellunge,
+  spottedGar,
 };

@@ -176,6 +176,19 @@ const johnDory: FishShape = {
   mouth: '31,60 39,68 48,78',
 };
 
+const redtailSurfperch: FishShape = {
+  ...surfperch,
+  dorsalFins: [
+    ['spiny', 78, 126, 20],
+    ['level', 120, 168, 10],
+  ],
+};
+
+const bigeyeSurfperch: FishShape = {
+  ...surfperch,
+  eye: [39, 55, 7.2],
+};
+
 /** The deep-bodied fish of reefs. */
 export const REEF_FISH_SHAPES = {
   damselfish,
@@ -188,4 +201,6 @@ export const REEF_FISH_SHAPES = {
   rabbitfish,
   batfish,
   johnDory,
+  redtailSurfperch,
+  bigeyeSurfperch,
 };

@@ -106,6 +106,41 @@ const lizardfish: FishShape = {
   mouth: '6,61.5 22,63 38,66',
 };
 
+const brownTrout: FishShape = {
+  ...trout,
+  tail: ['square', 29, 23],
+  mouth: '8,61.5 21,63.5 35,69',
+};
+
+const bullTrout: FishShape = {
+  ...char,
+  tail: ['concave', 31, 23],
+  back: '6,62 14,57 36,50 66,42 100,40 134,43 166,51 188,54 202,53',
+  eye: [26, 57.5, 2.9],
+  mouth: '6,62.5 22,64 38,69',
+};
+
+const atlanticSalmon: FishShape = {
+  ...salmon,
+  back: '8,62! 14,56 34,47 64,39 98,36 134,41 166,51 188,56.5 202,55',
+  belly: '12,66 32,75 66,82 102,84 136,80 166,71 188,65.5 202,67',
+  mouth: '8,62.5 19,63 30,66',
+};
+
+const cisco: FishShape = {
+  ...whitefish,
+  back: '10,59! 18,55 36,49 66,43 100,41 134,44 166,52 186,55 200,54',
+  belly: '13,64 34,73 66,79 102,80 136,77 166,70 186,66 200,67',
+  mouth: '10,59.5 16,62 22,65',
+};
+
+const roundWhitefish: FishShape = {
+  ...cisco,
+  back: '10,62 17,56 36,49 66,44 100,43 134,45 166,52 186,55 200,54',
+  belly: '15,67 34,73 66,78 102,79 136,76 166,70 186,66 200,67',
+  mouth: whitefish.mouth,
+};
+
 /** Trout, salmon and their relatives, which have an adipose fin. */
 export const SALMONID_SHAPES = {
   trout,
@@ -116,4 +151,9 @@ export const SALMONID_SHAPES = {
   grayling,
   smelt,
   lizardfish,
+  brownTrout,
+  bullTrout,
+  atlanticSalmon,
+  cisco,
+  roundWhitefish,
 };

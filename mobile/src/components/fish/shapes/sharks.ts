@@ -169,6 +169,66 @@ const whaleShark: FishShape = {
   creases: ['70,50 130,51 190,58', '70,58 130,58 190,61'],
 };
 
+const sandbarShark: FishShape = {
+  ...bullShark,
+  dorsalFins: [
+    ['shark', 68, 106, 37],
+    ['shark', 160, 172, 8],
+  ],
+};
+
+const spinnerShark: FishShape = {
+  ...shark,
+  back: '2,61! 18,56 44,49 78,45 112,45 146,50 176,56 194,57',
+  dorsalFins: [
+    ['shark', 98, 124, 21],
+    ['shark', 160, 172, 7],
+  ],
+};
+
+const tope: FishShape = {
+  ...dogfish,
+  dorsalFins: [
+    ['shark', 80, 106, 20],
+    ['shark', 160, 171, 7],
+  ],
+  ventralFins: [
+    ['shark', 122, 138, 9],
+    ['shark', 161, 172, 6],
+  ],
+};
+
+const smoothHound: FishShape = {
+  ...dogfish,
+  dorsalFins: [
+    ['shark', 76, 104, 19],
+    ['shark', 146, 170, 16],
+  ],
+  ventralFins: [
+    ['shark', 116, 134, 9],
+    ['shark', 160, 172, 7],
+  ],
+};
+
+const spurdog: FishShape = {
+  ...dogfish,
+  extraFins: ['75,49! 80,36! 79,49!', '143,53! 148,41! 147,54!'],
+};
+
+const chimaera: FishShape = {
+  back: '10,62 16,51 36,42 64,40 100,45 140,53 180,58 232,60',
+  belly: '18,71 38,78 66,80 100,75 140,67 180,62.5 232,61',
+  dorsalFins: [
+    ['shark', 56, 80, 28],
+    ['level', 88, 180, 6],
+  ],
+  ventralFins: [['shark', 108, 126, 14]],
+  pectoralFin: ['shark', 38],
+  eye: [30, 54, 5.4],
+  gillX: 52,
+  mouth: '17,69 23,68 29,70',
+};
+
 /** Sharks. */
 export const SHARK_SHAPES = {
   shark,
@@ -182,4 +242,10 @@ export const SHARK_SHAPES = {
   hornShark,
   sevengillShark,
   whaleShark,
+  sandbarShark,
+  spinnerShark,
+  tope,
+  smoothHound,
+  spurdog,
+  chimaera,
 };

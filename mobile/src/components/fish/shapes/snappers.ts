@@ -135,6 +135,92 @@ const tripletail: FishShape = {
   scaleSize: 5,
 };
 
+const graySnapper: FishShape = {
+  ...snapper,
+  back: '10,65! 22,56 44,42 70,34 102,33 136,39 165,49 184,53 197,52',
+  belly: '14,70 38,79 68,86 102,88 136,83 165,74 184,69 197,70',
+  ventralFins: [
+    ['pelvic', 74, 91, 17],
+    ['round', 138, 164, 17],
+  ],
+  pectoralFin: ['pointed', 34],
+  eye: [39, 54, 4.2],
+  mouth: '10,65.5 23,66 34,71! 35,67 27,63.5 18,62.5',
+};
+
+const crimsonSnapper: FishShape = {
+  ...snapper,
+  back: '16,65 23,52 44,36 70,29 102,29 136,37 165,49 184,53 197,52',
+  belly: '20,71 38,80 68,88 102,90 136,84 165,74 184,69 197,70',
+  gillX: 65,
+  mouth: '16,66 23,67 30,70',
+};
+
+const squareTailGrouper: FishShape = {
+  ...grouper,
+  dorsalFins: [
+    ['spinyLevel', 68, 130, 16],
+    ['round', 127, 174, 17],
+  ],
+  tail: ['square', 32, 25],
+};
+
+const warsawGrouper: FishShape = {
+  ...squareTailGrouper,
+  extraFins: ['72,34! 86,4! 84,33!'],
+};
+
+const goliathGrouper: FishShape = {
+  ...grouper,
+  dorsalFins: [
+    ['spinyLevel', 72, 130, 6],
+    ['round', 127, 174, 18],
+  ],
+  eye: [31, 53, 2.6],
+};
+
+const scamp: FishShape = {
+  ...coralTrout,
+  tail: ['lyre', 38, 27],
+};
+
+const sandBass: FishShape = {
+  ...coralTrout,
+  tail: ['square', 31, 23],
+  extraFins: ['78,38! 92,11! 93,36!'],
+};
+
+const blueRockfish: FishShape = {
+  ...rockfish,
+  ventralFins: [
+    ['pelvic', 76, 94, 18],
+    ['triangle', 138, 164, 19],
+  ],
+  tail: ['concave', 31, 23],
+  mouth: '12,63 21,65 30,70! 33,66 26,62 18,59.5',
+};
+
+const canaryRockfish: FishShape = {
+  ...blueRockfish,
+  mouth: rockfish.mouth,
+};
+
+const quillbackRockfish: FishShape = {
+  ...rockfish,
+  dorsalFins: [
+    ['plumes', 60, 132, 28],
+    ['round', 131, 170, 16],
+  ],
+};
+
+const troutCod: FishShape = {
+  ...goliathGrouper,
+  back: '8,65! 18,57 40,46 68,38 100,36 136,39 166,47 186,50 200,49',
+  belly: '16,71 34,79 64,86 100,88 136,84 166,77 186,73 200,74',
+  eye: [31, 56, 3],
+  mouth: '11,68 22,69 34,73',
+};
+
 /** Snappers, groupers and rockfishes. */
 export const SNAPPER_SHAPES = {
   snapper,
@@ -145,4 +231,15 @@ export const SNAPPER_SHAPES = {
   squirrelfish,
   bigeye,
   tripletail,
+  graySnapper,
+  crimsonSnapper,
+  squareTailGrouper,
+  warsawGrouper,
+  goliathGrouper,
+  scamp,
+  sandBass,
+  blueRockfish,
+  canaryRockfish,
+  quillbackRockfish,
+  troutCod,
 };

@@ -84,6 +84,14 @@ const parrotfish: FishShape = {
   scaleSize: 9,
 };
 
+const tautog: FishShape = {
+  ...wrasse,
+  back: '12,64 17,51 38,39 68,33 100,32 134,37 164,46 184,49 200,48',
+  belly: '18,73 38,82 68,88 102,89 136,85 164,77 184,73 200,74',
+  eye: [34, 52, 3.3],
+  mouth: '12,66 19,66.5 26,68',
+};
+
 /** Wrasses and parrotfishes. */
 export const WRASSE_SHAPES = {
   wrasse,
@@ -91,4 +99,5 @@ export const WRASSE_SHAPES = {
   humpheadWrasse,
   hogfish,
   parrotfish,
+  tautog,
 };
