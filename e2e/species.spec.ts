@@ -1,7 +1,12 @@
 import { expect, test } from '@playwright/test';
 
 import { getButton, getText, openApp } from './support/app';
-import { openSpeciesLibrary, searchSpecies } from './support/species';
+import {
+  getSpeciesSearchField,
+  openSpecies,
+  openSpeciesLibrary,
+  searchSpecies,
+} from './support/species';
 
 test('a guest finds a species by another name and reads about it offline', async ({ page }) => {
   await openApp(page, { units: 'metric' });
@@ -25,4 +30,30 @@ test('a new search shows its best match after the list was scrolled', async ({ p
   await searchSpecies(page, 'snapper');
 
   await expect(getButton(page, 'Red snapper')).toBeInViewport();
+});
+
+test('deleting a query key by key restores the full list', async ({ page }) => {
+  const query = 'walleye';
+  await openApp(page);
+  await openSpeciesLibrary(page);
+  const searchField = getSpeciesSearchField(page);
+  await searchField.pressSequentially(query, { delay: 150 });
+
+  for (let index = 0; index < query.length; index++) {
+    await searchField.press('Backspace', { delay: 150 });
+  }
+
+  await expect(getButton(page, 'Largemouth bass')).toBeVisible();
+});
+
+test('the header of a scrolled species page collapses to its name', async ({ page }) => {
+  await openApp(page);
+  await openSpeciesLibrary(page);
+  await openSpecies(page, 'Walleye');
+
+  await getText(page, 'Typical size').hover();
+  await page.mouse.wheel(0, 2000);
+
+  await expect(page.getByRole('heading', { name: 'Walleye' }).first()).toBeInViewport();
+  await expect(getText(page, 'Species')).toBeHidden();
 });

@@ -23,6 +23,7 @@ test('species detail with catches', async ({ page }) => {
   await openApp(page, { units: 'metric' });
   await loadSampleCatches(page);
   await openSpeciesLibrary(page);
+  await saveScreenshot(page, 'species-search-my-catches');
   await openSpecies(page, 'Largemouth bass');
   await expect(getText(page, /^Your best/)).toBeVisible();
   await saveScreenshot(page, 'species-detail');
@@ -35,14 +36,14 @@ test('species detail with notices and a long name', async ({ page }) => {
   await openApp(page, { units: 'imperial' });
   await openSpeciesLibrary(page);
   await openSpecies(page, 'Narrow-barred Spanish mackerel');
-  await saveScreenshot(page, 'species-detail-warning');
+  await saveScreenshot(page, 'species-detail-danger');
 
   await getText(page, 'Family').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'species-detail-no-catches');
 
   await getButton(page, 'Back').click();
-  await openSpecies(page, 'Blue parrotfish');
-  await saveScreenshot(page, 'species-detail-unrecognised');
+  await openSpecies(page, 'Lesser weever');
+  await saveScreenshot(page, 'species-detail-no-photos');
 });
 
 test('species detail of a match', async ({ page }) => {
@@ -52,4 +53,30 @@ test('species detail of a match', async ({ page }) => {
   await getButton(page, /^Best match/).click();
   await expect(getText(page, 'Typical size')).toBeVisible();
   await saveScreenshot(page, 'species-detail-match');
+
+  await getButton(page, /^Compare with/)
+    .filter({ visible: true })
+    .first()
+    .click();
+  await saveScreenshot(page, 'species-compare-photo');
+
+  await getButton(page, /^Log as/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'species-compare-photo-scrolled');
 });
+
+for (const [name, commonName, otherName] of [
+  ['walleye', 'Walleye', 'Sauger'],
+  ['mackerel', 'King mackerel', 'Atlantic Spanish mackerel'],
+  ['flatfish', 'European plaice', 'Common dab'],
+  ['descriptions', 'Golden redhorse', 'Black redhorse'],
+]) {
+  test(`compare ${name}`, async ({ page }) => {
+    await openApp(page);
+    await openSpeciesLibrary(page);
+    await openSpecies(page, commonName);
+    await getButton(page, `Compare with ${otherName}`).click();
+    await saveScreenshot(page, `species-compare-${name}`);
+  });
+}

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { catches } from '@/database/schema';
 import { getCatchHistory } from '@/database/speciesCatches';
 import type { Coordinates } from '@/domain/geo/geo';
 import type { Species } from '@/domain/species/species';
@@ -19,7 +20,9 @@ interface SpeciesMatches {
 /** Without `position`, the latest catch decides which species are local. */
 export function useSpeciesMatches(query: string, position?: Coordinates | null): SpeciesMatches {
   // If the log cannot be read, the search still works in order of popularity.
-  const { data: history, isPending } = useLiveQuery(['catchHistory'], getCatchHistory);
+  const { data: history, isPending } = useLiveQuery(['catchHistory'], getCatchHistory, {
+    tables: [catches],
+  });
   const localPosition = position ?? history?.latestPosition;
   const context = useMemo(
     () => ({
