@@ -68,7 +68,7 @@ test('signing in by e-mail from onboarding survives a restart', async ({ page })
   await expect(getText(page, '3 of 3 left this month')).toBeVisible();
 });
 
-test('an expired plan returns the account to the free allowance', async ({ page }) => {
+test('an expired plan returns the account to the free quota', async ({ page }) => {
   await openApp(page, { login: 'premium' });
   await getButton(page, 'Profile').click();
 
@@ -91,4 +91,38 @@ test('deleting the account revokes its session and clears the phone', async ({ p
   });
   expect(response.status()).toBe(401);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(userId);
+});
+
+test('a phone is told of a deletion on another phone, and keeps its log as a guest', async ({
+  page,
+  request,
+}) => {
+  const { token } = (await openApp(page, { login: 'premium' }))!;
+  await loadSampleCatches(page);
+
+  await request.delete(`${API_URL}/account`, { headers: { Authorization: `Bearer ${token}` } });
+  await getButton(page, 'Keep my log').click();
+
+  await expect(getText(page, 'You’re now a guest')).toBeVisible();
+  await openTab(page, 'Log');
+  await expect(getText(page, /\d+ catches/).first()).toBeVisible();
+});
+
+test('a correct code whose reply is lost signs in on the retry', async ({ page }) => {
+  await openApp(page, { isFirstLaunch: true });
+  await page.route(
+    '**/auth/verify',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await getButton(page, 'Continue with e-mail').click();
+  await signInByEmail(page);
+  await expect(getText(page, /can’t reach the server/)).toBeVisible();
+
+  await getButton(page, 'Verify code').click();
+
+  await expect(page.getByRole('tab', { name: 'Identify' })).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { DAY_MS } from '../../mobile/src/domain/time/dateTime';
 import {
   deleteAccount,
   fetchAccount,
+  fetchSessionState,
   requestLoginCode,
   revokeSession,
   submitReceipt,
@@ -59,7 +60,15 @@ testContract('a code works once', async (backend) => {
   await expect(verifyLoginCode(api, email, code)).rejects.toMatchObject({ code: 'code_used' });
 });
 
-testContract('five wrong codes lock the right one', async (backend) => {
+testContract('a repeated attempt gets the same login', async (backend) => {
+  const { api, email, code } = await sendCode(backend);
+  const attemptId = randomUUID();
+  const lostLogin = await verifyLoginCode(api, email, code, attemptId);
+
+  expect(await verifyLoginCode(api, email, code, attemptId)).toEqual(lostLogin);
+});
+
+testContract('five wrong codes lock the correct one', async (backend) => {
   const { api, email, code } = await sendCode(backend);
   for (let attempt = 1; attempt <= 5; attempt++) {
     await expect(verifyLoginCode(api, email, '0')).rejects.toMatchObject({ code: 'code_wrong' });
@@ -104,7 +113,7 @@ testContract('a trial receipt opens a window of 25', async (backend) => {
   });
 });
 
-testContract('a lapsed receipt leaves the month’s allowance as it was', async (backend) => {
+testContract('a lapsed receipt leaves the month’s quota unchanged', async (backend) => {
   const api = await createClient(backend, 'free_exhausted');
 
   expect(await submitReceipt(api, createTrialReceipt(-8))).toMatchObject({
@@ -142,4 +151,20 @@ testContract('deletion revokes the token', async (backend) => {
   await deleteAccount(api);
 
   await expect(fetchAccount(api)).rejects.toMatchObject({ status: 401, code: 'unauthorized' });
+});
+
+testContract('the state of a revoked session is expired', async (backend) => {
+  const api = await createClient(backend, 'free');
+
+  await revokeSession(api);
+
+  expect(await fetchSessionState(api)).toBe('expired');
+});
+
+testContract('the state of a deleted account’s session is account_deleted', async (backend) => {
+  const api = await createClient(backend, 'free');
+
+  await deleteAccount(api);
+
+  expect(await fetchSessionState(api)).toBe('account_deleted');
 });

@@ -19,9 +19,11 @@ export class FakeAccount {
   private readonly clock: Clock;
   private subscription: FakeSubscription | null = null;
   private hasUsedTrial = false;
-  private readonly quotasByWindow = new Map<string, Quota>();
+  private readonly quotasByWindow: Map<string, Quota>;
 
-  constructor(email: string, clock: Clock) {
+  /** The used counts of `deletedAccount`, which had the same address, carry over. */
+  constructor(email: string, clock: Clock, deletedAccount?: FakeAccount) {
+    this.quotasByWindow = new Map(deletedAccount?.quotasByWindow);
     this.email = email;
     this.clock = clock;
   }

@@ -16,22 +16,28 @@ interface LoginCode {
   code: string;
   createdAt: number;
   wrongAttemptCount: number;
-  isUsed: boolean;
+  /** Set once the code is used. */
+  redemption?: { attemptId: string | null | undefined; login: Login };
 }
 
 export function createFakeAccounts(clock: Clock) {
   const accountsByEmail = new Map<string, FakeAccount>();
   const accountsByToken = new Map<string, FakeAccount>();
   const codesByEmail = new Map<string, LoginCode>();
-  const deletedAccountTokens = new Set<string>();
+  /** Also holds revoked tokens. */
+  const accountsByIssuedToken = new Map<string, FakeAccount>();
+  const deletedAccountsByEmail = new Map<string, FakeAccount>();
   let codeCount = 0;
 
   function startSession(email: string): Login {
     const isNewAccount = !accountsByEmail.has(email);
-    const account = accountsByEmail.get(email) ?? new FakeAccount(email, clock);
+    const account =
+      accountsByEmail.get(email) ??
+      new FakeAccount(email, clock, deletedAccountsByEmail.get(email));
     const token = crypto.randomUUID();
     accountsByEmail.set(email, account);
     accountsByToken.set(token, account);
+    accountsByIssuedToken.set(token, account);
     return { token, userId: account.userId, email, isNewAccount };
   }
 
@@ -56,6 +62,14 @@ export function createFakeAccounts(clock: Clock) {
     }
   }
 
+  function deleteAccount(email: string): void {
+    const account = accountsByEmail.get(email);
+    if (!account) return;
+    revokeSessions(account.userId);
+    accountsByEmail.delete(email);
+    deletedAccountsByEmail.set(email, account);
+  }
+
   function createTestLogin(kind: TestLoginKind): Login {
     const login = startSession(`angler-${crypto.randomUUID().slice(0, 8)}@example.com`);
     const account = getAccount(login.token);
@@ -73,7 +87,7 @@ export function createFakeAccounts(clock: Clock) {
     return login;
   }
 
-  function redeemCode(email: string, code: string): void {
+  function redeemCode(email: string, code: string, attemptId: string | null | undefined): Login {
     const stored = codesByEmail.get(email);
     if (!stored) throw new FakeApiError(400, 'code_wrong');
     if (stored.wrongAttemptCount >= MAX_ATTEMPT_COUNT) {
@@ -83,11 +97,21 @@ export function createFakeAccounts(clock: Clock) {
       stored.wrongAttemptCount += 1;
       throw new FakeApiError(400, 'code_wrong');
     }
-    if (stored.isUsed) throw new FakeApiError(400, 'code_used');
     if (clock.now() >= stored.createdAt + CODE_LIFETIME_MS) {
       throw new FakeApiError(400, 'code_expired');
     }
-    stored.isUsed = true;
+    if (!stored.redemption) {
+      stored.redemption = { attemptId, login: startSession(email) };
+    } else if (!attemptId || attemptId !== stored.redemption.attemptId) {
+      throw new FakeApiError(400, 'code_used');
+    }
+    return stored.redemption.login;
+  }
+
+  function isAccountDeleted(token: string): boolean {
+    const account = accountsByIssuedToken.get(token);
+    if (!account) throw new FakeApiError(401, 'unauthorized');
+    return accountsByEmail.get(account.email) !== account;
   }
 
   const routes: FakeRoutes = {
@@ -97,7 +121,7 @@ export function createFakeAccounts(clock: Clock) {
         const email = normalizeEmail(body.email);
         const previous = codesByEmail.get(email);
         const waitMs = previous ? previous.createdAt + RESEND_INTERVAL_MS - clock.now() : 0;
-        if (waitMs > 0 && !previous?.isUsed) {
+        if (waitMs > 0 && !previous?.redemption) {
           return Response.json(
             { code: 'rate_limited', message: 'A code was just sent.' },
             { status: 429, headers: { 'Retry-After': String(Math.ceil(waitMs / 1000)) } },
@@ -108,7 +132,6 @@ export function createFakeAccounts(clock: Clock) {
           code,
           createdAt: clock.now(),
           wrongAttemptCount: 0,
-          isUsed: false,
         });
         return {
           resendAfterSeconds: RESEND_INTERVAL_MS / 1000,
@@ -117,10 +140,13 @@ export function createFakeAccounts(clock: Clock) {
       },
     },
     '/auth/verify': {
-      post({ body }) {
-        const email = normalizeEmail(body.email);
-        redeemCode(email, body.code);
-        return startSession(email);
+      post: ({ body }) => redeemCode(normalizeEmail(body.email), body.code, body.attemptId),
+    },
+    '/auth/session': {
+      get({ request }) {
+        const token = getToken(request);
+        if (isAccountDeleted(token)) return { state: 'account_deleted' };
+        return { state: accountsByToken.has(token) ? 'active' : 'expired' };
       },
     },
     '/auth/sign-out': {
@@ -137,13 +163,7 @@ export function createFakeAccounts(clock: Clock) {
         return account.toResponse();
       },
       delete({ request }) {
-        if (deletedAccountTokens.has(getToken(request))) return;
-        const account = authenticate(request);
-        for (const [token, owner] of accountsByToken) {
-          if (owner === account) deletedAccountTokens.add(token);
-        }
-        revokeSessions(account.userId);
-        accountsByEmail.delete(account.email);
+        if (!isAccountDeleted(getToken(request))) deleteAccount(authenticate(request).email);
       },
     },
     '/quota': { get: ({ request }) => authenticate(request).quota },
@@ -173,6 +193,7 @@ export function createFakeAccounts(clock: Clock) {
     routes: { ...routes, ...devRoutes },
     authenticate,
     createTestLogin,
+    deleteAccount,
     getAccount,
     revokeSessions,
     getLoginCode,

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { defineAccountValue } from '@/services/accounts/accountStorage';
-import { GUEST_OWNER_ID, useOwnerId } from '@/stores/sessionStore';
+import { useOwnerId } from '@/stores/sessionStore';
 
 export interface StoredValueDefinition<Value> {
   /** Ends in the version of the value's shape, as in "forecastCache.v1". */
@@ -10,23 +10,16 @@ export interface StoredValueDefinition<Value> {
   defaultValue: Value;
 }
 
-/**
- * A JSON value of the account in AsyncStorage, shared by all screens. An account that has none
- * continues with the guest's, so signing in loses nothing. An update shows before it is saved.
- */
+/** A JSON value of the owner in AsyncStorage, shared by all screens. An update shows before it is saved. */
 export function useStoredValue<Value>({ name, defaultValue }: StoredValueDefinition<Value>) {
   const ownerId = useOwnerId();
   const queryClient = useQueryClient();
   const storedValue = defineAccountValue<Value>(name);
   const queryKey = ['storedValue', name];
 
-  async function loadValue(): Promise<Value | null> {
-    return (await storedValue.read(ownerId)) ?? storedValue.read(GUEST_OWNER_ID);
-  }
-
   const { data, isPending } = useQuery({
     queryKey,
-    queryFn: () => loadValue().catch(() => null),
+    queryFn: () => storedValue.read(ownerId).catch(() => null),
     staleTime: Infinity,
     structuralSharing: false,
   });

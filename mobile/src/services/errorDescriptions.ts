@@ -15,8 +15,9 @@ const RETRYABLE_MESSAGES: Record<string, string> = {
   rate_limited: 'Too many tries for now. Wait a little and try again.',
   purchase_failed: 'The store couldn’t take the payment. Check your payment method and try again.',
   store_unreachable: 'Creel can’t reach the store. Check your signal and try again.',
-  activation_delayed:
-    'Your purchase went through. Premium starts once Creel reaches its server; Restore purchases tries again.',
+  store_timeout: 'The store didn’t answer. If it charged you, your plan starts by itself.',
+  request_timeout: 'That took too long. Check your signal and try again.',
+  storage_unavailable: 'Creel’s server can’t store photos right now. Try again later.',
   share_failed: 'The card couldn’t be shared. Try again.',
   server_busy: 'Creel is very busy right now. Try again in a moment.',
   database_unavailable: 'Creel’s server is having trouble. Try again in a few minutes.',

@@ -18,14 +18,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { ToastHost } from '@/components/feedback/Toast';
 import { ServicesContext } from '@/hooks/useServices';
+import { migrateGuestData } from '@/services/accounts/sessions';
 import type { Services } from '@/services/types';
-import {
-  loadSession,
-  saveSession,
-  type SecureStore,
-  useOwnerId,
-  useSessionStore,
-} from '@/stores/sessionStore';
+import { loadSession, saveSession, useOwnerId, useSessionStore } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { AccountRoot } from './AccountRoot';
@@ -41,7 +36,8 @@ const FONTS = {
   ...Ionicons.font,
 };
 
-async function loadStoredState(secureStore: SecureStore): Promise<void> {
+async function loadStoredState(services: Services): Promise<void> {
+  const { secureStore } = services;
   // Unreadable secure storage leaves a guest, whose settings must still load.
   await loadSession(secureStore).catch(() => undefined);
   await useSettingsStore.persist.rehydrate();
@@ -49,24 +45,26 @@ async function loadStoredState(secureStore: SecureStore): Promise<void> {
     useSettingsStore.persist.hasHydrated() && !useSettingsStore.getState().hasCompletedOnboarding;
   // The iOS keychain outlives the app, so a new install can find the session of an earlier one.
   if (isFirstLaunch) await saveSession(secureStore, null);
+  // Writing to a store that failed to load would replace the stored settings with defaults.
+  if (useSettingsStore.persist.hasHydrated()) await migrateGuestData(services);
 }
 
 /** Loads fonts, settings and the session. A part that fails leaves its default in place. */
-function useStartup({ network, secureStore }: Services): boolean {
+function useStartup(services: Services): boolean {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));
+    onlineManager.setEventListener((setOnline) => services.network.subscribe(setOnline));
     focusManager.setEventListener((setFocused) => {
       const subscription = AppState.addEventListener('change', (state) =>
         setFocused(state !== 'background'),
       );
       return () => subscription.remove();
     });
-    void Promise.allSettled([loadFonts(FONTS), loadStoredState(secureStore)]).then(() => {
+    void Promise.allSettled([loadFonts(FONTS), loadStoredState(services)]).then(() => {
       setIsReady(true);
       return hideSplashScreen();
     });
-  }, [network, secureStore]);
+  }, [services]);
   return isReady;
 }
 

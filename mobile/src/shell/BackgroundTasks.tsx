@@ -1,11 +1,10 @@
-import { useDeletionRecovery } from '@/hooks/account/useAccountDeletion';
 import { useAccountSync } from '@/hooks/account/useAccountSync';
 import { useSnapshotFetching } from '@/hooks/log/useSnapshotFetching';
+import { DeletedAccountPrompt } from '@/screens/account/profile/DeletedAccountDialog';
 
 /** Work that runs for the current account whichever screen is open. */
 export function BackgroundTasks() {
   useAccountSync();
-  useDeletionRecovery();
   useSnapshotFetching();
-  return null;
+  return <DeletedAccountPrompt />;
 }

@@ -15,6 +15,8 @@ export interface Session {
   email: string | null;
   /** The server refused `token`. The account's local data stays open until the user signs in again. */
   isExpired?: boolean;
+  /** The server no longer has the account. Implies `isExpired`. */
+  isDeleted?: boolean;
 }
 
 /** `session` is null for a guest. */

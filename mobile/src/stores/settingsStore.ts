@@ -13,6 +13,8 @@ export interface Settings {
   /** By owner id, so that one person's units do not apply to the next. */
   unitChoices: Partial<Record<string, UnitChoice>>;
   hasCompletedOnboarding: boolean;
+  /** The guest's data joins no account unasked. Null until `migrateGuestData` has run. */
+  isGuestLogSeparate: boolean | null;
 }
 
 interface SettingsV1 {
@@ -24,6 +26,7 @@ const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   unitChoices: {},
   hasCompletedOnboarding: false,
+  isGuestLogSeparate: null,
 };
 
 /** Version 1 had one preset for the phone. It goes to the current owner, so load the session first. */

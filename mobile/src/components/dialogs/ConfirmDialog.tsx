@@ -14,6 +14,9 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   isLoading?: boolean;
   onConfirm: () => void;
+  /** A second answer. It has its own button, since `onCancel` must not decide anything. */
+  alternative?: { label: string; isDestructive?: boolean; onPress: () => void };
+  /** Also runs for Android's back button, so it must only close the dialog. */
   onCancel: () => void;
   /** Extra content above the buttons, such as an error notice. */
   children?: ReactNode;
@@ -21,6 +24,7 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { isVisible, title, message, confirmLabel, cancelLabel = 'Cancel', children } = props;
+  const { alternative } = props;
   return (
     <ThemedModal
       transparent
@@ -46,6 +50,14 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
             isLoading={props.isLoading}
             onPress={props.onConfirm}
           />
+          {alternative && (
+            <Button
+              label={alternative.label}
+              variant={alternative.isDestructive ? 'danger' : 'tinted'}
+              isDisabled={props.isLoading}
+              onPress={alternative.onPress}
+            />
+          )}
           <Button label={cancelLabel} variant="link" onPress={props.onCancel} />
         </ScrollView>
       </View>

@@ -5,7 +5,7 @@ import { hasWindowEnded, type Quota } from '@/domain/identification/quota';
 import { MINUTE_MS } from '@/domain/time/dateTime';
 import { refreshAccount } from '@/services/accounts/refreshAccount';
 import type { Account } from '@/services/accounts/types';
-import { useIsSignedIn, useOwnerId } from '@/stores/sessionStore';
+import { useIsSignedIn, useOwnerId, useSession } from '@/stores/sessionStore';
 
 import { useApi } from '../useApi';
 import { useNow } from '../useNow';
@@ -28,9 +28,10 @@ export function useAccountQuery(): UseQueryResult<Account> {
   });
 }
 
-/** Undefined for a guest, and until this phone has fetched the account once. */
+/** Undefined for a guest, for a deleted account, and until this phone has fetched it once. */
 export function useAccount(): Account | undefined {
-  return useAccountQuery().data;
+  const { data: account } = useAccountQuery();
+  return useSession()?.isDeleted ? undefined : account;
 }
 
 export function useActivePlan(): ActivePlan | null {
@@ -49,6 +50,13 @@ export function useQuota(): Quota | undefined {
   const quota = useAccount()?.quota;
   const now = useNow();
   return quota && !hasWindowEnded(quota, now) ? quota : undefined;
+}
+
+/** True when the stored account is from before the end of its quota window. */
+export function useHasWindowEnded(): boolean {
+  const account = useAccount();
+  const now = useNow();
+  return account !== undefined && hasWindowEnded(account.quota, now);
 }
 
 /** Stores a reply that is newer than any fetch in flight. */

@@ -7,8 +7,20 @@ export function requestLoginCode(api: ApiClient, email: string): Promise<Schemas
   return getResponseData(api.POST('/auth/code', { body: { email } }));
 }
 
-export function verifyLoginCode(api: ApiClient, email: string, code: string): Promise<Login> {
-  return getResponseData(api.POST('/auth/verify', { body: { email, code } }));
+/** A request that repeats `attemptId` gets the same reply, although the code is used by then. */
+export function verifyLoginCode(
+  api: ApiClient,
+  email: string,
+  code: string,
+  attemptId?: string,
+): Promise<Login> {
+  return getResponseData(api.POST('/auth/verify', { body: { email, code, attemptId } }));
+}
+
+export async function fetchSessionState(
+  api: ApiClient,
+): Promise<Schemas['SessionStatus']['state']> {
+  return (await getResponseData(api.GET('/auth/session'))).state;
 }
 
 export async function revokeSession(api: ApiClient): Promise<void> {

@@ -4,6 +4,9 @@ import type { UnitPreset } from '@/domain/units/presets';
 
 import type { Account } from './types';
 
+/** A user id is a UUID. */
+const ACCOUNT_KEY_PATTERN = /^creel\.[0-9a-f-]{36}\./;
+
 function getKeyPrefix(userId: string): string {
   return `creel.${userId}.`;
 }
@@ -26,15 +29,33 @@ export const cachedAccount = defineAccountValue<Account>('account.v1');
 /** A choice of units that the server has not acknowledged. */
 export const unsentUnits = defineAccountValue<UnitPreset>('unsentUnits.v1');
 
-/** The owner whose records a sign-in claimed; set until they have all moved. */
+/** The owner whose records this owner takes over; set until they have all moved. */
 export const transferSourceId = defineAccountValue<string | null>('transferSourceId.v1');
 
-/** Removes the account's values, those of other features included. */
-export async function clearAccountStorage(userId: string): Promise<void> {
+/** The names of the owner's values, those of other features included. */
+async function listValueNames(ownerId: string): Promise<string[]> {
+  const prefix = getKeyPrefix(ownerId);
   const keys = await AsyncStorage.getAllKeys();
-  await Promise.all(
-    keys
-      .filter((key) => key.startsWith(getKeyPrefix(userId)))
-      .map((key) => AsyncStorage.removeItem(key)),
-  );
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}
+
+export async function clearAccountStorage(ownerId: string): Promise<void> {
+  for (const name of await listValueNames(ownerId)) await defineAccountValue(name).remove(ownerId);
+}
+
+/** A value that `targetId` already has takes precedence. */
+export async function moveAccountValues(sourceId: string, targetId: string): Promise<void> {
+  const targetNames = await listValueNames(targetId);
+  for (const name of await listValueNames(sourceId)) {
+    const sourceKey = `${getKeyPrefix(sourceId)}${name}`;
+    const text = await AsyncStorage.getItem(sourceKey);
+    if (text !== null && !targetNames.includes(name)) {
+      await AsyncStorage.setItem(`${getKeyPrefix(targetId)}${name}`, text);
+    }
+    await AsyncStorage.removeItem(sourceKey);
+  }
+}
+
+export async function hasValuesOfAnyAccount(): Promise<boolean> {
+  return (await AsyncStorage.getAllKeys()).some((key) => ACCOUNT_KEY_PATTERN.test(key));
 }

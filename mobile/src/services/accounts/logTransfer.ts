@@ -1,11 +1,14 @@
 import { inArray } from 'drizzle-orm';
 
+import { splitIntoBatches } from '@/database/bulkWrites';
 import { type Database, getOwnerDatabase } from '@/database/database';
 import { catches, snapshots, waypoints } from '@/database/schema';
+import { GUEST_OWNER_ID } from '@/stores/sessionStore';
 
 import { deletePhoto, getPhotoPath } from '../catchPhotos';
 import type { Services } from '../types';
 import { transferSourceId } from './accountStorage';
+import { deleteOwnerData } from './ownerData';
 
 /** Bounds the parameters of one statement, and the photos that exist twice at one time. */
 const BATCH_SIZE = 100;
@@ -13,26 +16,20 @@ const BATCH_SIZE = 100;
 interface Transfer {
   services: Pick<Services, 'files'>;
   sourceId: string;
-  userId: string;
+  targetId: string;
   source: Database;
   target: Database;
-}
-
-function splitIntoBatches<Row>(rows: Row[]): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, index) =>
-    rows.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
 }
 
 function markUnsent<Row>(row: Row) {
   return { ...row, syncState: 'local', rejectionCode: null } as const;
 }
 
-async function copyPhoto({ services: { files }, sourceId, userId }: Transfer, photoKey: string) {
+async function copyPhoto({ services: { files }, sourceId, targetId }: Transfer, photoKey: string) {
   const sourcePath = getPhotoPath(sourceId, photoKey);
   // An interrupted transfer may have moved it already.
   if (!files.hasFile(sourcePath)) return;
-  await files.writeBytes(getPhotoPath(userId, photoKey), await files.readBytes(sourcePath));
+  await files.writeBytes(getPhotoPath(targetId, photoKey), await files.readBytes(sourcePath));
 }
 
 async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelect)[]) {
@@ -65,21 +62,24 @@ async function moveWaypoints(
 }
 
 /**
- * Moves another owner's records into the account, if its sign-in claimed them. Every step can be
- * repeated and deletes only what the account already holds, so an interruption loses nothing.
+ * Moves the records of the owner in `transferSourceId`, if any, to `targetId`. Every step can be
+ * repeated and deletes only what the target already holds, so an interruption loses nothing.
  */
 export async function runPendingTransfer(
   services: Pick<Services, 'files' | 'openDatabase'>,
-  userId: string,
+  targetId: string,
 ): Promise<void> {
-  const sourceId = await transferSourceId.read(userId);
+  const sourceId = await transferSourceId.read(targetId);
   if (!sourceId) return;
   const source = await getOwnerDatabase(services.openDatabase, sourceId);
-  const target = await getOwnerDatabase(services.openDatabase, userId);
-  const transfer = { services, sourceId, userId, source, target };
+  const target = await getOwnerDatabase(services.openDatabase, targetId);
+  const transfer = { services, sourceId, targetId, source, target };
   const catchRows = await source.read((queries) => queries.select().from(catches));
   const waypointRows = await source.read((queries) => queries.select().from(waypoints));
-  for (const batch of splitIntoBatches(catchRows)) await moveCatches(transfer, batch);
-  for (const batch of splitIntoBatches(waypointRows)) await moveWaypoints(transfer, batch);
-  await transferSourceId.remove(userId);
+  for (const batch of splitIntoBatches(catchRows, BATCH_SIZE)) await moveCatches(transfer, batch);
+  for (const batch of splitIntoBatches(waypointRows, BATCH_SIZE))
+    await moveWaypoints(transfer, batch);
+  // Any other source is an account that no longer exists.
+  if (sourceId !== GUEST_OWNER_ID) await deleteOwnerData(services, sourceId);
+  await transferSourceId.remove(targetId);
 }

@@ -1,9 +1,11 @@
 import { getOwnerDatabase } from '@/database/database';
 import { TABLES } from '@/database/schema';
+import { setUnitChoice } from '@/stores/settingsStore';
 
 import type { Services } from '../types';
+import { clearAccountStorage } from './accountStorage';
 
-/** Erases every row and file that this phone holds for an account or the guest. */
+/** Erases every row, file and setting that this phone holds for an account or the guest. */
 export async function deleteOwnerData(
   { openDatabase, files }: Pick<Services, 'openDatabase' | 'files'>,
   ownerId: string,
@@ -13,4 +15,6 @@ export async function deleteOwnerData(
     for (const table of TABLES) await transaction.delete(table);
   }, 'sync');
   await files.deleteDirectory(ownerId);
+  await clearAccountStorage(ownerId);
+  setUnitChoice(ownerId, undefined);
 }

@@ -1,30 +1,62 @@
+import { getOwnerDatabase } from '@/database/database';
+import { countRecords } from '@/database/recordCounts';
+import type { PreviousDataAction } from '@/domain/account/previousData';
 import { getOwnerId, GUEST_OWNER_ID, saveSession, type SecureStore } from '@/stores/sessionStore';
 import { getUnitChoice, setUnitChoice, useSettingsStore } from '@/stores/settingsStore';
 
 import type { ApiClient } from '../api/client';
 import type { Services } from '../types';
-import { deleteAccount, revokeSession } from './accountApi';
-import { clearAccountStorage, transferSourceId, unsentUnits } from './accountStorage';
+import { revokeSession } from './accountApi';
+import {
+  hasValuesOfAnyAccount,
+  moveAccountValues,
+  transferSourceId,
+  unsentUnits,
+} from './accountStorage';
+import { runPendingTransfer } from './logTransfer';
 import { deleteOwnerData } from './ownerData';
 import type { Login } from './types';
 
-async function moveGuestUnits(userId: string): Promise<void> {
-  const choice = getUnitChoice(GUEST_OWNER_ID);
-  setUnitChoice(userId, choice);
-  setUnitChoice(GUEST_OWNER_ID, undefined);
-  if (choice.preset) await unsentUnits.write(userId, choice.preset);
+type SessionServices = Pick<Services, 'secureStore' | 'openDatabase' | 'files'>;
+
+/** Units that `targetId` has already chosen take precedence. */
+function moveUnits(sourceId: string, targetId: string): void {
+  const { unitChoices } = useSettingsStore.getState();
+  setUnitChoice(targetId, unitChoices[targetId] ?? unitChoices[sourceId]);
+  setUnitChoice(sourceId, undefined);
 }
 
-/** `sourceId` is the owner whose records the account takes over, if any. */
+/** Moves the settings now. `useLogTransfer` moves the records, and resumes if the app is killed. */
+async function claimOwnerData(services: SessionServices, login: Login): Promise<void> {
+  const { userId, isNewAccount } = login;
+  const sourceId = getOwnerId();
+  // Each owner has one pending transfer at most, and records that it has not moved would be lost.
+  await runPendingTransfer(services, sourceId);
+  if (!(await transferSourceId.read(userId))) await transferSourceId.write(userId, sourceId);
+  moveUnits(sourceId, userId);
+  const { preset } = getUnitChoice(userId);
+  if (isNewAccount && preset) await unsentUnits.write(userId, preset);
+  if (sourceId === GUEST_OWNER_ID) {
+    await moveAccountValues(GUEST_OWNER_ID, userId);
+    useSettingsStore.setState({ isGuestLogSeparate: false });
+  }
+}
+
 export async function startSession(
-  secureStore: SecureStore,
-  { token, userId, email, isNewAccount }: Login,
-  sourceId: string | null,
+  services: SessionServices,
+  login: Login,
+  action: PreviousDataAction,
 ): Promise<void> {
-  // Written before the session, so that the transfer resumes if the app is killed.
-  await transferSourceId.write(userId, sourceId);
-  if (isNewAccount && getOwnerId() === GUEST_OWNER_ID) await moveGuestUnits(userId);
-  await saveSession(secureStore, { token, userId, email });
+  const { token, userId, email } = login;
+  if (action === 'move') await claimOwnerData(services, login);
+  if (action === 'erase') await deleteOwnerData(services, getOwnerId());
+  if (action === 'keepSeparate') {
+    // An earlier sign-in may have left a transfer unfinished.
+    if ((await transferSourceId.read(userId)) === GUEST_OWNER_ID)
+      await transferSourceId.remove(userId);
+    useSettingsStore.setState({ isGuestLogSeparate: true });
+  }
+  await saveSession(services.secureStore, { token, userId, email });
   useSettingsStore.setState({ hasCompletedOnboarding: true });
 }
 
@@ -35,15 +67,37 @@ export async function endSession(secureStore: SecureStore, api: ApiClient): Prom
   revokeSession(api).catch(() => undefined);
 }
 
-/** Deletes the account on the server, then everything that this phone holds for it. */
-export async function eraseAccount(
-  services: Pick<Services, 'secureStore' | 'openDatabase' | 'files'>,
-  api: ApiClient,
+/** Ends the session of an account that the server has deleted, and erases its data. */
+export async function eraseDeletedAccount(
+  services: SessionServices,
   userId: string,
 ): Promise<void> {
-  await deleteAccount(api);
   await deleteOwnerData(services, userId);
-  await clearAccountStorage(userId);
-  setUnitChoice(userId, undefined);
   await saveSession(services.secureStore, null);
+}
+
+/** Ends the session of an account that the server has deleted, and gives its log to the guest. */
+export async function keepDeletedAccountLog(
+  secureStore: SecureStore,
+  userId: string,
+): Promise<void> {
+  await transferSourceId.write(GUEST_OWNER_ID, userId);
+  moveUnits(userId, GUEST_OWNER_ID);
+  useSettingsStore.setState({ isGuestLogSeparate: true });
+  await saveSession(secureStore, null);
+}
+
+/**
+ * Version 1.0 did not record "Keep separate", and showed the guest's values to an account that had
+ * none. Runs at each launch, and does nothing once `isGuestLogSeparate` is set.
+ */
+export async function migrateGuestData({ openDatabase }: SessionServices): Promise<void> {
+  if (useSettingsStore.getState().isGuestLogSeparate !== null) return;
+  let isGuestLogSeparate = false;
+  if (await hasValuesOfAnyAccount()) {
+    const counts = await countRecords(await getOwnerDatabase(openDatabase, GUEST_OWNER_ID));
+    isGuestLogSeparate = counts.catchCount + counts.waypointCount > 0;
+  }
+  if (getOwnerId() !== GUEST_OWNER_ID) await moveAccountValues(GUEST_OWNER_ID, getOwnerId());
+  useSettingsStore.setState({ isGuestLogSeparate });
 }

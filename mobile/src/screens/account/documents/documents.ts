@@ -63,7 +63,7 @@ const privacy: TextDocument = {
     {
       icon: 'trash',
       heading: 'Deleting your account',
-      text: 'Delete account, in Profile, signs you out everywhere, clears this phone and erases your data from the server within 30 days.',
+      text: 'Delete account, in Profile, signs you out everywhere, clears this phone, ends Creel’s Sign in with Apple access and erases your data from the server within 30 days. For up to 30 days the server keeps the number of identifications you used, under a one-way code made from your address, Apple sign-in ID or plan, so that a new account doesn’t refill the allowance. Your other phones ask whether to keep or erase their copy of your log.',
     },
   ],
 };

@@ -13,7 +13,8 @@ import { useAccountQuery, useActivePlan } from '@/hooks/account/useAccount';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { useIsSignedIn, useSession } from '@/stores/sessionStore';
+import { STORE_TIMEOUT_MS, withStoreTimeout } from '@/services/accounts/storeTimeout';
+import { useIsSignedIn } from '@/stores/sessionStore';
 
 import { ActivePlanRow } from '../ActivePlanRow';
 import { BannerPage } from '../BannerPage';
@@ -30,12 +31,15 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isNarrowScreen = useIsNarrowScreen();
-  const session = useSession();
   const accountQuery = useAccountQuery();
   const activePlan = useActivePlan();
-  const { purchase, restore, isPurchasing, isRestoring, result, error } = usePurchase();
-  // Keyed by the route, so that reopening asks the store again even if it never answered.
-  const plans = useQuery({ queryKey: ['plans', route.key], queryFn: () => billing.getPlans() });
+  const { purchase, restore, isPurchasing, isRestoring, isActivationDelayed, result, error } =
+    usePurchase();
+  // Keyed by the route, so that reopening asks the store again even if the last request is pending.
+  const plans = useQuery({
+    queryKey: ['plans', route.key],
+    queryFn: () => withStoreTimeout(billing.getPlans(), STORE_TIMEOUT_MS),
+  });
 
   const needsSignIn = !useIsSignedIn();
   const openSignIn = () => navigation.navigate('SignIn');
@@ -43,10 +47,13 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const requiredQueries = needsSignIn ? [plans] : [plans, accountQuery];
   const missingQueries = requiredQueries.filter((query) => query.data === undefined);
 
+  const isLatePurchase = activePlan !== null && hasErrorCode(error, 'store_timeout');
+
   function renderOffers() {
     // The store has charged already, so another offer would invite a second purchase.
-    if (!activePlan && hasErrorCode(error, 'activation_delayed')) {
-      return <Button label="Try again" icon="refresh" onPress={restore} />;
+    if (isActivationDelayed) {
+      if (needsSignIn) return <Button label="Sign in to continue" onPress={openSignIn} />;
+      return <Button label="Try again" icon="refresh" isDisabled={isRestoring} onPress={restore} />;
     }
     if (result === 'scheduled') return null;
     if (missingQueries.some((query) => query.isFetching)) {
@@ -94,7 +101,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
                 <ActivePlanRow plan={activePlan} />
               </View>
             )}
-            <PurchaseNotice result={result} error={error} isPremium={activePlan !== null} />
+            <PurchaseNotice
+              result={result}
+              error={isLatePurchase ? null : error}
+              isActivationDelayed={isActivationDelayed}
+            />
             {renderOffers()}
           </View>
           <View className="-mx-3 -mt-2 flex-row flex-wrap justify-center">

@@ -4,6 +4,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { hasErrorCode } from '@/domain/errors';
 import { describeError } from '@/services/errorDescriptions';
 
+import { ActivationNotice } from '../ActivationNotice';
 import type { PurchaseResult } from './usePurchase';
 
 const NOTICES: Record<Exclude<PurchaseResult, 'purchased'>, ComponentProps<typeof Notice>> = {
@@ -23,14 +24,13 @@ const NOTICES: Record<Exclude<PurchaseResult, 'purchased'>, ComponentProps<typeo
 interface PurchaseNoticeProps {
   result: PurchaseResult | undefined;
   error: Error | null;
-  isPremium: boolean;
+  isActivationDelayed: boolean;
 }
 
-export function PurchaseNotice({ result, error, isPremium }: PurchaseNoticeProps) {
-  if (hasErrorCode(error, 'activation_delayed')) {
-    if (isPremium) return null;
-    return <Notice tone="caution" title="Nearly there" message={describeError(error).message} />;
-  }
+export function PurchaseNotice({ result, error, isActivationDelayed }: PurchaseNoticeProps) {
+  if (isActivationDelayed) return <ActivationNotice />;
+  // The background upload has delivered the receipt since this error.
+  if (hasErrorCode(error, 'activation_delayed')) return null;
   if (error) {
     return <Notice tone="error" title="That didn’t work" message={describeError(error).message} />;
   }

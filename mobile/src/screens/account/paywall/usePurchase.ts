@@ -3,12 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { PlanOffer } from '@/domain/account/plans';
 import { AppError } from '@/domain/errors';
-import { useIsPremium, useSetAccount } from '@/hooks/account/useAccount';
-import { useApi } from '@/hooks/useApi';
+import { useIsPremium } from '@/hooks/account/useAccount';
+import { isReceiptRefusal, useReceipts } from '@/hooks/account/useReceipts';
 import { useServices } from '@/hooks/useServices';
-import { submitReceipt } from '@/services/accounts/accountApi';
+import { STORE_PROMPT_TIMEOUT_MS, withStoreTimeout } from '@/services/accounts/storeTimeout';
 import type { Account, Receipt } from '@/services/accounts/types';
-import { describeError } from '@/services/errorDescriptions';
 import { showToast } from '@/services/toast';
 import { useOwnerId } from '@/stores/sessionStore';
 
@@ -17,34 +16,39 @@ export type PurchaseResult = 'purchased' | 'scheduled' | 'cancelled' | 'restored
 /** Buying and restoring share one mutation, so that only the latest result shows. */
 export function usePurchase() {
   const { billing } = useServices();
-  const api = useApi();
   const navigation = useNavigation();
   const userId = useOwnerId();
   const isPremium = useIsPremium();
-  const setAccount = useSetAccount();
+  const { unsentReceipt, markUnsent, uploadReceipt } = useReceipts();
 
-  async function activateReceipt(receipt: Receipt): Promise<Account> {
-    const account = await submitReceipt(api, receipt).catch((cause: unknown) => {
-      // The store has charged by now; `useAccountSync` sends the receipt again.
-      throw describeError(cause).canRetry ? new AppError('activation_delayed', { cause }) : cause;
+  /** A receipt that arrives after the timeout is still stored, and `useReceiptUpload` sends it. */
+  function waitForReceipt(request: Promise<Receipt | null>, errorCode: string) {
+    const storedReceipt = request.then(
+      (receipt) => {
+        if (receipt) markUnsent(receipt);
+        return receipt;
+      },
+      (cause: unknown) => Promise.reject(new AppError(errorCode, { cause })),
+    );
+    return withStoreTimeout(storedReceipt, STORE_PROMPT_TIMEOUT_MS);
+  }
+
+  function activateReceipt(receipt: Receipt): Promise<Account> {
+    return uploadReceipt(receipt).catch((cause: unknown) => {
+      throw isReceiptRefusal(cause) ? cause : new AppError('activation_delayed', { cause });
     });
-    setAccount(account);
-    return account;
   }
 
   async function buyPlan(offer: PlanOffer): Promise<PurchaseResult> {
-    const receipt = await billing.purchase(offer, userId).catch((cause: unknown) => {
-      throw new AppError('purchase_failed', { cause });
-    });
+    const receipt = await waitForReceipt(billing.purchase(offer, userId), 'purchase_failed');
     if (!receipt) return 'cancelled';
     const { entitlement } = await activateReceipt(receipt);
     return entitlement.plan === offer.id ? 'purchased' : 'scheduled';
   }
 
   async function restorePlan(): Promise<PurchaseResult> {
-    const receipt = await billing.restore(userId).catch((cause: unknown) => {
-      throw new AppError('store_unreachable', { cause });
-    });
+    const receipt =
+      unsentReceipt ?? (await waitForReceipt(billing.restore(userId), 'store_unreachable'));
     if (!receipt) return 'notFound';
     const { entitlement } = await activateReceipt(receipt);
     return entitlement.status === 'expired' ? 'notFound' : 'restored';
@@ -61,11 +65,14 @@ export function usePurchase() {
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  const isPurchasing = isPending && variables !== 'restore';
   return {
     purchase: (offer: PlanOffer) => mutate(offer, { onSuccess: closeAfterPurchase }),
     restore: () => mutate('restore'),
-    isPurchasing: isPending && variables !== 'restore',
+    isPurchasing,
     isRestoring: isPending && variables === 'restore',
+    /** The store has charged, and the server has not recorded the purchase yet. */
+    isActivationDelayed: unsentReceipt !== null && !isPurchasing,
     result: data,
     error,
   };

@@ -10,13 +10,15 @@ import { DetailRow } from '@/components/layout/DetailRow';
 import { Text } from '@/components/Text';
 import { formatAllowance, getRemainingCount, type Quota } from '@/domain/identification/quota';
 import { useAccountQuery, useActivePlan, useQuota } from '@/hooks/account/useAccount';
+import { useReceipts } from '@/hooks/account/useReceipts';
 import { describeError } from '@/services/errorDescriptions';
 import { useSession } from '@/stores/sessionStore';
 
+import { ActivationNotice } from '../ActivationNotice';
 import { ActivePlanRow } from '../ActivePlanRow';
 import { useDateFormat } from '../useDateFormat';
 
-function Allowance({ quota, isPremium }: { quota: Quota | undefined; isPremium: boolean }) {
+function QuotaMeter({ quota, isPremium }: { quota: Quota | undefined; isPremium: boolean }) {
   const { formatDayAndTime } = useDateFormat();
   return (
     <View className="gap-2 rounded-thumbnail bg-page p-3">
@@ -42,6 +44,7 @@ export function PlanCard() {
   const { data: account, isFetching, error, refetch } = useAccountQuery();
   const activePlan = useActivePlan();
   const quota = useQuota();
+  const { unsentReceipt } = useReceipts();
   const { formatDay } = useDateFormat();
 
   if (!account) {
@@ -68,13 +71,17 @@ export function PlanCard() {
           }
         />
       )}
-      <Allowance quota={quota} isPremium={activePlan !== null} />
-      <Button
-        label={activePlan ? 'See plans' : 'Get Premium'}
-        variant={activePlan ? 'tinted' : 'primary'}
-        isCompact
-        onPress={() => navigation.navigate('Paywall')}
-      />
+      <QuotaMeter quota={quota} isPremium={activePlan !== null} />
+      {unsentReceipt !== null && !activePlan ? (
+        <ActivationNotice />
+      ) : (
+        <Button
+          label={activePlan ? 'See plans' : 'Get Premium'}
+          variant={activePlan ? 'tinted' : 'primary'}
+          isCompact
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
     </Card>
   );
 }

@@ -1,7 +1,5 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
-import { Notice } from '@/components/feedback/Notice';
 import { IconDisc } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { DetailRow } from '@/components/layout/DetailRow';
@@ -20,6 +18,7 @@ import { UnitsCard } from '../settings/UnitsCard';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { GuestCard } from './GuestCard';
 import { PlanCard } from './PlanCard';
+import { SessionNotice } from './SessionNotice';
 import { SignOutButton } from './SignOutButton';
 
 const DOCUMENT_ROWS = [
@@ -28,9 +27,14 @@ const DOCUMENT_ROWS = [
   { name: 'terms', icon: 'document-text' },
 ] as const;
 
-function Identity({ session }: { session: Session | null }) {
+function getAccountName(session: Session | null, isPremium: boolean): string {
+  if (session === null) return 'Guest';
+  if (session.isDeleted) return 'Deleted account';
+  return isPremium ? 'Creel Premium' : 'Your account';
+}
+
+function AccountSummary({ session }: { session: Session | null }) {
   const isPremium = useIsPremium();
-  const accountName = isPremium ? 'Creel Premium' : 'Your account';
   return (
     <View className="flex-row items-center gap-3.5 px-1 pb-2 pt-1">
       <IconDisc
@@ -40,7 +44,7 @@ function Identity({ session }: { session: Session | null }) {
       />
       <View className="flex-1 gap-1.5">
         <Text variant="heading" color="onBrand">
-          {session ? accountName : 'Guest'}
+          {getAccountName(session, isPremium)}
         </Text>
         <View className="flex-row">
           <Pill
@@ -57,22 +61,16 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { ProfileFooter } = useServices();
   const session = useSession();
   const isSignedIn = useIsSignedIn();
+  const hasAccount = session !== null && !session.isDeleted;
   return (
     <Screen>
       <Header title="Profile">
-        <Identity session={session} />
+        <AccountSummary session={session} />
       </Header>
       <ScreenBody>
-        {session?.isExpired && (
-          <Notice
-            tone="caution"
-            title="Your session has expired"
-            message="Your log is safe on this phone. Sign in to back it up and identify fish."
-          >
-            <Button label="Sign in again" isCompact onPress={() => navigation.navigate('SignIn')} />
-          </Notice>
-        )}
-        {session ? <PlanCard /> : <GuestCard />}
+        <SessionNotice />
+        {hasAccount && <PlanCard />}
+        {!session && <GuestCard />}
         <UnitsCard />
         <ThemeCard />
         <Card className="gap-1 px-4 py-2.5">
@@ -86,7 +84,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
             />
           ))}
         </Card>
-        {session && <SignOutButton />}
+        {hasAccount && <SignOutButton />}
         {isSignedIn && <DeleteAccountButton />}
         {ProfileFooter && <ProfileFooter />}
       </ScreenBody>

@@ -20,12 +20,15 @@ import { useSecondsUntil } from './useSecondsUntil';
 
 interface CodeStepProps {
   delivery: CodeDelivery;
+  /** Lets the server repeat a reply that was lost. */
+  attemptId: string;
   onDelivery: (delivery: CodeDelivery) => void;
   onLogin: (login: Login) => Promise<void>;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ delivery, onDelivery, onLogin, onChangeEmail }: CodeStepProps) {
+export function CodeStep(props: CodeStepProps) {
+  const { delivery, attemptId, onDelivery, onLogin, onChangeEmail } = props;
   const api = useApi();
   const [code, setCode] = useState('');
   const resendWaitSeconds = useSecondsUntil(delivery.resendAt);
@@ -35,8 +38,8 @@ export function CodeStep({ delivery, onDelivery, onLogin, onChangeEmail }: CodeS
   });
   const verification = useMutation({
     mutationFn: async (typedCode: string) =>
-      onLogin(await verifyLoginCode(api, delivery.email, typedCode)),
-    // A refused code makes room for the next one; after a network error it can be sent again.
+      onLogin(await verifyLoginCode(api, delivery.email, typedCode, attemptId)),
+    // A refused code is cleared; after a network error it stays, so that it can be sent again.
     onError: (error) => !describeError(error).canRetry && setCode(''),
   });
 

@@ -3,6 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Header } from '@/components/layout/Header';
 import { Screen, useBottomPadding } from '@/components/layout/Screen';
+import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/stores/sessionStore';
 
 import { CodeStep } from './CodeStep';
@@ -14,9 +15,11 @@ import { useSignInCompletion } from './useSignInCompletion';
 const KEYBOARD_OFFSET = 120;
 
 export function SignInScreen() {
+  const { random } = useServices();
   const session = useSession();
   const paddingBottom = useBottomPadding();
   const [emailText, setEmailText] = useState(session?.email ?? '');
+  const [attemptId] = useState(() => random.createUuid());
   const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
   const { completeSignIn, transferDialog } = useSignInCompletion();
   return (
@@ -32,6 +35,7 @@ export function SignInScreen() {
             // A new code starts with empty boxes and no error.
             key={delivery.resendAt}
             delivery={delivery}
+            attemptId={attemptId}
             onDelivery={setDelivery}
             onLogin={completeSignIn}
             onChangeEmail={() => setDelivery(null)}

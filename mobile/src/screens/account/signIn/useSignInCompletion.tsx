@@ -5,73 +5,94 @@ import { useState } from 'react';
 import { FieldError } from '@/components/controls/TextField';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { countRecords, type RecordCounts } from '@/database/recordCounts';
+import { choosePreviousDataAction, type PreviousDataAction } from '@/domain/account/previousData';
 import { useDatabase } from '@/hooks/log/useDatabase';
 import { useServices } from '@/hooks/useServices';
 import { startSession } from '@/services/accounts/sessions';
 import type { Login } from '@/services/accounts/types';
 import { describeError } from '@/services/errorDescriptions';
-import { useOwnerId, useSession } from '@/stores/sessionStore';
+import { useSession } from '@/stores/sessionStore';
+import { useSettingsStore } from '@/stores/settingsStore';
 
 import { formatRecordCounts } from '../formatRecordCounts';
 
-function describeTransfer(records: string, isFromGuest: boolean) {
-  return isFromGuest
+interface TransferQuestion {
+  login: Login;
+  counts: RecordCounts;
+}
+
+function TransferDialog({
+  login,
+  counts,
+  onDismiss,
+}: TransferQuestion & { onDismiss: () => void }) {
+  const services = useServices();
+  const isGuest = useSession() === null;
+  const answer = useMutation({
+    mutationFn: (action: PreviousDataAction) => startSession(services, login, action),
+  });
+  const records = formatRecordCounts(counts);
+  const content = isGuest
     ? {
         title: 'Add your guest log?',
-        message: `You saved ${records} on this phone as a guest. Anything you don’t add to this account stays here, and shows again when you sign out.`,
-        cancelLabel: 'Keep separate',
+        message: `This phone has ${records} saved as a guest. Anything you don’t add to this account stays here, and shows again when you sign out.`,
+        alternative: { label: 'Keep separate', onPress: () => answer.mutate('keepSeparate') },
       }
     : {
         title: 'Keep your earlier log?',
-        message: `Your earlier account no longer exists, but this phone still has its ${records}. If you start afresh, you can’t get them back.`,
-        cancelLabel: 'Start afresh',
+        message: `Your earlier account no longer exists, but this phone still has its ${records}. Starting afresh erases that log and its photos for good.`,
+        alternative: {
+          label: 'Start afresh',
+          isDestructive: true,
+          onPress: () => answer.mutate('erase'),
+        },
       };
-}
-
-/**
- * Turns a login into the session. A new account takes the guest's records; for an existing one
- * `transferDialog` asks first. It also asks when an address comes back as another account, as after
- * a restore of the server: the expired account's records would otherwise be out of reach.
- */
-export function useSignInCompletion() {
-  const { secureStore } = useServices();
-  const navigation = useNavigation();
-  const database = useDatabase();
-  const session = useSession();
-  const ownerId = useOwnerId();
-  const [question, setQuestion] = useState<{ login: Login; counts: RecordCounts } | null>(null);
-  const answer = useMutation({
-    mutationFn: (options: { login: Login; sourceId: string | null }) =>
-      startSession(secureStore, options.login, options.sourceId),
-  });
-
-  async function completeSignIn(login: Login): Promise<void> {
-    if (login.userId === ownerId) {
-      // Another account remounts the app; the same account resumes where its session expired.
-      await startSession(secureStore, login, null);
-      navigation.goBack();
-      return;
-    }
-    const counts = await countRecords(database);
-    const isSamePerson =
-      session === null || (login.email !== null && login.email === session.email);
-    const canTransfer = isSamePerson && counts.catchCount + counts.waypointCount > 0;
-    const isGuestSignUp = session === null && login.isNewAccount;
-    if (canTransfer && !isGuestSignUp) setQuestion({ login, counts });
-    else await startSession(secureStore, login, canTransfer ? ownerId : null);
-  }
-
-  const transferDialog = question && (
+  return (
     <ConfirmDialog
       isVisible
-      {...describeTransfer(formatRecordCounts(question.counts), session === null)}
+      {...content}
       confirmLabel="Add to my account"
-      onConfirm={() => answer.mutate({ login: question.login, sourceId: ownerId })}
-      onCancel={() => answer.mutate({ login: question.login, sourceId: null })}
+      isLoading={answer.isPending}
+      onConfirm={() => answer.mutate('move')}
+      onCancel={onDismiss}
     >
       {answer.isError && <FieldError message={describeError(answer.error).message} />}
     </ConfirmDialog>
   );
+}
 
+/**
+ * Turns a login into the session. When the user must decide about the records on the phone,
+ * `transferDialog` asks first, and dismissing it leaves the user signed out of that account.
+ */
+export function useSignInCompletion() {
+  const services = useServices();
+  const navigation = useNavigation();
+  const database = useDatabase();
+  const session = useSession();
+  const [question, setQuestion] = useState<TransferQuestion | null>(null);
+
+  async function completeSignIn(login: Login): Promise<void> {
+    if (login.userId === session?.userId) {
+      // Another account remounts the app; the same account resumes where its session expired.
+      await startSession(services, login, 'leave');
+      navigation.goBack();
+      return;
+    }
+    const counts = await countRecords(database);
+    const action = choosePreviousDataAction({
+      previousAccount: session,
+      login,
+      hasRecords: counts.catchCount + counts.waypointCount > 0,
+      // Null when `migrateGuestData` failed; asking is then the safe choice.
+      isGuestLogSeparate: useSettingsStore.getState().isGuestLogSeparate ?? true,
+    });
+    if (action === 'ask') setQuestion({ login, counts });
+    else await startSession(services, login, action);
+  }
+
+  const transferDialog = question && (
+    <TransferDialog {...question} onDismiss={() => setQuestion(null)} />
+  );
   return { completeSignIn, transferDialog };
 }

@@ -1,15 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/domain/time/dateTime';
 import { cachedAccount } from '@/services/accounts/accountStorage';
 import { createAccountServices } from '@/services/accounts/createAccountServices';
+import { STORE_PROMPT_TIMEOUT_MS, STORE_TIMEOUT_MS } from '@/services/accounts/storeTimeout';
+import { saveSession } from '@/stores/sessionStore';
 
-import { getFakeAccount, getSession, resumeAt } from './support/accounts';
-import { createTestServices, TEST_NOW, type TestServices } from './support/createTestServices';
-import { pressButton, renderApp, restartApp } from './support/renderApp';
+import { getFakeAccount, getSession, resumeAt } from '../support/accounts';
+import { createTestServices, TEST_NOW, type TestServices } from '../support/createTestServices';
+import { pressButton, renderApp, restartApp } from '../support/renderApp';
 
 const NEXT_WEEK = TEST_NOW + 7 * DAY_MS;
 const NEXT_MONTH = Date.parse('2027-06-01T00:00:00Z');
+/** Leaves time for the backoff of two retries. */
+const RETRY_WAIT = { timeout: 25_000 };
 
 async function openPaywall() {
   await pressButton('Profile');
@@ -46,7 +51,7 @@ describe('buying', () => {
     expect(screen.getByText(/^Free trial until 1[89] May/)).toBeOnTheScreen();
   });
 
-  test('a cancelled purchase says that nothing was charged', async () => {
+  test('a cancelled purchase shows the no-charge notice', async () => {
     const { billing } = await renderApp({ login: 'free' });
     billing.setPurchaseOutcome('cancel');
     await openPaywall();
@@ -80,7 +85,7 @@ describe('buying', () => {
     expect(await screen.findByText('You’re on Premium')).toBeOnTheScreen();
   });
 
-  test('restoring does not refill the allowance', async () => {
+  test('restoring does not refill the quota', async () => {
     const services = await renderApp({ login: 'free' });
     await buyPlan('weekly');
     await setUsedCount(services, 7);
@@ -93,7 +98,7 @@ describe('buying', () => {
     expect(await screen.findByText('18 of 25 left this period')).toBeOnTheScreen();
   });
 
-  test('restoring without a purchase says so', async () => {
+  test('restoring without a purchase shows the empty result', async () => {
     await renderApp({ login: 'free' });
     await openPaywall();
 
@@ -101,6 +106,135 @@ describe('buying', () => {
 
     expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
   });
+});
+
+describe('a receipt upload that fails', () => {
+  /** Buys the trial while the first `failureCount` uploads get a 503. */
+  async function buyWithFailingUploads(failureCount: number) {
+    const services = await renderApp({ login: 'free' });
+    let uploadCount = 0;
+    services.api.setInterceptor(async (request, respond) => {
+      const isFailing = request.url.endsWith('/receipt') && ++uploadCount <= failureCount;
+      return isFailing ? Response.json({ code: 'server_busy' }, { status: 503 }) : respond();
+    });
+    await openPaywall();
+    await pressButton('Start my free trial');
+    await screen.findByText('Nearly there');
+    return services;
+  }
+
+  test('is retried without any action of the user', async () => {
+    await buyWithFailingUploads(2);
+
+    expect(await screen.findByText('You’re on Premium', {}, RETRY_WAIT)).toBeOnTheScreen();
+  });
+
+  test('leaves no offer on the paywall', async () => {
+    await buyWithFailingUploads(Infinity);
+
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  test('leaves no offer on Profile after a restart', async () => {
+    const services = await buyWithFailingUploads(Infinity);
+
+    await restartApp(services);
+    await pressButton('Profile');
+
+    await screen.findByText('Nearly there');
+    expect(screen.queryByRole('button', { name: 'Get Premium' })).toBeNull();
+  });
+
+  test('is dropped when the server refuses the receipt', async () => {
+    const services = await buyWithFailingUploads(Infinity);
+    services.api.setInterceptor(async () =>
+      Response.json({ code: 'receipt_in_use' }, { status: 409 }),
+    );
+
+    await resumeAt(services, TEST_NOW);
+
+    await waitFor(() => expect(screen.queryByText('Nearly there')).toBeNull());
+  });
+});
+
+describe('a store that does not answer', () => {
+  afterEach(() => jest.mocked(AbortSignal.timeout).mockRestore());
+
+  /** Returns a function that ends every pending timeout of `timeoutMs`. */
+  function mockTimeout(timeoutMs: number) {
+    const controller = new AbortController();
+    jest
+      .spyOn(AbortSignal, 'timeout')
+      .mockImplementation((ms) => (ms === timeoutMs ? controller : new AbortController()).signal);
+    return () => act(async () => controller.abort());
+  }
+
+  test('times out while the plans load', async () => {
+    const elapseTimeout = mockTimeout(STORE_TIMEOUT_MS);
+    const { billing } = await renderApp({ login: 'free' });
+    billing.setStoreState('pending');
+    await openPaywall();
+    await screen.findByLabelText('Loading plans');
+
+    await elapseTimeout();
+
+    expect(await screen.findByText('Plans couldn’t load')).toBeOnTheScreen();
+  });
+
+  async function buyUntilTimeout() {
+    const elapseTimeout = mockTimeout(STORE_PROMPT_TIMEOUT_MS);
+    const { billing } = await renderApp({ login: 'free' });
+    const { purchase } = billing;
+    let finishPurchase = () => {};
+    billing.purchase = (...parameters) =>
+      new Promise((resolve) => (finishPurchase = () => resolve(purchase(...parameters))));
+    await openPaywall();
+    await pressButton('Start my free trial');
+    await screen.findByText('Waiting for the store');
+    await elapseTimeout();
+    return finishPurchase;
+  }
+
+  test('times out during a purchase', async () => {
+    await buyUntilTimeout();
+
+    expect(await screen.findByText(/The store didn’t answer/)).toBeOnTheScreen();
+  });
+
+  test('activates a purchase that finishes after the timeout', async () => {
+    const finishPurchase = await buyUntilTimeout();
+
+    await act(async () => finishPurchase());
+
+    expect(await screen.findByText('You’re on Premium', {}, RETRY_WAIT)).toBeOnTheScreen();
+  });
+});
+
+test('premium that version 1.0 cached holds offline', async () => {
+  const services = createTestServices({ isOnline: false });
+  const login = services.api.accounts.createTestLogin('free');
+  await saveSession(services.secureStore, login);
+  const period = { start: '2027-05-01T00:00:00Z', end: '2028-05-01T00:00:00Z' };
+  const account = {
+    id: login.userId,
+    email: login.email,
+    units: null,
+    entitlement: {
+      status: 'premium',
+      plan: 'annual',
+      periodStart: period.start,
+      periodEnd: period.end,
+      willRenew: true,
+      isTrialAvailable: true,
+    },
+    quota: { used: 2, limit: 25, windowStart: period.start, windowEnd: period.end },
+  };
+  await AsyncStorage.setItem(`creel.${login.userId}.account.v1`, JSON.stringify(account));
+  await renderApp({ services });
+
+  await pressButton('Profile');
+
+  expect(await screen.findByText('Annual plan')).toBeOnTheScreen();
 });
 
 describe('offers', () => {
@@ -151,7 +285,7 @@ describe('the end of a window', () => {
     expect(await screen.findByText('3 of 3 left this month')).toBeOnTheScreen();
   });
 
-  test('offline, last month’s allowance is not shown as used up', async () => {
+  test('offline, last month’s quota is not shown as used up', async () => {
     const services = await renderApp({ login: 'free_exhausted' });
     await restartOffline(services);
     await screen.findByText('0 of 3 left this month');
