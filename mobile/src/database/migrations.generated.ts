@@ -53,5 +53,11 @@ export const MIGRATIONS: string[][] = [
   ],
   [
     "ALTER TABLE `catches` DROP COLUMN `uploaded_photo_key`;"
+  ],
+  [
+    "CREATE TABLE `imported_records` (\n\t`import_id` text NOT NULL,\n\t`catch_id` text,\n\t`waypoint_id` text,\n\tFOREIGN KEY (`import_id`) REFERENCES `imports`(`id`) ON UPDATE no action ON DELETE cascade,\n\tFOREIGN KEY (`catch_id`) REFERENCES `catches`(`id`) ON UPDATE no action ON DELETE cascade,\n\tFOREIGN KEY (`waypoint_id`) REFERENCES `waypoints`(`id`) ON UPDATE no action ON DELETE cascade\n);",
+    "CREATE UNIQUE INDEX `imported_records_catch_id_unique` ON `imported_records` (`catch_id`);",
+    "CREATE UNIQUE INDEX `imported_records_waypoint_id_unique` ON `imported_records` (`waypoint_id`);",
+    "CREATE TABLE `imports` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`source_name` text NOT NULL,\n\t`imported_at` integer NOT NULL\n);"
   ]
 ];

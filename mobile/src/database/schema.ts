@@ -174,7 +174,35 @@ export const lostPhotos = sqliteTable('lost_photos', {
   isDismissed: integer('is_dismissed', { mode: 'boolean' }).notNull().default(false),
 });
 
+/** The imports made on this phone. They do not sync: only this phone can undo them. */
+export const imports = sqliteTable('imports', {
+  id: text('id').primaryKey(),
+  sourceName: text('source_name').notNull(),
+  importedAt: integer('imported_at').notNull(),
+});
+
+/** Links an import to one catch or one waypoint that it added, until that record is deleted. */
+export const importedRecords = sqliteTable('imported_records', {
+  importId: text('import_id')
+    .notNull()
+    .references(() => imports.id, { onDelete: 'cascade' }),
+  catchId: text('catch_id')
+    .unique()
+    .references(() => catches.id, { onDelete: 'cascade' }),
+  waypointId: text('waypoint_id')
+    .unique()
+    .references(() => waypoints.id, { onDelete: 'cascade' }),
+});
+
 /** The sync engine's own state. */
 export const SYNC_TABLES: SQLiteTable[] = [syncCursors, photoUploads, lostPhotos];
 
-export const TABLES: SQLiteTable[] = [snapshots, catches, waypoints, tombstones, ...SYNC_TABLES];
+export const TABLES: SQLiteTable[] = [
+  snapshots,
+  catches,
+  waypoints,
+  tombstones,
+  importedRecords,
+  imports,
+  ...SYNC_TABLES,
+];
