@@ -1,81 +1,168 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createCatch } from '@/database/catchWrites';
-import { getOwnerDatabase } from '@/database/database';
-import { saveSession } from '@/stores/sessionStore';
+import type { CatchFields } from '@/domain/catch/catch';
+import { DAY_MS } from '@/domain/time/dateTime';
 
-import { createCatchFields } from './support/catchFields';
-import { createTestServices, TEST_NOW } from './support/createTestServices';
-import { openTab, pressButton, renderApp } from './support/renderApp';
+import { TEST_NOW } from './support/createTestServices';
+import { createDeferred, getWriteContext, openLog, openStoredCatch } from './support/logScreens';
+import { pressButton } from './support/renderApp';
 
-async function openLogWithCatch(kind, fields, options = {}) {
-  const services = createTestServices();
-  const login = services.api.accounts.createTestLogin(kind);
-  await saveSession(services.secureStore, login);
-  const database = await getOwnerDatabase(services.openDatabase, login.userId);
-  await createCatch({ ...services, database }, createCatchFields(fields));
-  await renderApp({ services, ...options });
-  await openTab('Log');
-  return services;
+const BASS = { speciesId: 'micropterus-nigricans' };
+
+async function openPremiumStats(overrideList: Partial<CatchFields>[]) {
+  await openLog(overrideList, { login: 'premium' });
+  await pressButton('Stats');
+  await screen.findByText('What works for you');
 }
 
-async function openShareCard(catchName) {
-  await pressButton(catchName);
-  await pressButton('Share catch');
-  await screen.findByRole('button', { name: 'Share this card' });
+async function chooseOption(name: string) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
-test('the largest catch of 0 lb 12 oz reads 12 oz', async () => {
-  await openLogWithCatch('free', { weightKg: 0.3402 }, { units: 'imperial' });
+async function findListedCatchNames() {
+  const rows = await screen.findAllByRole('button', { name: /^(Red drum|Largemouth bass),/ });
+  return rows.map((row) => (row.props.accessibilityLabel ?? row.props['aria-label']).split(',')[0]);
+}
 
-  await pressButton('Stats');
+describe('free', () => {
+  test('the largest catch of 0 lb 12 oz reads 12 oz', async () => {
+    await openLog([{ weightKg: 0.3402 }], { login: 'free', units: 'imperial' });
 
-  expect(await screen.findByLabelText('Largest catch: 12 oz')).toBeOnTheScreen();
+    await pressButton('Stats');
+
+    expect(await screen.findByLabelText('Largest catch: 12 oz')).toBeOnTheScreen();
+  });
+
+  test('a locked chart opens the paywall', async () => {
+    await openLog([{}], { login: 'free' });
+    await pressButton('Stats');
+
+    await pressButton('By bait, locked');
+
+    expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  });
+
+  test('the tile for this month opens its catches', async () => {
+    await openLog([BASS, { caughtAt: TEST_NOW - 40 * DAY_MS }], { login: 'free' });
+    await pressButton('Stats');
+
+    await pressButton('This month: 1');
+
+    expect(await findListedCatchNames()).toEqual(['Largemouth bass']);
+  });
 });
 
-test('a locked chart opens the paywall', async () => {
-  await openLogWithCatch('free', {});
-  await pressButton('Stats');
+describe('premium', () => {
+  test('a chart names its leading value', async () => {
+    await openPremiumStats([{ bait: 'Shrimp' }]);
 
-  await pressButton('By bait, locked');
+    expect(screen.getByText('Most on shrimp')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  test('a single pressure trend is not drawn as a doughnut', async () => {
+    await openPremiumStats([{}]);
+
+    await screen.findByText('By pressure');
+
+    expect(screen.queryByTestId('doughnut', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('a bar opens the catches that match it and the filters', async () => {
+    await openPremiumStats([{ ...BASS, bait: 'Worm' }, { ...BASS, bait: 'Jig' }, { bait: 'Worm' }]);
+    await pressButton('Species: All species');
+    await chooseOption('Largemouth bass');
+
+    await pressButton('Worm: 1');
+
+    expect(await findListedCatchNames()).toEqual(['Largemouth bass']);
+  });
+
+  test('a column opens its catches', async () => {
+    await openPremiumStats([{}, { ...BASS, caughtAt: Date.parse('2027-05-10T19:30:00-04:00') }]);
+
+    fireEvent.press(screen.getByTestId('column 19:00'));
+
+    expect(await findListedCatchNames()).toEqual(['Largemouth bass']);
+  });
+
+  test('a period without catches offers to clear the filters', async () => {
+    await openPremiumStats([{}]);
+    await pressButton('Period: All time');
+    await chooseOption('Last month');
+
+    await pressButton('Clear filters');
+
+    expect(await screen.findByLabelText('Total catches: 1')).toBeOnTheScreen();
+  });
+
+  test('one day of fish is too few for a pattern', async () => {
+    await openPremiumStats([{}, {}]);
+
+    expect(screen.getByText('1 of 8 fishing days')).toBeOnTheScreen();
+  });
 });
 
-test('each premium chart names its leading value', async () => {
-  await openLogWithCatch('premium', { bait: 'Shrimp' });
+describe('share card', () => {
+  /** Holds every database write, and records the coordinates on the card at each capture. */
+  async function openCardWithSlowDatabase(privacy: CatchFields['privacy']) {
+    const services = await openStoredCatch({ privacy }, { login: 'premium' });
+    await pressButton('Share catch');
+    await screen.findByRole('radio', { name: 'Hidden' });
+    const capturedTexts: (string | null)[] = [];
+    services.shareSheet.shareView.mockImplementation(async () => {
+      capturedTexts.push(screen.queryByText(/-79\./)?.props.children ?? null);
+    });
+    const blocker = createDeferred<void>();
+    void (await getWriteContext(services)).database.read(() => blocker.promise);
+    return { capturedTexts, releaseDatabase: () => act(async () => blocker.resolve()) };
+  }
 
-  await pressButton('Stats');
+  test('Hidden applies to a share that follows before the choice is stored', async () => {
+    const { capturedTexts, releaseDatabase } = await openCardWithSlowDatabase('exact');
 
-  await waitFor(() => expect(screen.getAllByText(/^Most/)).toHaveLength(5));
-  expect(screen.getByText('Most on shrimp')).toBeOnTheScreen();
-});
+    await chooseOption('Hidden');
+    await pressButton('Share this card');
 
-test('the card of a typed species without a photo has a placeholder', async () => {
-  await openLogWithCatch('free', { speciesId: null, speciesText: 'Mystery chub' });
+    await waitFor(() => expect(capturedTexts).toEqual([null]));
+    await releaseDatabase();
+  });
 
-  await openShareCard(/^Mystery chub/);
+  test('a share after the first choice of Approximate waits for the shifted point', async () => {
+    const { capturedTexts, releaseDatabase } = await openCardWithSlowDatabase('exact');
+    await chooseOption('Approximate');
+    await pressButton('Share this card');
 
-  expect(screen.getByLabelText('Fish illustration')).toBeOnTheScreen();
-});
+    await releaseDatabase();
 
-test('choosing a privacy level beside the card changes the card', async () => {
-  const services = await openLogWithCatch('premium', { privacy: 'hidden' });
-  await openShareCard(/^Red drum/);
-  // At the same instant the server's version would win the sync.
-  services.clock.setNow(TEST_NOW + 1000);
+    await waitFor(() => expect(capturedTexts).toEqual([expect.stringMatching(/^Near /)]));
+  });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Approximate' }));
+  test('a premium card of a personal best has the badge', async () => {
+    await openStoredCatch({ lengthCm: 74 }, { login: 'premium' });
 
-  expect(await screen.findByText(/^Near /)).toBeOnTheScreen();
-});
+    await pressButton('Share catch');
 
-test('a failed share says so', async () => {
-  const services = await openLogWithCatch('free', {});
-  services.shareSheet.shareView.mockRejectedValue(new Error('No space left on device.'));
-  await openShareCard(/^Red drum/);
+    await screen.findByRole('radio', { name: 'Hidden' });
+    expect(await screen.findByText('Personal best')).toBeOnTheScreen();
+  });
 
-  await pressButton('Share this card');
+  test('the card of a typed species without a photo has a placeholder', async () => {
+    await openLog([{ speciesId: null, speciesText: 'Mystery chub' }]);
+    await pressButton(/^Mystery chub/);
 
-  expect(await screen.findByText('The card couldn’t be shared. Try again.')).toBeOnTheScreen();
+    await pressButton('Share catch');
+
+    await screen.findByRole('button', { name: 'Share this card' });
+    expect(screen.getByLabelText('Fish illustration')).toBeOnTheScreen();
+  });
+
+  test('a failed share shows an error message', async () => {
+    const services = await openStoredCatch({});
+    services.shareSheet.shareView.mockRejectedValue(new Error('No space left on device.'));
+    await pressButton('Share catch');
+
+    await pressButton('Share this card');
+
+    expect(await screen.findByText('The card couldn’t be shared. Try again.')).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,13 @@
-import { desc, eq, inArray, isNotNull, max, sql } from 'drizzle-orm';
+import { desc, eq, inArray, isNotNull, max, or, sql } from 'drizzle-orm';
 
-import { type Catch, type CatchPin, getTextKey } from '@/domain/catch/catch';
-import { findLargestPerSpecies, findPersonalBests } from '@/domain/statistics/personalBests';
+import {
+  type Catch,
+  type CatchPin,
+  type CatchSpecies,
+  getTextKey,
+  MIN_MEASURED_SIZE,
+} from '@/domain/catch/catch';
+import { findPersonalBests } from '@/domain/statistics/personalBests';
 
 import type { Database } from './database';
 import { catches } from './schema';
@@ -68,32 +74,49 @@ export function listCatchPins(database: Database): Promise<CatchPin[]> {
   );
 }
 
-/** The largest catch for each spelling of a species: one seek each in `catches_by_species_size`. */
-function listLargestPerSpelling(database: Database): Promise<Catch[]> {
-  const largestRowIds = sql`
+/**
+ * The catches that can hold a personal best: for each spelling of a species, the heaviest and the
+ * longest unweighed one. Both come from `catches_by_species_size`, so the log is not read whole.
+ */
+function listBestCandidates(database: Database): Promise<Catch[]> {
+  const isOfSpelling = sql`species_id IS spelling.species_id AND species_text IS spelling.species_text`;
+  const rowIds = sql`
+    WITH spelling AS (SELECT DISTINCT species_id, species_text FROM catches)
+    SELECT (
+      SELECT rowid FROM catches WHERE ${isOfSpelling}
+      ORDER BY coalesce(weight_kg, 0) DESC, coalesce(length_cm, 0) DESC, caught_at LIMIT 1
+    ) FROM spelling
+    UNION
     SELECT (
       SELECT rowid FROM catches
-      WHERE species_id IS spelling.species_id AND species_text IS spelling.species_text
-      ORDER BY coalesce(weight_kg, 0) DESC, coalesce(length_cm, 0) DESC, caught_at
-      LIMIT 1
-    )
-    FROM (SELECT DISTINCT species_id, species_text FROM catches) AS spelling`;
+      WHERE ${isOfSpelling} AND coalesce(weight_kg, 0) < ${MIN_MEASURED_SIZE.weightKg}
+      ORDER BY coalesce(length_cm, 0) DESC, caught_at LIMIT 1
+    ) FROM spelling`;
   return database.read((queries) =>
     queries
       .select()
       .from(catches)
-      .where(sql`rowid IN (${largestRowIds})`),
+      .where(sql`rowid IN (${rowIds})`),
   );
 }
 
 /** Largest first. */
 export async function listPersonalBests(database: Database): Promise<Catch[]> {
-  return findPersonalBests(await listLargestPerSpelling(database));
+  return findPersonalBests(await listBestCandidates(database));
 }
 
-/** The heaviest catch, else the longest; null when none is measured. */
-export async function getLargestCatch(database: Database): Promise<Catch | null> {
-  return findLargestPerSpecies(await listLargestPerSpelling(database))[0] ?? null;
+/** Most recent first; a chosen other name is its own entry, and an unidentified fish is none. */
+export function listRecentSpecies(database: Database, limit: number): Promise<CatchSpecies[]> {
+  const { speciesId, speciesText, caughtAt } = catches;
+  return database.read((queries) =>
+    queries
+      .select({ speciesId, speciesText })
+      .from(catches)
+      .where(or(isNotNull(speciesId), isNotNull(speciesText)))
+      .groupBy(speciesId, speciesText)
+      .orderBy(desc(max(caughtAt)))
+      .limit(limit),
+  );
 }
 
 /** Most recent first, each in its latest spelling. */

@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-type ExclusiveMutation<Data, Variables> = UseMutationResult<Data, Error, Variables> & {
+export type ExclusiveMutation<Data, Variables> = UseMutationResult<Data, Error, Variables> & {
   mutateOnce: (variables: Variables) => void;
 };
 

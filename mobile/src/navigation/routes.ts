@@ -2,16 +2,19 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CatchFields } from '@/domain/catch/catch';
+import type { SuspendedCatchForm } from '@/domain/catch/catchForm';
 import type { Coordinates } from '@/domain/geo/geo';
 import type { MapCamera } from '@/domain/map/viewport';
 import type { Photo } from '@/domain/photo/photo';
+import type { CatchFilter } from '@/domain/statistics/annotatedCatch';
 import type { IdentificationAttempt } from '@/services/identification';
 import type { Video } from '@/services/videos';
 
 export type TabRoutes = {
   Forecast: undefined;
   Identify: undefined;
-  Log: { query?: string } | undefined;
+  Log: undefined;
   Map: { catchId?: string; waypointId?: string; camera?: MapCamera } | undefined;
   Videos: undefined;
 };
@@ -45,6 +48,8 @@ export interface CatchEditorParams {
   catchId?: string;
   speciesId?: string;
   speciesText?: string;
+  /** For a new catch only. */
+  initialFields?: Pick<CatchFields, 'bait' | 'lengthCm' | 'disposition'>;
   /** Ignored with `catchId`, because that catch already has the photo. */
   photo?: Photo;
   /** "Log now, identify later": the catch starts as an unidentified fish. */
@@ -52,7 +57,10 @@ export interface CatchEditorParams {
 }
 
 type LogRoutes = {
-  CatchEditor: CatchEditorParams | undefined;
+  /** `suspendedForm` is a form that was open when the system ended the app. */
+  CatchEditor: (CatchEditorParams & { suspendedForm?: SuspendedCatchForm }) | undefined;
+  /** `detail` names the part of `filter` that `title` does not. */
+  CatchList: { title: string; detail?: string; filter: CatchFilter };
   CatchDetail: { catchId: string };
 };
 

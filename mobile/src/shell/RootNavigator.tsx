@@ -3,6 +3,7 @@ import { Stack, Tab } from '@/navigation/navigators';
 import { accountScreens, onboardingScreen } from '@/screens/account/routes';
 import { forecastScreens, forecastTab } from '@/screens/forecast/routes';
 import { identifyScreens, identifyTab } from '@/screens/identify/routes';
+import { useSuspendedEditorRecovery } from '@/screens/log/editor/suspendedEditor';
 import { logScreens, logTab } from '@/screens/log/routes';
 import { mapScreens, mapTab } from '@/screens/map/routes';
 import { speciesScreens } from '@/screens/species/routes';
@@ -13,6 +14,7 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import { TabBar } from './TabBar';
 
 function Tabs() {
+  useSuspendedEditorRecovery();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import type { Catch } from '@/domain/catch/catch';
+import type { ListedCatch } from '@/domain/catch/catch';
 import { getCatchName } from '@/domain/catch/catchNames';
-import { formatQuantity, formatWeight } from '@/domain/units/units';
+import { formatSizes } from '@/domain/catch/catchSize';
 import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { useUnits } from '@/hooks/useUnits';
@@ -11,32 +11,33 @@ import { Card } from '../layout/Card';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { CatchThumbnail } from './CatchThumbnail';
+import { DISPOSITION_OPTIONS } from './DispositionPicker';
 
 /** Leaves room for a long word beside the size, such as "Largemouth". */
 const COMPACT_THUMBNAIL_WIDTH = 56;
 
 interface CatchRowProps {
-  record: Catch;
+  record: ListedCatch;
+  /** The line under the name; the date and time when omitted. */
+  caption?: string;
   isPersonalBest?: boolean;
   onPress: () => void;
 }
 
-export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowProps) {
-  const units = useUnits();
+export function CatchRow({ record, caption, isPersonalBest = false, onPress }: CatchRowProps) {
   const isNarrowScreen = useIsNarrowScreen();
   const name = getCatchName(record);
   const time = useCatchTimeFormatter()(record);
-  const { lengthCm, weightKg, bait } = record;
-  const sizes = [
-    lengthCm === null ? null : formatQuantity('length', lengthCm, units),
-    weightKg === null ? null : formatWeight(weightKg, units),
-  ].filter((size) => size !== null);
+  const sizes = formatSizes(record, useUnits()).map(({ value }) => value);
+  const { bait } = record;
+  const disposition = record.disposition && DISPOSITION_OPTIONS[record.disposition].label;
   const isRejected = record.rejectionCode !== null;
   const label = [
     name,
     time,
     ...sizes,
     bait,
+    disposition,
     isPersonalBest && 'personal best',
     isRejected && 'not synced',
   ].filter(Boolean);
@@ -57,7 +58,9 @@ export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowPr
             <Text variant="rowTitle" numberOfLines={2}>
               {name}
             </Text>
-            <Text variant="caption">{time}</Text>
+            <Text variant="caption" numberOfLines={2}>
+              {caption ?? time}
+            </Text>
           </View>
           {sizes.length > 0 && (
             <View className="items-end">
@@ -68,19 +71,14 @@ export function CatchRow({ record, isPersonalBest = false, onPress }: CatchRowPr
             </View>
           )}
         </View>
-        {(bait !== null || isPersonalBest) && (
-          <View className="flex-row gap-1.5">
+        {(bait !== null || disposition !== null || isPersonalBest || isRejected) && (
+          <View className="flex-row flex-wrap gap-x-1.5 gap-y-1">
             {bait !== null && <Pill size="small" label={bait} />}
-            {isPersonalBest && (
-              <View>
-                <Pill size="small" tint="caution" icon="trophy" label="Best" />
-              </View>
+            {disposition !== null && <Pill size="small" tint="secondary" label={disposition} />}
+            {isPersonalBest && <Pill size="small" tint="caution" icon="trophy" label="Best" />}
+            {isRejected && (
+              <Pill size="small" tint="caution" icon="cloud-offline" label="Not synced" />
             )}
-          </View>
-        )}
-        {isRejected && (
-          <View className="flex-row">
-            <Pill size="small" tint="caution" icon="cloud-offline" label="Not synced" />
           </View>
         )}
       </View>

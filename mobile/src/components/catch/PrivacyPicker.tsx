@@ -2,9 +2,11 @@ import { View } from 'react-native';
 
 import { type Privacy, PRIVACY_LEVELS } from '@/domain/catch/catch';
 
-import { Chip } from '../controls/Chip';
+import { ChipGroup } from '../controls/ChipGroup';
 import { Text } from '../Text';
 import { PRIVACY_OPTIONS } from './privacyOptions';
+
+const OPTIONS = PRIVACY_LEVELS.map((value) => ({ value, label: PRIVACY_OPTIONS[value].label }));
 
 interface PrivacyPickerProps {
   value: Privacy;
@@ -17,20 +19,7 @@ export function PrivacyPicker({ value, onChange }: PrivacyPickerProps) {
       <Text variant="link" color="text">
         Location when shared
       </Text>
-      <View
-        role="radiogroup"
-        aria-label="Location when shared"
-        className="flex-row flex-wrap gap-2"
-      >
-        {PRIVACY_LEVELS.map((privacy) => (
-          <Chip
-            key={privacy}
-            label={PRIVACY_OPTIONS[privacy].label}
-            isSelected={privacy === value}
-            onPress={() => onChange(privacy)}
-          />
-        ))}
-      </View>
+      <ChipGroup label="Location when shared" options={OPTIONS} value={value} onChange={onChange} />
       <Text variant="caption">
         {PRIVACY_OPTIONS[value].description} Your own map always has the exact pin.
       </Text>

@@ -43,12 +43,32 @@ export interface Catch extends CatchFields, SyncStatus {
   updatedAt: number;
 }
 
+/** What a row of a list shows. */
+export type ListedCatch = CatchSpecies &
+  CatchSize &
+  Coordinates &
+  Pick<
+    Catch,
+    'id' | 'photoKey' | 'bait' | 'caughtAt' | 'timeZone' | 'disposition' | 'rejectionCode'
+  >;
+
 export interface CatchPin extends Coordinates {
   id: string;
 }
 
 export function isUnidentified({ speciesId, speciesText }: CatchSpecies): boolean {
   return speciesId === null && speciesText === null;
+}
+
+/** Smaller values are displayed as 0, and like 0 they are not measurements. */
+export const MIN_MEASURED_SIZE = { lengthCm: 0.1, weightKg: 0.001 };
+
+export function hasLength<Size extends CatchSize>(size: Size): size is Size & { lengthCm: number } {
+  return (size.lengthCm ?? 0) >= MIN_MEASURED_SIZE.lengthCm;
+}
+
+export function hasWeight<Size extends CatchSize>(size: Size): size is Size & { weightKg: number } {
+  return (size.weightKg ?? 0) >= MIN_MEASURED_SIZE.weightKg;
 }
 
 /** Equal for spellings that differ only in case, accents or white space. */

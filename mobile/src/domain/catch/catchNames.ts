@@ -13,6 +13,11 @@ export function getCatchName(record: CatchSpecies): string {
   return record.speciesText ?? getCatchSpecies(record)?.commonName ?? UNIDENTIFIED_LABEL;
 }
 
+/** The library's name, since the catches of one species can have several other names. */
+export function getSpeciesGroupName(record: CatchSpecies): string {
+  return getCatchSpecies(record)?.commonName ?? getCatchName(record);
+}
+
 /** A typed name that is a library species' common name becomes that species. */
 export function resolveTypedSpecies(text: string): CatchSpecies {
   const species = searchSpecies(text).find(

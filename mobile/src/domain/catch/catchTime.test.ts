@@ -28,10 +28,10 @@ test('an evening catch on 31 May in Denver belongs to May, though it is June in 
 
 test('a photo time with an offset is the same instant at any spot', () => {
   const time = toTimeInput({ localTime: '2026-11-20T11:14:00', utcOffsetMinutes: -480 });
-  expect(resolveTimeInput(time, 'Australia/Sydney')).toBe(Date.parse('2026-11-20T19:14:00Z'));
+  expect(resolveTimeInput(time, 'Australia/Sydney', NOW)).toBe(Date.parse('2026-11-20T19:14:00Z'));
 });
 
 test('a photo time without an offset is read on the spot’s clock', () => {
   const time = toTimeInput({ localTime: '2026-11-20T11:14:00', utcOffsetMinutes: null });
-  expect(resolveTimeInput(time, 'Australia/Sydney')).toBe(Date.parse('2026-11-20T00:14:00Z'));
+  expect(resolveTimeInput(time, 'Australia/Sydney', NOW)).toBe(Date.parse('2026-11-20T00:14:00Z'));
 });

@@ -1,30 +1,47 @@
 import type { CaptureTime } from '../photo/photo';
 import {
+  DAY_MS,
   formatDate,
   formatTime,
   getStartOfDay,
   getZoneLabel,
   type LocalTime,
   MINUTE_MS,
-  MONTH_NAMES,
   toEpochMs,
   toLocalTime,
   WEEKDAY_NAMES,
 } from '../time/dateTime';
+import { getUtcOffsetMinutes } from '../time/timeZones';
 import type { Catch } from './catch';
 
 type WallClock = Omit<LocalTime, 'weekday'>;
 
+type StoredTime = Pick<Catch, 'caughtAt' | 'timeZone'>;
+
 /**
- * An instant in epoch milliseconds, or a reading of the spot's clock. The reading keeps a time
- * that the angler chose unchanged when the pin is then moved to another zone.
+ * An instant in epoch milliseconds, a reading of the spot's clock, or a stored catch's time. The
+ * last two keep their reading when the pin is moved to another zone.
  */
-export type TimeInput = number | WallClock;
+export type TimeInput = number | WallClock | StoredTime;
 
 export type CatchTime = Pick<Catch, 'caughtAt'> & { timeZone: string | undefined };
 
-export function resolveTimeInput(time: TimeInput, timeZone: string | undefined): number {
-  return typeof time === 'number' ? time : toEpochMs(time, timeZone);
+/** Keeps the instant instead of the reading where the reading would be after `now`. */
+function convertStoredTime(stored: StoredTime, timeZone: string, now: number): number {
+  const storedOffsetMinutes = getUtcOffsetMinutes(stored.timeZone, stored.caughtAt);
+  const shiftMinutes = storedOffsetMinutes - getUtcOffsetMinutes(timeZone, stored.caughtAt);
+  const caughtAt = stored.caughtAt + shiftMinutes * MINUTE_MS;
+  return caughtAt <= now ? caughtAt : stored.caughtAt;
+}
+
+export function resolveTimeInput(
+  time: TimeInput,
+  timeZone: string | undefined,
+  now: number,
+): number {
+  if (typeof time === 'number') return time;
+  if ('caughtAt' in time) return convertStoredTime(time, timeZone ?? time.timeZone, now);
+  return toEpochMs(time, timeZone);
 }
 
 /** Without an EXIF offset, the camera is taken to have shown the spot's clock. */
@@ -63,15 +80,16 @@ export function formatCatchTime(time: CatchTime, now: number, uses24HourClock: b
   return `${formatCatchDay(time, now)}, ${formatCatchClock(time, uses24HourClock)}`;
 }
 
-/** Months since January of year 0, by the spot's calendar. */
-export function getMonthIndex({ caughtAt, timeZone }: CatchTime): number {
-  const { year, month } = toLocalTime(caughtAt, timeZone);
+/** Months since January of year 0. */
+export function toMonthIndex({ year, month }: LocalTime): number {
   return year * 12 + month - 1;
 }
 
-/** "May", with the year when it is not the current one. */
-export function formatMonth(monthIndex: number, now: number): string {
-  const year = Math.floor(monthIndex / 12);
-  const name = MONTH_NAMES[monthIndex % 12];
-  return year === toLocalTime(now).year ? name : `${name} ${year}`;
+export function getMonthIndex({ caughtAt, timeZone }: CatchTime): number {
+  return toMonthIndex(toLocalTime(caughtAt, timeZone));
+}
+
+/** Days since 1 January 1970, by the spot's calendar. */
+export function getDayIndex({ caughtAt, timeZone }: Pick<Catch, 'caughtAt' | 'timeZone'>): number {
+  return Math.floor((caughtAt + getUtcOffsetMinutes(timeZone, caughtAt) * MINUTE_MS) / DAY_MS);
 }

@@ -2,6 +2,8 @@ import { createCatchFields } from '../../../tests/support/catchFields';
 import { METRIC_UNITS } from '../units/presets';
 import { getShareCardContent } from './shareCard';
 
+const PREMIUM_OPTIONS = { isPremium: true, isPersonalBest: true, units: METRIC_UNITS };
+
 function createRecord(privacy) {
   return {
     ...createCatchFields({ privacy, lengthCm: 74, bait: 'Shrimp' }),
@@ -12,9 +14,13 @@ function createRecord(privacy) {
 }
 
 test('a free or lapsed account’s card has only the date, whatever the catch has stored', () => {
-  expect(getShareCardContent(createRecord('exact'), false, METRIC_UNITS)).toEqual({
+  expect(
+    getShareCardContent(createRecord('exact'), { ...PREMIUM_OPTIONS, isPremium: false }),
+  ).toEqual({
     date: '11 May 2027',
-    details: [],
+    sizes: [],
+    bait: null,
+    isPersonalBest: false,
     privacy: 'hidden',
     coordinates: null,
   });
@@ -25,13 +31,11 @@ test.each([
   ['approximate', '32.7901, -79.8801'],
   ['exact', '32.7712, -79.8946'],
 ])('a premium card of a catch set to %s shows %s', (privacy, coordinates) => {
-  expect(getShareCardContent(createRecord(privacy), true, METRIC_UNITS).coordinates).toBe(
-    coordinates,
-  );
+  expect(getShareCardContent(createRecord(privacy), PREMIUM_OPTIONS).coordinates).toBe(coordinates);
 });
 
 test('an approximate catch without its shifted point shows no coordinates', () => {
   const record = { ...createRecord('approximate'), approximateLat: null, approximateLon: null };
 
-  expect(getShareCardContent(record, true, METRIC_UNITS).coordinates).toBeNull();
+  expect(getShareCardContent(record, PREMIUM_OPTIONS).coordinates).toBeNull();
 });

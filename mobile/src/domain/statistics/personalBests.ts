@@ -1,35 +1,59 @@
-import { type CatchSize, type CatchSpecies, getSpeciesKey, isUnidentified } from '../catch/catch';
+import {
+  type CatchSize,
+  type CatchSpecies,
+  getSpeciesKey,
+  hasLength,
+  hasWeight,
+  isUnidentified,
+} from '../catch/catch';
+import { groupItems } from '../collections';
 
-export interface RankedCatch extends CatchSpecies, CatchSize {
+export interface RankedCatch extends CatchSize {
   caughtAt: number;
 }
 
-/** Sorts the largest first: the heaviest, else the longest. Of equals, the earlier catch leads. */
-function compareBySize(first: RankedCatch, second: RankedCatch): number {
+/** Fulton's condition factor of 1, an average build: a fish of 100 cm weighs 10 kg. */
+const KG_PER_CUBIC_CM = 1e-5;
+
+/** For ranking only; an estimate is never shown or stored. */
+function getRankingWeightKg(size: CatchSize): number {
+  return hasWeight(size) ? size.weightKg : KG_PER_CUBIC_CM * (size.lengthCm ?? 0) ** 3;
+}
+
+/** Sorts by weight or its estimate, largest first. Of equals, the earlier catch is first. */
+function compareByRankingWeight(first: RankedCatch, second: RankedCatch): number {
   return (
-    (second.weightKg ?? 0) - (first.weightKg ?? 0) ||
+    getRankingWeightKg(second) - getRankingWeightKg(first) ||
     (second.lengthCm ?? 0) - (first.lengthCm ?? 0) ||
     first.caughtAt - second.caughtAt
   );
 }
 
-/** Neither blank nor zero is a measurement. */
-function isMeasured({ lengthCm, weightKg }: CatchSize): boolean {
-  return (lengthCm ?? 0) > 0 || (weightKg ?? 0) > 0;
+function findHeaviest<Row extends RankedCatch>(rows: Row[]): Row | null {
+  if (rows.length === 0) return null;
+  return rows.reduce((best, row) => (compareByRankingWeight(row, best) < 0 ? row : best));
 }
 
-/** The largest measured catch of each species, largest first. */
-export function findLargestPerSpecies<Row extends RankedCatch>(rows: readonly Row[]): Row[] {
-  const largestBySpecies = new Map<string, Row>();
-  for (const row of rows.filter(isMeasured)) {
-    const speciesKey = getSpeciesKey(row);
-    const largest = largestBySpecies.get(speciesKey);
-    if (!largest || compareBySize(row, largest) < 0) largestBySpecies.set(speciesKey, row);
-  }
-  return [...largestBySpecies.values()].sort(compareBySize);
+/**
+ * Weights are compared where both fish have one, else lengths, else a weight with an estimate.
+ * That order is not transitive, so the heaviest weighed fish meets the longest unweighed one in a
+ * single comparison, whatever the order of `rows`. Null when no row is measured.
+ */
+export function findLargest<Row extends RankedCatch>(rows: readonly Row[]): Row | null {
+  const weighed = findHeaviest(rows.filter(hasWeight));
+  const unweighed = findHeaviest(rows.filter((row) => !hasWeight(row) && hasLength(row)));
+  if (!weighed || !unweighed) return weighed ?? unweighed;
+  if (!hasLength(weighed) || !hasLength(unweighed)) return findHeaviest([weighed, unweighed]);
+  const order = unweighed.lengthCm - weighed.lengthCm || weighed.caughtAt - unweighed.caughtAt;
+  return order < 0 ? weighed : unweighed;
 }
 
-/** Largest first. An unidentified fish is not a species, so it holds no personal best. */
-export function findPersonalBests<Row extends RankedCatch>(rows: readonly Row[]): Row[] {
-  return findLargestPerSpecies(rows).filter((row) => !isUnidentified(row));
+/** The largest catch of each species, largest first. An unidentified fish holds none. */
+export function findPersonalBests<Row extends RankedCatch & CatchSpecies>(
+  rows: readonly Row[],
+): Row[] {
+  const identifiedRows = rows.filter((row) => !isUnidentified(row));
+  return [...groupItems(identifiedRows, getSpeciesKey).values()]
+    .flatMap((speciesRows) => findLargest(speciesRows) ?? [])
+    .sort(compareByRankingWeight);
 }

@@ -1,6 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { getCatch, listCatchPins, listPersonalBests } from '@/database/catchQueries';
+import {
+  getCatch,
+  getLatestCatch,
+  listCatchPins,
+  listPersonalBests,
+} from '@/database/catchQueries';
 import { catches } from '@/database/schema';
 import type { Catch, CatchPin } from '@/domain/catch/catch';
 
@@ -17,4 +22,13 @@ export function useCatchPins(): UseQueryResult<CatchPin[]> {
 
 export function usePersonalBests(): UseQueryResult<Catch[]> {
   return useLiveQuery(['personalBests'], listPersonalBests, { tables: [catches] });
+}
+
+export function useIsPersonalBest(catchId: string): boolean {
+  return usePersonalBests().data?.some(({ id }) => id === catchId) ?? false;
+}
+
+/** `data` is null when the log is empty. */
+export function useLatestCatch(): UseQueryResult<Catch | null> {
+  return useLiveQuery(['latestCatch'], getLatestCatch, { tables: [catches] });
 }

@@ -1,8 +1,8 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { SearchField } from '@/components/controls/SearchField';
 import { AdSlot } from '@/components/layout/AdSlot';
@@ -10,40 +10,54 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { countCatches } from '@/database/catchQueries';
+import { formatCatchCount } from '@/domain/catch/logDays';
+import { useLatestCatch } from '@/hooks/log/useCatches';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
-import type { TabRoutes } from '@/navigation/routes';
 
-import { formatCatchCount } from './logItems';
 import { LogList } from './LogList';
+import { SameAgainActions } from './sameAgain/SameAgainActions';
 
-export function LogScreen({ route }: BottomTabScreenProps<TabRoutes, 'Log'>) {
+function LogTitle({ catchCount }: { catchCount: number }) {
+  return (
+    <View className="flex-row items-baseline gap-3">
+      <Text variant="title" color="onBrand" role="heading">
+        Log
+      </Text>
+      {catchCount > 0 && (
+        <Text color="onBrand" font="label" numberOfLines={1} className="shrink">
+          {formatCatchCount(catchCount)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function LogScreen() {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { data: catchCount = 0 } = useLiveQuery(['catchCount'], countCatches);
-  const [searchText, setSearchText] = useState(route.params?.query ?? '');
+  const { data: latestCatch } = useLatestCatch();
+  const [searchText, setSearchText] = useState('');
+  const [additionCount, setAdditionCount] = useState(0);
+  const query = catchCount > 0 ? searchText.trim() : '';
 
-  // Each navigation brings a new params object, also when it repeats the previous query.
-  const [appliedParams, setAppliedParams] = useState(route.params);
-  if (route.params !== appliedParams) {
-    setAppliedParams(route.params);
-    if (route.params?.query !== undefined) setSearchText(route.params.query);
+  function revealNewCatch() {
+    setSearchText('');
+    setAdditionCount((count) => count + 1);
+  }
+
+  // A catch that sync adds while this screen is in front must not interrupt a search.
+  const [previousCatchCount, setPreviousCatchCount] = useState(catchCount);
+  if (catchCount !== previousCatchCount) {
+    setPreviousCatchCount(catchCount);
+    if (catchCount > previousCatchCount && !isFocused) revealNewCatch();
   }
 
   return (
     <Screen>
       <Header
         isTab
-        title={
-          <View className="flex-row items-baseline gap-3">
-            <Text variant="title" color="onBrand" role="heading">
-              Log
-            </Text>
-            {catchCount > 0 && (
-              <Text color="onBrand" font="label" numberOfLines={1} className="shrink">
-                {formatCatchCount(catchCount)}
-              </Text>
-            )}
-          </View>
-        }
+        title={<LogTitle catchCount={catchCount} />}
         actions={
           <IconButton
             icon="stats-chart"
@@ -53,17 +67,28 @@ export function LogScreen({ route }: BottomTabScreenProps<TabRoutes, 'Log'>) {
         }
       >
         {catchCount > 0 && (
-          <SearchField
-            label="Search species or bait"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label="Search your log" value={searchText} onChangeText={setSearchText} />
         )}
       </Header>
-      <LogList
-        query={catchCount > 0 ? searchText.trim() : ''}
-        onClearSearch={() => setSearchText('')}
-      />
+      <View className="flex-1">
+        <LogList
+          query={query}
+          scrollResetKey={`${additionCount} ${query}`}
+          onClearSearch={() => setSearchText('')}
+        />
+        {latestCatch && (
+          <View className="absolute inset-x-4 bottom-3" pointerEvents="box-none">
+            <SameAgainActions isFloating template={latestCatch} onSaved={revealNewCatch}>
+              <Button
+                icon="add"
+                label="Add catch"
+                className="shrink"
+                onPress={() => navigation.navigate('CatchEditor')}
+              />
+            </SameAgainActions>
+          </View>
+        )}
+      </View>
       <AdSlot />
     </Screen>
   );

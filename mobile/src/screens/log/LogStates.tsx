@@ -2,10 +2,22 @@ import type { ScrollViewProps } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { Skeleton } from '@/components/feedback/Skeleton';
 import { SyncStatusLine } from '@/components/feedback/SyncStatusLine';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { ScreenBody } from '@/components/layout/Screen';
 import { getSpecies } from '@/domain/species/speciesLibrary';
+
+/** The padding that lets content scroll clear of the Log's floating buttons. */
+export const FLOATING_ACTIONS_HEIGHT = 84;
+
+export function LoadingLog() {
+  return (
+    <ScreenBody>
+      <Skeleton label="Loading your log" heights={[44, 84, 84, 84, 84]} />
+    </ScreenBody>
+  );
+}
 
 interface EmptyLogProps extends Pick<ScrollViewProps, 'refreshControl'> {
   onAdd: () => void;
@@ -33,11 +45,11 @@ interface NoSearchResultsProps {
 
 export function NoSearchResults({ query, onClearSearch }: NoSearchResultsProps) {
   return (
-    <ScreenBody>
+    <ScreenBody contentContainerStyle={{ paddingBottom: FLOATING_ACTIONS_HEIGHT }}>
       <EmptyState
         picture="search"
         title="No matching catches"
-        message={`No species or bait in your log matches “${query}”.`}
+        message={`No species, bait, note, spot or year in your log matches “${query}”.`}
       >
         <Button variant="tinted" label="Show all catches" onPress={onClearSearch} />
       </EmptyState>

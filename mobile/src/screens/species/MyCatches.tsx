@@ -20,12 +20,11 @@ interface MyCatchesProps {
 
 export function MyCatches({ species, catches: { totalCount, recentCatches } }: MyCatchesProps) {
   const navigation = useNavigation();
-  const openLog = () =>
-    navigation.navigate(
-      'Tabs',
-      { screen: 'Log', params: { query: species.commonName } },
-      { pop: true },
-    );
+  const openCatchList = () =>
+    navigation.navigate('CatchList', {
+      title: species.commonName,
+      filter: { speciesKey: species.id },
+    });
   return (
     <View className="gap-2">
       <SectionTitle title="My catches">
@@ -33,7 +32,7 @@ export function MyCatches({ species, catches: { totalCount, recentCatches } }: M
           <Button
             variant="link"
             label={`See all ${totalCount}`}
-            onPress={openLog}
+            onPress={openCatchList}
             className="-my-2 -mr-3"
           />
         )}

@@ -13,6 +13,8 @@ const LOCKED_CHARTS = [
   { title: 'By hour', heights: [8, 22, 36, 12, 26, 10] },
   { title: 'By moon phase', heights: [24, 12, 18, 36, 16, 10] },
   { title: 'By pressure', heights: [36, 22, 12] },
+  { title: 'By tide and wind', heights: [28, 10, 36, 8] },
+  { title: 'Size by bait', heights: [36, 30, 22, 16] },
   { title: 'Personal bests', heights: [22, 36, 14] },
 ];
 
@@ -28,7 +30,7 @@ export function LockedCharts() {
             <Text variant="heading" role="heading">
               Learn what catches fish
             </Text>
-            <Text variant="caption">See your best baits, hours, moons and weather.</Text>
+            <Text variant="caption">See what works for you, by species, spot and period.</Text>
           </View>
         </View>
         <Button label="Unlock with Premium" icon="lock-open" onPress={openPaywall} />

@@ -1,20 +1,31 @@
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import type { Catch } from '@/domain/catch/catch';
-import type { Statistics } from '@/domain/statistics/statistics';
+import { formatRankedSize } from '@/domain/catch/catchSize';
+import type { AnnotatedCatch } from '@/domain/statistics/annotatedCatch';
+import { computeTotals } from '@/domain/statistics/statistics';
 import { useUnits } from '@/hooks/useUnits';
 
-import { formatRankedSize } from './formatRankedSize';
+import type { OpenCatches } from './PremiumCharts';
 
-function Total({ label, value }: { label: string; value: string }) {
+interface TotalProps {
+  label: string;
+  value: string;
+  /** Omitted when there is no catch to open. */
+  onPress?: () => void;
+}
+
+function Total({ label, value, onPress }: TotalProps) {
   return (
-    <View
-      accessible
-      role="summary"
+    <Pressable
+      role="button"
       aria-label={`${label}: ${value}`}
-      className="shrink grow items-center px-1"
+      disabled={!onPress}
+      className="min-h-11 shrink grow items-center px-1 active:opacity-70"
+      onPress={onPress}
     >
       <Text
         variant="title"
@@ -27,26 +38,46 @@ function Total({ label, value }: { label: string; value: string }) {
       <Text variant="caption" className="text-center">
         {label}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
 interface TotalsCardProps {
-  statistics: Statistics;
-  largestCatch: Catch | null;
+  catches: AnnotatedCatch[];
+  currentMonthIndex: number;
+  onOpen: OpenCatches;
 }
 
-export function TotalsCard({ statistics, largestCatch }: TotalsCardProps) {
+export function TotalsCard({ catches, currentMonthIndex, onOpen }: TotalsCardProps) {
+  const navigation = useNavigation();
   const units = useUnits();
+  const { totalCount, monthCount, largestCatch } = useMemo(
+    () => computeTotals(catches, currentMonthIndex),
+    [catches, currentMonthIndex],
+  );
+  const openAll = () => onOpen('All catches', {});
+  const openMonth = () => onOpen('This month', { monthIndex: currentMonthIndex });
+  const openLargest = largestCatch
+    ? () => navigation.navigate('CatchDetail', { catchId: largestCatch.id })
+    : undefined;
   return (
     <Card className="flex-row px-1 py-3">
-      <Total label="Total catches" value={String(statistics.totalCount)} />
+      <Total
+        label="Total catches"
+        value={String(totalCount)}
+        onPress={totalCount > 0 ? openAll : undefined}
+      />
       <View className="w-px bg-border" />
-      <Total label="This month" value={String(statistics.monthCount)} />
+      <Total
+        label="This month"
+        value={String(monthCount)}
+        onPress={monthCount > 0 ? openMonth : undefined}
+      />
       <View className="w-px bg-border" />
       <Total
         label="Largest catch"
         value={largestCatch ? formatRankedSize(largestCatch, units) : '–'}
+        onPress={openLargest}
       />
     </Card>
   );

@@ -5,35 +5,61 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { ThemedModal } from '@/components/dialogs/ThemedModal';
-import { FishIllustration } from '@/components/fish/FishIllustration';
-import { BrandGradient } from '@/components/layout/BrandGradient';
+import { FishTile } from '@/components/fish/FishTile';
 import type { Catch } from '@/domain/catch/catch';
 import { getCatchName, getCatchSpecies } from '@/domain/catch/catchNames';
 import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
 
-const HEIGHT_BELOW_STATUS_BAR = 232;
+const PAGE_MARGINS = 32;
+/** Leaves the name in view under an upright photo. */
+const MAX_HEIGHT_FRACTION = 0.5;
+const DEFAULT_ASPECT_RATIO = 4 / 3;
+const ILLUSTRATION_ASPECT_RATIO = 2.2;
 
-/** The photo, which opens uncropped on a tap; without one, the species' illustration. */
+interface PhotoViewerProps {
+  uri: string;
+  description: string;
+  onClose: () => void;
+}
+
+function PhotoViewer({ uri, description, onClose }: PhotoViewerProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ThemedModal statusBarTranslucent animationType="fade" onRequestClose={onClose}>
+      <View
+        className="flex-1 gap-2 bg-mediaBackground"
+        style={{ paddingTop: insets.top + 4, paddingBottom: insets.bottom }}
+      >
+        <View className="px-4">
+          <IconButton icon="close" label="Close photo" onPress={onClose} />
+        </View>
+        <Image
+          source={{ uri }}
+          accessibilityLabel={description}
+          contentFit="contain"
+          style={{ flex: 1 }}
+        />
+      </View>
+    </ThemedModal>
+  );
+}
+
+/** The whole photo, which fills the screen on a tap; without one, the species' illustration. */
 export function CatchHero({ record }: { record: Catch }) {
   const uri = useCatchPhoto(record.photoKey, 'full');
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const window = useWindowDimensions();
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const height = insets.top + HEIGHT_BELOW_STATUS_BAR;
+  const width = window.width - PAGE_MARGINS;
 
   if (uri === null) {
     return (
-      <View
-        accessible
-        role="img"
-        aria-label="Fish illustration"
-        className="items-center justify-end pb-11"
-        style={{ height }}
-      >
-        <BrandGradient />
-        <View>
-          <FishIllustration species={getCatchSpecies(record)} width={Math.min(width - 64, 280)} />
-        </View>
+      <View accessible role="img" aria-label="Fish illustration">
+        <FishTile
+          species={getCatchSpecies(record)}
+          width={width}
+          height={width / ILLUSTRATION_ASPECT_RATIO}
+        />
       </View>
     );
   }
@@ -44,28 +70,27 @@ export function CatchHero({ record }: { record: Catch }) {
       <Pressable
         role="button"
         aria-label="View photo"
-        className="bg-mediaBackground active:opacity-90"
-        style={{ height }}
+        className="overflow-hidden rounded-card bg-mediaBackground active:opacity-90"
+        style={{ height: Math.min(width / aspectRatio, window.height * MAX_HEIGHT_FRACTION) }}
         onPress={() => setIsEnlarged(true)}
       >
-        <Image source={{ uri }} accessibilityLabel={description} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          blurRadius={24}
+          style={[StyleSheet.absoluteFill, { opacity: 0.6 }]}
+        />
+        <Image
+          source={{ uri }}
+          accessibilityLabel={description}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        />
       </Pressable>
-      <ThemedModal
-        statusBarTranslucent
-        animationType="fade"
-        visible={isEnlarged}
-        onRequestClose={() => setIsEnlarged(false)}
-      >
-        <View className="flex-1 bg-mediaBackground px-4" style={{ paddingTop: insets.top + 4 }}>
-          <Image
-            source={{ uri }}
-            accessibilityLabel={description}
-            contentFit="contain"
-            style={StyleSheet.absoluteFill}
-          />
-          <IconButton icon="close" label="Close photo" onPress={() => setIsEnlarged(false)} />
-        </View>
-      </ThemedModal>
+      {isEnlarged && (
+        <PhotoViewer uri={uri} description={description} onClose={() => setIsEnlarged(false)} />
+      )}
     </>
   );
 }

@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
-
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Notice } from '@/components/feedback/Notice';
 import { deleteCatchAndPhoto } from '@/services/catches';
 import { describeError } from '@/services/errorDescriptions';
 import { showToast } from '@/services/toast';
 
-import { useCatchContext } from '../useCatchContext';
+import { useCatchContext } from '@/hooks/log/useCatchContext';
 
 interface DeleteCatchDialogProps {
   catchId: string;
@@ -22,7 +21,7 @@ export function DeleteCatchDialog({
   onDeleted,
 }: DeleteCatchDialogProps) {
   const context = useCatchContext();
-  const deletion = useMutation({
+  const deletion = useExclusiveMutation({
     mutationFn: () => deleteCatchAndPhoto(context, catchId),
     onSuccess() {
       showToast('Catch deleted');
@@ -37,7 +36,7 @@ export function DeleteCatchDialog({
       message="Its photo, weather and map pin go with it. This can’t be undone."
       confirmLabel="Delete"
       isLoading={deletion.isPending}
-      onConfirm={() => deletion.mutate()}
+      onConfirm={() => deletion.mutateOnce()}
       onCancel={onCancel}
     >
       {deletion.isError && (

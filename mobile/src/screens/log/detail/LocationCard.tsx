@@ -4,15 +4,20 @@ import { Pressable, View } from 'react-native';
 import { PRIVACY_OPTIONS } from '@/components/catch/privacyOptions';
 import { Card } from '@/components/layout/Card';
 import { MiniMap } from '@/components/map/MiniMap';
+import { Button } from '@/components/controls/Button';
+import { useOpenForecast } from '@/hooks/useOpenForecast';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import type { Catch } from '@/domain/catch/catch';
 import { formatCoordinates } from '@/domain/geo/geo';
 import { useIsPremium } from '@/hooks/account/useAccount';
 
-export function LocationCard({ record }: { record: Catch }) {
+export function LocationCard({ record, spotName }: { record: Catch; spotName: string | null }) {
   const navigation = useNavigation();
   const { label, icon } = PRIVACY_OPTIONS[useIsPremium() ? record.privacy : 'hidden'];
+
+  const openForecast = useOpenForecast();
+  const { lat, lon, timeZone } = record;
 
   function showOnMap() {
     navigation.navigate('Tabs', { screen: 'Map', params: { catchId: record.id } }, { pop: true });
@@ -34,6 +39,16 @@ export function LocationCard({ record }: { record: Catch }) {
         </Text>
         <Pill icon={icon} label={`${label} when shared`} />
       </View>
+      <Button
+        isCompact
+        variant="tinted"
+        icon="partly-sunny"
+        label="Forecast here"
+        className="mx-3 mb-3"
+        onPress={() =>
+          openForecast({ name: spotName ?? formatCoordinates(record), lat, lon, timeZone })
+        }
+      />
     </Card>
   );
 }

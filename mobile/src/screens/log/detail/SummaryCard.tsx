@@ -7,8 +7,9 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import type { Catch } from '@/domain/catch/catch';
 import { getCatchName } from '@/domain/catch/catchNames';
-import { formatQuantity, formatWeight } from '@/domain/units/units';
-import { usePersonalBests } from '@/hooks/log/useCatches';
+import { formatSizes } from '@/domain/catch/catchSize';
+import { DISPOSITION_OPTIONS } from '@/components/catch/DispositionPicker';
+import { useIsPersonalBest } from '@/hooks/log/useCatches';
 import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -25,11 +26,15 @@ function FactTile({ label, value }: { label: string; value: string }) {
   );
 }
 
+interface SummaryCardProps {
+  record: Catch;
+  spotName: string | null;
+}
+
 /** Opens the species page, unless the name was typed. */
-function CatchTitle({ record }: { record: Catch }) {
+function CatchTitle({ record, spotName }: SummaryCardProps) {
   const navigation = useNavigation();
   const formatCatchTime = useCatchTimeFormatter();
-  const isPersonalBest = usePersonalBests().data?.some(({ id }) => id === record.id);
   const { speciesId } = record;
   const content = (
     <>
@@ -39,10 +44,9 @@ function CatchTitle({ record }: { record: Catch }) {
         </Text>
         {speciesId !== null && <Icon name="chevron-forward" size={16} color="iconMuted" />}
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text color="textMuted">{formatCatchTime(record)}</Text>
-        {isPersonalBest && <Pill tint="caution" icon="trophy" label="Personal best" />}
-      </View>
+      <Text color="textMuted">
+        {[formatCatchTime(record), spotName].filter(Boolean).join(' · ')}
+      </Text>
     </>
   );
   if (speciesId === null) return <View>{content}</View>;
@@ -58,18 +62,24 @@ function CatchTitle({ record }: { record: Catch }) {
   );
 }
 
-export function SummaryCard({ record }: { record: Catch }) {
-  const units = useUnits();
-  const { lengthCm, weightKg, bait, notes } = record;
+export function SummaryCard({ record, spotName }: SummaryCardProps) {
+  const sizes = formatSizes(record, useUnits());
+  const isPersonalBest = useIsPersonalBest(record.id);
+  const { bait, disposition, notes } = record;
   return (
-    <Card shadow="overPhoto" className="gap-2.5 px-4 py-3.5">
-      <CatchTitle record={record} />
-      {[lengthCm, weightKg, bait].some((value) => value !== null) && (
+    <Card className="gap-2.5 px-4 py-3.5">
+      <CatchTitle record={record} spotName={spotName} />
+      {(isPersonalBest || disposition !== null) && (
         <View className="flex-row flex-wrap gap-2">
-          {lengthCm !== null && (
-            <FactTile label="Length" value={formatQuantity('length', lengthCm, units)} />
-          )}
-          {weightKg !== null && <FactTile label="Weight" value={formatWeight(weightKg, units)} />}
+          {isPersonalBest && <Pill tint="caution" icon="trophy" label="Personal best" />}
+          {disposition !== null && <Pill tint="secondary" {...DISPOSITION_OPTIONS[disposition]} />}
+        </View>
+      )}
+      {(sizes.length > 0 || bait !== null) && (
+        <View className="flex-row flex-wrap gap-2">
+          {sizes.map((size) => (
+            <FactTile key={size.label} {...size} />
+          ))}
           {bait !== null && <FactTile label="Bait" value={bait} />}
         </View>
       )}

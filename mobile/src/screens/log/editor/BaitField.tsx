@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
 import { TextField } from '@/components/controls/TextField';
@@ -7,6 +7,7 @@ import { listRecentBaits } from '@/database/catchQueries';
 import { getTextKey } from '@/domain/catch/catch';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 
+import { SuggestionRow } from './fieldParts';
 import type { CatchFormProps } from './useCatchForm';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -29,17 +30,11 @@ export function BaitField({ form }: CatchFormProps) {
         error={fieldState.error?.message}
       />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          className="-mx-4"
-          contentContainerClassName="gap-2 px-4"
-        >
+        <SuggestionRow>
           {suggestions.map((bait) => (
             <Chip key={bait} label={bait} onPress={() => field.onChange(bait)} />
           ))}
-        </ScrollView>
+        </SuggestionRow>
       )}
     </View>
   );

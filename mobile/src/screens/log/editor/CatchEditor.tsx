@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { Controller, type FieldErrors, useFormState } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
@@ -6,30 +7,48 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
+import { DispositionPicker } from '@/components/catch/DispositionPicker';
 import { Button } from '@/components/controls/Button';
 import { FieldError, TextField } from '@/components/controls/TextField';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { DiscardChangesDialog } from '@/components/dialogs/DiscardChangesDialog';
 import { Notice } from '@/components/feedback/Notice';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { getSnapshot } from '@/database/snapshots';
 import type { Catch } from '@/domain/catch/catch';
-import type { CatchFormValues } from '@/domain/catch/catchForm';
+import { type CatchDraft, type CatchFormValues, mayLoseWeather } from '@/domain/catch/catchForm';
+import { useDatabase } from '@/hooks/log/useDatabase';
+import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
-import type { CatchEditorParams } from '@/navigation/routes';
 import { describeError } from '@/services/errorDescriptions';
 
 import { BaitField } from './BaitField';
 import { CatchLocationField } from './CatchLocationField';
+import { FieldGroup } from './fieldParts';
 import { PhotoField } from './PhotoField';
 import { PrivacyField } from './PrivacyField';
 import { SizeFields } from './SizeFields';
 import { SpeciesField } from './SpeciesField';
 import { TimeField } from './TimeField';
-import { type CatchFormProps, useCatchForm } from './useCatchForm';
+import { type CatchFormProps, type EditorParams, useCatchForm } from './useCatchForm';
+import { usePhotoPicking } from './usePhotoPicking';
 import { useSaveCatch } from './useSaveCatch';
 
 const GAP = 16;
+
+function DispositionField({ form }: CatchFormProps) {
+  return (
+    <FieldGroup label="Kept or released">
+      <Controller
+        control={form.control}
+        name="disposition"
+        render={({ field }) => <DispositionPicker value={field.value} onChange={field.onChange} />}
+      />
+    </FieldGroup>
+  );
+}
 
 function NotesField({ form }: CatchFormProps) {
   return (
@@ -56,6 +75,7 @@ const SECTIONS = [
   { Section: SpeciesField, names: ['species'] },
   { Section: SizeFields, names: ['length', 'weight'] },
   { Section: BaitField, names: ['bait'] },
+  { Section: DispositionField, names: ['disposition'] },
   { Section: TimeField, names: ['time'] },
   { Section: CatchLocationField, names: ['location'] },
   { Section: NotesField, names: ['notes'] },
@@ -65,33 +85,60 @@ const SECTIONS = [
 interface CatchEditorProps {
   /** Null for a new catch. */
   original: Catch | null;
-  params: CatchEditorParams;
+  /** The catch has been deleted, by sync, since the editor opened. */
+  isDeleted: boolean;
+  params: EditorParams;
 }
 
-export function CatchEditor({ original, params }: CatchEditorProps) {
+export function CatchEditor({ original, isDeleted, params }: CatchEditorProps) {
+  const { clock } = useServices();
+  const database = useDatabase();
+  const currentUnits = useUnits();
   // Fixed on mount: a change of units from another phone must not reinterpret the typed sizes.
-  const [units] = useState(useUnits());
+  const [units] = useState(params.suspendedForm?.units ?? currentUnits);
   const form = useCatchForm(original, params, units);
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const invalidNames = SECTIONS.flatMap(({ names }) => names).filter((name) => name in errors);
-  const saving = useSaveCatch(original);
+  const picking = usePhotoPicking(form, params, units);
+  const photoWait = useMutation({ mutationFn: picking.waitForPhoto });
+  const saving = useSaveCatch(original, isDeleted);
+  const [unconfirmedDraft, setUnconfirmedDraft] = useState<CatchDraft | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsetsRef = useRef<number[]>([]);
+  const isPreparingPhoto = picking.pendingSource !== null;
+  const hasChanges = isDirty || isPreparingPhoto || params.suspendedForm !== undefined;
 
   function scrollToFirstError(newErrors: FieldErrors<CatchFormValues>) {
     const index = SECTIONS.findIndex(({ names }) => names.some((name) => name in newErrors));
     scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current[index] - GAP });
   }
 
+  async function saveOrConfirm(draft: CatchDraft) {
+    const snapshot = original && (await getSnapshot(database, original.id));
+    if (snapshot && mayLoseWeather(snapshot, draft.fields, clock.now())) setUnconfirmedDraft(draft);
+    else saving.mutateOnce(draft);
+  }
+
   function submitForm() {
     Keyboard.dismiss();
-    void form.handleSubmit((draft) => saving.mutate(draft), scrollToFirstError)();
+    // A callback passed to `mutate` is not called if the angler leaves during the wait.
+    photoWait.mutate(undefined, {
+      onSuccess(isPhotoReady) {
+        if (isPhotoReady) void form.handleSubmit(saveOrConfirm, scrollToFirstError)();
+        else scrollViewRef.current?.scrollTo({ y: 0 });
+      },
+    });
+  }
+
+  function getSaveLabel(): string {
+    if (photoWait.isPending && isPreparingPhoto) return 'Preparing photo…';
+    return isDeleted ? 'Save as a new catch' : 'Save catch';
   }
 
   return (
     <Screen>
-      <Header title={original ? 'Edit catch' : 'New catch'} />
+      <Header title={params.catchId === undefined ? 'New catch' : 'Edit catch'} />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={footerHeight + GAP}
@@ -105,7 +152,7 @@ export function CatchEditor({ original, params }: CatchEditorProps) {
               sectionOffsetsRef.current[index] = nativeEvent.layout.y;
             }}
           >
-            <Section form={form} units={units} />
+            <Section form={form} units={units} picking={picking} catchId={params.catchId} />
           </View>
         ))}
       </KeyboardAwareScrollView>
@@ -113,16 +160,39 @@ export function CatchEditor({ original, params }: CatchEditorProps) {
         {invalidNames.length > 0 && (
           <FieldError message={`Not saved yet. Check the ${invalidNames.join(', ')}.`} />
         )}
+        {isDeleted && (
+          <Notice
+            tone="caution"
+            icon="trash"
+            title="Deleted on another phone"
+            message="What you see here is not lost."
+          />
+        )}
         {saving.isError && (
           <Notice tone="error" title="Not saved" message={describeError(saving.error).message} />
         )}
         <Button
-          label="Save catch"
-          isLoading={isSubmitting || saving.isPending || saving.isSuccess}
+          label={getSaveLabel()}
+          isLoading={photoWait.isPending || isSubmitting || saving.isPending || saving.isSuccess}
           onPress={submitForm}
         />
       </BottomBar>
-      <DiscardChangesDialog hasChanges={isDirty && !saving.isSuccess} />
+      {unconfirmedDraft && (
+        <ConfirmDialog
+          isVisible
+          isDestructive
+          title="Replace the recorded weather?"
+          message="It is for the old time and place, and Creel may have no weather for the new ones."
+          confirmLabel="Save anyway"
+          cancelLabel="Keep editing"
+          onConfirm={() => {
+            setUnconfirmedDraft(null);
+            saving.mutateOnce(unconfirmedDraft);
+          }}
+          onCancel={() => setUnconfirmedDraft(null)}
+        />
+      )}
+      <DiscardChangesDialog hasChanges={hasChanges && !saving.isSuccess} />
     </Screen>
   );
 }

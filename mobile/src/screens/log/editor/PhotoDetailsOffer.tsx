@@ -1,44 +1,53 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
+import { FieldError } from '@/components/controls/TextField';
 import { Notice } from '@/components/feedback/Notice';
-import { getFormTimeZone } from '@/domain/catch/catchForm';
-import { resolveTimeInput, toTimeInput } from '@/domain/catch/catchTime';
+import {
+  acceptPhotoOffer,
+  getPhotoTime,
+  hasOpenPhotoOffer,
+  isSpotRequested,
+} from '@/domain/catch/catchForm';
 import { formatCoordinates } from '@/domain/geo/geo';
-import { toLocationInput } from '@/domain/geo/locationInput';
-import type { Photo } from '@/domain/photo/photo';
 import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
+import { useNow } from '@/hooks/useNow';
 
-import type { CatchFormProps } from './useCatchForm';
+import { type CatchFormProps, setPhotoValues } from './useCatchForm';
 
-/** Offers a gallery photo's own time and position; neither is used without confirmation. */
-export function PhotoDetailsOffer({ form, photo }: CatchFormProps & { photo: Photo }) {
-  const [isAnswered, setIsAnswered] = useState(false);
+/** Offers a photo's own time and position. The form is not saved until the angler has answered. */
+export function PhotoDetailsOffer({ form }: CatchFormProps) {
+  const { control } = form;
+  const now = useNow();
   const formatCatchTime = useCatchTimeFormatter();
-  const currentLocation = useWatch({ control: form.control, name: 'location' });
-  const { captureTime, position } = photo;
-  if (isAnswered || (!captureTime && !position)) return null;
+  const [photo, time, location] = useWatch({ control, name: ['photo', 'time', 'location'] });
+  const { errors } = useFormState({ control, name: 'photo' });
+  const values = { photo, time, location };
 
-  const time = captureTime && toTimeInput(captureTime);
-  const timeZone = getFormTimeZone(position ? toLocationInput(position) : currentLocation);
-  const subject = [time !== null && 'time', position && 'place'].filter(Boolean).join(' and ');
+  if (isSpotRequested(photo) && !location.coordinates) {
+    return (
+      <Notice
+        tone="caution"
+        icon="location"
+        title="Where was this caught?"
+        message="The photo has a time but no position. Set the spot under Location."
+      />
+    );
+  }
+  if (!photo.newPhoto || !hasOpenPhotoOffer(values, now)) return null;
+
+  const { position } = photo.newPhoto;
+  const photoTime = getPhotoTime(photo.newPhoto, location, now);
+  const subject = [photoTime && 'time', position && 'place'].filter(Boolean).join(' and ');
   const details = [
-    time !== null && formatCatchTime({ caughtAt: resolveTimeInput(time, timeZone), timeZone }),
+    photoTime && formatCatchTime(photoTime),
     position && formatCoordinates(position),
   ];
-
-  function applyDetails() {
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    if (position) form.setValue('location', toLocationInput(position), options);
-    if (time !== null) form.setValue('time', time, options);
-    setIsAnswered(true);
-  }
-
   return (
     <Notice
       icon="image"
+      tone={errors.photo ? 'caution' : 'info'}
       title={`Use the photo’s ${subject}?`}
       message={details.filter(Boolean).join(' · ')}
     >
@@ -48,10 +57,18 @@ export function PhotoDetailsOffer({ form, photo }: CatchFormProps & { photo: Pho
           variant="surface"
           label="No thanks"
           className="flex-1"
-          onPress={() => setIsAnswered(true)}
+          onPress={() =>
+            setPhotoValues(form, { ...values, photo: { ...photo, replacedValues: {} } })
+          }
         />
-        <Button isCompact label="Yes, use" className="flex-1" onPress={applyDetails} />
+        <Button
+          isCompact
+          label="Yes, use"
+          className="flex-1"
+          onPress={() => setPhotoValues(form, acceptPhotoOffer(values, now))}
+        />
       </View>
+      <FieldError message={errors.photo?.message} />
     </Notice>
   );
 }

@@ -1,92 +1,99 @@
-import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useWatch } from 'react-hook-form';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { FieldError } from '@/components/controls/TextField';
 import { Notice } from '@/components/feedback/Notice';
-import type { Photo } from '@/domain/photo/photo';
+import { replacePhoto } from '@/domain/catch/catchForm';
 import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
-import { usePermission } from '@/hooks/usePermission';
 import { useServices } from '@/hooks/useServices';
+import { useColors } from '@/hooks/useTheme';
 import { describeError } from '@/services/errorDescriptions';
-import { pickGalleryPhoto, prepareCameraPhoto } from '@/services/photos';
 
 import { PhotoDetailsOffer } from './PhotoDetailsOffer';
-import type { CatchFormProps } from './useCatchForm';
+import { type CatchFormProps, setPhotoValues } from './useCatchForm';
+import type { PhotoPicking } from './usePhotoPicking';
 
-export function PhotoField({ form }: CatchFormProps) {
-  const services = useServices();
-  const cameraPermission = usePermission('camera');
-  const { field } = useController({ control: form.control, name: 'photo' });
-  const { photoKey, newPhoto } = field.value;
-  const storedUri = useCatchPhoto(photoKey, 'full');
-  const uri = newPhoto?.uri ?? storedUri;
-
-  async function takePhoto(): Promise<Photo | null> {
-    if ((await cameraPermission.requestPermission()) !== 'granted') return null;
-    const image = await services.imagePicker.takeWithSystemCamera();
-    return image && prepareCameraPhoto(services, image.uri);
-  }
-
-  const picking = useMutation({
-    mutationFn: (source: Photo['source']) =>
-      source === 'camera' ? takePhoto() : pickGalleryPhoto(services),
-    onSuccess(photo) {
-      if (photo) field.onChange({ photoKey: null, newPhoto: photo });
-    },
-  });
-  const isCameraDenied =
-    picking.isSuccess && picking.variables === 'camera' && cameraPermission.status !== 'granted';
-
+function PickerButtons({ picking: { pickPhoto, pendingSource } }: { picking: PhotoPicking }) {
   return (
-    <View className="gap-2">
-      {photoKey === null && newPhoto === null ? (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="tinted"
-            icon="camera"
-            label="Camera"
-            className="grow"
-            isLoading={picking.isPending && picking.variables === 'camera'}
-            onPress={() => picking.mutate('camera')}
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="tinted"
+        icon="camera"
+        label="Camera"
+        className="grow"
+        isLoading={pendingSource === 'camera'}
+        onPress={() => pickPhoto('camera')}
+      />
+      <Button
+        variant="tinted"
+        icon="images"
+        label="Gallery"
+        className="grow"
+        isLoading={pendingSource === 'gallery'}
+        onPress={() => pickPhoto('gallery')}
+      />
+    </View>
+  );
+}
+
+interface PhotoPreviewProps {
+  /** Null while the photo is not on this phone. */
+  uri: string | null;
+  picking: PhotoPicking;
+  onRemove: () => void;
+}
+
+function PhotoPreview({ uri, picking: { pickPhoto, pendingSource }, onRemove }: PhotoPreviewProps) {
+  const colors = useColors();
+  return (
+    <View className="h-44 flex-row gap-2">
+      <View className="flex-1 overflow-hidden rounded-card bg-mediaBackground">
+        {uri !== null && (
+          <Image
+            source={{ uri }}
+            accessibilityLabel="Photo of the catch"
+            contentFit="contain"
+            style={{ flex: 1 }}
           />
-          <Button
-            variant="tinted"
-            icon="images"
-            label="Gallery"
-            className="grow"
-            isLoading={picking.isPending && picking.variables === 'gallery'}
-            onPress={() => picking.mutate('gallery')}
-          />
-        </View>
-      ) : (
-        <View className="h-44 flex-row justify-end gap-2 overflow-hidden rounded-card bg-border p-2">
-          {uri !== null && (
-            <Image
-              source={{ uri }}
-              accessibilityLabel="Photo of the catch"
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-          <IconButton icon="camera" label="Retake photo" onPress={() => picking.mutate('camera')} />
+        )}
+      </View>
+      {pendingSource === null ? (
+        <View className="justify-around">
+          <IconButton icon="camera" label="Retake photo" onPress={() => pickPhoto('camera')} />
           <IconButton
             icon="images"
             label="Choose another photo"
-            onPress={() => picking.mutate('gallery')}
+            onPress={() => pickPhoto('gallery')}
           />
-          <IconButton
-            icon="trash-outline"
-            color="error"
-            label="Remove photo"
-            onPress={() => field.onChange({ photoKey: null, newPhoto: null })}
-          />
+          <IconButton icon="trash-outline" color="error" label="Remove photo" onPress={onRemove} />
         </View>
+      ) : (
+        <ActivityIndicator aria-label="Preparing photo" color={colors.primary} className="w-11" />
       )}
-      {picking.isError && <FieldError message={describeError(picking.error).message} />}
-      {isCameraDenied && (
+    </View>
+  );
+}
+
+export function PhotoField({ form, picking }: CatchFormProps & { picking: PhotoPicking }) {
+  const { links } = useServices();
+  const { photoKey, newPhoto } = useWatch({ control: form.control, name: 'photo' });
+  const storedUri = useCatchPhoto(photoKey, 'full');
+  return (
+    <View className="gap-2">
+      {photoKey === null && newPhoto === null ? (
+        <PickerButtons picking={picking} />
+      ) : (
+        <PhotoPreview
+          uri={newPhoto?.uri ?? storedUri}
+          picking={picking}
+          onRemove={() => setPhotoValues(form, replacePhoto(form.getValues(), null))}
+        />
+      )}
+      {picking.error && <FieldError message={describeError(picking.error).message} />}
+      {picking.isCameraDenied && (
         <Notice
           icon="camera"
           title="The camera is off for Creel"
@@ -96,13 +103,11 @@ export function PhotoField({ form }: CatchFormProps) {
             isCompact
             variant="surface"
             label="Open Settings"
-            onPress={() => void services.links.openSettings()}
+            onPress={() => links.openSettings()}
           />
         </Notice>
       )}
-      {newPhoto?.source === 'gallery' && (
-        <PhotoDetailsOffer key={newPhoto.uri} form={form} photo={newPhoto} />
-      )}
+      <PhotoDetailsOffer form={form} />
     </View>
   );
 }

@@ -1,41 +1,30 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FieldError } from '@/components/controls/TextField';
-import { ThemedModal } from '@/components/dialogs/ThemedModal';
 import { FishTile } from '@/components/fish/FishTile';
 import { Icon } from '@/components/Icon';
-import { SpeciesSearch } from '@/components/species/SpeciesSearch';
+import { SpeciesPicker } from '@/components/species/SpeciesPicker';
 import { Text } from '@/components/Text';
-import type { CatchSpecies } from '@/domain/catch/catch';
-import { getCatchName, getCatchSpecies, resolveTypedSpecies } from '@/domain/catch/catchNames';
+import { listRecentSpecies } from '@/database/catchQueries';
+import { type CatchSpecies, isUnidentified } from '@/domain/catch/catch';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
+import { Chip } from '@/components/controls/Chip';
+import { getCatchName, getCatchSpecies } from '@/domain/catch/catchNames';
 
-import { FieldButton } from './FieldButton';
+import { FieldButton, FieldGroup, SuggestionRow } from './fieldParts';
 import type { CatchFormProps } from './useCatchForm';
 
-interface SpeciesPickerProps {
-  onSelect: (species: CatchSpecies) => void;
-  onClose: () => void;
-}
-
-function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps) {
-  return (
-    <ThemedModal statusBarTranslucent animationType="slide" onRequestClose={onClose}>
-      <SpeciesSearch
-        title="Choose species"
-        onClose={onClose}
-        autoFocus
-        onSelect={({ id }) => onSelect({ speciesId: id, speciesText: null })}
-        onUseText={(text) => onSelect(resolveTypedSpecies(text))}
-      />
-    </ThemedModal>
-  );
-}
+const RECENT_SPECIES_COUNT = 6;
 
 export function SpeciesField({ form }: CatchFormProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'species' });
   const [isPicking, setIsPicking] = useState(false);
+  const { data: recentSpecies = [] } = useLiveQuery(['recentSpecies'], (database) =>
+    listRecentSpecies(database, RECENT_SPECIES_COUNT),
+  );
+  const location = useWatch({ control: form.control, name: 'location' });
   const species = field.value ? getCatchSpecies(field.value) : undefined;
   const name = field.value && getCatchName(field.value);
 
@@ -45,10 +34,7 @@ export function SpeciesField({ form }: CatchFormProps) {
   }
 
   return (
-    <View className="gap-1.5">
-      <Text variant="link" color="text">
-        Species
-      </Text>
+    <FieldGroup label="Species">
       <FieldButton
         label={name === null ? 'Choose species' : `Species: ${name}`}
         hasError={fieldState.invalid}
@@ -70,7 +56,24 @@ export function SpeciesField({ form }: CatchFormProps) {
         <Icon name="chevron-forward" size={18} color="iconMuted" />
       </FieldButton>
       <FieldError message={fieldState.error?.message} />
-      {isPicking && <SpeciesPicker onSelect={selectSpecies} onClose={() => setIsPicking(false)} />}
-    </View>
+      {(field.value === null || isUnidentified(field.value)) && recentSpecies.length > 0 && (
+        <SuggestionRow>
+          {recentSpecies.map((recent) => (
+            <Chip
+              key={`${recent.speciesId} ${recent.speciesText}`}
+              label={getCatchName(recent)}
+              onPress={() => field.onChange(recent)}
+            />
+          ))}
+        </SuggestionRow>
+      )}
+      {isPicking && (
+        <SpeciesPicker
+          position={location.coordinates}
+          onSelect={selectSpecies}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </FieldGroup>
   );
 }

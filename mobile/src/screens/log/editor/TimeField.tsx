@@ -5,27 +5,27 @@ import { View } from 'react-native';
 import { FieldError } from '@/components/controls/TextField';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { getFormTimeZone } from '@/domain/catch/catchForm';
-import { formatCatchClock, formatCatchDay, resolveTimeInput } from '@/domain/catch/catchTime';
+import { getFormTime } from '@/domain/catch/catchForm';
+import { formatCatchClock, formatCatchDay } from '@/domain/catch/catchTime';
 import { toEpochMs, toLocalTime } from '@/domain/time/dateTime';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import type { DateTimePickerProps } from '@/services/types';
 
-import { FieldButton } from './FieldButton';
+import { FieldButton, FieldGroup } from './fieldParts';
 import type { CatchFormProps } from './useCatchForm';
 
 export function TimeField({ form: { control } }: CatchFormProps) {
   const { DateTimePicker, locale } = useServices();
   const now = useNow();
   const { field, fieldState } = useController({ control, name: 'time' });
-  const timeZone = getFormTimeZone(useWatch({ control, name: 'location' }));
+  const location = useWatch({ control, name: 'location' });
   const [pickerMode, setPickerMode] = useState<DateTimePickerProps['mode'] | null>(null);
 
-  const time = { caughtAt: resolveTimeInput(field.value, timeZone), timeZone };
+  const time = getFormTime({ time: field.value, location }, now);
   const day = formatCatchDay(time, now);
   const clock = formatCatchClock(time, locale.uses24HourClock());
-  const pickerValue = new Date(toEpochMs(toLocalTime(time.caughtAt, timeZone), 'UTC'));
+  const pickerValue = new Date(toEpochMs(toLocalTime(time.caughtAt, time.timeZone), 'UTC'));
 
   function confirmSelection(selection: Date) {
     setPickerMode(null);
@@ -35,10 +35,7 @@ export function TimeField({ form: { control } }: CatchFormProps) {
   }
 
   return (
-    <View className="gap-1.5">
-      <Text variant="link" color="text">
-        Caught at
-      </Text>
+    <FieldGroup label="Caught at">
       <View className="flex-row flex-wrap gap-2">
         <FieldButton
           label={`Date: ${day}`}
@@ -67,6 +64,6 @@ export function TimeField({ form: { control } }: CatchFormProps) {
           onCancel={() => setPickerMode(null)}
         />
       )}
-    </View>
+    </FieldGroup>
   );
 }

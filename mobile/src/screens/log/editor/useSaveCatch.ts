@@ -1,27 +1,44 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Catch } from '@/domain/catch/catch';
 import type { CatchDraft } from '@/domain/catch/catchForm';
-import { saveCatch } from '@/services/catches';
+import { type ExclusiveMutation, useExclusiveMutation } from '@/hooks/useExclusiveMutation';
+import { type CatchContext, saveCatch } from '@/services/catches';
+import { getPhotoPath } from '@/services/catchPhotos';
 
-import { useCatchContext } from '../useCatchContext';
+import { useCatchContext } from '@/hooks/log/useCatchContext';
 
-/** Saves, then shows Catch detail without the editor or any Identify screen beneath it. */
-export function useSaveCatch(original: Catch | null): UseMutationResult<string, Error, CatchDraft> {
+/** Saves the edit of a deleted catch, with its photo if sync has not removed the file. */
+function saveCatchAsNew(context: CatchContext, draft: CatchDraft): Promise<string> {
+  const { photoKey } = draft.fields;
+  const hasPhoto =
+    photoKey !== null && context.files.hasFile(getPhotoPath(context.ownerId, photoKey));
+  const fields = { ...draft.fields, photoKey: hasPhoto ? photoKey : null };
+  return saveCatch(context, { ...draft, fields }, null);
+}
+
+/**
+ * Saves, then shows Catch detail without the editor or any Identify screen beneath it.
+ * `isDeleted` means that `original` has been deleted since the editor opened.
+ */
+export function useSaveCatch(
+  original: Catch | null,
+  isDeleted: boolean,
+): ExclusiveMutation<string, CatchDraft> {
   const navigation = useNavigation();
   const context = useCatchContext();
-  const saving = useMutation({
-    mutationFn: (draft: CatchDraft) => saveCatch(context, draft, original),
+  const saving = useExclusiveMutation({
+    mutationFn: (draft: CatchDraft) =>
+      isDeleted ? saveCatchAsNew(context, draft) : saveCatch(context, draft, original),
   });
   const catchId = saving.data;
 
-  // In an effect, because the discard guard must first render as lifted.
+  // In an effect, because `usePreventRemove` must first render with its guard off.
   useEffect(() => {
     if (catchId === undefined) return;
     navigation.dispatch((state) =>
-      original
+      catchId === original?.id
         ? StackActions.popTo('CatchDetail', { catchId })
         : CommonActions.reset({
             ...state,

@@ -20,6 +20,18 @@ function CardText(props: TextProps) {
   return <Text allowFontScaling={false} color="onMedia" {...props} />;
 }
 
+/** A value that does not fit beside the others gets a row of its own, and wraps. */
+function CardTile({ label, value }: { label: string; value: string }) {
+  return (
+    <View className="max-w-full grow rounded-thumbnail bg-onMedia/10 px-3 py-2">
+      <CardText variant="caption" color="chartGust">
+        {label}
+      </CardText>
+      <CardText variant="heading">{value}</CardText>
+    </View>
+  );
+}
+
 interface ShareCardProps {
   ref: Ref<View>;
   record: Catch;
@@ -67,30 +79,27 @@ export function ShareCard({
       )}
       <View className="h-1 bg-brandEnd" />
       <View className="gap-3 p-4">
+        {content.isPersonalBest && (
+          <View className="flex-row items-center gap-1.5 self-start rounded-full bg-cautionContainer px-3 py-1">
+            <Icon name="trophy" size={14} color="onCautionContainer" />
+            <CardText variant="link" color="onCautionContainer">
+              Personal best
+            </CardText>
+          </View>
+        )}
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
-            <CardText variant="title" numberOfLines={2}>
-              {getCatchName(record)}
-            </CardText>
+            <CardText variant="title">{getCatchName(record)}</CardText>
             <CardText color="chartGust">{content.date}</CardText>
           </View>
           <Image source={require('../../../../assets/images/icon.png')} style={LOGO_STYLE} />
         </View>
-        {content.details.length > 0 && (
-          <View className="flex-row gap-2">
-            {content.details.map(({ label, value }) => (
-              <View
-                key={label}
-                className={`rounded-thumbnail bg-onMedia/10 px-3 py-2 ${label === 'Bait' ? 'shrink grow' : 'grow'}`}
-              >
-                <CardText variant="caption" color="chartGust">
-                  {label}
-                </CardText>
-                <CardText variant="heading" numberOfLines={1}>
-                  {value}
-                </CardText>
-              </View>
+        {(content.sizes.length > 0 || content.bait !== null) && (
+          <View className="flex-row flex-wrap gap-2">
+            {content.sizes.map((size) => (
+              <CardTile key={size.label} {...size} />
             ))}
+            {content.bait !== null && <CardTile label="Bait" value={content.bait} />}
           </View>
         )}
         {content.coordinates !== null && (

@@ -1,50 +1,63 @@
-import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CatchFallbackScreen } from '@/components/catch/CatchFallbackScreen';
+import { PrivacyPicker } from '@/components/catch/PrivacyPicker';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { BottomBar } from '@/components/layout/BottomBar';
+import { Card } from '@/components/layout/Card';
+import { DetailRow } from '@/components/layout/DetailRow';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScreenBody } from '@/components/layout/Screen';
 import type { Catch } from '@/domain/catch/catch';
 import { getShareCardContent } from '@/domain/catch/shareCard';
-import { AppError } from '@/domain/errors';
 import { useIsPremium } from '@/hooks/account/useAccount';
-import { useCatch } from '@/hooks/log/useCatches';
+import { useCatch, useIsPersonalBest } from '@/hooks/log/useCatches';
 import { useCatchPhoto } from '@/hooks/log/useCatchPhoto';
-import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeError } from '@/services/errorDescriptions';
-import { showToast } from '@/services/toast';
 
 import { ShareCard } from './ShareCard';
-import { SharePrivacy } from './SharePrivacy';
+import { useCardSharing } from './useCardSharing';
 
 const PAGE_MARGINS = 32;
 
+function LockedPrivacy() {
+  const navigation = useNavigation();
+  return (
+    <Card className="p-3">
+      <DetailRow
+        icon="eye-off"
+        tint="success"
+        title="Location: hidden"
+        detail="Only species and date are on the card. Premium adds size, bait and, if you choose, the spot."
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    </Card>
+  );
+}
+
 function SharePreview({ record }: { record: Catch }) {
-  const { shareSheet } = useServices();
-  const content = getShareCardContent(record, useIsPremium(), useUnits());
+  const isPremium = useIsPremium();
+  const cardRef = useRef<View>(null);
+  const { privacy, choosePrivacy, isSharing, shareCard } = useCardSharing(record, cardRef);
+  const content = getShareCardContent(
+    { ...record, privacy },
+    { isPremium, isPersonalBest: useIsPersonalBest(record.id), units: useUnits() },
+  );
   const storedPhotoUri = useCatchPhoto(record.photoKey, 'full');
   const width = useWindowDimensions().width - PAGE_MARGINS;
-  const cardRef = useRef<View>(null);
   const [photoAspectRatio, setPhotoAspectRatio] = useState<number>();
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
   const photoUri = hasPhotoFailed ? null : storedPhotoUri;
-
-  const sharing = useMutation({
-    mutationFn: async () => cardRef.current && shareSheet.shareView(cardRef.current),
-    onError: () => showToast(describeError(new AppError('share_failed')).message, 'error'),
-  });
 
   return (
     <Screen>
       <Header title="Share catch" />
       <ScreenBody contentContainerStyle={{ paddingBottom: 12 }}>
-        <SharePrivacy record={record} />
+        {isPremium ? <PrivacyPicker value={privacy} onChange={choosePrivacy} /> : <LockedPrivacy />}
         <View className="overflow-hidden rounded-card">
           <ShareCard
             ref={cardRef}
@@ -70,8 +83,8 @@ function SharePreview({ record }: { record: Catch }) {
           icon="share-outline"
           // A capture before the photo has loaded would show an empty frame.
           isDisabled={photoUri !== null && photoAspectRatio === undefined}
-          isLoading={sharing.isPending}
-          onPress={() => sharing.mutate()}
+          isLoading={isSharing}
+          onPress={shareCard}
         />
       </BottomBar>
     </Screen>

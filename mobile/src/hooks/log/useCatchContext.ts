@@ -1,5 +1,5 @@
-import { useWriteContext } from '@/hooks/log/useDatabase';
-import { useServices } from '@/hooks/useServices';
+import { useWriteContext } from './useDatabase';
+import { useServices } from '../useServices';
 import type { CatchContext } from '@/services/catches';
 import { useOwnerId } from '@/stores/sessionStore';
 

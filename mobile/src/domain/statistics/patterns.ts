@@ -1,0 +1,242 @@
+/**
+ * "What works for you": conditions in which the log holds more fish than chance explains.
+ *
+ * The catches of one day are not independent, so a day or more is one trial, which counts as the
+ * share of its fish that met the condition. The sum is tested against the binomial distribution,
+ * with a Bonferroni correction for the number of candidates.
+ */
+import { getSpeciesGroupName } from '../catch/catchNames';
+import { groupItems } from '../collections';
+import type { TideExtreme } from '../forecast/forecastData';
+import { getMoonPhaseIndex, MOON_PHASES } from '../forecast/moon';
+import type { Coordinates } from '../geo/geo';
+import { MINUTE_MS } from '../time/dateTime';
+import {
+  type AnnotatedCatch,
+  type CatchFilter,
+  createFilterPredicate,
+  type HourConditions,
+} from './annotatedCatch';
+import { PATTERN_CONDITIONS, type PatternCondition } from './patternConditions';
+import { getSkyConditions } from './skyConditions';
+import { rankGroups } from './statistics';
+
+export interface CatchPattern {
+  attribute: keyof HourConditions | 'baitKey';
+  /** "Red drum at dawn". */
+  label: string;
+  /** "41% of your Red drum came at dawn; it covers 8% of the day." */
+  sentence: string;
+  /** The condition alone. */
+  condition: CatchFilter;
+  /** Selects the catches of the pattern's species that met the condition. */
+  filter: CatchFilter;
+  matchCount: number;
+  /** The catches of the species for which the attribute is known, and the days that they span. */
+  catchCount: number;
+  dayCount: number;
+  /** What `matchCount / catchCount` is compared with: the share of all hours, or the next bait's. */
+  comparisonShare: number;
+}
+
+/** All fish, or one species. */
+interface Population {
+  name: string | null;
+  filter: CatchFilter;
+  catches: AnnotatedCatch[];
+}
+
+interface Candidate {
+  pattern: CatchPattern;
+  pValue: number;
+}
+
+export const MIN_PATTERN_DAY_COUNT = 8;
+const MAX_PATTERN_COUNT = 3;
+const MAX_SPECIES_COUNT = 3;
+/** The chance that a log without any pattern is reported to have one. */
+const FALSE_POSITIVE_RATE = 0.05;
+/** In a long log, a smaller ratio to the expected share is significant but of no use. */
+const MIN_SHARE_RATIO = 1.3;
+/**
+ * The days that make one trial: about as long as the condition recurs at one hour of the day. An
+ * angler's own hours and bait last for a whole trip.
+ */
+const TRIAL_DAY_COUNTS: Record<CatchPattern['attribute'], number> = {
+  solunarWindow: 1,
+  tideState: 2,
+  moonPhase: 4,
+  twilight: 7,
+  baitKey: 7,
+};
+const TIDE_TURN_MS = 30 * MINUTE_MS;
+
+export function countDays(catches: readonly AnnotatedCatch[]): number {
+  return new Set(catches.map(({ dayIndex }) => dayIndex)).size;
+}
+
+/** The probability of at least `successCount` in `trialCount` trials. */
+function getBinomialTail(successCount: number, trialCount: number, probability: number): number {
+  // Logarithms, because the first term underflows in a log of several years.
+  let logTerm = trialCount * Math.log(1 - probability);
+  let tail = 0;
+  for (let count = 0; count <= trialCount; count += 1) {
+    if (count >= successCount) tail += Math.exp(logTerm);
+    logTerm += Math.log(((trialCount - count) * probability) / ((count + 1) * (1 - probability)));
+  }
+  return tail;
+}
+
+/** `trials` holds the catches of each trial. `pValue` is 1 for too small an effect. */
+function testShare(
+  trials: AnnotatedCatch[][],
+  isMatch: (item: AnnotatedCatch) => boolean,
+  expectedShare: number,
+): { matchCount: number; pValue: number } {
+  let matchCount = 0;
+  let catchCount = 0;
+  let successCount = 0;
+  for (const catches of trials) {
+    const trialMatchCount = catches.reduce((count, item) => count + Number(isMatch(item)), 0);
+    matchCount += trialMatchCount;
+    catchCount += catches.length;
+    successCount += trialMatchCount / catches.length;
+  }
+  const lowerShare = Math.min(matchCount / catchCount, successCount / trials.length);
+  const isLargeEffect = lowerShare >= MIN_SHARE_RATIO * expectedShare;
+  return {
+    matchCount,
+    pValue: isLargeEffect
+      ? getBinomialTail(Math.floor(successCount), trials.length, expectedShare)
+      : 1,
+  };
+}
+
+function groupIntoTrials(catches: AnnotatedCatch[], trialDayCount: number): AnnotatedCatch[][] {
+  return [...groupItems(catches, ({ dayIndex }) => Math.floor(dayIndex / trialDayCount)).values()];
+}
+
+function formatPercent(share: number): string {
+  return `${Math.round(100 * share)}%`;
+}
+
+function describeShare(population: Population, phrase: string, share: number, qualifier = '') {
+  return {
+    label: `${population.name ?? 'Fish'} ${phrase}`,
+    opening: `${formatPercent(share)} of your ${population.name ?? 'fish'}${qualifier} came ${phrase}`,
+  };
+}
+
+function testConditions(
+  population: Population,
+  attribute: keyof HourConditions,
+  conditions: PatternCondition[],
+): Candidate[] {
+  // For the other attributes null means outside the window, not unknown.
+  const catches =
+    attribute === 'tideState'
+      ? population.catches.filter(({ tideState }) => tideState !== null)
+      : population.catches;
+  const dayCount = countDays(catches);
+  if (dayCount < MIN_PATTERN_DAY_COUNT) return [];
+  const trials = groupIntoTrials(catches, TRIAL_DAY_COUNTS[attribute]);
+  const qualifier = catches.length < population.catches.length ? ' with a known tide' : '';
+  const period = attribute === 'moonPhase' ? 'month' : 'day';
+
+  return conditions.map(({ value, phrase, expectedShare, coveragePhrase }) => {
+    const condition = { [attribute]: value };
+    const isMatch = (item: AnnotatedCatch) => item[attribute] === value;
+    const { matchCount, pValue } = testShare(trials, isMatch, expectedShare);
+    const share = matchCount / catches.length;
+    const { label, opening } = describeShare(population, phrase, share, qualifier);
+    const pattern = {
+      attribute,
+      label,
+      sentence: `${opening}; ${coveragePhrase} ${formatPercent(expectedShare)} of the ${period}.`,
+      condition,
+      filter: { ...population.filter, ...condition },
+      matchCount,
+      catchCount: catches.length,
+      dayCount,
+      comparisonShare: expectedShare,
+    };
+    return { pattern, pValue };
+  });
+}
+
+/** The time that each bait was fished is unknown, so the first must clearly beat the second. */
+function testLeadingBait(population: Population): Candidate[] {
+  const [first, second] = rankGroups(population.catches, 'baitKey');
+  const dayCount = countDays(population.catches);
+  if (!second || second.value === null || dayCount < MIN_PATTERN_DAY_COUNT) return [];
+  const trials = groupIntoTrials([...first.catches, ...second.catches], TRIAL_DAY_COUNTS.baitKey);
+  const { matchCount, pValue } = testShare(trials, ({ baitKey }) => baitKey === first.value, 0.5);
+  const catchCount = population.catches.length;
+  const comparisonShare = second.catches.length / catchCount;
+  const phrase = `on ${first.catches[0].record.bait}`;
+  const { label, opening } = describeShare(population, phrase, matchCount / catchCount);
+  const pattern: CatchPattern = {
+    attribute: 'baitKey',
+    label,
+    sentence: `${opening}; ${second.catches[0].record.bait} is next with ${formatPercent(comparisonShare)}.`,
+    condition: first.filter,
+    filter: { ...population.filter, ...first.filter },
+    matchCount,
+    catchCount,
+    dayCount,
+    comparisonShare,
+  };
+  return [{ pattern, pValue }];
+}
+
+/** The most caught species, and all fish together unless they are one species. */
+function listPopulations(catches: AnnotatedCatch[]): Population[] {
+  const speciesPopulations = rankGroups(catches, 'speciesKey')
+    .filter(({ value }) => value !== null)
+    .slice(0, MAX_SPECIES_COUNT)
+    .map((group) => ({ ...group, name: getSpeciesGroupName(group.catches[0].record) }));
+  return speciesPopulations[0]?.catches.length === catches.length
+    ? speciesPopulations
+    : [...speciesPopulations, { name: null, filter: {}, catches }];
+}
+
+/** At most three, strongest first, and at most one for each attribute. */
+export function findPatterns(catches: AnnotatedCatch[]): CatchPattern[] {
+  const conditionsByAttribute = [...groupItems(PATTERN_CONDITIONS, ({ attribute }) => attribute)];
+  const candidates = listPopulations(catches).flatMap((population) => [
+    ...conditionsByAttribute.flatMap(([attribute, conditions]) =>
+      testConditions(population, attribute, conditions),
+    ),
+    ...testLeadingBait(population),
+  ]);
+  const significantPatterns = candidates
+    .filter(({ pValue }) => pValue <= FALSE_POSITIVE_RATE / candidates.length)
+    .sort((first, second) => first.pValue - second.pValue)
+    .map(({ pattern }) => pattern);
+  return [...groupItems(significantPatterns, ({ attribute }) => attribute).values()]
+    .map(([strongest]) => strongest)
+    .slice(0, MAX_PATTERN_COUNT);
+}
+
+/** As the server sets it in a snapshot. Null after the last of `extremes`, which are in time order. */
+function getTideState(extremes: TideExtreme[], time: number): HourConditions['tideState'] {
+  const next = extremes.find((extreme) => extreme.time + TIDE_TURN_MS >= time);
+  if (!next) return null;
+  if (next.time - time <= TIDE_TURN_MS) return next.type === 'HIGH' ? 'high' : 'low';
+  return next.type === 'HIGH' ? 'rising' : 'falling';
+}
+
+/** The patterns whose condition holds at `time`. A bait pattern matches no hour. */
+export function findMatchingPatterns(
+  patterns: readonly CatchPattern[],
+  position: Coordinates,
+  time: number,
+  tideExtremes: TideExtreme[],
+): CatchPattern[] {
+  const conditions: HourConditions = {
+    ...getSkyConditions(position, time),
+    moonPhase: MOON_PHASES[getMoonPhaseIndex(time)],
+    tideState: getTideState(tideExtremes, time),
+  };
+  return patterns.filter(({ condition }) => createFilterPredicate(condition)(conditions));
+}
