@@ -48,6 +48,16 @@ export async function saveCatch(
   }
 }
 
+/** Gives a catch the stored photo `photoKey`, and deletes the photo that it had. */
+export async function replaceCatchPhoto(
+  context: CatchContext,
+  id: string,
+  photoKey: string,
+): Promise<void> {
+  const previous = await updateCatch(context, id, { photoKey });
+  if (previous.photoKey !== photoKey) await discardPhoto(context, previous.photoKey);
+}
+
 export async function deleteCatchAndPhoto(context: CatchContext, id: string): Promise<void> {
   const deleted = await deleteCatch(context, id);
   await discardPhoto(context, deleted?.photoKey ?? null);

@@ -44,13 +44,15 @@ async function storeResponse(
   batch: Changes,
   response: Schemas['SyncResponse'],
 ): Promise<void> {
+  const hasPhoto = (key: string) => hasPhotoFile(context, key);
+  const recoverablePhotos = response.lostPhotos.filter(
+    ({ photoKey }) => hasPhoto(photoKey) || !response.missingPhotoKeys.includes(photoKey),
+  );
   const releasedPhotoKeys = await context.database.write(async (transaction) => {
     await acknowledgeBatch(transaction, batch, response.rejections);
     const previousKeys = await applyChanges(transaction, toPulledChanges(response));
-    const expiredKeys = await replaceLostPhotos(transaction, response.lostPhotos);
-    await replaceUploadQueue(transaction, response.missingPhotoKeys, (key) =>
-      hasPhotoFile(context, key),
-    );
+    const expiredKeys = await replaceLostPhotos(transaction, recoverablePhotos);
+    await replaceUploadQueue(transaction, response.missingPhotoKeys, hasPhoto);
     const progress = await getPullProgress(transaction);
     await savePullProgress(transaction, {
       ...progress,
