@@ -4,58 +4,95 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import fc from 'fast-check';
 
-import { createCatch } from '../../mobile/src/database/catchWrites';
+import { createCatch, updateCatch } from '../../mobile/src/database/catchWrites';
+import { replaceCatchPhoto } from '../../mobile/src/services/catches';
 import { getPhotoPath } from '../../mobile/src/services/catchPhotos';
-import { downloadPhoto } from '../../mobile/src/sync/photoTransfer';
+import { FailureTracker } from '../../mobile/src/sync/failureTracker';
+import { downloadMissingPhotos, hasPhotoFile } from '../../mobile/src/sync/photoTransfer';
 import { getSyncSummary } from '../../mobile/src/sync/syncSummary';
 import { createCatchFields } from '../../mobile/tests/support/catchFields';
-import { createPhone } from '../../mobile/tests/support/syncPhone';
-import { runScenario, scenarios } from '../../mobile/tests/support/syncSimulation';
+import { createPhone, type Phone } from '../../mobile/tests/support/syncPhone';
+import { findLostEdits, runScenario, scenarios } from '../../mobile/tests/support/syncSimulation';
 import { type Backend, testContract } from './backends';
 
 const CLOCK = { now: () => Date.now() };
 const PAST_TIME = Date.UTC(2026, 5, 1);
-const PHOTO_KEY = '00000000-0000-4000-8000-000000000001.jpg';
+const PHOTO = readFileSync(path.join(__dirname, '../support/fish.jpg'));
 
 async function createPhones(backend: Backend) {
   const { token } = await backend.createLogin('free');
   return Promise.all([0, 1].map(() => createPhone(backend.transport, token, CLOCK)));
 }
 
-testContract('three phones converge and lose no catch', async (backend) => {
-  await fc.assert(
-    fc.asyncProperty(scenarios, async (scenario) => {
-      const { token } = await backend.createLogin('free');
+async function addPhoto(phone: Phone, catchId: string): Promise<string> {
+  const photoKey = `${phone.random.createUuid()}.jpg`;
+  await phone.files.writeBytes(getPhotoPath(phone.ownerId, photoKey), PHOTO);
+  await replaceCatchPhoto(phone, catchId, photoKey);
+  return photoKey;
+}
 
-      const { finalRows, neverDeletedIds } = await runScenario(
-        backend.transport,
-        token,
-        CLOCK,
-        scenario,
-      );
+async function syncPhones(...phones: Phone[]): Promise<void> {
+  for (const phone of phones) await phone.synchronize();
+}
 
-      expect(finalRows.slice(1)).toEqual([finalRows[0], finalRows[0]]);
-      expect(finalRows[0].catches.map(({ id }) => id)).toEqual(
-        expect.arrayContaining(neverDeletedIds),
-      );
-    }),
-    { seed: 1, numRuns: 15 },
-  );
+/** Two phones that both have one catch. */
+async function createSharedCatch(backend: Backend) {
+  const [phoneA, phoneB] = await createPhones(backend);
+  const { id } = await createCatch(phoneA, createCatchFields({ caughtAt: PAST_TIME }));
+  await syncPhones(phoneA, phoneB);
+  return { phoneA, phoneB, id };
+}
+
+for (const seed of [1, 2, 3]) {
+  testContract(`three phones converge and lose no edit, seed ${seed}`, async (backend) => {
+    await fc.assert(
+      fc.asyncProperty(scenarios, async (scenario) => {
+        const { token } = await backend.createLogin('free');
+
+        const result = await runScenario(backend.transport, token, CLOCK, scenario);
+
+        const [firstRows, ...otherRows] = result.finalRows;
+        expect(otherRows).toEqual([firstRows, firstRows]);
+        expect(findLostEdits(result)).toEqual([]);
+      }),
+      { seed, numRuns: 5, endOnFailure: true },
+    );
+  });
+}
+
+testContract('a photo and a weight merge with a note from another phone', async (backend) => {
+  const { phoneA, phoneB, id } = await createSharedCatch(backend);
+  const photoKey = await addPhoto(phoneA, id);
+  await updateCatch(phoneA, id, { weightKg: 3.4 });
+  await updateCatch(phoneB, id, { notes: 'By the reeds' });
+
+  await syncPhones(phoneA, phoneB, phoneA);
+
+  expect((await phoneA.readRows()).catches).toMatchObject([
+    { photoKey, weightKg: 3.4, notes: 'By the reeds' },
+  ]);
 });
 
-testContract('a photo travels to another phone', async (backend) => {
-  const [sender, receiver] = await createPhones(backend);
-  const photoPath = getPhotoPath(sender.ownerId, PHOTO_KEY);
-  await sender.files.writeBytes(
-    photoPath,
-    readFileSync(path.join(__dirname, '../support/fish.jpg')),
-  );
-  await createCatch(sender, createCatchFields({ caughtAt: PAST_TIME, photoKey: PHOTO_KEY }));
-  await sender.synchronize();
+testContract('another phone downloads a photo', async (backend) => {
+  const { phoneA, phoneB, id } = await createSharedCatch(backend);
+  const photoKey = await addPhoto(phoneA, id);
+  await syncPhones(phoneA, phoneB);
 
-  await downloadPhoto(receiver, PHOTO_KEY);
+  await downloadMissingPhotos(phoneB, new FailureTracker());
 
-  expect([...(await receiver.files.readBytes(photoPath)).slice(0, 2)]).toEqual([0xff, 0xd8]);
+  const bytes = await phoneB.files.readBytes(getPhotoPath(phoneB.ownerId, photoKey));
+  expect([...bytes.slice(0, 2)]).toEqual([0xff, 0xd8]);
+});
+
+testContract('both photos of a conflict reach both phones', async (backend) => {
+  const { phoneA, phoneB, id } = await createSharedCatch(backend);
+  const photoKeys = [await addPhoto(phoneA, id), await addPhoto(phoneB, id)];
+  await syncPhones(phoneA, phoneB, phoneA);
+
+  for (const phone of [phoneA, phoneB]) await downloadMissingPhotos(phone, new FailureTracker());
+
+  for (const phone of [phoneA, phoneB])
+    expect(photoKeys.filter((key) => hasPhotoFile(phone, key))).toEqual(photoKeys);
 });
 
 for (const [code, fields] of Object.entries({

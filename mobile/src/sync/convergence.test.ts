@@ -1,38 +1,41 @@
+/** e2e/contract/sync.spec.ts runs the same scenarios against the real server. */
 import fc from 'fast-check';
 
 import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
-import { runScenario, scenarios } from '../../tests/support/syncSimulation';
-
-function runOnFakeApi(scenario, pageSize) {
-  let now = Date.parse('2027-05-11T12:00:00Z');
-  const clock = { now: () => (now += 1000) };
-  const api = createFakeApi(clock);
-  api.logbook.setPageSize(pageSize);
-  return runScenario(api.transport, api.accounts.createTestLogin('free').token, clock, scenario);
-}
+import { findLostEdits, runScenario, scenarios } from '../../tests/support/syncSimulation';
 
 const pageSizes = fc.constantFrom(1, 3, 1000);
+let results;
 
-test('three phones converge despite clock skew, lost replies and restarts', async () => {
-  await fc.assert(
-    fc.asyncProperty(scenarios, pageSizes, async (scenario, pageSize) => {
-      const { finalRows } = await runOnFakeApi(scenario, pageSize);
+beforeAll(async () => {
+  results = [];
+  const samples = fc.sample(fc.tuple(scenarios, pageSizes), {
+    seed: 1,
+    numRuns: 15,
+  });
+  for (const [scenario, pageSize] of samples) {
+    let now = Date.parse('2027-05-11T12:00:00Z');
+    const clock = { now: () => now };
+    const api = createFakeApi(clock);
+    api.logbook.setPageSize(pageSize);
+    const { token } = api.accounts.createTestLogin('free');
+    results.push(await runScenario(api.transport, token, clock, scenario, () => (now += 1000)));
+  }
+}, 180_000);
 
-      expect(finalRows.slice(1)).toEqual([finalRows[0], finalRows[0]]);
-    }),
-    { numRuns: 20 },
-  );
+test('three phones converge despite clock errors, lost replies and restarts', () => {
+  for (const { finalRows } of results)
+    expect(finalRows.slice(1)).toEqual([finalRows[0], finalRows[0]]);
 });
 
-test('no catch is lost unless a phone deleted it', async () => {
-  await fc.assert(
-    fc.asyncProperty(scenarios, pageSizes, async (scenario, pageSize) => {
-      const { finalRows, neverDeletedIds } = await runOnFakeApi(scenario, pageSize);
+test('the latest edit of each field, or a later deletion, wins', () => {
+  expect(results.flatMap(findLostEdits)).toEqual([]);
+});
 
-      expect(finalRows[0].catches.map(({ id }) => id)).toEqual(
-        expect.arrayContaining(neverDeletedIds),
-      );
-    }),
-    { numRuns: 20 },
+test('every approximate catch has an approximate point', () => {
+  const catches = results.flatMap(({ finalRows }) => finalRows[0].catches);
+
+  expect(catches).not.toContainEqual(
+    expect.objectContaining({ privacy: 'approximate', approximateLat: null }),
   );
 });

@@ -14,20 +14,21 @@ import { IconDisc, type IconName } from '../Icon';
 
 type IncompleteStatus = Exclude<FirstSyncStatus, 'complete'>;
 
-const DESCRIPTIONS: Record<IncompleteStatus, { icon?: IconName; title: string; message?: string }> = {
-  loading: { title: 'Loading your log', message: 'Your catches and waypoints are on their way.' },
-  offline: {
-    icon: 'cloud-offline',
-    title: 'Connect to load your log',
-    message: 'It isn’t on this phone yet. You can add catches in the meantime.',
-  },
-  signedOut: {
-    icon: 'person',
-    title: 'Sign in to load your log',
-    message: 'You were signed out before it reached this phone.',
-  },
-  failed: { icon: 'cloud-offline', title: 'Your log couldn’t be loaded' },
-};
+const DESCRIPTIONS: Record<IncompleteStatus, { icon?: IconName; title: string; message?: string }> =
+  {
+    loading: { title: 'Loading your log', message: 'Your catches and waypoints are on their way.' },
+    offline: {
+      icon: 'cloud-offline',
+      title: 'Connect to load your log',
+      message: 'It isn’t on this phone yet. You can add catches in the meantime.',
+    },
+    signedOut: {
+      icon: 'person',
+      title: 'Sign in to load your log',
+      message: 'You were signed out before it reached this phone.',
+    },
+    failed: { icon: 'cloud-offline', title: 'Your log couldn’t be loaded' },
+  };
 
 export interface FirstSyncContent {
   picture: ReactNode;

@@ -56,7 +56,11 @@ export function LostPhotoNotice({ catchId, className }: LostPhotoNoticeProps) {
         />
       </Notice>
       {reviewedKey === photo.photoKey && (
-        <LostPhotoSheet photo={photo} description={description} onClose={() => setReviewedKey(null)} />
+        <LostPhotoSheet
+          photo={photo}
+          description={description}
+          onClose={() => setReviewedKey(null)}
+        />
       )}
     </View>
   );
