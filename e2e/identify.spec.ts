@@ -58,6 +58,28 @@ test('acceptance check 4: a photo without a fish leaves the allowance', async ({
   await expect(getText(page, '3 of 3 left this month')).toBeVisible();
 });
 
+test('a photo whose reply was lost is counted once after it was logged', async ({ page }) => {
+  await openApp(page, { login: 'free' });
+  await openTab(page, 'Identify');
+  await page.route(
+    '**/identify',
+    async (route) => {
+      await route.fetch();
+      await route.abort('connectionreset');
+    },
+    { times: 1 },
+  );
+  await identifyDatasetPhoto(page, BASS_PHOTO);
+  await getButton(page, 'Log now, identify later').click();
+  await getButton(page, 'Save catch').click();
+
+  await getButton(page, 'Identify this fish').click();
+  await getButton(page, 'Identify').click();
+
+  await expect(getButton(page, 'Use this species')).toBeVisible();
+  await expect(getText(page, '2 of 3 left this month')).toBeVisible();
+});
+
 test('the shutter takes a camera frame to the crop screen', async ({ page }) => {
   await openApp(page, { login: 'free' });
   await openTab(page, 'Identify');

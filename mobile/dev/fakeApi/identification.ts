@@ -11,6 +11,7 @@ const BASS_RESULT: Result = {
     { speciesId: 'micropterus-punctulatus', confidence: 0.14 },
     { speciesId: 'micropterus-dolomieu', confidence: 0.06 },
   ],
+  likelyFamily: null,
   failureReason: null,
   qualityHint: null,
   isSample: false,
@@ -29,7 +30,8 @@ export function createFakeIdentification({ accounts }: FakeContext) {
         lastPosition = { lat: form.get('lat'), lon: form.get('lon') };
         const id = `${account.userId}/${request.headers.get('Idempotency-Key')}`;
         const storedResult = storedResults.get(id);
-        if (storedResult) return { ...storedResult, quota: account.quota };
+        // The server repeats a failed result only for the same bytes, which this fake does not read.
+        if (storedResult?.status === 'done') return { ...storedResult, quota: account.quota };
 
         if (account.quota.used >= account.quota.limit)
           throw new FakeApiError(402, 'quota_exhausted');

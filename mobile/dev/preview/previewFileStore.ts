@@ -36,6 +36,10 @@ export async function createPreviewFileStore(): Promise<FileStore> {
     importFile: async (sourceUri, path) => saveFile(path, await (await fetch(sourceUri)).blob()),
     readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
     writeBytes: (path, bytes) => saveFile(path, new Blob([bytes], { type: 'image/jpeg' })),
+    async computeDigest(uri) {
+      const digest = await crypto.subtle.digest('SHA-256', await (await fetch(uri)).arrayBuffer());
+      return [...new Uint8Array(digest)].map((byte) => byte.toString(16).padStart(2, '0')).join('');
+    },
     getUploadPart: getBlob,
     deleteFile,
     async deleteDirectory(directoryPath) {

@@ -36,6 +36,12 @@ test('importFile leaves the source in place', async () => {
   expect(source.exists).toBe(true);
 });
 
+test('computeDigest rejects a missing file', async () => {
+  const digest = files.computeDigest(files.getUri(PATH));
+
+  await expect(digest).rejects.toMatchObject({ code: 'photo_unreadable' });
+});
+
 test('writeBytes replaces an existing file', async () => {
   await files.writeBytes(PATH, new Uint8Array([9]));
 

@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { AppError } from '@/domain/errors';
 import type { AssetReader, FileStore } from '@/services/types';
 
 function getFile(path: string): File {
@@ -24,6 +25,11 @@ export const deviceFileStore: FileStore = {
     const partialFile = prepareDestination(`${path}.partial`);
     partialFile.write(bytes);
     await partialFile.move(getFile(path), { overwrite: true });
+  },
+  async computeDigest(uri) {
+    const { md5 } = new File(uri);
+    if (md5 === null) throw new AppError('photo_unreadable');
+    return md5;
   },
   getUploadPart: getFile,
   async deleteFile(path) {

@@ -4,7 +4,7 @@ import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { Headers, Request } from 'whatwg-fetch';
 
 import { createApiClient, getResponseData } from '@/services/api/client';
-import { submitAttempt } from '@/services/identification';
+import { requestIdentification } from '@/services/identification/request';
 import { downloadPhoto, uploadPhoto } from '@/sync/photoTransfer';
 
 import { createDeviceServices } from './createDeviceServices';
@@ -58,10 +58,10 @@ test('a request carries the token to the configured address', async () => {
 });
 
 test('a stored photo is sent as a multipart file', async () => {
-  await files.writeBytes('owner/attempt/crop.jpg', encodeText('JPEG'));
-  const attempt = { idempotencyKey: 'key', directoryPath: 'owner/attempt', photo: {} };
+  await files.writeBytes('owner/record/crop.jpg', encodeText('JPEG'));
+  const record = { idempotencyKey: 'key', directoryPath: 'owner/record', photo: {} };
 
-  await submitAttempt(api, files, attempt);
+  await requestIdentification(api, files, record);
 
   const { headers, body } = getSentRequest();
   const [, boundary] = headers.get('Content-Type').split('multipart/form-data; boundary=');

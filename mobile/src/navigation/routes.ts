@@ -8,7 +8,6 @@ import type { Coordinates } from '@/domain/geo/geo';
 import type { MapCamera } from '@/domain/map/viewport';
 import type { Photo } from '@/domain/photo/photo';
 import type { CatchFilter } from '@/domain/statistics/annotatedCatch';
-import type { IdentificationAttempt } from '@/services/identification';
 import type { Video } from '@/services/videos';
 
 export type TabRoutes = {
@@ -40,7 +39,8 @@ type ForecastRoutes = {
 type IdentifyRoutes = {
   /** With `catchId`, the chosen match updates that catch instead of creating one. */
   IdentifyCrop: { photo: Photo; catchId?: string };
-  IdentifyResult: { attempt: IdentificationAttempt };
+  IdentifyResult: { recordId: string };
+  IdentifyRecent: undefined;
 };
 
 export interface CatchEditorParams {

@@ -92,6 +92,8 @@ export interface FileStore {
   importFile(sourceUri: string, path: string): Promise<void>;
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
   writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** A hexadecimal hash of the content of the file at `uri`, which may be a temporary one. */
+  computeDigest(uri: string): Promise<string>;
   /** The file as a part for FormData. */
   getUploadPart(path: string): Blob;
   /** Both succeed when nothing is at `path`. */

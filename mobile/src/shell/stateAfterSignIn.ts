@@ -11,14 +11,13 @@ const RETAINED_ROUTE_NAMES: string[] = [
 
 /**
  * The guest's stack, so that signing in resumes what prompted it. Screens that show a guest's
- * catch are dropped, because the account has another database.
+ * catch are dropped, because the account has another database. The crop screen stays: it logs a
+ * new catch if the guest's did not move to the account.
  */
 export function getStateAfterSignIn(
   guestState: NavigationState | undefined,
 ): InitialState | undefined {
   if (guestState?.routes[0].name !== 'Tabs') return undefined;
-  const routes = guestState.routes.filter(
-    ({ name, params }) => RETAINED_ROUTE_NAMES.includes(name) && !(params && 'catchId' in params),
-  );
+  const routes = guestState.routes.filter(({ name }) => RETAINED_ROUTE_NAMES.includes(name));
   return { routes } as InitialState;
 }

@@ -1,6 +1,8 @@
+import { createHash } from 'node:crypto';
+
 import type { FileStore } from '@/services/types';
 
-/** An imported file's content is the text of its source URI. */
+/** The content of a file outside the store is the text of its URI. */
 export function createMemoryFileStore(baseUri = 'file:///documents') {
   const contents = new Map<string, Uint8Array<ArrayBuffer>>();
   function getContent(path: string) {
@@ -8,10 +10,14 @@ export function createMemoryFileStore(baseUri = 'file:///documents') {
     if (!bytes) throw new Error(`No file at path "${path}".`);
     return bytes;
   }
+  function readUri(uri: string) {
+    return contents.get(uri.replace(`${baseUri}/`, '')) ?? new TextEncoder().encode(uri);
+  }
   const store: FileStore = {
     getUri: (path) => `${baseUri}/${path}`,
     hasFile: (path) => contents.has(path),
-    importFile: async (uri, path) => void contents.set(path, new TextEncoder().encode(uri)),
+    importFile: async (uri, path) => void contents.set(path, readUri(uri)),
+    computeDigest: async (uri) => createHash('md5').update(readUri(uri)).digest('hex'),
     readBytes: async (path) => getContent(path),
     writeBytes: async (path, bytes) => void contents.set(path, bytes),
     getUploadPart: (path) => new Blob([getContent(path)], { type: 'image/jpeg' }),

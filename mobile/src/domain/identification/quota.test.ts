@@ -1,4 +1,4 @@
-import { formatAllowance, getRemainingCount, hasWindowEnded } from './quota';
+import { formatQuota, getRemainingCount, hasWindowEnded } from './quota';
 
 const QUOTA = {
   used: 1,
@@ -8,11 +8,11 @@ const QUOTA = {
 };
 
 test('a free allowance is counted by the month', () => {
-  expect(formatAllowance(QUOTA, false)).toBe('2 of 3 left this month');
+  expect(formatQuota(QUOTA, false)).toBe('2 of 3 left this month');
 });
 
 test('a premium allowance is counted by the period', () => {
-  expect(formatAllowance({ ...QUOTA, used: 7, limit: 25 }, true)).toBe('18 of 25 left this period');
+  expect(formatQuota({ ...QUOTA, used: 7, limit: 25 }, true)).toBe('18 of 25 left this period');
 });
 
 test('the remaining count is never negative', () => {

@@ -19,7 +19,7 @@ export function hasWindowEnded(quota: Quota, now: number): boolean {
 }
 
 /** "2 of 3 left this month" or "18 of 25 left this period". */
-export function formatAllowance(quota: Quota, isPremium: boolean): string {
+export function formatQuota(quota: Quota, isPremium: boolean): string {
   const windowName = isPremium ? 'period' : 'month';
   return `${getRemainingCount(quota)} of ${quota.limit} left this ${windowName}`;
 }

@@ -27,6 +27,8 @@ export interface Photo extends Size {
   position: Coordinates | null;
   /** From EXIF; gallery photos only. */
   captureTime: CaptureTime | null;
+  /** The hash of the file that this photo was first stored as; links it to its identification. */
+  digest?: string;
 }
 
 /** Scales `size` down to a longest side of `maxSide`; never enlarges. */

@@ -11,8 +11,8 @@ export function FrameCaption({ title, detail }: { title: string; detail: string 
       <Text
         variant="link"
         font="regular"
-        color="border"
-        className="text-center"
+        color="onMedia"
+        className="text-center opacity-90"
         maxFontSizeMultiplier={1.2}
       >
         {detail}

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 const SIDE_MARGIN = 20;
 
-/** Takes the free height, and centres in it the largest square that fits. */
+/** Takes the free height, and centers in it the largest square that fits. */
 export function SquareArea({ children }: { children: (size: number) => ReactNode }) {
   const maxSize = useWindowDimensions().width - 2 * SIDE_MARGIN;
   const [availableHeight, setAvailableHeight] = useState(maxSize);

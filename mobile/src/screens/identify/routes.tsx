@@ -2,6 +2,7 @@ import { Stack, Tab } from '@/navigation/navigators';
 
 import { IdentifyScreen } from './camera/IdentifyScreen';
 import { CropScreen } from './crop/CropScreen';
+import { RecentScreen } from './recent/RecentScreen';
 import { ResultScreen } from './result/ResultScreen';
 
 export const identifyTab = <Tab.Screen name="Identify" component={IdentifyScreen} />;
@@ -11,5 +12,6 @@ export const identifyScreens = (
     {/* A swipe back would compete with dragging the photo. */}
     <Stack.Screen name="IdentifyCrop" component={CropScreen} options={{ gestureEnabled: false }} />
     <Stack.Screen name="IdentifyResult" component={ResultScreen} />
+    <Stack.Screen name="IdentifyRecent" component={RecentScreen} />
   </Stack.Group>
 );

@@ -1,4 +1,4 @@
-import { formatAllowance, getRemainingCount } from '@/domain/identification/quota';
+import { formatQuota, getRemainingCount } from '@/domain/identification/quota';
 import { formatDate, toLocalTime } from '@/domain/time/dateTime';
 import { useIsPremium, useQuota } from '@/hooks/account/useAccount';
 import { useNow } from '@/hooks/useNow';
@@ -18,7 +18,7 @@ export function useQuotaStatus(): QuotaStatus {
   if (!quota) return { label: undefined, resetDate: undefined, isExhausted: false };
   const isExhausted = getRemainingCount(quota) === 0;
   return {
-    label: formatAllowance(quota, isPremium),
+    label: formatQuota(quota, isPremium),
     resetDate: isExhausted
       ? formatDate(toLocalTime(Date.parse(quota.windowEnd)), currentYear)
       : undefined,

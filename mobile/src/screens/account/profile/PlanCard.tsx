@@ -8,7 +8,7 @@ import { Skeleton } from '@/components/feedback/Skeleton';
 import { Card } from '@/components/layout/Card';
 import { DetailRow } from '@/components/layout/DetailRow';
 import { Text } from '@/components/Text';
-import { formatAllowance, getRemainingCount, type Quota } from '@/domain/identification/quota';
+import { formatQuota, getRemainingCount, type Quota } from '@/domain/identification/quota';
 import { useAccountQuery, useActivePlan, useQuota } from '@/hooks/account/useAccount';
 import { useReceipts } from '@/hooks/account/useReceipts';
 import { describeError } from '@/services/errorDescriptions';
@@ -26,7 +26,7 @@ function QuotaMeter({ quota, isPremium }: { quota: Quota | undefined; isPremium:
       {quota ? (
         <>
           <Text variant="heading" className="-mt-1.5">
-            {formatAllowance(quota, isPremium)}
+            {formatQuota(quota, isPremium)}
           </Text>
           <ProgressBar fraction={getRemainingCount(quota) / quota.limit} height={8} />
           <Text variant="caption">Resets on {formatDayAndTime(quota.windowEnd)}</Text>

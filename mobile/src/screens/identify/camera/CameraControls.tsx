@@ -34,15 +34,14 @@ interface CameraControlsProps {
   isReady: boolean;
   isBusy: boolean;
   isLocked: boolean;
-  isFlashOn: boolean;
   onCapture: () => void;
   onOpenGallery: () => void;
-  onToggleFlash: () => void;
+  onOpenRecent: () => void;
 }
 
 export function CameraControls(props: CameraControlsProps) {
   const colors = useColors();
-  const { isReady, isBusy, isLocked, isFlashOn } = props;
+  const { isReady, isBusy, isLocked } = props;
   return (
     <View className="flex-row items-end justify-evenly">
       <SideButton icon="images" label="Gallery" onPress={props.onOpenGallery} />
@@ -62,11 +61,7 @@ export function CameraControls(props: CameraControlsProps) {
           )}
         </View>
       </Pressable>
-      <SideButton
-        icon={isFlashOn ? 'flash' : 'flash-off'}
-        label={isFlashOn ? 'Flash on' : 'Flash off'}
-        onPress={props.onToggleFlash}
-      />
+      <SideButton icon="time" label="Recent" onPress={props.onOpenRecent} />
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/controls/IconButton';
 import { BAR_RADIUS } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { pickGalleryPhoto, prepareCameraPhoto } from '@/services/photos';
@@ -25,6 +26,7 @@ interface CameraPanelProps {
 
 export function CameraPanel({ banner, onCameraError }: CameraPanelProps) {
   const services = useServices();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
@@ -55,8 +57,16 @@ export function CameraPanel({ banner, onCameraError }: CameraPanelProps) {
         />
       )}
       <View className="flex-1 justify-evenly gap-2" style={{ paddingVertical: BAR_RADIUS + 6 }}>
-        <View className="z-10 min-h-8 flex-row justify-center px-4">
-          <QuotaPill />
+        <View className="z-10 flex-row items-center gap-1 px-5">
+          <View className="flex-1 flex-row">
+            <QuotaPill />
+          </View>
+          <IconButton
+            icon={isFlashOn ? 'flash' : 'flash-off'}
+            label={isFlashOn ? 'Flash on' : 'Flash off'}
+            variant={isFlashOn ? 'surface' : 'translucent'}
+            onPress={() => setIsFlashOn(!isFlashOn)}
+          />
         </View>
         <SquareArea>
           {(size) => (
@@ -82,10 +92,9 @@ export function CameraPanel({ banner, onCameraError }: CameraPanelProps) {
           isReady={isReady}
           isBusy={isBusy}
           isLocked={isExhausted}
-          isFlashOn={isFlashOn}
           onCapture={() => selectPhoto(capturePhoto)}
           onOpenGallery={() => selectPhoto(() => pickGalleryPhoto(services))}
-          onToggleFlash={() => setIsFlashOn(!isFlashOn)}
+          onOpenRecent={() => navigation.navigate('IdentifyRecent')}
         />
       </View>
     </View>

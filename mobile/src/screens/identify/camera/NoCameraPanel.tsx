@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -57,6 +58,7 @@ interface NoCameraPanelProps {
 
 export function NoCameraPanel({ reason, banner, onOpenCamera }: NoCameraPanelProps) {
   const services = useServices();
+  const navigation = useNavigation();
   const { selectPhoto, isBusy } = usePhotoSelection();
   const isShortScreen = useIsShortScreen();
   const { resetDate } = useQuotaStatus();
@@ -91,6 +93,12 @@ export function NoCameraPanel({ reason, banner, onOpenCamera }: NoCameraPanelPro
         variant="tinted"
         isLoading={isBusy}
         onPress={() => selectPhoto(() => pickGalleryPhoto(services))}
+      />
+      <Button
+        label="Recent identifications"
+        icon="time"
+        variant="link"
+        onPress={() => navigation.navigate('IdentifyRecent')}
       />
     </ScreenBody>
   );

@@ -11,7 +11,7 @@ import { useQuotaStatus } from '../useQuotaStatus';
 type PhotoSource = () => Promise<Photo | null>;
 
 export interface PhotoSelection {
-  /** Takes a photo from `source` to the crop screen; with no identification left, opens the paywall. */
+  /** Opens the crop screen with a photo from `source`, or the paywall if the quota is used. */
   selectPhoto: (source: PhotoSource) => void;
   isBusy: boolean;
 }

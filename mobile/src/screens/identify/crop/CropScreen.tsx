@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -9,12 +8,8 @@ import { useBottomPadding } from '@/components/layout/Screen';
 import { getCropRectangle, WHOLE_PHOTO_VIEW, zoomCropView } from '@/domain/identification/crop';
 import { useIsOnline } from '@/hooks/useAppStatus';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
-import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeError } from '@/services/errorDescriptions';
-import { createAttempt } from '@/services/identification';
-import { showToast } from '@/services/toast';
-import { useIsSignedIn, useOwnerId } from '@/stores/sessionStore';
+import { useIsSignedIn } from '@/stores/sessionStore';
 
 import { FrameCaption } from '../FrameCaption';
 import { QuotaPill } from '../QuotaPill';
@@ -22,44 +17,57 @@ import { SquareArea } from '../SquareArea';
 import { useCatchNavigation } from '../useCatchNavigation';
 import { useQuotaStatus } from '../useQuotaStatus';
 import { CropFrame } from './CropFrame';
+import { usePhotoSubmission } from './usePhotoSubmission';
 
 const ZOOM_STEP = 1.3;
 
-const CAPTIONS = {
-  ready: { title: 'Pinch and drag to frame the fish', detail: 'Keep the head and tail in view' },
-  signedOut: { title: 'Sign in to identify this fish', detail: 'Your photo stays right here' },
-  offline: { title: 'You’re offline', detail: 'Identifying needs a connection' },
+const STEPS = {
+  ready: {
+    caption: {
+      title: 'Pinch and drag to frame the fish',
+      detail: 'Keep the head and tail in view',
+    },
+    buttonLabel: 'Identify',
+  },
+  identified: {
+    caption: { title: 'You’ve identified this photo', detail: 'Opening its result again is free' },
+    buttonLabel: 'See its result',
+  },
+  signedOut: {
+    caption: { title: 'Sign in to identify this fish', detail: 'Your photo stays right here' },
+    buttonLabel: 'Sign in to identify',
+  },
+  offline: {
+    caption: { title: 'You’re offline', detail: 'Identifying needs a connection' },
+    buttonLabel: null,
+  },
 };
 
-export function CropScreen({ navigation, route }: ScreenProps<'IdentifyCrop'>) {
-  const { photo, catchId } = route.params;
-  const services = useServices();
-  const ownerId = useOwnerId();
+function useStep(hasMatches: boolean): keyof typeof STEPS {
   const isOnline = useIsOnline();
+  const isSignedIn = useIsSignedIn();
+  if (hasMatches) return 'identified';
+  if (!isOnline) return 'offline';
+  return isSignedIn ? 'ready' : 'signedOut';
+}
+
+export function CropScreen({ navigation, route }: ScreenProps<'IdentifyCrop'>) {
+  const { photo } = route.params;
+  const submission = usePhotoSubmission(photo, route.params.catchId);
+  const catchNavigation = useCatchNavigation(submission.photo, submission.catchId);
   const { isExhausted } = useQuotaStatus();
-  const catchNavigation = useCatchNavigation(photo, catchId);
   const paddingBottom = useBottomPadding();
   const isNarrowScreen = useIsNarrowScreen();
   const view = useSharedValue(WHOLE_PHOTO_VIEW);
-  const isSignedIn = useIsSignedIn();
-  const state = !isOnline ? 'offline' : isSignedIn ? 'ready' : 'signedOut';
-
-  const submission = useMutation({
-    mutationFn: () =>
-      createAttempt(services, ownerId, {
-        photo,
-        catchId,
-        crop: getCropRectangle(view.get(), photo),
-      }),
-    // Replacing this screen leaves no way to submit the same photo under a second key.
-    onSuccess: (attempt) => navigation.replace('IdentifyResult', { attempt }),
-    onError: (error) => showToast(describeError(error).message, 'error'),
-  });
+  const step = useStep(submission.hasMatches);
+  const { caption, buttonLabel } = STEPS[step];
+  const canLogUnidentified =
+    (step === 'offline' || step === 'signedOut') && !catchNavigation.isLogged;
 
   function identifyPhoto() {
-    if (!isSignedIn) navigation.navigate('SignIn');
-    else if (isExhausted) navigation.navigate('Paywall');
-    else submission.mutate();
+    if (step === 'signedOut') navigation.navigate('SignIn');
+    else if (isExhausted && !submission.wasSubmitted) navigation.navigate('Paywall');
+    else submission.submitPhoto(getCropRectangle(view.get(), photo));
   }
 
   function zoomPhoto(factor: number) {
@@ -88,22 +96,22 @@ export function CropScreen({ navigation, route }: ScreenProps<'IdentifyCrop'>) {
           />
         </View>
         <SquareArea>{(size) => <CropFrame photo={photo} size={size} view={view} />}</SquareArea>
-        <FrameCaption {...CAPTIONS[state]} />
+        <FrameCaption {...caption} />
       </View>
       <View className="gap-2 px-5" style={{ paddingBottom }}>
-        {isOnline && (
+        {buttonLabel !== null && (
           <Button
-            label={isSignedIn ? 'Identify' : 'Sign in to identify'}
+            label={buttonLabel}
             icon="sparkles"
-            isLoading={submission.isPending}
+            isLoading={submission.isBusy}
             onPress={identifyPhoto}
           />
         )}
-        {state !== 'ready' && !catchNavigation.isLogged && (
+        {canLogUnidentified && (
           <Button
             label="Log now, identify later"
             icon="add-circle"
-            variant={isOnline ? 'surface' : 'primary'}
+            variant={step === 'offline' ? 'primary' : 'surface'}
             onPress={catchNavigation.logUnidentified}
           />
         )}

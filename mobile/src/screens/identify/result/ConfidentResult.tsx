@@ -1,6 +1,7 @@
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { Card } from '@/components/layout/Card';
@@ -9,16 +10,18 @@ import { PhotoHeader } from '@/components/layout/PhotoHeader';
 import { Screen, useBottomPadding } from '@/components/layout/Screen';
 import { Pill } from '@/components/Pill';
 import { DangerNotice } from '@/components/species/DangerNotice';
+import { OftenConfusedWith } from '@/components/species/OftenConfusedWith';
 import { Text } from '@/components/Text';
 import { formatConfidence } from '@/domain/identification/confidence';
+import type { SpeciesMatch } from '@/domain/identification/matches';
 import { WATER_LABELS } from '@/domain/species/species';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 
 import { QuotaPill } from '../QuotaPill';
-import { MatchList, type SpeciesMatch } from './MatchList';
-import { MatchDisclaimer, SampleNotice } from './MatchNotices';
+import { MatchList } from './MatchList';
+import { FamilyNotice, MatchDisclaimer, NoPhotosNote, SampleNotice } from './MatchNotices';
+import { describeMatch, getLogButtonLabel, type MatchResultProps } from './matchResult';
 import { FittedPhoto } from './PhotoPage';
-import type { MatchResultProps } from './resultProps';
 
 function BestMatch({
   match: { species, confidence },
@@ -32,7 +35,7 @@ function BestMatch({
   return (
     <Pressable
       role="button"
-      aria-label={`Best match: ${species.commonName}, ${formatConfidence(confidence)}`}
+      aria-label={`Best match: ${describeMatch({ species, confidence })}`}
       onPress={onPress}
       className="gap-2 active:opacity-70"
     >
@@ -61,36 +64,33 @@ function BestMatch({
           {formatConfidence(confidence)}
         </Text>
       </View>
+      <NoPhotosNote species={species} />
     </Pressable>
   );
 }
 
-export function ConfidentResult({
-  identification,
-  matches,
-  photoUri,
-  catchNavigation,
-}: MatchResultProps) {
+export function ConfidentResult({ result, matches, cropUri, catchNavigation }: MatchResultProps) {
   const [bestMatch, ...otherMatches] = matches;
-  const { id } = bestMatch.species;
+  const { id, handlingTip } = bestMatch.species;
   const { height } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
   return (
     <Screen>
       <ScrollView contentContainerStyle={{ paddingBottom }}>
-        <FittedPhoto uri={photoUri} height={height * 0.36} />
+        <FittedPhoto uri={cropUri} height={height * 0.36} />
         <View className="-mt-5 gap-2.5 px-4">
           <FadeIn>
             <Card shadow="overPhoto">
+              <FamilyNotice result={result} />
               <BestMatch match={bestMatch} onPress={() => catchNavigation.openSpecies(id)} />
               <Button
-                label={catchNavigation.isLogged ? 'Use this species' : 'Log this catch'}
-                icon="add-circle"
+                label={getLogButtonLabel(catchNavigation, id)}
+                icon={catchNavigation.isLogged ? 'checkmark-circle' : 'add-circle'}
                 onPress={() => catchNavigation.logSpecies(id)}
               />
             </Card>
           </FadeIn>
-          {identification.isSample && <SampleNotice />}
+          {result.isSample && <SampleNotice />}
           <DangerNotice speciesList={matches.map(({ species }) => species)} />
           <FadeIn index={1}>
             <MatchList
@@ -100,6 +100,13 @@ export function ConfidentResult({
               onRejectAll={catchNavigation.searchSpecies}
             />
           </FadeIn>
+          <OftenConfusedWith
+            species={bestMatch.species}
+            editorParams={catchNavigation.editorParams}
+          />
+          {handlingTip !== null && (
+            <Notice icon="hand-left" title="Handling tip" message={handlingTip} />
+          )}
           <MatchDisclaimer />
         </View>
       </ScrollView>

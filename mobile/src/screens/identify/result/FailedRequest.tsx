@@ -5,23 +5,22 @@ import { Notice } from '@/components/feedback/Notice';
 import { Text } from '@/components/Text';
 import { hasErrorCode } from '@/domain/errors';
 import { describeError } from '@/services/errorDescriptions';
-import { useSession } from '@/stores/sessionStore';
+import { useIsSignedIn } from '@/stores/sessionStore';
 
 import type { CatchNavigation } from '../useCatchNavigation';
 import { PhotoPage } from './PhotoPage';
 
 interface FailedRequestProps {
   error: Error;
-  photoUri: string;
+  cropUri: string;
   catchNavigation: CatchNavigation;
   onRetry: () => void;
 }
 
 function RecoveryButtons({ error, onRetry }: Pick<FailedRequestProps, 'error' | 'onRetry'>) {
   const navigation = useNavigation();
-  const isSessionExpired = useSession()?.isExpired;
-  if (isSessionExpired)
-    return <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />;
+  const isSignedIn = useIsSignedIn();
+  if (!isSignedIn) return <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />;
   if (hasErrorCode(error, 'quota_exhausted')) {
     return (
       <>
@@ -30,15 +29,24 @@ function RecoveryButtons({ error, onRetry }: Pick<FailedRequestProps, 'error' | 
       </>
     );
   }
-  if (describeError(error).canRetry)
+  if (describeError(error).canRetry || hasErrorCode(error, 'unauthorized'))
     return <Button label="Try again" icon="refresh" onPress={onRetry} />;
   return <Button label="Try another photo" icon="camera" onPress={navigation.goBack} />;
 }
 
-export function FailedRequest({ error, photoUri, catchNavigation, onRetry }: FailedRequestProps) {
+export function FailedRequest({ error, cropUri, catchNavigation, onRetry }: FailedRequestProps) {
+  const hasSignedInAgain = useIsSignedIn() && hasErrorCode(error, 'unauthorized');
   return (
-    <PhotoPage title="Identify" photoUri={photoUri}>
-      <Notice tone="error" title="No result yet" message={describeError(error).message} />
+    <PhotoPage title="Identify" cropUri={cropUri}>
+      {hasSignedInAgain ? (
+        <Notice
+          icon="checkmark-circle"
+          title="You’re signed in again"
+          message="Your photo is ready to send."
+        />
+      ) : (
+        <Notice tone="error" title="No result yet" message={describeError(error).message} />
+      )}
       <RecoveryButtons error={error} onRetry={onRetry} />
       {!catchNavigation.isLogged && (
         <Button

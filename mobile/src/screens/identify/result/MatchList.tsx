@@ -8,12 +8,11 @@ import { Card } from '@/components/layout/Card';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { formatConfidence } from '@/domain/identification/confidence';
-import type { Species, Water } from '@/domain/species/species';
+import type { SpeciesMatch } from '@/domain/identification/matches';
+import type { Water } from '@/domain/species/species';
 
-export interface SpeciesMatch {
-  species: Species;
-  confidence: number;
-}
+import { NoPhotosNote } from './MatchNotices';
+import { describeMatch } from './matchResult';
 
 const SHORT_WATER_LABELS: Record<Water, string> = {
   fresh: 'Fresh',
@@ -31,7 +30,7 @@ function MatchRow({ match: { species, confidence }, isUncertain, onPress }: Matc
   return (
     <Pressable
       role="button"
-      aria-label={`${species.commonName}, ${formatConfidence(confidence)}`}
+      aria-label={describeMatch({ species, confidence })}
       onPress={onPress}
       className="flex-row items-center gap-3 border-b border-divider py-2 active:opacity-70"
     >
@@ -52,6 +51,7 @@ function MatchRow({ match: { species, confidence }, isUncertain, onPress }: Matc
           <Pill label={SHORT_WATER_LABELS[species.water]} tint="secondary" size="small" />
         </View>
         <ProgressBar fraction={confidence} color={isUncertain ? 'caution' : 'primary'} />
+        <NoPhotosNote species={species} />
       </View>
       <Icon name="chevron-forward" size={16} color="iconMuted" />
     </Pressable>

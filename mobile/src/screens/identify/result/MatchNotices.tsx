@@ -1,5 +1,14 @@
+import { View } from 'react-native';
+
 import { Notice } from '@/components/feedback/Notice';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { formatConfidence } from '@/domain/identification/confidence';
+import { describeFamily } from '@/domain/identification/families';
+import type { Species } from '@/domain/species/species';
+import type { IdentificationResult } from '@/services/identification/history';
+
+import { NO_PHOTOS_TEXT } from './matchResult';
 
 export function SampleNotice() {
   return (
@@ -8,6 +17,31 @@ export function SampleNotice() {
       message="This server has no fish model, so these aren’t from your photo."
       icon="flask"
     />
+  );
+}
+
+export function FamilyNotice({ result: { likelyFamily } }: { result: IdentificationResult }) {
+  const description = likelyFamily && describeFamily(likelyFamily.family);
+  if (!description) return null;
+  return (
+    <Notice
+      icon="fish"
+      title={`Probably ${description}`}
+      message={`Creel is ${formatConfidence(likelyFamily.confidence)} sure of the family, and less sure of the species.`}
+    />
+  );
+}
+
+/** For a species that is matched from its relatives' photos. */
+export function NoPhotosNote({ species }: { species: Species }) {
+  if (species.hasTrainingPhotos) return null;
+  return (
+    <View className="flex-row items-start gap-1">
+      <Icon name="eye-off-outline" size={15} color="textMuted" />
+      <Text variant="caption" className="flex-1">
+        {NO_PHOTOS_TEXT}
+      </Text>
+    </View>
   );
 }
 

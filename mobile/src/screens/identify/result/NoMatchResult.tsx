@@ -4,13 +4,13 @@ import { Button } from '@/components/controls/Button';
 import { IconDisc } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import type { Identification } from '@/services/identification';
+import type { IdentificationResult } from '@/services/identification/history';
 
 import { PhotoTips } from '../PhotoTips';
 import type { CatchNavigation } from '../useCatchNavigation';
 import { useQuotaStatus } from '../useQuotaStatus';
+import { describePhotoQuality } from './matchResult';
 import { PhotoPage } from './PhotoPage';
-import { describePhotoQuality } from './qualityHints';
 
 const NO_FISH = {
   title: 'No fish found',
@@ -22,24 +22,24 @@ const NO_MATCH = {
 };
 
 interface NoMatchResultProps {
-  identification: Identification;
-  photoUri: string;
+  result: IdentificationResult;
+  cropUri: string;
   catchNavigation: CatchNavigation;
 }
 
-export function NoMatchResult({ identification, photoUri, catchNavigation }: NoMatchResultProps) {
+export function NoMatchResult({ result, cropUri, catchNavigation }: NoMatchResultProps) {
   const navigation = useNavigation();
-  const allowance = useQuotaStatus();
-  const { title, detail } = identification.failureReason === 'no_fish' ? NO_FISH : NO_MATCH;
+  const quotaStatus = useQuotaStatus();
+  const { title, detail } = result.failureReason === 'no_fish' ? NO_FISH : NO_MATCH;
   return (
-    <PhotoPage title="Identify" photoUri={photoUri}>
+    <PhotoPage title="Identify" cropUri={cropUri}>
       <Card className="items-center gap-2 p-5">
         <IconDisc name="fish-outline" size={64} />
         <Text variant="subtitle" role="heading" className="text-center">
           {title}
         </Text>
         <Text color="textMuted" className="mb-1 text-center">
-          {describePhotoQuality(identification) ?? detail}
+          {describePhotoQuality(result) ?? detail}
         </Text>
         <PhotoTips tint="primary" />
       </Card>
@@ -52,13 +52,13 @@ export function NoMatchResult({ identification, photoUri, catchNavigation }: NoM
         variant="tinted"
         onPress={catchNavigation.searchSpecies}
       />
-      {identification.failureReason !== null && (
+      {result.failureReason !== null && (
         <Text variant="caption" className="text-center">
           This photo didn’t count.
         </Text>
       )}
       <Text variant="label" color="primaryStrong" className="-mt-2 text-center">
-        {allowance.label}
+        {quotaStatus.label}
       </Text>
     </PhotoPage>
   );

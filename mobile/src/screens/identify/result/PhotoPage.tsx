@@ -26,18 +26,18 @@ export function FittedPhoto({ uri, height }: { uri: string; height: number }) {
 
 interface PhotoPageProps {
   title: string;
-  photoUri: string;
+  cropUri: string;
   children: ReactNode;
 }
 
-export function PhotoPage({ title, photoUri, children }: PhotoPageProps) {
+export function PhotoPage({ title, cropUri, children }: PhotoPageProps) {
   const { height } = useWindowDimensions();
   return (
     <Screen>
       <Header title={title} />
       <ScreenBody>
         <View className="overflow-hidden rounded-card">
-          <FittedPhoto uri={photoUri} height={height / 4} />
+          <FittedPhoto uri={cropUri} height={height / 4} />
         </View>
         {children}
       </ScreenBody>

@@ -1,14 +1,22 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Card } from '@/components/layout/Card';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { isLowConfidence } from '@/domain/identification/confidence';
-import { getSpecies } from '@/domain/species/speciesLibrary';
+import { resolveMatches } from '@/domain/identification/matches';
+import { useIdentificationHistory } from '@/hooks/useIdentificationHistory';
 import { useServices } from '@/hooks/useServices';
 import { useColors } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
-import { getAttemptCropUri, getAttemptPhoto } from '@/services/identification';
+import {
+  getCropPath,
+  getWholePhoto,
+  type IdentificationRecord,
+} from '@/services/identification/history';
 
 import { useCatchNavigation } from '../useCatchNavigation';
 import { ConfidentResult } from './ConfidentResult';
@@ -18,10 +26,10 @@ import { PhotoPage } from './PhotoPage';
 import { UncertainResult } from './UncertainResult';
 import { useIdentification } from './useIdentification';
 
-function PendingResult({ photoUri }: { photoUri: string }) {
+function PendingResult({ cropUri }: { cropUri: string }) {
   const colors = useColors();
   return (
-    <PhotoPage title="Identify" photoUri={photoUri}>
+    <PhotoPage title="Identify" cropUri={cropUri}>
       <Card className="flex-row items-center gap-4 p-4">
         <ActivityIndicator size="large" color={colors.primary} />
         <View className="flex-1">
@@ -34,47 +42,35 @@ function PendingResult({ photoUri }: { photoUri: string }) {
   );
 }
 
-export function ResultScreen({ route }: ScreenProps<'IdentifyResult'>) {
-  const { attempt } = route.params;
+function RecordResult({ record }: { record: IdentificationRecord }) {
   const { files } = useServices();
-  const { data: identification, error, isFetching, refetch } = useIdentification(attempt);
-  const catchNavigation = useCatchNavigation(getAttemptPhoto(files, attempt), attempt.catchId);
-  const photoUri = getAttemptCropUri(files, attempt);
+  const { result, error, retryRequest } = useIdentification(record);
+  const photo = getWholePhoto(files, record);
+  const cropUri = files.getUri(getCropPath(record));
+  const catchNavigation = useCatchNavigation(photo, record.catchId);
+  const pageProps = { cropUri, catchNavigation };
 
-  if (error && !isFetching) {
-    return (
-      <FailedRequest
-        error={error}
-        photoUri={photoUri}
-        catchNavigation={catchNavigation}
-        onRetry={() => void refetch()}
-      />
-    );
-  }
-  if (!identification) return <PendingResult photoUri={photoUri} />;
+  if (!result && error)
+    return <FailedRequest {...pageProps} error={error} onRetry={retryRequest} />;
+  if (!result) return <PendingResult cropUri={cropUri} />;
 
-  // A newer server may know species that this version's library lacks.
-  const matches = identification.matches.flatMap(({ speciesId, confidence }) => {
-    const species = getSpecies(speciesId);
-    return species ? [{ species, confidence }] : [];
-  });
-  if (matches.length === 0) {
-    return (
-      <NoMatchResult
-        identification={identification}
-        photoUri={photoUri}
-        catchNavigation={catchNavigation}
-      />
-    );
-  }
+  const matches = resolveMatches(result.matches);
+  if (matches.length === 0) return <NoMatchResult {...pageProps} result={result} />;
 
   const MatchResult = isLowConfidence(matches[0].confidence) ? UncertainResult : ConfidentResult;
+  return <MatchResult {...pageProps} result={result} matches={matches} />;
+}
+
+export function ResultScreen({ route }: ScreenProps<'IdentifyResult'>) {
+  const history = useIdentificationHistory();
+  const record = history.data?.find(({ id }) => id === route.params.recordId);
+  if (record) return <RecordResult key={record.id} record={record} />;
   return (
-    <MatchResult
-      identification={identification}
-      matches={matches}
-      photoUri={photoUri}
-      catchNavigation={catchNavigation}
-    />
+    <Screen>
+      <Header title="Identify" />
+      {!history.isPending && (
+        <EmptyState picture="image" title="This photo is no longer on your phone" />
+      )}
+    </Screen>
   );
 }

@@ -1,37 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { FadeIn } from '@/components/layout/FadeIn';
+import { DangerNotice } from '@/components/species/DangerNotice';
+import { OftenConfusedWith } from '@/components/species/OftenConfusedWith';
 import { Text } from '@/components/Text';
 
 import { PhotoTips } from '../PhotoTips';
 import { useQuotaStatus } from '../useQuotaStatus';
 import { MatchList } from './MatchList';
-import { MatchDisclaimer, SampleNotice } from './MatchNotices';
+import { FamilyNotice, MatchDisclaimer, SampleNotice } from './MatchNotices';
+import { describePhotoQuality, getLogButtonLabel, type MatchResultProps } from './matchResult';
 import { PhotoPage } from './PhotoPage';
-import { describePhotoQuality } from './qualityHints';
-import type { MatchResultProps } from './resultProps';
 
-export function UncertainResult({
-  identification,
-  matches,
-  photoUri,
-  catchNavigation,
-}: MatchResultProps) {
+export function UncertainResult({ result, matches, cropUri, catchNavigation }: MatchResultProps) {
+  const topSpecies = matches[0].species;
   const navigation = useNavigation();
-  const allowance = useQuotaStatus();
+  const quotaStatus = useQuotaStatus();
   return (
-    <PhotoPage title="Possible matches" photoUri={photoUri}>
-      {identification.isSample && <SampleNotice />}
+    <PhotoPage title="Possible matches" cropUri={cropUri}>
+      {result.isSample && <SampleNotice />}
       <Notice
         tone="caution"
         title="Low confidence — try a clearer side view"
-        message={describePhotoQuality(identification)}
+        message={describePhotoQuality(result)}
       >
         <PhotoTips tint="caution" />
       </Notice>
+      <DangerNotice speciesList={matches.map(({ species }) => species)} />
+      <FamilyNotice result={result} />
       <FadeIn>
         <MatchList
           isUncertain
@@ -42,18 +41,24 @@ export function UncertainResult({
       </FadeIn>
       <View className="flex-row gap-2.5">
         <Button
-          label={catchNavigation.isLogged ? 'Use top match' : 'Log this catch'}
+          label={getLogButtonLabel(catchNavigation, topSpecies.id, 'Use top match')}
           variant="tinted"
           className="flex-1"
-          onPress={() => catchNavigation.logSpecies(matches[0].species.id)}
+          onPress={() => catchNavigation.logSpecies(topSpecies.id)}
         />
         {!catchNavigation.isLogged && (
-          <Button label="Retake" icon="camera" className="flex-1" onPress={navigation.goBack} />
+          <Button
+            label="Retake"
+            icon="camera"
+            className="flex-1"
+            onPress={() => navigation.dispatch(StackActions.popToTop())}
+          />
         )}
       </View>
       <Text variant="caption" className="text-center">
-        {allowance.label}
+        {quotaStatus.label}
       </Text>
+      <OftenConfusedWith species={topSpecies} editorParams={catchNavigation.editorParams} />
       <MatchDisclaimer />
     </PhotoPage>
   );

@@ -1,38 +1,44 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useSetQuota } from '@/hooks/account/useAccount';
+import { ACCOUNT_QUERY_KEY, useSetQuota } from '@/hooks/account/useAccount';
 import { useApi } from '@/hooks/useApi';
+import { useHistoryMutation } from '@/hooks/useIdentificationHistory';
 import { useServices } from '@/hooks/useServices';
 import {
-  finishAttempt,
-  type Identification,
-  type IdentificationAttempt,
-  submitAttempt,
-} from '@/services/identification';
-import { useOwnerId } from '@/stores/sessionStore';
+  type IdentificationRecord,
+  type IdentificationResult,
+  saveResult,
+} from '@/services/identification/history';
+import { requestIdentification } from '@/services/identification/request';
 
-/** Submits `attempt` once on mount; only `refetch`, which the user asks for, sends it again. */
-export function useIdentification(attempt: IdentificationAttempt): UseQueryResult<Identification> {
+interface IdentificationState {
+  result: IdentificationResult | null;
+  error: Error | null;
+  retryRequest: () => void;
+}
+
+/** Sends a `record` that has no result once, on mount. Only `retryRequest` sends it again. */
+export function useIdentification(record: IdentificationRecord): IdentificationState {
   const api = useApi();
   const { files } = useServices();
-  const ownerId = useOwnerId();
+  const queryClient = useQueryClient();
   const setQuota = useSetQuota();
-  const query = useQuery({
-    queryKey: ['identification', attempt.idempotencyKey],
-    async queryFn() {
-      const identification = await submitAttempt(api, files, attempt);
-      setQuota(identification.quota);
-      return identification;
+  const resultSaving = useHistoryMutation(saveResult);
+  const { mutate, data, error, isIdle } = useMutation({
+    mutationFn: () => requestIdentification(api, files, record),
+    onSuccess({ quota, ...result }) {
+      setQuota(quota);
+      resultSaving.mutate({ id: record.id, result });
     },
-    staleTime: Infinity,
-    refetchOnReconnect: false,
-    refetchOnWindowFocus: false,
+    // The server may have counted a request whose reply was lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),
   });
 
+  const needsRequest = isIdle && record.result === null;
   useEffect(() => {
-    if (query.isSuccess) void finishAttempt(ownerId, attempt);
-  }, [query.isSuccess, ownerId, attempt]);
+    if (needsRequest) mutate();
+  }, [needsRequest, mutate]);
 
-  return query;
+  return { result: record.result ?? data ?? null, error, retryRequest: () => mutate() };
 }

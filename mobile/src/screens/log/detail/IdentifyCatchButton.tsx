@@ -12,10 +12,14 @@ import { showToast } from '@/services/toast';
 /** Renders nothing while the catch has no photo on this phone. */
 export function IdentifyCatchButton({ record }: { record: Catch }) {
   const navigation = useNavigation();
-  const { imageProcessor } = useServices();
+  const { files, imageProcessor } = useServices();
   const photoUri = useCatchPhoto(record.photoKey, 'full');
   const preparation = useMutation({
-    mutationFn: (uri: string) => imageProcessor.createJpeg(uri, { maxSide: MAX_PHOTO_SIDE_PX }),
+    // The temporary copy outlives a sign-in, which moves a guest's photo files.
+    mutationFn: async (uri: string) => ({
+      ...(await imageProcessor.createJpeg(uri, { maxSide: MAX_PHOTO_SIDE_PX })),
+      digest: await files.computeDigest(uri),
+    }),
     onSuccess(jpeg) {
       const position = { lat: record.lat, lon: record.lon };
       navigation.navigate('IdentifyCrop', {

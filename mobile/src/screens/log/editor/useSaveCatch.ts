@@ -3,11 +3,12 @@ import { useEffect } from 'react';
 
 import type { Catch } from '@/domain/catch/catch';
 import type { CatchDraft } from '@/domain/catch/catchForm';
+import { useCatchContext } from '@/hooks/log/useCatchContext';
 import { type ExclusiveMutation, useExclusiveMutation } from '@/hooks/useExclusiveMutation';
+import { useHistoryMutation } from '@/hooks/useIdentificationHistory';
 import { type CatchContext, saveCatch } from '@/services/catches';
 import { getPhotoPath } from '@/services/catchPhotos';
-
-import { useCatchContext } from '@/hooks/log/useCatchContext';
+import { linkCatch } from '@/services/identification/history';
 
 /** Saves the edit of a deleted catch, with its photo if sync has not removed the file. */
 function saveCatchAsNew(context: CatchContext, draft: CatchDraft): Promise<string> {
@@ -28,9 +29,13 @@ export function useSaveCatch(
 ): ExclusiveMutation<string, CatchDraft> {
   const navigation = useNavigation();
   const context = useCatchContext();
+  const catchLinking = useHistoryMutation(linkCatch);
   const saving = useExclusiveMutation({
     mutationFn: (draft: CatchDraft) =>
       isDeleted ? saveCatchAsNew(context, draft) : saveCatch(context, draft, original),
+    onSuccess(savedId, { newPhoto }) {
+      if (newPhoto?.digest) catchLinking.mutate({ photoDigest: newPhoto.digest, catchId: savedId });
+    },
   });
   const catchId = saving.data;
 
