@@ -17,6 +17,9 @@ from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 SessionFactory = sessionmaker[Session]
 
 CONNECT_TIMEOUT_SECONDS = 5
+# No prepared statements: PgBouncer in transaction mode loses them, and a plan that was prepared
+# for a small table makes a large first sync take quadratic time.
+CONNECT_ARGUMENTS = {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "prepare_threshold": None}
 POOL_TIMEOUT_SECONDS = 10
 # PostgreSQL is unreachable, or all pooled connections are in use.
 DATABASE_ERRORS = (OperationalError, PoolTimeoutError)
@@ -53,8 +56,7 @@ def create_session_factory(database_url: str) -> SessionFactory:
         pool_pre_ping=True,
         # Parameters hold e-mail addresses and positions, which must stay out of logged errors.
         hide_parameters=True,
-        # Without prepared statements, no plan that was made for a small table is reused.
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "prepare_threshold": None},
+        connect_args=CONNECT_ARGUMENTS,
     )
     event.listen(engine, "connect", set_time_zone)
     return sessionmaker(engine, expire_on_commit=False)

@@ -11,7 +11,7 @@ from sqlalchemy import text
 
 from creel.account.jobs import JOBS as ACCOUNT_JOBS
 from creel.auth.jobs import JOBS as AUTH_JOBS
-from creel.database import parse_database_url
+from creel.database import CONNECT_ARGUMENTS, parse_database_url
 from creel.identification.jobs import JOBS as IDENTIFICATION_JOBS
 from creel.jobs import Job
 from creel.logbook.jobs import JOBS as LOGBOOK_JOBS
@@ -88,7 +88,7 @@ def create_worker(settings: Settings, services: Services) -> Celery:
         database_url = parse_database_url(settings.database_url)
         worker.conf.update(
             broker_url=f"sqla+{database_url.render_as_string(hide_password=False)}",
-            broker_transport_options={"pool_pre_ping": True},
+            broker_transport_options={"pool_pre_ping": True, "connect_args": CONNECT_ARGUMENTS},
         )
         register_job(worker, Job(prune_broker_messages, timedelta(hours=1)), services)
     for job in JOBS:
