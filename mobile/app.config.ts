@@ -78,7 +78,9 @@ export default function createConfig(): ExpoConfig {
             'Creel uses your location for the local forecast and tides, and to pin your catches.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // expo-location links CoreMotion, and the App Store rejects a build without this text.
+          motionUsagePermission:
+            'Creel does not read your motion or fitness activity. Its location library lists this access.',
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],

@@ -33,12 +33,13 @@ describe('a production build', () => {
     manifest = android.manifest.manifest;
   });
 
-  test('explains exactly the iOS permissions that it uses', () => {
+  test('explains exactly the iOS permissions that its libraries link', () => {
     const entries = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
     expect(Object.fromEntries(entries)).toEqual({
       NSCameraUsageDescription: expect.stringMatching(/^Creel /),
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Creel /),
+      NSMotionUsageDescription: expect.stringMatching(/^Creel /),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Creel /),
     });
   });

@@ -23,6 +23,10 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
       },
     },
     appearance: { ...services.appearance, setTheme: () => {} },
+    imageProcessor: {
+      ...services.imageProcessor,
+      deleteOriginal: async (uri) => URL.revokeObjectURL(uri),
+    },
     secureStore: AsyncStorage,
     links: {
       ...services.links,

@@ -1,9 +1,17 @@
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
 
 import { deviceImagePicker, deviceImageProcessor } from './images';
 
 jest.mock('expo-image-picker');
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -26,7 +34,9 @@ function mockSourceImage(uprightSize) {
       return nativeObjects.at(-1);
     },
   };
-  const nativeObjects = [context];
+  const sourceImage = { release: jest.fn() };
+  const nativeObjects = [sourceImage, context];
+  jest.mocked(Image.loadAsync).mockResolvedValue(sourceImage);
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
   return nativeObjects;
 }
@@ -62,13 +72,66 @@ describe('createJpeg', () => {
     expect(nativeObjects.at(-1).saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
   });
 
-  test('releases the context and both bitmaps', async () => {
+  test('releases the context and every bitmap', async () => {
     const nativeObjects = mockSourceImage({ width: 4032, height: 3024 });
 
     await createJpeg();
 
-    expect(nativeObjects.map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1]);
+    expect(nativeObjects.map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1, 1]);
   });
+
+  test('releases what it has created when a step fails', async () => {
+    const nativeObjects = mockSourceImage({ width: 4032, height: 3024 });
+    nativeObjects[1].renderAsync = () => Promise.reject(new Error('Out of memory'));
+
+    await createJpeg().catch(() => {});
+
+    expect(nativeObjects.map(({ release }) => release.mock.calls.length)).toEqual([1, 1]);
+  });
+
+  test('decodes no larger than maxSide', async () => {
+    mockSourceImage({ width: 1280, height: 960 });
+
+    await createJpeg();
+
+    expect(Image.loadAsync).toHaveBeenLastCalledWith('file:///in.heic', {
+      maxWidth: 1280,
+      maxHeight: 1280,
+    });
+  });
+});
+
+test('deleteOriginal removes the file and its cached copy', async () => {
+  const file = { exists: true, delete: jest.fn() };
+  jest.mocked(File).mockReturnValue(file);
+
+  await deviceImageProcessor.deleteOriginal('file:///cache/original.jpg');
+
+  expect(file.delete).toHaveBeenCalled();
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+test('pickManyFromGallery resolves to every selected image', async () => {
+  const assets = [
+    { uri: 'file:///a.jpg', exif: {} },
+    { uri: 'file:///b.jpg', exif: {} },
+  ];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  expect(await deviceImagePicker.pickManyFromGallery()).toEqual(assets);
+});
+
+test.each([
+  [
+    { canceled: false, assets: [{ uri: 'file:///a.jpg' }] },
+    { uri: 'file:///a.jpg', exif: {} },
+  ],
+  [{ code: 'E_FAILED', message: 'No image' }, null],
+  [null, null],
+])('getPendingImage turns the pending result %j into %j', async (result, expectedImage) => {
+  jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+  expect(await deviceImagePicker.getPendingImage()).toEqual(expectedImage);
 });
 
 describe.each([

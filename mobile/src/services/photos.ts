@@ -3,13 +3,17 @@ import type { Coordinates } from '@/domain/geo/geo';
 import { readExifCaptureTime, readExifPosition } from '@/domain/photo/exif';
 import { MAX_PHOTO_SIDE_PX, type Photo } from '@/domain/photo/photo';
 
-import type { Services } from './types';
+import type { PickedImage, Services } from './types';
 
+/** Consumes the original at `uri`, whose metadata can hold the exact position. */
 async function createDownscaledJpeg({ imageProcessor }: Services, uri: string) {
   try {
     return await imageProcessor.createJpeg(uri, { maxSide: MAX_PHOTO_SIDE_PX });
   } catch (cause) {
     throw new AppError('photo_unreadable', { cause });
+  } finally {
+    // A failed cleanup of the cache must not lose the photo.
+    await imageProcessor.deleteOriginal(uri).catch(() => undefined);
   }
 }
 
@@ -27,14 +31,17 @@ export async function prepareCameraPhoto(services: Services, uri: string): Promi
   return { ...jpeg, source: 'camera', position, captureTime: null };
 }
 
-/** Null when the user cancels. */
-export async function pickGalleryPhoto(services: Services): Promise<Photo | null> {
-  const image = await services.imagePicker.pickFromGallery();
-  if (!image) return null;
+export async function prepareGalleryPhoto(services: Services, image: PickedImage): Promise<Photo> {
   return {
     ...(await createDownscaledJpeg(services, image.uri)),
     source: 'gallery',
     position: readExifPosition(image.exif),
     captureTime: readExifCaptureTime(image.exif),
   };
+}
+
+/** Null when the user cancels. */
+export async function pickGalleryPhoto(services: Services): Promise<Photo | null> {
+  const image = await services.imagePicker.pickFromGallery();
+  return image && prepareGalleryPhoto(services, image);
 }

@@ -71,18 +71,25 @@ export interface PickedImage {
 export interface ImagePicker {
   /** Null when the user cancels. */
   pickFromGallery(): Promise<PickedImage | null>;
+  /** Empty when the user cancels. */
+  pickManyFromGallery(): Promise<PickedImage[]>;
   /** The system camera; needs the camera permission. Null when the user cancels. */
   takeWithSystemCamera(): Promise<PickedImage | null>;
+  /** The result of a picker that was open when Android ended the app. It is returned once. */
+  getPendingImage(): Promise<PickedImage | null>;
 }
 
 export interface JpegOptions {
   maxSide: number;
+  /** In pixels of the source, which must be no larger than `maxSide`. */
   crop?: CropRectangle;
 }
 
 export interface ImageProcessor {
   /** Writes an upright JPEG without metadata to temporary storage; never enlarges. */
   createJpeg(uri: string, options: JpegOptions): Promise<Size & { uri: string }>;
+  /** Deletes the temporary file that the camera or picker returned, with its metadata. */
+  deleteOriginal(uri: string): Promise<void>;
 }
 
 /** Permanent storage. Paths are relative, because the base directory changes with OS updates. */

@@ -93,9 +93,12 @@ export function createTestServices(options: TestServiceOptions = {}) {
     },
     imagePicker: {
       pickFromGallery: jest.fn(async () => ({ uri: 'file:///cache/gallery.jpg', exif: {} })),
+      pickManyFromGallery: jest.fn(async () => []),
+      getPendingImage: jest.fn(async () => null),
       takeWithSystemCamera: jest.fn(async () => ({ uri: 'file:///cache/camera.jpg', exif: {} })),
     },
     imageProcessor: {
+      deleteOriginal: jest.fn(async () => {}),
       createJpeg: jest.fn(async (uri, { maxSide, crop }) => ({
         uri,
         ...fitWithin(crop ?? { width: 4000, height: 3000 }, maxSide),
