@@ -80,3 +80,16 @@ test('video player', async ({ page, context }) => {
   });
   await saveScreenshot(page, 'videos-player');
 });
+
+test('a stalled video that has been removed', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Videos');
+  const videoRoute = holdRequest(page, VIDEO_URL);
+  await getButton(page, /^Play Tie the improved clinch knot/).click();
+  await saveState(page, 'This video is slow to load', 'player-stalled');
+
+  const notFound = { status: 404, json: { code: 'not_found' } };
+  await page.route(VIDEO_URL, (route) => route.fulfill(notFound));
+  await (await videoRoute).fulfill(notFound);
+  await saveState(page, 'This video was removed', 'player-removed');
+});

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { STALL_TIMEOUT_MS } from '@/screens/videos/VideoPlayerScreen';
+
 import { createTestServices, type TestServices } from './support/createTestServices';
 import { openTab, pressButton, renderApp } from './support/renderApp';
 
@@ -175,6 +177,8 @@ describe('feed', () => {
 });
 
 describe('player', () => {
+  afterEach(() => jest.useRealTimers());
+
   test('a card plays its video from the media route', async () => {
     await openVideos();
 
@@ -203,6 +207,27 @@ describe('player', () => {
     await pressButton('Try again');
 
     expect(await getPlayer()).not.toBe(failedPlayer);
+  });
+
+  test('a playback error of a removed video shows the removal message', async () => {
+    const { api } = await openVideos();
+    await pressButton(KNOT_BUTTON);
+    api.videos.removeAllVideos();
+
+    await failPlayback();
+
+    expect(await screen.findByText('This video was removed')).toBeOnTheScreen();
+  });
+
+  test('loading for STALL_TIMEOUT_MS shows the stall message', async () => {
+    await openVideos();
+    const playButton = await screen.findByRole('button', { name: KNOT_BUTTON });
+    jest.useFakeTimers();
+
+    fireEvent.press(playButton);
+    await act(() => jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS));
+
+    expect(screen.getByText('This video is slow to load')).toBeOnTheScreen();
   });
 
   test('a playback error while offline asks for a connection', async () => {

@@ -16,7 +16,7 @@ export type Interceptor = (request: Request, respond: () => Promise<Response>) =
 function findHandler(routes: FakeRoutes, method: string, pathname: string): AnyHandler {
   const [, handlers] =
     Object.entries(routes).find(([path]) =>
-      new RegExp(`^${path.replace(/{\w+}/g, '.+')}$`).test(pathname),
+      new RegExp(`^${path.replace(/{\w+}/g, '[^/]+')}$`).test(pathname),
     ) ?? [];
   const handler = (handlers as Record<string, AnyHandler> | undefined)?.[method.toLowerCase()];
   if (!handler) throw new FakeApiError(404, 'not_found');
@@ -37,7 +37,7 @@ async function handleRequest(routes: FakeRoutes, request: Request): Promise<Resp
   }
 }
 
-/** The API in memory, for Jest. e2e/contract holds it to the real server's behaviour. */
+/** The API in memory, for Jest. e2e/contract holds it to the real server's behavior. */
 export function createFakeApi(clock: Clock) {
   const accounts = createFakeAccounts(clock);
   const context = { clock, accounts };

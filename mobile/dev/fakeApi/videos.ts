@@ -31,6 +31,13 @@ export function createFakeVideos({ clock }: FakeContext) {
   addVideo({ title: 'Jigging for perch', tag: 'technique', durationS: 12 });
 
   const routes: FakeRoutes = {
+    '/media/videos/{name}': {
+      get({ url }) {
+        const isListed = videos.some(({ videoKey }) => url.pathname.endsWith(videoKey));
+        if (!isListed) throw new FakeApiError(404, 'not_found');
+        return new Response(new Uint8Array(1), { status: 206 });
+      },
+    },
     '/videos': {
       get({ url: { searchParams } }) {
         const tag = searchParams.get('tag');

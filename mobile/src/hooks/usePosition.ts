@@ -1,10 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Coordinates } from '@/domain/geo/geo';
 import { MINUTE_MS } from '@/domain/time/dateTime';
 import type { PermissionStatus } from '@/services/types';
 
+import { useHasTimedOut } from './useHasTimedOut';
 import { usePermission } from './usePermission';
 import { useServices } from './useServices';
 
@@ -42,20 +43,6 @@ export interface PositionState {
   cancelRequest: () => void;
 }
 
-/** True once `isWaiting` has been true for FIX_TIMEOUT_MS. */
-function useHasTimedOut(isWaiting: boolean): boolean {
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-  useEffect(() => {
-    if (!isWaiting) return;
-    const timer = setTimeout(() => setHasTimedOut(true), FIX_TIMEOUT_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasTimedOut(false);
-    };
-  }, [isWaiting]);
-  return isWaiting && hasTimedOut;
-}
-
 /** The phone's position, watched or on request. Every screen reads the GPS through this hook. */
 export function usePosition({
   isWatching = false,
@@ -83,8 +70,8 @@ export function usePosition({
     refetchInterval: ({ state }) => state.status !== 'error' && pollIntervalMs,
   });
   const isFetchingFix = isEnabled && fix.isFetching;
-  const hasFixTimedOut = useHasTimedOut(isFetchingFix);
-  const hasRequestTimedOut = useHasTimedOut(requestStatus === 'locating');
+  const hasFixTimedOut = useHasTimedOut(isFetchingFix, FIX_TIMEOUT_MS);
+  const hasRequestTimedOut = useHasTimedOut(requestStatus === 'locating', FIX_TIMEOUT_MS);
 
   const requestPosition: PositionState['requestPosition'] = async (onFix, getPermission) => {
     latestRequestId.current += 1;

@@ -4,20 +4,21 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useIsOnline } from '@/hooks/useAppStatus';
+import { useHasTimedOut } from '@/hooks/useHasTimedOut';
 import { useColors } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
+import type { Video } from '@/services/videos';
 
+import { PlaybackError, PlaybackStall } from './PlaybackProblems';
 import { useMediaUrl } from './useMediaUrl';
+
+export const STALL_TIMEOUT_MS = 12_000;
 
 export function VideoPlayerScreen({ route, navigation }: ScreenProps<'VideoPlayer'>) {
   const { video } = route.params;
   const insets = useSafeAreaInsets();
-  const url = useMediaUrl(video.videoKey);
   const [attempt, setAttempt] = useState(0);
   return (
     <View
@@ -31,25 +32,26 @@ export function VideoPlayerScreen({ route, navigation }: ScreenProps<'VideoPlaye
         </Text>
       </View>
       {/* The key gives each attempt a new player. */}
-      <Playback key={attempt} url={url} onRetry={() => setAttempt(attempt + 1)} />
+      <Playback key={attempt} video={video} onRetry={() => setAttempt(attempt + 1)} />
     </View>
   );
 }
 
-function Playback({ url, onRetry }: { url: string; onRetry: () => void }) {
+function Playback({ video, onRetry }: { video: Video; onRetry: () => void }) {
   const colors = useColors();
-  const player = useVideoPlayer(url);
+  const player = useVideoPlayer(useMediaUrl(video.videoKey));
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
+  const isStalled = useHasTimedOut(status === 'loading', STALL_TIMEOUT_MS);
   useEffect(() => player.play(), [player]);
 
-  if (status === 'error') return <PlaybackError onRetry={onRetry} />;
+  if (status === 'error') return <PlaybackError video={video} onRetry={onRetry} />;
   return (
     <View className="flex-1">
       <VideoView
         player={player}
         contentFit="contain"
-        // The app is portrait only; the player's own full-screen button turns the picture.
+        // The app is portrait only; the player's own full-screen button rotates the video.
         fullscreenOptions={{ enable: true, orientation: 'landscape' }}
         onFirstFrameRender={() => setHasFirstFrame(true)}
         style={{ width: '100%', height: '100%' }}
@@ -59,30 +61,7 @@ function Playback({ url, onRetry }: { url: string; onRetry: () => void }) {
           <ActivityIndicator aria-label="Loading video" size="large" color={colors.onMedia} />
         </View>
       )}
-    </View>
-  );
-}
-
-function PlaybackError({ onRetry }: { onRetry: () => void }) {
-  const isOnline = useIsOnline();
-  return (
-    <View role="alert" className="flex-1 items-center justify-center gap-2 px-6 pb-14">
-      <View className="mb-3 h-24 w-24 items-center justify-center rounded-full bg-onMedia/15">
-        <Icon name={isOnline ? 'alert-circle' : 'cloud-offline'} size={46} color="onMedia" />
-      </View>
-      <Text variant="subtitle" color="onMedia" className="text-center">
-        {isOnline ? 'This video didn’t play' : 'Videos need a connection'}
-      </Text>
-      <Text color="border" className="text-center">
-        Check your signal and try again.
-      </Text>
-      <Button
-        label="Try again"
-        icon="refresh"
-        variant="surface"
-        onPress={onRetry}
-        className="mt-4 w-full max-w-[320px]"
-      />
+      {isStalled && <PlaybackStall onRetry={onRetry} />}
     </View>
   );
 }

@@ -4,10 +4,12 @@ import { MINUTE_MS } from '@/domain/time/dateTime';
 import { useApi } from '@/hooks/useApi';
 import { fetchVideoPage, type VideoTag } from '@/services/videos';
 
+export const VIDEOS_QUERY_KEY = ['videos'] as const;
+
 export function useVideoFeed(tag: VideoTag | undefined) {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: ['videos', tag],
+    queryKey: [...VIDEOS_QUERY_KEY, tag],
     queryFn: ({ pageParam }) => fetchVideoPage(api, { tag, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
