@@ -1,3 +1,5 @@
+const { format } = require('node:util');
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -32,4 +34,14 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: (timer) => clearInterval(timer),
+});
+
+// An unexpected console.error fails its test. A test that expects one mocks console.error itself.
+let consoleErrors = [];
+beforeEach(() => {
+  consoleErrors = [];
+  console.error = (...args) => consoleErrors.push(format(...args));
+});
+afterEach(() => {
+  if (consoleErrors.length > 0) throw new Error(`Unexpected console.error: ${consoleErrors[0]}`);
 });

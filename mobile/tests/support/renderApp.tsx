@@ -14,6 +14,9 @@ import {
 } from './createTestServices';
 
 beforeEach(async () => {
+  // The whole app updates from real timers and background tasks, at moments that no test can wrap
+  // in `act`. React schedules those as on a phone, and tests await what they expect to see.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   useSessionStore.setState({ session: null });
   useSettingsStore.setState(useSettingsStore.getInitialState());
   await AsyncStorage.clear();
