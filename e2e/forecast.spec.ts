@@ -3,7 +3,14 @@ import { expect, type Request, test } from '@playwright/test';
 import { MOON_PHASE_NAMES } from '@/domain/forecast/moon';
 
 import { getButton, getText, openApp } from './support/app';
-import { dragChart, getChart, getScoreButton, openTidesWeather } from './support/forecast';
+import {
+  dragChart,
+  getChart,
+  getScoreButton,
+  openTidesWeather,
+  overrideWeather,
+  searchPlaces,
+} from './support/forecast';
 
 const MAX_FORECAST_BYTES = 30_000;
 
@@ -54,6 +61,46 @@ test('dragging one chart reads that hour on all of them', async ({ page }) => {
   );
 });
 
+test('the right half of a rain bar reads the value of that bar', async ({ page }) => {
+  await overrideWeather(page, ({ time }) => ({
+    precipitationMm: new Date(time).getUTCHours() % 2 === 0 ? 6.2 : 1,
+  }));
+  await openApp(page);
+  await openTidesWeather(page);
+  const chart = getChart(page, 'Rain');
+  await dragChart(page, chart, 12.25 / 24);
+  const leftHalfReading = await chart.getAttribute('aria-valuetext');
+
+  await dragChart(page, chart, 12.7 / 24);
+
+  await expect(chart).toHaveAttribute('aria-valuetext', leftHalfReading!);
+});
+
+test('typed coordinates in Miami get the tides of the NOAA station', async ({ page }) => {
+  await openApp(page);
+  await searchPlaces(page, '25.7705, −80.1895');
+  await page.getByRole('radio').first().click();
+
+  await openTidesWeather(page);
+
+  await expect(getText(page, /^Station: Miami/)).toBeVisible();
+});
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+]) {
+  test(`the next tides need no scrolling at a height of ${viewport.height} pt`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+
+    await openApp(page);
+
+    await expect(getButton(page, /^Tides & Weather\. /)).toBeInViewport({ ratio: 1 });
+  });
+}
+
 test('a whole forecast is two requests and under 30 kB, without the place file', async ({
   page,
 }) => {
@@ -77,7 +124,7 @@ test('a whole forecast is two requests and under 30 kB, without the place file',
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
-  test('a vertical swipe on a chart scrolls the page and picks no hour', async ({ page }) => {
+  test('a vertical swipe on a chart scrolls the page and selects no hour', async ({ page }) => {
     await openApp(page);
     await openTidesWeather(page);
     const chart = getChart(page, 'Wind');

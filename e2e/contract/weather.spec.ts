@@ -14,6 +14,15 @@ async function getWeather(backend: Backend, position: typeof CHARLESTON) {
   return getResponseData(api.GET('/weather', { params: { query: position } }));
 }
 
+async function getForecast(
+  backend: Backend,
+  position: typeof CHARLESTON,
+  { now = Date.now(), stationId }: { now?: number; stationId?: string } = {},
+) {
+  const request = { position, stationId: stationId ?? null, isCurrentLocation: false };
+  return downloadForecast(await createClient(backend), request, now);
+}
+
 function getGapsMs(samples: { time: number }[]): Set<number> {
   return new Set(samples.slice(1).map(({ time }, index) => time - samples[index].time));
 }
@@ -40,17 +49,17 @@ testContract('the tide state inland is none', async (backend) => {
 testContract('the series is every UTC hour from 30 before to 174 after', async (backend) => {
   const now = Date.now();
 
-  const { weatherHours } = await downloadForecast(await createClient(backend), CHARLESTON, now);
+  const { weatherHours } = await getForecast(backend, CHARLESTON, { now });
 
   expect(weatherHours).toHaveLength(205);
   expect(weatherHours[0].time).toBe((Math.floor(now / HOUR_MS) - 30) * HOUR_MS);
   expect(getGapsMs(weatherHours)).toEqual(new Set([HOUR_MS]));
 });
 
-testContract('hourly tides cover the local day and outlast the weather', async (backend) => {
+testContract('hourly tides cover the local day and extend past the weather', async (backend) => {
   const now = Date.now();
 
-  const data = await downloadForecast(await createClient(backend), CHARLESTON, now);
+  const data = await getForecast(backend, CHARLESTON, { now });
 
   expect(data.tideStation?.datum).toBe('MLLW');
   expect(getGapsMs(data.tideHeights)).toEqual(new Set([HOUR_MS]));
@@ -59,9 +68,30 @@ testContract('hourly tides cover the local day and outlast the weather', async (
 });
 
 testContract('an inland spot has no station and no tides', async (backend) => {
-  const data = await downloadForecast(await createClient(backend), DENVER, Date.now());
+  const data = await getForecast(backend, DENVER);
 
   expect(data).toMatchObject({ tideStation: null, tideExtremes: [], tideHeights: [] });
+});
+
+testContract('an inland spot gets the tides of the nearest station on request', async (backend) => {
+  const [nearest] = (await getForecast(backend, DENVER)).nearbyStations;
+
+  const data = await getForecast(backend, DENVER, { stationId: nearest.id });
+
+  expect(data.tideStation).toEqual(nearest);
+});
+
+testContract('an unknown stationId gives the default station', async (backend) => {
+  const data = await getForecast(backend, CHARLESTON, { stationId: 'unknown' });
+
+  expect(data.tideStation?.isOfficial).toBe(true);
+});
+
+testContract('range peaks enclose the hourly tides', async (backend) => {
+  const { rangePeaks, tideHeights } = await getForecast(backend, CHARLESTON);
+
+  expect(rangePeaks[0].time).toBeLessThanOrEqual(tideHeights[0].time);
+  expect(rangePeaks.at(-1)?.time).toBeGreaterThanOrEqual(tideHeights.at(-1)!.time);
 });
 
 for (const path of ['/weather', '/tides'] as const) {

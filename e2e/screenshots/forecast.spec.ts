@@ -1,5 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { DAY_MS, HOUR_MS } from '@/domain/time/dateTime';
+
 import { getButton, getText, openApp } from '../support/app';
 import {
   choosePlace,
@@ -34,7 +36,7 @@ test('free plan', async ({ page }) => {
   await saveScreenshot(page, 'forecast-free');
 
   await dragChart(page, getChart(page, 'Bite score'), 0.6);
-  await saveScreenshot(page, 'forecast-hour-picked');
+  await saveScreenshot(page, 'forecast-hour-selected');
   await getButton(page, /^Today, score/).click();
 
   await getScoreButton(page).click();
@@ -43,22 +45,59 @@ test('free plan', async ({ page }) => {
 
   await openTidesWeather(page);
   await saveScreenshot(page, 'tides-coastal');
+  await getButton(page, /change station/).click();
+  await saveScreenshot(page, 'tides-stations');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Night').click();
+  await saveScreenshot(page, 'tides-night');
+  await getButton(page, 'Day').click();
   await dragChart(page, getChart(page, 'Wind'), 0.35);
   await scrollToEnd(page);
-  await saveScreenshot(page, 'tides-hour-picked');
+  await saveScreenshot(page, 'tides-hour-selected');
   await getButton(page, 'Back').click();
 
   await page.context().setOffline(true);
   await expect(getText(page, 'Offline')).toBeVisible();
   await saveScreenshot(page, 'forecast-offline-cached');
+  await searchPlaces(page, '32.9, -79.9');
+  await saveScreenshot(page, 'forecast-location-coordinates');
+  await page.getByRole('radio').first().click();
+  await expect(getText(page, /^Saved for/)).toBeVisible();
+  await saveScreenshot(page, 'forecast-offline-nearby');
+  await openTidesWeather(page);
+  await getButton(page, /change station/).click();
+  await saveScreenshot(page, 'tides-stations-offline');
 });
 
 test('premium plan on sample weather', async ({ page }) => {
   await openApp(page, { login: 'premium' });
-  await getButton(page, /day, score \d+$/)
+  await getButton(page, /day, score \d+, wind/)
     .nth(2)
     .click();
   await saveScreenshot(page, 'forecast-premium-sample-weather');
+  await getText(page, 'Best times this week').evaluate((title) => title.scrollIntoView());
+  await saveScreenshot(page, 'forecast-best-times');
+  await openTidesWeather(page);
+  await getButton(page, 'Next day').click();
+  await saveScreenshot(page, 'tides-later-day');
+});
+
+test('late evening, with an outdated run that covers part of the day', async ({ page }) => {
+  // 20:50 or 21:50 in Charleston.
+  const now = new Date().setUTCHours(1, 50);
+  await page.clock.setSystemTime(now);
+  await overrideWeather(page, () => ({}));
+  await openApp(page);
+  await expect(getScoreButton(page)).toBeVisible();
+  await saveScreenshot(page, 'forecast-evening');
+
+  const runAt = new Date(now - 7 * DAY_MS).toISOString();
+  const dropMorning = ({ time }: WeatherHour) =>
+    Date.parse(time) < now - 4 * HOUR_MS ? { windKph: null } : {};
+  await overrideWeather(page, dropMorning, { runAt });
+  await choosePlace(page, 'Key West');
+  await expect(getText(page, 'The weather is out of date')).toBeVisible();
+  await saveScreenshot(page, 'forecast-outdated-partial');
 });
 
 test('other places', async ({ page }) => {
@@ -75,6 +114,8 @@ test('other places', async ({ page }) => {
   await saveScreenshot(page, 'forecast-location-results');
   await page.getByRole('searchbox').fill('xqzzy');
   await saveScreenshot(page, 'forecast-location-no-results');
+  await page.getByRole('searchbox').fill('125.7, -80.2');
+  await saveScreenshot(page, 'forecast-location-bad-coordinates');
   await getButton(page, 'Clear search').click();
   await saveScreenshot(page, 'forecast-location-choices');
 
@@ -158,6 +199,10 @@ test.describe('without a position', () => {
     await openApp(page);
     await expect(getText(page, /Location is off/)).toBeVisible();
     await saveScreenshot(page, 'forecast-location-denied');
+    await searchPlaces(page, '');
+    await page.getByRole('radio', { name: 'Current location' }).click();
+    await expect(getText(page, 'Location is off for Creel')).toBeVisible();
+    await saveScreenshot(page, 'forecast-location-refused');
   });
 
   test('no fix', async ({ page }) => {

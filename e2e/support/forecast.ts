@@ -10,12 +10,16 @@ export type WeatherHour = Schemas['WeatherHour'];
 export async function overrideWeather(
   page: Page,
   getChanges: (hour: WeatherHour) => Partial<WeatherHour>,
+  reportChanges: Partial<Schemas['WeatherReport']> = {},
 ) {
   await page.route(/\/weather\?/, async (route) => {
     const response = await route.fetch();
     const report: Schemas['WeatherReport'] = await response.json();
     const hourly = report.hourly.map((hour) => ({ ...hour, ...getChanges(hour) }));
-    await route.fulfill({ response, json: { ...report, hourly, isSample: false } });
+    await route.fulfill({
+      response,
+      json: { ...report, hourly, isSample: false, ...reportChanges },
+    });
   });
 }
 
@@ -40,7 +44,7 @@ export async function searchPlaces(page: Page, query: string): Promise<void> {
 export async function choosePlace(page: Page, name: string): Promise<void> {
   await searchPlaces(page, name);
   await page.getByRole('radio', { name }).first().click();
-  await expect(getButton(page, `${name}, change location`)).toBeVisible();
+  await expect(getButton(page, new RegExp(`^${name}.*change location$`))).toBeVisible();
   await expect(getScoreButton(page)).toBeVisible();
 }
 

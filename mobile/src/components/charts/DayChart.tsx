@@ -7,27 +7,35 @@ import type { TimeRange } from '@/domain/forecast/solunar';
 import { clamp } from '@/domain/numbers';
 import { HOUR_MS } from '@/domain/time/dateTime';
 
-import { ChartLabel, CursorLine, CursorPill } from './marks';
-import { createScale, type Scale } from './series';
+import { getLabelBox, overlapsCircle, splitLine } from './labelLayout';
+import {
+  ChartDot,
+  ChartLabel,
+  type ChartLabelProps,
+  CURSOR_PILL_HEIGHT,
+  CursorLine,
+  CursorPill,
+  DOT_RADIUS,
+} from './marks';
+import { createScale, type Plot } from './series';
 import { useChartWidth } from './useChartWidth';
 
 const AXIS_HEIGHT = 20;
-/** A drag belongs to the chart when it moves this far sideways before it does vertically. */
+/** The pan gesture activates when it moves this far horizontally before it does vertically. */
 const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** What the charts of one day share, so that they line up and move together. */
+/** The time axis and cursor that the charts of one screen share. */
 export interface Timeline extends TimeRange {
   ticks: { time: number; label: string }[];
   cursorTime: number;
-  /** Receives the start of an hour of the day. */
+  /** Receives the start of an hour of the range. */
   selectHour: (time: number) => void;
 }
 
-export interface Plot {
-  toX: Scale;
-  width: number;
-  cursorX: number;
+/** Text at a time of the chart. `y` is its baseline, and must be below the cursor's pill. */
+export interface SeriesLabel extends Omit<ChartLabelProps, 'x' | 'chartWidth'> {
+  time: number;
 }
 
 interface DayChartProps {
@@ -38,24 +46,43 @@ interface DayChartProps {
   description: string;
   /** The time and value at the cursor. */
   cursorLabel: string;
+  /** The y of the curve at the cursor; without it, the cursor has no dot. */
+  cursorY?: number;
+  labels?: SeriesLabel[];
+  /** A touch selects the hour whose bar it is on, instead of the nearest start of an hour. */
+  hasHourBars?: boolean;
   /** Draws the series. */
   children: (plot: Plot) => ReactNode;
 }
 
-/** A day's time axis and cursor. A tap, a sideways drag or a screen reader's swipe picks an hour. */
+/** A time axis and cursor. A tap, a horizontal drag or a screen reader's swipe selects an hour. */
 export function DayChart(props: DayChartProps) {
-  const { timeline, plotHeight, description, cursorLabel, children } = props;
+  const { timeline, plotHeight, description, cursorLabel, cursorY, children } = props;
+  const { labels = [], hasHourBars = false } = props;
   const { width, onLayout } = useChartWidth();
   const toX = createScale([timeline.start, timeline.end], [0, width]);
-  const cursorX = toX(timeline.cursorTime);
   const hourCount = Math.ceil((timeline.end - timeline.start) / HOUR_MS);
   const cursorIndex = Math.floor((timeline.cursorTime - timeline.start) / HOUR_MS);
+  const barCenterTime = timeline.start + (cursorIndex + 0.5) * HOUR_MS;
+  const cursorX = toX(hasHourBars ? barCenterTime : timeline.cursorTime);
+
+  const labelBoxes = labels.map(({ text, time, y }) =>
+    getLabelBox(text, { x: toX(time), y }, width),
+  );
+  const cursorLine = { top: CURSOR_PILL_HEIGHT, bottom: plotHeight };
+  const hasCursorDot =
+    cursorY !== undefined &&
+    !labelBoxes.some((box) => overlapsCircle(box, { x: cursorX, y: cursorY }, DOT_RADIUS));
 
   function selectIndex(index: number) {
     timeline.selectHour(timeline.start + clamp(index, 0, hourCount - 1) * HOUR_MS);
   }
 
-  const selectAtTouch = ({ x }: { x: number }) => selectIndex(Math.round((x / width) * hourCount));
+  function selectAtTouch({ x }: { x: number }) {
+    const hours = (x / width) * hourCount;
+    selectIndex(hasHourBars ? Math.floor(hours) : Math.round(hours));
+  }
+
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
@@ -80,9 +107,13 @@ export function DayChart(props: DayChartProps) {
         onLayout={onLayout}
       >
         <Svg width={width} height={plotHeight + AXIS_HEIGHT}>
-          <CursorLine x={cursorX} bottomY={plotHeight} />
-          {children({ toX, width, cursorX })}
+          <CursorLine x={cursorX} segments={splitLine(cursorX, cursorLine, labelBoxes)} />
+          {children({ toX, width })}
+          {hasCursorDot && <ChartDot x={cursorX} y={cursorY} color="textStrong" />}
           <CursorPill label={cursorLabel} x={cursorX} chartWidth={width} />
+          {labels.map(({ time, ...label }) => (
+            <ChartLabel key={`${time},${label.y}`} {...label} x={toX(time)} chartWidth={width} />
+          ))}
           {timeline.ticks.map(({ time, label }) => (
             <ChartLabel
               key={time}

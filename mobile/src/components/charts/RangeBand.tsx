@@ -5,7 +5,7 @@ import type { TimeRange } from '@/domain/forecast/solunar';
 import { clamp } from '@/domain/numbers';
 import { useColors } from '@/hooks/useTheme';
 
-import type { Plot } from './DayChart';
+import type { Plot } from './series';
 
 interface RangeBandProps {
   plot: Plot;

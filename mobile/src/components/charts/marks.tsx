@@ -2,26 +2,20 @@ import { Circle, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
 import { fonts } from '@/constants/theme';
-import { clamp } from '@/domain/numbers';
 import { useColors } from '@/hooks/useTheme';
 
-import { getCurveY, type Point } from './curvePath';
+import type { Point } from './curvePath';
+import { estimateTextWidth, fitCenter, LABEL_FONT_SIZE, type LineSegment } from './labelLayout';
 
 export const CURSOR_PILL_HEIGHT = 20;
-const FONT_SIZE = 12;
-/** The mean advance of Poppins at FONT_SIZE; SVG text cannot be measured before it is drawn. */
-const CHARACTER_WIDTH = 6.6;
-const PILL_PADDING = 10;
+export const DOT_RADIUS = 5;
+const PILL_PADDING = 9;
 
-/** The centre nearest to `x` at which something `itemWidth` wide fits in the chart. */
-function fitCentre(x: number, itemWidth: number, chartWidth: number): number {
-  return clamp(x, itemWidth / 2, chartWidth - itemWidth / 2);
-}
-
-interface ChartLabelProps {
+export interface ChartLabelProps {
   text: string;
-  /** The centre of the text; `y` is its baseline. */
+  /** The center of the text. */
   x: number;
+  /** The baseline of the text. */
   y: number;
   /** When given, the text is moved to fit inside the chart. */
   chartWidth?: number;
@@ -33,10 +27,10 @@ export function ChartLabel({ text, x, y, chartWidth, color, isBold = false }: Ch
   const colors = useColors();
   return (
     <SvgText
-      x={chartWidth === undefined ? x : fitCentre(x, text.length * CHARACTER_WIDTH + 2, chartWidth)}
+      x={chartWidth === undefined ? x : fitCenter(x, estimateTextWidth(text), chartWidth)}
       y={y}
       textAnchor="middle"
-      fontSize={FONT_SIZE}
+      fontSize={LABEL_FONT_SIZE}
       fontFamily={isBold ? fonts.heading : fonts.regular}
       fill={colors[color ?? (isBold ? 'textStrong' : 'textMuted')]}
     >
@@ -48,30 +42,32 @@ export function ChartLabel({ text, x, y, chartWidth, color, isBold = false }: Ch
 export function ChartDot({ x, y, color }: Point & { color: ColorName }) {
   const colors = useColors();
   return (
-    <Circle cx={x} cy={y} r={5} fill={colors[color]} stroke={colors.surface} strokeWidth={2} />
+    <Circle
+      cx={x}
+      cy={y}
+      r={DOT_RADIUS}
+      fill={colors[color]}
+      stroke={colors.surface}
+      strokeWidth={2}
+    />
   );
 }
 
-/** A dot on the curve at `x`; nothing in a gap. */
-export function CurveDot({ runs, x }: { runs: Point[][]; x: number }) {
-  const y = getCurveY(runs, x);
-  return y === undefined ? null : <ChartDot x={x} y={y} color="textStrong" />;
-}
-
-export function CursorLine({ x, bottomY }: { x: number; bottomY: number }) {
+export function CursorLine({ x, segments }: { x: number; segments: LineSegment[] }) {
   const colors = useColors();
-  return (
+  return segments.map(({ top, bottom }) => (
     <Line
+      key={top}
       x1={x}
       x2={x}
-      y1={CURSOR_PILL_HEIGHT}
-      y2={bottomY}
+      y1={top}
+      y2={bottom}
       stroke={colors.textStrong}
       strokeWidth={1.5}
       strokeOpacity={0.6}
       strokeDasharray="2 3"
     />
-  );
+  ));
 }
 
 interface CursorPillProps {
@@ -82,18 +78,18 @@ interface CursorPillProps {
 
 export function CursorPill({ label, x, chartWidth }: CursorPillProps) {
   const colors = useColors();
-  const width = label.length * CHARACTER_WIDTH + 2 * PILL_PADDING;
-  const centreX = fitCentre(x, width, chartWidth);
+  const width = estimateTextWidth(label) + 2 * PILL_PADDING;
+  const centerX = fitCenter(x, width, chartWidth);
   return (
     <>
       <Rect
-        x={centreX - width / 2}
+        x={centerX - width / 2}
         width={width}
         height={CURSOR_PILL_HEIGHT}
         rx={CURSOR_PILL_HEIGHT / 2}
         fill={colors.surfaceInverse}
       />
-      <ChartLabel text={label} x={centreX} y={14} color="onInverse" isBold />
+      <ChartLabel text={label} x={centerX} y={14} color="onInverse" isBold />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { Point } from './curvePath';
+import { getCurveY, type Point } from './curvePath';
 
 export interface Sample {
   time: number;
@@ -7,6 +7,12 @@ export interface Sample {
 }
 
 export type Scale = (value: number) => number;
+
+/** The horizontal geometry of a chart. */
+export interface Plot {
+  toX: Scale;
+  width: number;
+}
 
 export function createScale(domain: [number, number], range: [number, number]): Scale {
   return (value) =>
@@ -33,4 +39,16 @@ export function toPointRuns(samples: Sample[], toX: Scale, toY: Scale): Point[][
     else runs[runs.length - 1].push({ x: toX(time), y: toY(value) });
   }
   return runs.filter((run) => run.length > 0);
+}
+
+/** The value of the curve through `samples` at `time`; undefined in a gap. */
+export function getCurveValue(samples: Sample[], time: number): number | undefined {
+  const identity: Scale = (value) => value;
+  return getCurveY(toPointRuns(samples, identity, identity), time);
+}
+
+/** The y of the curve through `samples` at `time`; undefined in a gap. */
+export function getScaledCurveValue(samples: Sample[], time: number, toY: Scale) {
+  const value = getCurveValue(samples, time);
+  return value === undefined ? undefined : toY(value);
 }

@@ -1,6 +1,6 @@
 /** The weather and tides downloaded for one position. Instants are epoch milliseconds. */
-import { type Coordinates, getDistanceKm } from '../geo/geo';
-import { HOUR_MS, MINUTE_MS } from '../time/dateTime';
+import type { Coordinates } from '../geo/geo';
+import { HOUR_MS } from '../time/dateTime';
 
 /** A null is a value that the server has no data for. */
 export interface Weather {
@@ -24,31 +24,51 @@ export interface TideExtreme extends TideHeight {
   type: 'HIGH' | 'LOW';
 }
 
-interface TideStation {
+export interface TideStation {
+  id: string;
   name: string;
   distanceKm: number;
   datum: string;
+  isOfficial: boolean;
 }
 
-/** Stored on the device: a change of shape needs a new version of the cache's storage key. */
-export interface ForecastData {
+/** The middle of a period of spring tides (largest range) or neap tides (smallest range). */
+export interface RangePeak {
+  time: number;
+  type: 'SPRING' | 'NEAP';
+}
+
+export interface ForecastRequest {
+  /** Rounded by `roundPosition`. */
   position: Coordinates;
+  /** Null lets the server select the tide station. */
+  stationId: string | null;
+  isCurrentLocation: boolean;
+}
+
+/** Stored on the device: a change of shape needs a step in `migrateEntry`. */
+export interface ForecastData extends ForecastRequest {
+  /** The time of the latest successful download. */
   fetchedAt: number;
+  /** Earlier than `fetchedAt` if the latest download had no weather. */
+  weatherFetchedAt: number;
+  /** The start of the weather model's run; null where it is unknown. */
+  weatherRunAt: number | null;
   isSample: boolean;
   /** Consecutive UTC hours; `precipitationMm` is for the hour that ends at `time`. */
   weatherHours: (Weather & { time: number })[];
-  /** Null at a spot without a station; both tide lists are then empty. */
+  /** Null at a spot without a station, which has no tides, heights or range peaks. */
   tideStation: TideStation | null;
+  /** Nearest first. At a spot without a station, the nearest one at any distance. */
+  nearbyStations: TideStation[];
+  rangePeaks: RangePeak[];
   tideExtremes: TideExtreme[];
   /** Consecutive UTC hours. */
   tideHeights: TideHeight[];
 }
 
-const MAX_AGE_MS = 3 * HOUR_MS;
-/** A server without current weather may import some at any moment. */
-const MAX_AGE_WITHOUT_WEATHER_MS = 10 * MINUTE_MS;
-const MAX_CACHED_POSITION_COUNT = 6;
-const GPS_DRIFT_KM = 1;
+/** The server's threshold for reporting weather as `pending`. */
+const MAX_RUN_AGE_MS = 24 * HOUR_MS;
 
 function interpolateValue<Sample extends { time: number }>(
   hourlySamples: Sample[],
@@ -86,44 +106,26 @@ export function getTideHeightAt(tideHeights: TideHeight[], time: number): number
   return interpolateValue(tideHeights, time, (sample) => sample.heightM);
 }
 
-export function findNextTides(extremes: TideExtreme[], time: number): TideExtreme[] {
-  return extremes.filter((extreme) => extreme.time >= time).slice(0, 2);
+export function hasWeatherAt({ weatherHours }: ForecastData, time: number): boolean {
+  return getWeatherAt(weatherHours, time).windKph !== null;
 }
 
-export function isStale({ fetchedAt, weatherHours }: ForecastData, now: number): boolean {
-  const hasWeather = getWeatherAt(weatherHours, fetchedAt).windKph !== null;
-  // The age is negative after the phone's clock has been set back.
-  return Math.abs(now - fetchedAt) >= (hasWeather ? MAX_AGE_MS : MAX_AGE_WITHOUT_WEATHER_MS);
+/** The start of the model run, if it was over MAX_RUN_AGE_MS old when it was downloaded. */
+export function findOutdatedRun({ weatherRunAt, fetchedAt }: ForecastData): number | undefined {
+  const isOutdated = weatherRunAt !== null && fetchedAt - weatherRunAt > MAX_RUN_AGE_MS;
+  return isOutdated ? weatherRunAt : undefined;
 }
 
-/** Two decimals, about 1 km: the cache key, and all that the server learns of a spot. */
+/** The time for "Updated": that of an outdated run, else that of the weather's download. */
+export function getUpdatedAt(data: ForecastData): number {
+  return findOutdatedRun(data) ?? data.weatherFetchedAt;
+}
+
+/** Two decimals, about 1 km: the cache key, and the precision of positions sent to the server. */
 export function roundPosition({ lat, lon }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
 }
 
-function isSamePosition(first: Coordinates, second: Coordinates): boolean {
+export function isSamePosition(first: Coordinates, second: Coordinates): boolean {
   return first.lat === second.lat && first.lon === second.lon;
-}
-
-/** The entry for the rounded `position`, unless all of its hours have passed. */
-export function findCachedForecast(
-  cache: ForecastData[],
-  position: Coordinates,
-  now: number,
-): ForecastData | undefined {
-  return cache.find(
-    (entry) =>
-      isSamePosition(entry.position, position) && now < (entry.weatherHours.at(-1)?.time ?? 0),
-  );
-}
-
-/** Newest first; evicts the oldest entry past MAX_CACHED_POSITION_COUNT. */
-export function addToCache(cache: ForecastData[], data: ForecastData): ForecastData[] {
-  const otherEntries = cache.filter((entry) => !isSamePosition(entry.position, data.position));
-  return [data, ...otherEntries].slice(0, MAX_CACHED_POSITION_COUNT);
-}
-
-/** Keeps a GPS fix on a cached position nearby, so that drift does not lose the offline forecast. */
-export function snapToCachedPosition(cache: ForecastData[], fix: Coordinates): Coordinates {
-  return cache.find(({ position }) => getDistanceKm(position, fix) < GPS_DRIFT_KM)?.position ?? fix;
 }

@@ -40,6 +40,10 @@ export function hasOverlap(first: TimeRange, second: TimeRange): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
+export function getMidpoint({ start, end }: TimeRange): number {
+  return (start + end) / 2;
+}
+
 /** The events in the 24 hours from `start`, a whole minute. */
 function scanDay({ lat, lon }: Coordinates, start: number) {
   const date = new Date(start);
@@ -80,11 +84,11 @@ export function findSkyEvents(position: Coordinates, range: TimeRange): SkyEvent
 
 /** Major windows are centred on the moon's transits, minor ones on its rise and set. */
 export function getBiteWindows(events: SkyEvents): BiteWindow[] {
-  const createWindows = (kind: BiteWindow['kind'], centres: number[]) =>
-    centres.map((centre) => ({
+  const createWindows = (kind: BiteWindow['kind'], centers: number[]) =>
+    centers.map((center) => ({
       kind,
-      start: centre - WINDOW_DURATIONS_MS[kind] / 2,
-      end: centre + WINDOW_DURATIONS_MS[kind] / 2,
+      start: center - WINDOW_DURATIONS_MS[kind] / 2,
+      end: center + WINDOW_DURATIONS_MS[kind] / 2,
     }));
   return [
     ...createWindows('major', [...events.upperTransits, ...events.lowerTransits]),
@@ -98,17 +102,20 @@ export function findActiveWindow(windows: BiteWindow[], time: number): BiteWindo
   return activeWindows.find((window) => window.kind === 'major') ?? activeWindows[0];
 }
 
-/** The parts of the local `day` in which the sun is down: all of it in a polar night. */
-export function findNights(position: Coordinates, events: SkyEvents, day: TimeRange): TimeRange[] {
+/** The parts of `range` in which the sun is down: all of it in a polar night. */
+export function findNights(
+  position: Coordinates,
+  events: SkyEvents,
+  range: TimeRange,
+): TimeRange[] {
   const crossings = [...events.sunrises, ...events.sunsets]
-    .filter((time) => isInRange(time, day))
+    .filter((time) => isInRange(time, range))
     .sort((first, second) => first - second);
   const startsAtNight =
     crossings.length > 0
       ? events.sunrises.includes(crossings[0])
-      : getTimes(new Date((day.start + day.end) / 2), position.lat, position.lon).alwaysDown ===
-        true;
-  return [day.start, ...crossings]
-    .map((start, index) => ({ start, end: crossings[index] ?? day.end }))
+      : getTimes(new Date(getMidpoint(range)), position.lat, position.lon).alwaysDown === true;
+  return [range.start, ...crossings]
+    .map((start, index) => ({ start, end: crossings[index] ?? range.end }))
     .filter((_, index) => (index % 2 === 0) === startsAtNight);
 }

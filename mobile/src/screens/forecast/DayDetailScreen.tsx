@@ -1,17 +1,16 @@
-import type { ComponentType } from 'react';
-import { View } from 'react-native';
+import { type ComponentType, useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Skeleton } from '@/components/feedback/Skeleton';
-import { Icon } from '@/components/Icon';
 import { Header } from '@/components/layout/Header';
-import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { ScreenBody } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
-import type { ForecastSpot } from '@/domain/forecast/forecast';
+import { getUpdatedAt } from '@/domain/forecast/forecastData';
 
+import { DayPager } from './DayPager';
 import { ForecastStatus } from './ForecastStatus';
-import { MissingSpot } from './location/MissingSpot';
-import { useForecastSpot } from './location/useForecastSpot';
+import { SpotScreen } from './location/SpotScreen';
+import type { SelectedSpot } from './location/useForecastSpot';
 import { type DayViewProps, useDayCursor } from './useDayCursor';
 import { useForecast } from './useForecast';
 
@@ -19,37 +18,46 @@ interface DayDetailProps {
   title: string;
   /** An instant in the day and hour to open on; now when undefined. */
   time: number | undefined;
+  hasNightView?: boolean;
   /** Rendered once the spot's weather and tides have loaded. */
   Content: ComponentType<DayViewProps>;
 }
 
-function DayDetail({ title, time, Content, spot }: DayDetailProps & { spot: ForecastSpot }) {
-  const forecast = useForecast(spot, time);
+function DayDetail(props: DayDetailProps & { spot: SelectedSpot }) {
+  const { title, time, hasNightView = false, Content, spot } = props;
+  const [dayTime, setDayTime] = useState(time);
+  const [isNight, setIsNight] = useState(false);
+  const forecast = useForecast(spot, dayTime, isNight);
   const cursor = useDayCursor(forecast, time);
-  const { data, day, format } = forecast;
-  const nowButton = forecast.isToday && !cursor.isNow && (
-    <Button label="Now" variant="surface" isCompact onPress={cursor.resetToNow} />
-  );
+  const { data, format } = forecast;
+
+  function showNow() {
+    setDayTime(undefined);
+    setIsNight(false);
+    cursor.moveTo();
+  }
+
   return (
     <>
-      <Header title={title} actions={nowButton} />
+      <Header
+        title={title}
+        actions={
+          !cursor.isNow && <Button label="Now" variant="surface" isCompact onPress={showNow} />
+        }
+      />
       <ScreenBody contentContainerStyle={{ paddingTop: 12 }}>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
-          <View className="shrink flex-row items-center gap-1">
-            <Icon name="location" size={16} />
-            <Text variant="rowTitle" numberOfLines={1} className="shrink">
-              {spot.name}
-            </Text>
-          </View>
-          <Text variant="caption">{`${format.day(day.start)}, ${format.date(day.start)}`}</Text>
-        </View>
+        <DayPager
+          forecast={forecast}
+          onSelectDay={setDayTime}
+          onToggleNight={hasNightView ? () => setIsNight(!isNight) : undefined}
+        />
         <ForecastStatus forecast={forecast} />
         {forecast.isLoading && <Skeleton label="Loading forecast" heights={[204, 176, 124]} />}
         {data && (
           <>
             <Content forecast={forecast} cursor={cursor} />
             <Text variant="caption" className="text-center">
-              {`Updated ${format.dateTime(data.fetchedAt)} · Drag a chart to read any hour`}
+              {`Updated ${format.formatDateTime(getUpdatedAt(data))} · Drag a chart to read any hour`}
             </Text>
           </>
         )}
@@ -58,19 +66,9 @@ function DayDetail({ title, time, Content, spot }: DayDetailProps & { spot: Fore
   );
 }
 
-/** The frame of a screen that details one day of the forecast. */
+/** The layout of a screen that shows one day of the forecast in detail. */
 export function DayDetailScreen(props: DayDetailProps) {
-  const { spot, missingReason, refreshPosition } = useForecastSpot();
   return (
-    <Screen>
-      {spot ? (
-        <DayDetail {...props} spot={spot} />
-      ) : (
-        <>
-          <Header title={props.title} />
-          <MissingSpot reason={missingReason} onRetry={refreshPosition} />
-        </>
-      )}
-    </Screen>
+    <SpotScreen title={props.title}>{(spot) => <DayDetail {...props} spot={spot} />}</SpotScreen>
   );
 }

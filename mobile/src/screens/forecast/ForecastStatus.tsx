@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Pill } from '@/components/Pill';
-import { findWindWarning } from '@/domain/forecast/forecast';
+import { findWindWarning, summarizeDay } from '@/domain/forecast/forecast';
+import { findOutdatedRun } from '@/domain/forecast/forecastData';
+import { getDistanceKm } from '@/domain/geo/geo';
 import { getZoneLabel } from '@/domain/time/dateTime';
 import { describeError } from '@/services/errorDescriptions';
 
@@ -13,10 +15,10 @@ interface ForecastProps {
   forecast: Forecast;
 }
 
-/** Says why the day has no score. */
+/** Explains why the period has no score. */
 function MissingDataNotice({ forecast }: ForecastProps) {
-  const { day, error, isOnline, isLoading, isDownloading, refresh } = forecast;
-  if (isLoading || day.bestHour) return null;
+  const { period, error, isOnline, isLoading, isDownloading, refresh } = forecast;
+  if (isLoading || period.bestHour) return null;
   if (!isOnline) {
     return (
       <Notice
@@ -44,32 +46,51 @@ function MissingDataNotice({ forecast }: ForecastProps) {
         variant="surface"
         isCompact
         isLoading={isDownloading}
-        onPress={() => void refresh()}
+        onPress={refresh}
       />
     </Notice>
   );
 }
 
-function WindWarningNotice({ forecast: { day, now, format } }: ForecastProps) {
-  const warning = findWindWarning(day, now);
+function WindWarningNotice({ forecast: { period, now, format } }: ForecastProps) {
+  const warning = findWindWarning(period, now);
   if (!warning) return null;
   return (
     <Notice
       tone="caution"
       icon="warning"
       title={
-        warning.start <= now ? 'Strong wind now' : `Strong wind from ${format.hour(warning.start)}`
+        warning.start <= now
+          ? 'Strong wind now'
+          : `Strong wind from ${format.formatHour(warning.start)}`
       }
-      message={`Up to ${format.quantity('speed', warning.maxWindKph)}. Take care on open water.`}
+      message={`Up to ${format.formatQuantity('speed', warning.maxWindKph)}. Take care on open water.`}
+    />
+  );
+}
+
+function OutdatedRunNotice({ forecast: { data, period, format } }: ForecastProps) {
+  const runTime = data && findOutdatedRun(data);
+  if (runTime === undefined || !period.bestHour) return null;
+  return (
+    <Notice
+      tone="caution"
+      icon="hourglass"
+      title="The weather is out of date"
+      message={`It was forecast on ${format.formatDate(runTime)}, so wind, rain and scores may be off. Tides and windows are not affected.`}
     />
   );
 }
 
 function SourceLabels({ forecast }: ForecastProps) {
-  const { data, day, error, isOnline, isToday, now, spot } = forecast;
-  const zoneLabel = getZoneLabel(isToday ? now : day.end - 1, spot.timeZone);
-  const isSavedCopy = day.bestHour !== undefined && (!isOnline || error !== null);
-  if (!isSavedCopy && !data?.isSample && zoneLabel === null) return null;
+  const { data, period, error, isOnline, isToday, now, spot, format } = forecast;
+  const zoneLabel = getZoneLabel(isToday ? now : period.end - 1, spot.timeZone);
+  const isSavedCopy = period.bestHour !== undefined && (!isOnline || error !== null);
+  const distanceKm = data ? getDistanceKm(data.position, spot) : 0;
+  const { isPartial, scoredHourCount } = summarizeDay(period);
+  const hasLabel =
+    isSavedCopy || distanceKm > 0 || isPartial || data?.isSample || zoneLabel !== null;
+  if (!hasLabel) return null;
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {isSavedCopy && (
@@ -79,18 +100,33 @@ function SourceLabels({ forecast }: ForecastProps) {
           tint="caution"
         />
       )}
+      {distanceKm > 0 && (
+        <Pill
+          icon="location"
+          label={`Saved for ${format.formatDistance(distanceKm)} away`}
+          tint="caution"
+        />
+      )}
+      {isPartial && (
+        <Pill
+          icon="cloudy"
+          label={`Weather for ${scoredHourCount} of ${period.hours.length} hours`}
+          tint="caution"
+        />
+      )}
       {data?.isSample && <Pill icon="flask" label="Sample weather" tint="tertiary" />}
       {zoneLabel !== null && <Pill icon="time" label={`Local time, ${zoneLabel}`} tint="primary" />}
     </View>
   );
 }
 
-/** What the reader must know before trusting the day's figures; nothing when all is well. */
+/** The labels and notices that qualify the period's values; empty for current, complete data. */
 export function ForecastStatus({ forecast }: ForecastProps) {
   return (
     <>
       <SourceLabels forecast={forecast} />
       <MissingDataNotice forecast={forecast} />
+      <OutdatedRunNotice forecast={forecast} />
       <WindWarningNotice forecast={forecast} />
     </>
   );

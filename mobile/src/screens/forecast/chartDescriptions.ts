@@ -1,5 +1,5 @@
 /** The charts' text alternatives. */
-import type { ForecastDay, ForecastHour } from '@/domain/forecast/forecast';
+import type { ForecastPeriod, Reading } from '@/domain/forecast/forecast';
 import type { TideExtreme, Weather } from '@/domain/forecast/forecastData';
 import type { BiteWindow } from '@/domain/forecast/solunar';
 import { getCompassPoint } from '@/domain/geo/geo';
@@ -18,20 +18,21 @@ function joinSentences(sentences: (string | undefined)[]): string {
 }
 
 /** The hours that have a value of `name`, from its lowest to its highest. */
-export function sortByValue(hours: ForecastHour[], name: keyof Weather) {
+export function sortByValue(hours: Reading[], name: keyof Weather) {
   return hours
     .flatMap((hour) => (hour[name] === null ? [] : [{ hour, value: hour[name] }]))
     .sort((first, second) => first.value - second.value);
 }
 
 function describeExtremes(
-  { hours }: ForecastDay,
+  { hours }: ForecastPeriod,
   name: keyof Weather,
   quantity: Quantity,
   format: ForecastFormat,
 ): string[] {
   const readings = sortByValue(hours, name).map(
-    ({ hour, value }) => `${format.quantity(quantity, value)} at ${format.hour(hour.time)}`,
+    ({ hour, value }) =>
+      `${format.formatQuantity(quantity, value)} at ${format.formatHour(hour.time)}`,
   );
   return readings.length === 0 ? [] : [`Lowest ${readings[0]}`, `Highest ${readings.at(-1)}`];
 }
@@ -39,52 +40,53 @@ function describeExtremes(
 /** "12 kph SW". */
 export function describeWind({ windKph, windDirDeg }: Weather, format: ForecastFormat) {
   if (windKph === null || windDirDeg === null) return null;
-  return `${format.quantity('speed', windKph)} ${getCompassPoint(windDirDeg)}`;
+  return `${format.formatQuantity('speed', windKph)} ${getCompassPoint(windDirDeg)}`;
 }
 
-export function describeBiteChart({ bestHour, windows }: ForecastDay, format: ForecastFormat) {
+export function describeBiteChart(day: ForecastPeriod, format: ForecastFormat) {
+  const { bestHour, windows } = day;
   return joinSentences([
     'Bite score chart',
-    bestHour && `Best at ${format.hour(bestHour.time)} with ${bestHour.score}`,
-    ...windows.map(
-      ({ kind, start, end }) =>
-        `${WINDOW_NAMES[kind]} window from ${format.time(start)} to ${format.time(end)}`,
-    ),
+    bestHour && `Best at ${format.formatHour(bestHour.time)} with ${bestHour.score}`,
+    ...windows.map(({ kind, start, end }) => {
+      const startText = start < day.start ? 'the evening before' : format.formatTime(start);
+      return `${WINDOW_NAMES[kind]} window from ${startText} to ${format.formatTime(end)}`;
+    }),
   ]);
 }
 
-export function describeTideChart({ tides }: ForecastDay, format: ForecastFormat) {
+export function describeTideChart({ tides }: ForecastPeriod, format: ForecastFormat) {
   return joinSentences([
     'Tide chart',
     ...tides.map(
       ({ type, time, heightM }) =>
-        `${TIDE_NAMES[type]} at ${format.time(time)}, ${format.quantity('height', heightM)}`,
+        `${TIDE_NAMES[type]} at ${format.formatTime(time)}, ${format.formatQuantity('height', heightM)}`,
     ),
   ]);
 }
 
-export function describeWindChart(day: ForecastDay, format: ForecastFormat) {
+export function describeWindChart(day: ForecastPeriod, format: ForecastFormat) {
   const strongestGust = sortByValue(day.hours, 'gustKph').at(-1);
   return joinSentences([
     'Wind chart',
     ...describeExtremes(day, 'windKph', 'speed', format),
-    strongestGust && `Gusts up to ${format.quantity('speed', strongestGust.value)}`,
+    strongestGust && `Gusts up to ${format.formatQuantity('speed', strongestGust.value)}`,
   ]);
 }
 
-export function describePressureChart(day: ForecastDay, format: ForecastFormat) {
+export function describePressureChart(day: ForecastPeriod, format: ForecastFormat) {
   return joinSentences([
     'Pressure chart',
     ...describeExtremes(day, 'pressureMb', 'pressure', format),
   ]);
 }
 
-export function describeRainChart(wetHours: ForecastHour[], format: ForecastFormat) {
+export function describeRainChart(wetHours: Reading[], format: ForecastFormat) {
   const wettest = sortByValue(wetHours, 'precipitationMm').at(-1);
   if (!wettest) return joinSentences(['Rain chart', 'No rain']);
   return joinSentences([
     'Rain chart',
-    `Starts at ${format.hour(wetHours[0].time)}`,
-    `Heaviest ${format.quantity('precipitation', wettest.value)} at ${format.hour(wettest.hour.time)}`,
+    `Starts at ${format.formatHour(wetHours[0].time)}`,
+    `Heaviest ${format.formatRain(wettest.value)} at ${format.formatHour(wettest.hour.time)}`,
   ]);
 }

@@ -7,60 +7,69 @@ import { formatHour } from '@/domain/time/dateTime';
 
 import type { Forecast } from './useForecast';
 
-const TICK_INTERVAL_HOURS = 6;
-const NOON_INDEX = 12;
+const DAY_TICK_INTERVAL_HOURS = 6;
+const NIGHT_TICK_INTERVAL_HOURS = 4;
 
-function getTicks({ day, format }: Forecast): Timeline['ticks'] {
-  return [
-    ...day.hours
-      .filter(({ time }) => format.toLocal(time).hour % TICK_INTERVAL_HOURS === 0)
-      .map(({ time }) => ({ time, label: format.hour(time) })),
-    { time: day.end, label: formatHour(24, format.uses24HourClock) },
-  ];
+function getTicks({ period, day, isNight, format }: Forecast): Timeline['ticks'] {
+  const intervalHours = isNight ? NIGHT_TICK_INTERVAL_HOURS : DAY_TICK_INTERVAL_HOURS;
+  const midnightLabel = isNight
+    ? format.formatShortWeekday(day.end)
+    : formatHour(24, format.uses24HourClock);
+  return [...period.hours, period.closingHour]
+    .filter(({ time }) => format.toLocalTime(time).hour % intervalHours === 0)
+    .map(({ time }) => ({
+      time,
+      label: time === day.end ? midnightLabel : format.formatHour(time),
+    }));
 }
 
-/** The hour that a screen reads out: the one picked on a chart, else now, else the day's best. */
+/** The instant that a screen shows: the hour selected on a chart, else now, else the day's best. */
 export function useDayCursor(forecast: Forecast, initialTime?: number) {
-  const { day, now, format } = forecast;
-  const [pickedTime, setPickedTime] = useState(initialTime);
-  const currentHour = findHour(day, now);
-  const pickedHour = pickedTime === undefined ? undefined : findHour(day, pickedTime);
-  const hour = pickedHour ?? currentHour ?? day.bestHour ?? day.hours[NOON_INDEX];
-  const isNow = hour === currentHour;
-  const time = isNow ? now : hour.time;
-  const timeLabel = isNow ? 'Now' : format.hour(time);
+  const { period, isNight, now, currentReading, format } = forecast;
+  const [selectedTime, setSelectedTime] = useState(initialTime);
+  const currentHour = findHour(period, now);
+  const selectedHour = selectedTime === undefined ? undefined : findHour(period, selectedTime);
+  const middleHour = period.hours[Math.floor(period.hours.length / 2)];
+  const defaultHour = isNight ? middleHour : (period.bestHour ?? middleHour);
+  const hour = selectedHour ?? currentHour ?? defaultHour;
+  const isNow = selectedHour === undefined && currentHour !== undefined;
+  const reading = isNow ? currentReading : hour;
+  const timeLabel = isNow ? 'Now' : format.formatHour(reading.time);
 
-  function selectHour(newTime: number) {
-    if (newTime === hour.time) return;
-    setPickedTime(newTime === currentHour?.time ? undefined : newTime);
+  function selectHour(time: number) {
+    if (time === reading.time) return;
+    setSelectedTime(time);
     void playSelectionHaptic();
   }
 
   const timeline: Timeline = {
-    start: day.start,
-    end: day.end,
+    start: period.start,
+    end: period.end,
     ticks: getTicks(forecast),
-    cursorTime: time,
+    cursorTime: reading.time,
     selectHour,
   };
 
   return {
+    /** For the current minute when `isNow`, else equal to `hour`. */
+    reading,
+    /** The hour that contains the cursor. */
     hour,
-    time,
     isNow,
-    isPicked: pickedHour !== undefined && !isNow,
+    hasSelection: selectedHour !== undefined,
     timeLabel,
     timeline,
-    /** "Now · 93", or the time alone where there is no reading. */
-    formatReading: (reading: string | null) =>
-      reading === null ? timeLabel : `${timeLabel} · ${reading}`,
-    resetToNow: () => setPickedTime(undefined),
+    /** "Now · 93", or the time alone where there is no value. */
+    formatLabel: (valueText: string | null) =>
+      valueText === null ? timeLabel : `${timeLabel} · ${valueText}`,
+    /** Without `time`, returns the cursor to its default. */
+    moveTo: (time?: number) => setSelectedTime(time),
   };
 }
 
 export type DayCursor = ReturnType<typeof useDayCursor>;
 
-/** The props of everything that shows one day at one hour. */
+/** The props of every component that shows one period with a cursor. */
 export interface DayViewProps {
   forecast: Forecast;
   cursor: DayCursor;

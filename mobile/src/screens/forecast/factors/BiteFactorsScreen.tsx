@@ -45,9 +45,9 @@ function FactorRow({ title, detail, icon, tint, factor, weight }: FactorRowProps
   );
 }
 
-function FactorsCard({ forecast, cursor: { hour } }: DayViewProps) {
-  if (!hasScore(hour)) return null;
-  const descriptions = describeFactors(forecast, hour);
+function FactorsCard({ forecast, cursor: { reading } }: DayViewProps) {
+  if (!hasScore(reading)) return null;
+  const descriptions = describeFactors(forecast, reading);
   return (
     <Card>
       <SectionTitle title="Five factors" detail="points out of 100" />
@@ -55,7 +55,7 @@ function FactorsCard({ forecast, cursor: { hour } }: DayViewProps) {
         <FactorRow
           key={name}
           {...descriptions[name]}
-          factor={hour.factors[name]}
+          factor={reading.factors[name]}
           weight={FACTOR_WEIGHTS[name]}
         />
       ))}
@@ -63,22 +63,22 @@ function FactorsCard({ forecast, cursor: { hour } }: DayViewProps) {
   );
 }
 
-function HourScore(props: DayViewProps) {
-  const { day, format } = props.forecast;
-  const { hour } = props.cursor;
+function ScoreDetail(props: DayViewProps) {
+  const { reading, isNow, timeLabel } = props.cursor;
+  const rating = reading.score === null ? 'No score' : getBiteRating(reading.score);
+  const isBestHour = reading === props.forecast.day.bestHour;
+  const caption = isNow ? 'The score of this minute' : 'The score of this hour';
   return (
     <>
       <Card className="gap-2 px-4 py-3">
         <View className="flex-row items-center gap-3">
-          <ScoreRing score={hour.score} size={72} />
+          <ScoreRing score={reading.score} size={72} />
           <View className="flex-1">
             <Text variant="subtitle" role="heading">
-              {`${hour.score === null ? 'No score' : getBiteRating(hour.score)} at ${format.hour(hour.time)}`}
+              {isNow ? `${rating} now` : `${rating} at ${timeLabel}`}
             </Text>
             <Text variant="caption">
-              {hour === day.bestHour
-                ? 'The best hour sets the day’s score'
-                : 'The score of this hour'}
+              {isBestHour ? 'The best hour sets the day’s score' : caption}
             </Text>
           </View>
         </View>
@@ -90,5 +90,5 @@ function HourScore(props: DayViewProps) {
 }
 
 export function BiteFactorsScreen({ route }: ScreenProps<'BiteFactors'>) {
-  return <DayDetailScreen title="Bite score" time={route.params?.time} Content={HourScore} />;
+  return <DayDetailScreen title="Bite score" time={route.params?.time} Content={ScoreDetail} />;
 }

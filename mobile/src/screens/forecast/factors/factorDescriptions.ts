@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import type { TintName } from '@/constants/colors';
 import { type FactorName, findWithinHour } from '@/domain/forecast/biteScore';
-import type { ScoredHour } from '@/domain/forecast/forecast';
+import type { ScoredReading } from '@/domain/forecast/forecast';
 import { findActiveWindow } from '@/domain/forecast/solunar';
 
 import { describeWind, WINDOW_NAMES } from '../chartDescriptions';
@@ -16,47 +16,54 @@ export interface FactorDescription {
   tint: TintName;
 }
 
-function describeTide({ data, format }: Forecast, { time }: ScoredHour): string {
+function describeTide({ data, format }: Forecast, { time }: ScoredReading): string {
   if (!data?.tideStation) return 'No tide station, so half marks';
   const tideTime = findWithinHour(
     data.tideExtremes.map((tide) => tide.time),
     time,
   );
-  return tideTime === undefined ? 'Between tide changes' : `Tide turns at ${format.time(tideTime)}`;
+  return tideTime === undefined
+    ? 'Between tide changes'
+    : `Tide turns at ${format.formatTime(tideTime)}`;
 }
 
 export function describeFactors(
   forecast: Forecast,
-  hour: ScoredHour,
+  reading: ScoredReading,
 ): Record<FactorName, FactorDescription> {
   const { day, format } = forecast;
-  const window = findActiveWindow(day.windows, hour.time);
+  const window = findActiveWindow(day.windows, reading.time);
   return {
     solunar: {
       title: 'Moon',
       detail: window
-        ? `${WINDOW_NAMES[window.kind]} window ${format.range(window)}`
+        ? `${WINDOW_NAMES[window.kind]} window ${format.formatRangeInDay(window, day)}`
         : 'Outside the bite windows',
       icon: 'moon',
       tint: 'primary',
     },
     pressure: {
       title: 'Pressure',
-      detail: `${describeTendency(hour.pressureChangeMb)?.name} over 3 hours`,
+      detail: `${describeTendency(reading.pressureChangeMb)?.name} over 3 hours`,
       icon: 'speedometer',
       tint: 'tertiary',
     },
-    tide: { title: 'Tide', detail: describeTide(forecast, hour), icon: 'water', tint: 'secondary' },
+    tide: {
+      title: 'Tide',
+      detail: describeTide(forecast, reading),
+      icon: 'water',
+      tint: 'secondary',
+    },
     weather: {
       title: 'Wind',
-      detail: `${describeWind(hour, format)}; a light breeze is best`,
+      detail: `${describeWind(reading, format)}; a light breeze is best`,
       icon: 'navigate',
       tint: 'success',
     },
     light: {
       title: 'Light',
       detail:
-        hour.factors.light === 1 ? 'Close to sunrise or sunset' : 'Away from sunrise and sunset',
+        reading.factors.light === 1 ? 'Close to sunrise or sunset' : 'Away from sunrise and sunset',
       icon: 'sunny',
       tint: 'caution',
     },

@@ -1,27 +1,50 @@
-import { useMemo } from 'react';
-
 import type { ForecastSpot } from '@/domain/forecast/forecast';
-import { roundPosition, snapToCachedPosition } from '@/domain/forecast/forecastData';
+import { snapToCachedPosition } from '@/domain/forecast/forecastCache';
+import { roundPosition } from '@/domain/forecast/forecastData';
+import { findStationChoice, getPlaceTitle, type StationChoice } from '@/domain/forecast/location';
 import { findTimeZone } from '@/domain/time/timeZones';
 import { useWaypoints } from '@/hooks/log/useWaypoints';
+import { useLocationSettings } from '@/hooks/useLocationSettings';
 import { usePermission } from '@/hooks/usePermission';
 import { usePosition } from '@/hooks/usePosition';
+import { type StoredValueDefinition, useStoredValue } from '@/hooks/useStoredValue';
 
 import { useForecastCache } from '../useForecastData';
-import { useLocationSettings } from '@/hooks/useLocationSettings';
 
 export const CURRENT_LOCATION_NAME = 'Current location';
+
+const STATION_CHOICES: StoredValueDefinition<StationChoice[]> = {
+  name: 'tideStations.v1',
+  defaultValue: [],
+};
 
 /** Why there is no spot: `loading` reads the device's storage, `locating` waits for a GPS fix. */
 export type MissingSpotReason =
   'loading' | 'locating' | 'undetermined' | 'denied' | 'blocked' | 'noFix';
 
+interface NamedLocation extends ForecastSpot {
+  name: string;
+  stationId?: string | null;
+}
+
+/** A spot with rounded coordinates. */
+export interface SelectedSpot extends NamedLocation {
+  /** Null lets the server select the tide station. */
+  stationId: string | null;
+  isCurrentLocation: boolean;
+}
+
+export function useStationChoices() {
+  return useStoredValue(STATION_CHOICES);
+}
+
 /** The chosen place or waypoint; a waypoint that was deleted counts as no choice. */
-function useChosenLocation() {
+function useChosenLocation(): { isLoading: boolean; location?: NamedLocation } {
   const { choice, isLoading } = useLocationSettings();
   const waypoints = useWaypoints();
-  if (choice.kind !== 'waypoint') {
-    return { isLoading, location: choice.kind === 'place' ? choice.place : undefined };
+  if (choice.kind === 'current') return { isLoading };
+  if (choice.kind === 'place') {
+    return { isLoading, location: { ...choice.place, name: getPlaceTitle(choice.place) } };
   }
   const waypoint = waypoints.data?.find(({ id }) => id === choice.waypointId);
   return {
@@ -30,24 +53,38 @@ function useChosenLocation() {
   };
 }
 
-/** The spot to forecast for, with rounded coordinates: the chosen one, else the phone's position. */
+/** The spot to forecast for: the chosen one, else the phone's position. */
 export function useForecastSpot() {
   const chosen = useChosenLocation();
   const cache = useForecastCache();
+  const stationChoices = useStationChoices();
   const { status: permission } = usePermission('location');
-  const isLoading = chosen.isLoading || cache.isLoading;
+  const isLoading = chosen.isLoading || cache.isLoading || stationChoices.isLoading;
   const usesPosition = !isLoading && !chosen.location && permission === 'granted';
   const { position, isSettled, isAwaitingFix, refreshPosition } = usePosition({
     isWatching: usesPosition,
   });
 
-  function resolveLocation(): ForecastSpot | undefined {
-    if (chosen.location) return chosen.location;
+  function getCurrentLocation(): NamedLocation | undefined {
     if (!usesPosition || !position) return undefined;
     return {
-      ...snapToCachedPosition(cache.value, position),
+      ...snapToCachedPosition(cache.entries, position),
       name: CURRENT_LOCATION_NAME,
       timeZone: findTimeZone(position),
+    };
+  }
+
+  function getSpot(): SelectedSpot | undefined {
+    const location = chosen.location ?? getCurrentLocation();
+    if (isLoading || !location) return undefined;
+    const roundedPosition = roundPosition(location);
+    const stationSource = findStationChoice(stationChoices.value, roundedPosition) ?? location;
+    return {
+      ...roundedPosition,
+      name: location.name,
+      timeZone: location.timeZone,
+      stationId: stationSource.stationId ?? null,
+      isCurrentLocation: usesPosition,
     };
   }
 
@@ -58,18 +95,11 @@ export function useForecastSpot() {
     return isAwaitingFix ? 'locating' : 'noFix';
   }
 
-  // The week is recomputed when `spot` changes identity, so it is keyed by value.
-  const location = resolveLocation();
-  const { name, timeZone } = location ?? {};
-  const { lat, lon } = location ? roundPosition(location) : { lat: 0, lon: 0 };
-  const spot = useMemo(
-    () => (name === undefined || timeZone === undefined ? undefined : { name, timeZone, lat, lon }),
-    [name, timeZone, lat, lon],
-  );
-
   return {
-    spot,
+    spot: getSpot(),
     missingReason: getMissingReason(),
-    refreshPosition: () => usesPosition && refreshPosition(),
+    refreshPosition() {
+      if (usesPosition) refreshPosition();
+    },
   };
 }

@@ -1,18 +1,18 @@
-import { useState } from 'react';
-import { RefreshControl } from 'react-native';
+import { useRef, useState } from 'react';
+import { RefreshControl, type ScrollView } from 'react-native';
 
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { AdSlot } from '@/components/layout/AdSlot';
-import { Header } from '@/components/layout/Header';
-import { Screen, ScreenBody } from '@/components/layout/Screen';
-import type { ForecastSpot } from '@/domain/forecast/forecast';
+import { ScreenBody } from '@/components/layout/Screen';
 import { useColors } from '@/hooks/useTheme';
 
 import { ForecastStatus } from '../ForecastStatus';
-import { MissingSpot } from '../location/MissingSpot';
-import { useForecastSpot } from '../location/useForecastSpot';
+import { SpotScreen } from '../location/SpotScreen';
+import type { SelectedSpot } from '../location/useForecastSpot';
 import { useDayCursor } from '../useDayCursor';
 import { useForecast } from '../useForecast';
+import { useDownloadSchedule } from '../useForecastData';
+import { BestTimesCard } from './BestTimesCard';
 import { BiteWindowsCard } from './BiteWindowsCard';
 import { DayStrip } from './DayStrip';
 import { ForecastHeader } from './ForecastHeader';
@@ -23,17 +23,20 @@ import { WeatherTiles } from './WeatherTiles';
 const BODY_STYLE = { gap: 8, paddingTop: 12, paddingBottom: 8 };
 
 interface SpotForecastProps {
-  spot: ForecastSpot;
+  spot: SelectedSpot;
   onRefresh: () => void;
 }
 
 function SpotForecast({ spot, onRefresh }: SpotForecastProps) {
   const colors = useColors();
-  const [dayStart, setDayStart] = useState<number>();
+  const scrollView = useRef<ScrollView>(null);
+  const [dayTime, setDayTime] = useState<number>();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const forecast = useForecast(spot, dayStart);
+  const forecast = useForecast(spot, dayTime);
   const cursor = useDayCursor(forecast);
+  useDownloadSchedule(forecast);
   const view = { forecast, cursor };
+  const hasTides = Boolean(forecast.data?.tideStation);
 
   async function refreshForecast() {
     setIsRefreshing(true);
@@ -42,15 +45,22 @@ function SpotForecast({ spot, onRefresh }: SpotForecastProps) {
     setIsRefreshing(false);
   }
 
-  function selectDay(start: number) {
-    setDayStart(start);
-    cursor.resetToNow();
+  function selectDay(dayStart: number) {
+    setDayTime(dayStart);
+    cursor.moveTo();
+  }
+
+  function selectBestTime(time: number) {
+    setDayTime(time);
+    cursor.moveTo(time);
+    scrollView.current?.scrollTo({ y: 0 });
   }
 
   return (
     <>
       <ForecastHeader forecast={forecast} />
       <ScreenBody
+        ref={scrollView}
         contentContainerStyle={BODY_STYLE}
         refreshControl={
           <RefreshControl
@@ -62,30 +72,25 @@ function SpotForecast({ spot, onRefresh }: SpotForecastProps) {
         }
       >
         <DayStrip forecast={forecast} onSelect={selectDay} />
+        {hasTides && <TideTile {...view} />}
         <ForecastStatus forecast={forecast} />
         <BiteWindowsCard {...view} />
         {forecast.isLoading && <Skeleton label="Loading forecast" heights={[58]} />}
         {forecast.day.bestHour && <WeatherTiles {...view} />}
         <SkyTiles {...view} />
-        <TideTile {...view} />
+        {!hasTides && <TideTile {...view} />}
+        <BestTimesCard forecast={forecast} onSelect={selectBestTime} />
       </ScreenBody>
     </>
   );
 }
 
 export function ForecastScreen() {
-  const { spot, missingReason, refreshPosition } = useForecastSpot();
   return (
-    <Screen>
-      {spot ? (
+    <SpotScreen title="Forecast" isTab footer={<AdSlot />}>
+      {(spot, refreshPosition) => (
         <SpotForecast key={spot.timeZone} spot={spot} onRefresh={refreshPosition} />
-      ) : (
-        <>
-          <Header title="Forecast" isTab />
-          <MissingSpot reason={missingReason} onRetry={refreshPosition} />
-        </>
       )}
-      <AdSlot />
-    </Screen>
+    </SpotScreen>
   );
 }

@@ -32,7 +32,9 @@ function describeSun({ day, format }: Forecast): Omit<SkyTileProps, 'icon'> {
   const events = [
     { name: 'Sunrise', time: day.sunrise },
     { name: 'Sunset', time: day.sunset },
-  ].flatMap(({ name, time }) => (time === undefined ? [] : [{ name, text: format.time(time) }]));
+  ].flatMap(({ name, time }) =>
+    time === undefined ? [] : [{ name, text: format.formatTime(time) }],
+  );
   if (events.length === 0) {
     return day.nights.length > 0
       ? { caption: 'Polar night', value: 'Sun stays down' }
@@ -47,7 +49,7 @@ function describeSun({ day, format }: Forecast): Omit<SkyTileProps, 'icon'> {
 }
 
 export function SkyTiles({ forecast, cursor }: DayViewProps) {
-  const moon = getMoon(cursor.time);
+  const moon = getMoon(cursor.reading.time);
   return (
     <View className="flex-row flex-wrap gap-2">
       <SkyTile icon={<Icon name="sunny" size={26} color="caution" />} {...describeSun(forecast)} />

@@ -2,15 +2,22 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { AreaCurve } from '@/components/charts/AreaCurve';
-import { CurveDot } from '@/components/charts/marks';
-import { createScale, getDomain, toPointRuns } from '@/components/charts/series';
+import { ChartDot } from '@/components/charts/marks';
+import {
+  createScale,
+  getDomain,
+  getScaledCurveValue,
+  toPointRuns,
+} from '@/components/charts/series';
 import { Icon } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { DetailRow } from '@/components/layout/DetailRow';
 import { Text } from '@/components/Text';
-import { findNextTides, type TideHeight } from '@/domain/forecast/forecastData';
+import type { TideHeight } from '@/domain/forecast/forecastData';
 import { isInRange } from '@/domain/forecast/solunar';
+import { findNextTides } from '@/domain/forecast/tides';
 import { HOUR_MS } from '@/domain/time/dateTime';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 
 import { TIDE_NAMES } from '../chartDescriptions';
 import { MIN_TIDE_SPAN_M, NO_TIDE_STATION_TEXT } from '../tidesWeather/TideCard';
@@ -27,26 +34,27 @@ function TideSparkline({ heights, time }: { heights: TideHeight[]; time: number 
     .map((sample) => ({ time: sample.time, value: sample.heightM }));
   const toX = createScale([range.start, range.end], [0, width]);
   const toY = createScale(getDomain(samples, MIN_TIDE_SPAN_M), [height - inset, inset]);
-  const runs = toPointRuns(samples, toX, toY);
+  const cursorY = getScaledCurveValue(samples, time, toY);
   return (
     <Svg width={width} height={height}>
-      <AreaCurve runs={runs} baselineY={height} color="chartTide" />
-      <CurveDot runs={runs} x={toX(time)} />
+      <AreaCurve runs={toPointRuns(samples, toX, toY)} baselineY={height} color="chartTide" />
+      {cursorY !== undefined && <ChartDot x={toX(time)} y={cursorY} color="textStrong" />}
     </Svg>
   );
 }
 
-/** The next two tides after the cursor; the way to Tides & Weather. */
+/** The next two tides after the cursor. Opens Tides & Weather. */
 export function TideTile({ forecast: { data, day, format }, cursor }: DayViewProps) {
   const openTidesWeather = useOpenTidesWeather(cursor);
+  const isCompact = useIsNarrowScreen();
   if (!data) return null;
 
-  const nextTides = findNextTides(data.tideExtremes, cursor.time).map((tide) => ({
+  const nextTides = findNextTides(data.tideExtremes, cursor.reading.time).map((tide) => ({
     name: isInRange(tide.time, day)
       ? TIDE_NAMES[tide.type]
-      : `${TIDE_NAMES[tide.type]}, ${format.weekday(tide.time).slice(0, 3)}`,
-    time: format.time(tide.time),
-    height: format.quantity('height', tide.heightM),
+      : `${TIDE_NAMES[tide.type]}, ${format.formatShortWeekday(tide.time)}`,
+    time: format.formatTime(tide.time),
+    height: format.formatQuantity('height', tide.heightM),
   }));
   if (nextTides.length === 0) {
     return (
@@ -69,7 +77,7 @@ export function TideTile({ forecast: { data, day, format }, cursor }: DayViewPro
       onPress={openTidesWeather}
       className="flex-row items-center gap-3 px-3 py-2"
     >
-      <TideSparkline heights={data.tideHeights} time={cursor.time} />
+      {!isCompact && <TideSparkline heights={data.tideHeights} time={cursor.reading.time} />}
       <View className="flex-1 flex-row flex-wrap gap-x-2 gap-y-1">
         {nextTides.map(({ name, time, height }) => (
           <View key={`${name}${time}`} className="grow">

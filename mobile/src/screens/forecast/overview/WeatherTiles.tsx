@@ -21,7 +21,7 @@ interface WeatherTileProps extends DayViewProps {
   value: number | null;
   /** Shown after the unit. */
   suffix?: ReactNode;
-  /** What a screen reader says for `suffix`. */
+  /** The accessible name of `suffix`. */
   suffixLabel?: string;
 }
 
@@ -29,10 +29,10 @@ function WeatherTile(props: WeatherTileProps) {
   const { forecast, cursor, name, icon, quantity, value, suffix, suffixLabel } = props;
   const { format } = forecast;
   const openTidesWeather = useOpenTidesWeather(cursor);
-  const reading = value === null ? 'no data' : format.quantity(quantity, value);
+  const valueText = value === null ? 'no data' : format.formatQuantity(quantity, value);
   return (
     <Card
-      label={[name, reading, suffixLabel].filter(Boolean).join(', ')}
+      label={[name, valueText, suffixLabel].filter(Boolean).join(', ')}
       onPress={openTidesWeather}
       className="min-w-[104px] grow gap-0.5 px-3 py-2"
     >
@@ -41,8 +41,8 @@ function WeatherTile(props: WeatherTileProps) {
         <Text variant="caption">{name}</Text>
       </View>
       <View className="flex-row items-center gap-1">
-        <Text variant="heading">{value === null ? '–' : format.value(quantity, value)}</Text>
-        <Text variant="caption">{format.symbol(quantity)}</Text>
+        <Text variant="heading">{value === null ? '–' : format.formatValue(quantity, value)}</Text>
+        <Text variant="caption">{format.getSymbol(quantity)}</Text>
         {suffix}
       </View>
     </Card>
@@ -50,9 +50,9 @@ function WeatherTile(props: WeatherTileProps) {
 }
 
 export function WeatherTiles(props: DayViewProps) {
-  const { hour, isNow, timeLabel } = props.cursor;
-  const tendency = describeTendency(hour.pressureChangeMb);
-  const windOrigin = hour.windDirDeg === null ? undefined : getCompassPoint(hour.windDirDeg);
+  const { reading, isNow, timeLabel } = props.cursor;
+  const tendency = describeTendency(reading.pressureChangeMb);
+  const windOrigin = reading.windDirDeg === null ? undefined : getCompassPoint(reading.windDirDeg);
   return (
     <>
       {!isNow && (
@@ -66,7 +66,7 @@ export function WeatherTiles(props: DayViewProps) {
           name="Pressure"
           icon={<Icon name="speedometer" size={16} color="chartPressure" />}
           quantity="pressure"
-          value={hour.pressureMb}
+          value={reading.pressureMb}
           suffix={
             tendency && <Icon name={tendency.arrow} size={14} color={tints[tendency.tint].text} />
           }
@@ -77,13 +77,13 @@ export function WeatherTiles(props: DayViewProps) {
           name="Wind"
           icon={
             <Svg width={16} height={16}>
-              {hour.windDirDeg !== null && (
-                <WindArrow x={8} y={8} windDirDeg={hour.windDirDeg} color="chartTide" />
+              {reading.windDirDeg !== null && (
+                <WindArrow x={8} y={8} windDirDeg={reading.windDirDeg} color="chartTide" />
               )}
             </Svg>
           }
           quantity="speed"
-          value={hour.windKph}
+          value={reading.windKph}
           suffix={<Text variant="caption">{windOrigin}</Text>}
           suffixLabel={windOrigin && `from ${windOrigin}`}
         />
@@ -92,7 +92,7 @@ export function WeatherTiles(props: DayViewProps) {
           name="Air"
           icon={<Icon name="thermometer-outline" size={16} color="waypoint" />}
           quantity="temperature"
-          value={hour.tempC}
+          value={reading.tempC}
         />
       </View>
     </>

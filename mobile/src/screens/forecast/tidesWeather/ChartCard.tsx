@@ -15,7 +15,7 @@ interface ChartCardProps {
 export function ChartCard({ title, detail, accessory, children }: ChartCardProps) {
   return (
     <Card className="gap-1.5 px-4 pb-2.5 pt-3">
-      {/* A pill comes and goes during a drag; the fixed row keeps the chart under the finger. */}
+      {/* A pill can appear during a drag; the minimum height prevents a layout shift. */}
       <View className="min-h-6 justify-center">
         <SectionTitle title={title} detail={detail}>
           {accessory}

@@ -1,7 +1,11 @@
 import { AreaCurve } from '@/components/charts/AreaCurve';
-import { DayChart, type Plot } from '@/components/charts/DayChart';
-import { ChartLabel, CurveDot } from '@/components/charts/marks';
-import { createScale, getDomain, getValues, toPointRuns } from '@/components/charts/series';
+import { DayChart } from '@/components/charts/DayChart';
+import {
+  createScale,
+  getDomain,
+  getScaledCurveValue,
+  toPointRuns,
+} from '@/components/charts/series';
 import { Pill } from '@/components/Pill';
 
 import { describePressureChart, sortByValue } from '../chartDescriptions';
@@ -10,48 +14,33 @@ import { describeTendency } from '../pressureTendencies';
 import type { DayViewProps } from '../useDayCursor';
 import { ChartCard, EmptyChartCard } from './ChartCard';
 
-const PLOT_HEIGHT = 88;
+const PLOT_HEIGHT = 94;
+/** Leave room for the labels above the highest value and below the lowest. */
+const CURVE_TOP = 43;
+const CURVE_BOTTOM = PLOT_HEIGHT - 21;
 const MIN_SPAN_MB = 4;
 
-export function PressureCard({ forecast: { day, format }, cursor }: DayViewProps) {
-  const samples = getHourlySamples(day, 'pressureMb');
-  if (getValues(samples).length === 0) return <EmptyChartCard title="Pressure" />;
+export function PressureCard({ forecast: { period, format }, cursor }: DayViewProps) {
+  const sortedValues = sortByValue(period.hours, 'pressureMb');
+  if (sortedValues.length === 0) return <EmptyChartCard title="Pressure" />;
 
-  const { pressureMb, pressureChangeMb } = cursor.hour;
+  const samples = getHourlySamples(period, 'pressureMb');
+  const { time, pressureMb, pressureChangeMb } = cursor.reading;
   const tendency = describeTendency(pressureChangeMb);
-  const toY = createScale(getDomain(samples, MIN_SPAN_MB), [PLOT_HEIGHT - 18, 40]);
-  const sortedReadings = sortByValue(day.hours, 'pressureMb');
-  const extremes = [
-    { reading: sortedReadings.at(0), labelOffset: 16 },
-    { reading: sortedReadings.at(-1), labelOffset: -7 },
-  ];
-
-  function renderSeries({ toX, width, cursorX }: Plot) {
-    const runs = toPointRuns(samples, toX, toY);
-    return (
-      <>
-        <AreaCurve runs={runs} baselineY={PLOT_HEIGHT} color="chartPressure" />
-        {extremes.map(
-          ({ reading, labelOffset }) =>
-            reading && (
-              <ChartLabel
-                key={labelOffset}
-                text={format.value('pressure', reading.value)}
-                x={toX(reading.hour.time)}
-                y={toY(reading.value) + labelOffset}
-                chartWidth={width}
-              />
-            ),
-        )}
-        <CurveDot runs={runs} x={cursorX} />
-      </>
-    );
-  }
+  const toY = createScale(getDomain(samples, MIN_SPAN_MB), [CURVE_BOTTOM, CURVE_TOP]);
+  const labels = [
+    { ...sortedValues[0], offset: 18 },
+    { ...sortedValues[sortedValues.length - 1], offset: -9 },
+  ].map(({ hour, value, offset }) => ({
+    text: format.formatValue('pressure', value),
+    time: hour.time,
+    y: toY(value) + offset,
+  }));
 
   return (
     <ChartCard
       title="Pressure"
-      detail={format.symbol('pressure')}
+      detail={format.getSymbol('pressure')}
       accessory={
         tendency && <Pill label={tendency.name} icon={tendency.arrow} tint={tendency.tint} />
       }
@@ -59,12 +48,20 @@ export function PressureCard({ forecast: { day, format }, cursor }: DayViewProps
       <DayChart
         timeline={cursor.timeline}
         plotHeight={PLOT_HEIGHT}
-        description={describePressureChart(day, format)}
-        cursorLabel={cursor.formatReading(
-          pressureMb === null ? null : format.quantity('pressure', pressureMb),
+        description={describePressureChart(period, format)}
+        cursorLabel={cursor.formatLabel(
+          pressureMb === null ? null : format.formatQuantity('pressure', pressureMb),
         )}
+        cursorY={getScaledCurveValue(samples, time, toY)}
+        labels={labels}
       >
-        {renderSeries}
+        {({ toX }) => (
+          <AreaCurve
+            runs={toPointRuns(samples, toX, toY)}
+            baselineY={PLOT_HEIGHT}
+            color="chartPressure"
+          />
+        )}
       </DayChart>
     </ChartCard>
   );

@@ -19,5 +19,12 @@ function Charts(props: DayViewProps) {
 }
 
 export function TidesWeatherScreen({ route }: ScreenProps<'TidesWeather'>) {
-  return <DayDetailScreen title="Tides & Weather" time={route.params?.time} Content={Charts} />;
+  return (
+    <DayDetailScreen
+      title="Tides & Weather"
+      time={route.params?.time}
+      hasNightView
+      Content={Charts}
+    />
+  );
 }

@@ -6,7 +6,7 @@ import { createScale } from '@/components/charts/series';
 import { useChartWidth } from '@/components/charts/useChartWidth';
 import { WindArrow } from '@/components/charts/WindArrow';
 import type { ColorName } from '@/constants/colors';
-import { findHour, type ForecastHour } from '@/domain/forecast/forecast';
+import { findHour, type Reading } from '@/domain/forecast/forecast';
 import { clamp } from '@/domain/numbers';
 import { useColors } from '@/hooks/useTheme';
 
@@ -24,19 +24,24 @@ const HEIGHT = 122;
 /** Speed, gusts and direction for as many hours from the cursor as fit. */
 export function WindBars({ forecast, cursor, maxKph }: DayViewProps & { maxKph: number }) {
   const colors = useColors();
-  const { day, now, format } = forecast;
+  const { period, now, format } = forecast;
   const { width, onLayout } = useChartWidth();
   const columnCount = Math.floor(width / MIN_COLUMN_WIDTH);
   const firstIndex = clamp(
-    day.hours.indexOf(cursor.hour),
+    period.hours.indexOf(cursor.hour),
     0,
-    Math.max(0, day.hours.length - columnCount),
+    Math.max(0, period.hours.length - columnCount),
   );
-  const hours = day.hours.slice(firstIndex, firstIndex + columnCount);
+  const currentHour = findHour(period, now);
+  const hours = period.hours
+    .slice(firstIndex, firstIndex + columnCount)
+    .map((hour) => (hour === currentHour && cursor.isNow ? cursor.reading : hour));
   const toY = createScale([0, maxKph], [BAR_BOTTOM - MIN_BAR_HEIGHT, BAR_TOP]);
 
-  function formatColumnName(hour: ForecastHour): string {
-    return hour === findHour(day, now) ? 'Now' : format.hour(hour.time).replace(/:00| /, '');
+  function formatColumnName(hour: Reading): string {
+    return hour === forecast.currentReading
+      ? 'Now'
+      : format.formatHour(hour.time).replace(/:00| /, '');
   }
 
   function renderBar(speedKph: number | null, color: ColorName, labelOffset: number) {
@@ -54,7 +59,7 @@ export function WindBars({ forecast, cursor, maxKph }: DayViewProps & { maxKph: 
           fill={colors[color]}
         />
         <ChartLabel
-          text={format.value('speed', speedKph)}
+          text={format.formatValue('speed', speedKph)}
           x={0}
           y={isLabelInside ? BAR_BOTTOM - labelOffset : y + labelOffset}
           color={isLabelInside ? 'onPrimary' : 'textMuted'}
@@ -65,8 +70,9 @@ export function WindBars({ forecast, cursor, maxKph }: DayViewProps & { maxKph: 
   }
 
   const description = hours.map((hour) => {
-    const gusts = hour.gustKph === null ? '' : `, gusts ${format.value('speed', hour.gustKph)}`;
-    return `${format.hour(hour.time)}: ${describeWind(hour, format) ?? 'no data'}${gusts}`;
+    const gusts =
+      hour.gustKph === null ? '' : `, gusts ${format.formatValue('speed', hour.gustKph)}`;
+    return `${format.formatHour(hour.time)}: ${describeWind(hour, format) ?? 'no data'}${gusts}`;
   });
 
   return (
@@ -88,7 +94,7 @@ export function WindBars({ forecast, cursor, maxKph }: DayViewProps & { maxKph: 
               text={formatColumnName(hour)}
               x={0}
               y={HEIGHT - 4}
-              isBold={hour === cursor.hour}
+              isBold={hour === cursor.reading}
             />
           </G>
         ))}

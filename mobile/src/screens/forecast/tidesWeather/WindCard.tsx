@@ -3,9 +3,15 @@ import { Path } from 'react-native-svg';
 
 import { AreaCurve } from '@/components/charts/AreaCurve';
 import { createLinePath } from '@/components/charts/curvePath';
-import { DayChart, type Plot } from '@/components/charts/DayChart';
-import { CURSOR_PILL_HEIGHT, CurveDot } from '@/components/charts/marks';
-import { createScale, getValues, toPointRuns } from '@/components/charts/series';
+import { DayChart } from '@/components/charts/DayChart';
+import { CURSOR_PILL_HEIGHT } from '@/components/charts/marks';
+import {
+  createScale,
+  getScaledCurveValue,
+  getValues,
+  type Plot,
+  toPointRuns,
+} from '@/components/charts/series';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/hooks/useTheme';
@@ -17,7 +23,7 @@ import { ChartCard, EmptyChartCard } from './ChartCard';
 import { WindBars } from './WindBars';
 
 const PLOT_HEIGHT = 64;
-/** Keeps a calm day from looking like a windy one. */
+/** The smallest upper bound of the scale, so that light wind draws a low curve. */
 const MIN_SCALE_KPH = 25;
 
 function LegendItem({ label, color }: { label: string; color: ColorName }) {
@@ -30,19 +36,19 @@ function LegendItem({ label, color }: { label: string; color: ColorName }) {
   );
 }
 
-/** The whole day as curves, and under them the hours from the cursor in detail. */
+/** The whole period as curves, and under them the hours from the cursor in detail. */
 export function WindCard(props: DayViewProps) {
   const colors = useColors();
-  const { day, format } = props.forecast;
-  const { hour, timeline, formatReading } = props.cursor;
-  const speeds = getHourlySamples(day, 'windKph');
-  const gusts = getHourlySamples(day, 'gustKph');
+  const { period, format } = props.forecast;
+  const { reading, timeline, formatLabel } = props.cursor;
+  const speeds = getHourlySamples(period, 'windKph');
+  const gusts = getHourlySamples(period, 'gustKph');
   if (getValues(speeds).length === 0) return <EmptyChartCard title="Wind" />;
 
   const maxKph = Math.max(MIN_SCALE_KPH, ...getValues([...speeds, ...gusts]));
   const toY = createScale([0, maxKph], [PLOT_HEIGHT - 2, CURSOR_PILL_HEIGHT + 3]);
 
-  function renderSeries({ toX, cursorX }: Plot) {
+  function renderSeries({ toX }: Plot) {
     const runs = toPointRuns(speeds, toX, toY);
     return (
       <>
@@ -53,7 +59,6 @@ export function WindCard(props: DayViewProps) {
           strokeWidth={2.5}
         />
         <AreaCurve runs={runs} baselineY={PLOT_HEIGHT} color="primary" />
-        <CurveDot runs={runs} x={cursorX} />
       </>
     );
   }
@@ -65,12 +70,13 @@ export function WindCard(props: DayViewProps) {
     </View>
   );
   return (
-    <ChartCard title="Wind" detail={format.symbol('speed')} accessory={legend}>
+    <ChartCard title="Wind" detail={format.getSymbol('speed')} accessory={legend}>
       <DayChart
         timeline={timeline}
         plotHeight={PLOT_HEIGHT}
-        description={describeWindChart(day, format)}
-        cursorLabel={formatReading(describeWind(hour, format))}
+        description={describeWindChart(period, format)}
+        cursorLabel={formatLabel(describeWind(reading, format))}
+        cursorY={getScaledCurveValue(speeds, reading.time, toY)}
       >
         {renderSeries}
       </DayChart>
