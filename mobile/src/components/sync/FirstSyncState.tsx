@@ -39,7 +39,7 @@ export interface FirstSyncContent {
 }
 
 /** What to show in place of an empty state; null once the first sync is complete. */
-export function useFirstSyncContent(pictureSize: number): FirstSyncContent | null {
+export function useFirstSyncContent({ isCompact = false } = {}): FirstSyncContent | null {
   const colors = useColors();
   const navigation = useNavigation();
   const status = useFirstSync();
@@ -49,9 +49,23 @@ export function useFirstSyncContent(pictureSize: number): FirstSyncContent | nul
 
   const { icon, title, message = describeError(error).message } = DESCRIPTIONS[status];
   const actions: Partial<Record<IncompleteStatus, ReactNode>> = {
-    failed: <Button label="Try again" isLoading={retry.isPending} onPress={() => retry.mutate()} />,
-    signedOut: <Button label="Sign in again" onPress={() => navigation.navigate('SignIn')} />,
+    failed: (
+      <Button
+        isCompact={isCompact}
+        label="Try again"
+        isLoading={retry.isPending}
+        onPress={() => retry.mutate()}
+      />
+    ),
+    signedOut: (
+      <Button
+        isCompact={isCompact}
+        label="Sign in again"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    ),
   };
+  const pictureSize = isCompact ? 48 : 92;
   const picture = icon ? (
     <IconDisc name={icon} size={pictureSize} />
   ) : (
@@ -70,7 +84,7 @@ interface FirstSyncStateProps {
 }
 
 export function FirstSyncState({ children, secondaryAction }: FirstSyncStateProps) {
-  const content = useFirstSyncContent(92);
+  const content = useFirstSyncContent();
   if (!content) return children;
   return (
     <EmptyState picture={content.picture} title={content.title} message={content.message}>

@@ -3,12 +3,17 @@ import { useMutation } from '@tanstack/react-query';
 import { RefreshControl } from 'react-native';
 
 import { ReadError } from '@/components/catch/CatchFallbackScreen';
-import { SyncStatusLine } from '@/components/feedback/SyncStatusLine';
 import { useSync } from '@/hooks/log/useSync';
 import { useColors } from '@/hooks/useTheme';
 
 import { DayList } from './DayList';
-import { EmptyLog, FLOATING_ACTIONS_HEIGHT, LoadingLog, NoSearchResults } from './LogStates';
+import {
+  EmptyLog,
+  FLOATING_ACTIONS_HEIGHT,
+  LoadingLog,
+  NoSearchResults,
+  SyncNotices,
+} from './LogStates';
 import { useLogCatches } from './useLogCatches';
 
 interface LogListProps {
@@ -45,7 +50,7 @@ export function LogList({ query, scrollResetKey, onClearSearch }: LogListProps) 
       catches={catches}
       scrollResetKey={scrollResetKey}
       paddingBottom={FLOATING_ACTIONS_HEIGHT}
-      ListHeaderComponent={SyncStatusLine}
+      ListHeaderComponent={SyncNotices}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
     />

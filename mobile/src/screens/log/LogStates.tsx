@@ -3,9 +3,11 @@ import type { ScrollViewProps } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Skeleton } from '@/components/feedback/Skeleton';
-import { SyncStatusLine } from '@/components/feedback/SyncStatusLine';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { ScreenBody } from '@/components/layout/Screen';
+import { FirstSyncState } from '@/components/sync/FirstSyncState';
+import { LostPhotoNotice } from '@/components/sync/LostPhotoNotice';
+import { SyncStatusLine } from '@/components/sync/SyncStatusLine';
 import { getSpecies } from '@/domain/species/speciesLibrary';
 
 /** The padding that lets content scroll clear of the Log's floating buttons. */
@@ -19,6 +21,15 @@ export function LoadingLog() {
   );
 }
 
+export function SyncNotices() {
+  return (
+    <>
+      <LostPhotoNotice className="mb-2" />
+      <SyncStatusLine />
+    </>
+  );
+}
+
 interface EmptyLogProps extends Pick<ScrollViewProps, 'refreshControl'> {
   onAdd: () => void;
 }
@@ -26,14 +37,18 @@ interface EmptyLogProps extends Pick<ScrollViewProps, 'refreshControl'> {
 export function EmptyLog({ refreshControl, onAdd }: EmptyLogProps) {
   return (
     <ScreenBody refreshControl={refreshControl}>
-      <SyncStatusLine />
-      <EmptyState
-        picture={<FishIllustration species={getSpecies('micropterus-nigricans')} width={150} />}
-        title="No catches yet"
-        message="Creel saves the spot and the weather with each fish, even without signal."
+      <FirstSyncState
+        secondaryAction={<Button variant="tinted" icon="add" label="Add catch" onPress={onAdd} />}
       >
-        <Button icon="add" label="Add catch" onPress={onAdd} />
-      </EmptyState>
+        <SyncNotices />
+        <EmptyState
+          picture={<FishIllustration species={getSpecies('micropterus-nigricans')} width={150} />}
+          title="No catches yet"
+          message="Creel saves the spot and the weather with each fish, even without signal."
+        >
+          <Button icon="add" label="Add catch" onPress={onAdd} />
+        </EmptyState>
+      </FirstSyncState>
     </ScreenBody>
   );
 }

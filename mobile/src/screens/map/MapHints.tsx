@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { IconDisc } from '@/components/Icon';
+import { useFirstSyncContent } from '@/components/sync/FirstSyncState';
 import type { PositionRequestStatus } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 
@@ -43,6 +44,7 @@ export function LocationHint({ status, onClose }: LocationHintProps) {
 /** The empty and error states of the pins; nothing otherwise. */
 export function PinsHint({ pins, isHidden }: { pins: MapPins; isHidden: boolean }) {
   const [isDismissed, setIsDismissed] = useState(false);
+  const firstSync = useFirstSyncContent({ isCompact: true });
   const dismiss = () => setIsDismissed(true);
   if (isDismissed || isHidden) return null;
   if (pins.retry) {
@@ -57,6 +59,14 @@ export function PinsHint({ pins, isHidden }: { pins: MapPins; isHidden: boolean 
     );
   }
   if (pins.catchPins.length + pins.waypoints.length > 0) return null;
+  if (firstSync) {
+    const { picture, title, message, action } = firstSync;
+    return (
+      <MapCard picture={picture} title={title} subtitle={message} onClose={dismiss}>
+        {action}
+      </MapCard>
+    );
+  }
   return (
     <MapCard
       picture={<IconDisc name="map" size={48} />}

@@ -8,6 +8,7 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { FadeIn } from '@/components/layout/FadeIn';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { LostPhotoNotice } from '@/components/sync/LostPhotoNotice';
 import type { Catch } from '@/domain/catch/catch';
 import { AppError } from '@/domain/errors';
 import { formatSpot } from '@/domain/geo/spots';
@@ -49,6 +50,7 @@ export function CatchDetailScreen({ navigation, route }: ScreenProps<'CatchDetai
       <ScreenBody contentContainerStyle={{ gap: 10, paddingTop: 12, paddingBottom: 16 }}>
         <CatchHero record={record} />
         <SummaryCard record={record} spotName={spotName} />
+        <LostPhotoNotice catchId={catchId} />
         {record.rejectionCode !== null && (
           <Notice
             tone="caution"

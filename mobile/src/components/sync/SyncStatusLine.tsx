@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
 
 import { AppError } from '@/domain/errors';
+import { useFirstSync } from '@/hooks/log/useFirstSync';
 import { useSync } from '@/hooks/log/useSync';
 import { useSyncSummary } from '@/hooks/log/useSyncSummary';
 import { useIsOnline } from '@/hooks/useAppStatus';
@@ -11,18 +12,24 @@ import { useSession } from '@/stores/sessionStore';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-/** Shows the count of unsynced changes and its cause. Renders nothing for a guest, or when all is synced. */
+/** Shows what is not synced, and why. Renders nothing for a guest, or when all is synced. */
 export function SyncStatusLine() {
   const navigation = useNavigation();
   const session = useSession();
   const isOnline = useIsOnline();
   const { error, requestSync } = useSync();
   const { data: summary } = useSyncSummary();
-  if (!session || !summary || summary.unsyncedCount === 0) return null;
+  const isLoaded = useFirstSync() === 'complete';
+  if (!session || !summary || (summary.unsyncedCount === 0 && isLoaded)) return null;
   const { unsyncedCount, rejectionCode } = summary;
+  const state =
+    unsyncedCount === 0
+      ? 'Your log hasn’t fully loaded.'
+      : `${unsyncedCount} ${unsyncedCount === 1 ? 'change' : 'changes'} not synced.`;
 
   function getReason(): string {
     if (session?.isExpired) return 'Sign in again to sync.';
+    if (!isOnline && unsyncedCount === 0) return 'The rest follows when you’re back online.';
     if (!isOnline) return 'Saved on this phone until you’re back online.';
     if (error) return describeError(error).message;
     return rejectionCode === null ? 'Syncing…' : describeError(new AppError(rejectionCode)).message;
@@ -39,7 +46,7 @@ export function SyncStatusLine() {
         color="textNeutral"
       />
       <Text variant="caption" color="textNeutral" className="flex-1">
-        {`${unsyncedCount} ${unsyncedCount === 1 ? 'change' : 'changes'} not synced. ${getReason()}`}
+        {`${state} ${getReason()}`}
       </Text>
     </Pressable>
   );
