@@ -26,6 +26,7 @@ export function useLiveQuery<Result>(
     queryFn: () => read(database),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     enabled: isEnabled,
+    meta: { tables },
     staleTime: Infinity,
     // A result without observers is not refreshed, so it must not be shown again later.
     gcTime: 0,
