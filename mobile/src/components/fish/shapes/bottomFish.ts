@@ -298,6 +298,9 @@ const greenling: FishShape = {
   mouth: '6,62.5 12,63.5 19,66',
 };
 
+const cusk: FishShape = {
+...burbot, dorsalFins: [['level', 66, 204, 10]], };
+
 /** Cods, gobies, sculpins and other fish of the bottom. */
 export const BOTTOM_FISH_SHAPES = {
   cod,
@@ -319,4 +322,5 @@ export const BOTTOM_FISH_SHAPES = {
   europeanWhiting,
   hake,
   greenling,
+  cusk,
 };

@@ -221,6 +221,9 @@ const troutCod: FishShape = {
   mouth: '11,68 22,69 34,73',
 };
 
+const nannygai: FishShape = {
+...bigeye, dorsalFins: [['triangle', 92, 152, 20]], ventralFins: [['pelvic', 72, 90, 17], ['sloped', 126, 168, 17]], tail: ['forked', 38, 30], eye: [39, 53, 8], };
+
 /** Snappers, groupers and rockfishes. */
 export const SNAPPER_SHAPES = {
   snapper,
@@ -242,4 +245,5 @@ export const SNAPPER_SHAPES = {
   canaryRockfish,
   quillbackRockfish,
   troutCod,
+  nannygai,
 };
