@@ -72,6 +72,14 @@ module.exports = defineConfig([
         { object: 'Map', property: 'groupBy' },
         { object: 'Array', property: 'fromAsync' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^(useDeferredValue|useTransition|startTransition)$/]',
+          message:
+            'FlashList mutates its layout while rendering, so an interrupted render crashes it.',
+        },
+      ],
       // These parse every imported package; tsc reports the same faults.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -1,7 +1,6 @@
-import { and, count, desc, eq, gt, max } from 'drizzle-orm';
+import { count, desc } from 'drizzle-orm';
 
 import type { Catch } from '@/domain/catch/catch';
-import type { Coordinates } from '@/domain/geo/geo';
 
 import { countCatches, listCatchesBySpecies } from './catchQueries';
 import type { Database } from './database';
@@ -13,45 +12,27 @@ export interface SpeciesCatches {
   totalCount: number;
   /** Newest first. */
   recentCatches: Catch[];
-  /** Null when no catch has a length above zero. */
-  bestLengthCm: number | null;
 }
 
 export async function getSpeciesCatches(
   database: Database,
   speciesId: string,
 ): Promise<SpeciesCatches> {
-  const [totalCount, recentCatches, [{ bestLengthCm }]] = await Promise.all([
+  const [totalCount, recentCatches] = await Promise.all([
     countCatches(database, speciesId),
     listCatchesBySpecies(database, speciesId, RECENT_CATCH_COUNT),
-    database.read((queries) =>
-      queries
-        .select({ bestLengthCm: max(catches.lengthCm) })
-        .from(catches)
-        .where(and(eq(catches.speciesId, speciesId), gt(catches.lengthCm, 0))),
-    ),
   ]);
-  return { totalCount, recentCatches, bestLengthCm };
+  return { totalCount, recentCatches };
 }
 
-export interface CatchHistory {
-  /** The library species in the log, most often caught first. */
-  speciesIds: string[];
-  latestPosition: Coordinates | null;
-}
-
-export function getCatchHistory(database: Database): Promise<CatchHistory> {
-  return database.read(async (queries) => {
-    const speciesRows = await queries
+/** Returns the ids of the library species in the log, most often caught first. */
+export async function listCaughtSpeciesIds(database: Database): Promise<string[]> {
+  const rows = await database.read((queries) =>
+    queries
       .select({ speciesId: catches.speciesId })
       .from(catches)
       .groupBy(catches.speciesId)
-      .orderBy(desc(count()));
-    const [latestPosition = null] = await queries
-      .select({ lat: catches.lat, lon: catches.lon })
-      .from(catches)
-      .orderBy(desc(catches.caughtAt))
-      .limit(1);
-    return { speciesIds: speciesRows.flatMap(({ speciesId }) => speciesId ?? []), latestPosition };
-  });
+      .orderBy(desc(count())),
+  );
+  return rows.flatMap(({ speciesId }) => speciesId ?? []);
 }

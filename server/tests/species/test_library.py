@@ -110,7 +110,7 @@ def test_every_species_of_a_venomous_family_has_a_venom_danger(family):
     ("common_name", "expected_kind"),
     [
         ("Southern stingray", "venom"),
-        ("Chinamanfish", "toxin"),
+        ("Chinamanfish", "ciguatera"),
         ("Checkered puffer", "toxin"),
         ("Bull shark", "bite"),
         ("Swordfish", "injury"),

@@ -1,10 +1,12 @@
+import { parseHexColor } from '@/constants/colors';
+import { memoize } from '@/domain/collections';
 import type { Illustration, MarkingKind } from '@/domain/species/species';
 
 import { buildNamedFins, type FinName } from './fins';
 import type { FishShape } from './fishShape';
-import { createRange, formatPathNumber, formatPolygon, interpolateNumber } from './geometry';
+import { formatPathNumber, formatPolygon, interpolateNumber } from './geometry';
 import { BODY_MARKING_STYLES, FIN_MARKING_STYLES } from './markings';
-import { buildDepthBand } from './markings/primitives';
+import { type BodyMarkingStyle, buildDepthBand } from './markings/primitives';
 import { buildShapePaths, type ShapePaths } from './shapePaths';
 import { FISH_SHAPES } from './shapes';
 
@@ -47,21 +49,31 @@ const FINS_BEHIND_BODY: FinName[] = [
   'anal',
   'tail',
 ];
+const SHADING_BANDS = [
+  { startDepth: -0.2, endDepth: 0.42, colorName: 'back' },
+  { startDepth: -0.2, endDepth: 0.24, colorName: 'back' },
+  { startDepth: 0.68, endDepth: 1.2, colorName: 'belly' },
+  { startDepth: 0.82, endDepth: 1.2, colorName: 'belly' },
+] as const;
 
 // Path data depends on the shape alone, so species share it and a list row only computes colors.
-const shapePathCache = new Map<string, ShapePaths>();
-const markingPathCache = new Map<string, string>();
-const namedFinCache = new Map<string, ReturnType<typeof buildNamedFins>>();
+export const getShapePaths = memoize((shapeName: string) =>
+  buildShapePaths(FISH_SHAPES[shapeName]),
+);
 
-export function getShapePaths(shapeName: string): ShapePaths {
-  return getOrCreate(shapePathCache, shapeName, () => buildShapePaths(FISH_SHAPES[shapeName]));
-}
+export const getNamedFins = memoize((shapeName: string) =>
+  buildNamedFins(getShapePaths(shapeName).body, FISH_SHAPES[shapeName]),
+);
 
-export function getNamedFins(shapeName: string): ReturnType<typeof buildNamedFins> {
-  return getOrCreate(namedFinCache, shapeName, () =>
-    buildNamedFins(getShapePaths(shapeName).body, FISH_SHAPES[shapeName]),
-  );
-}
+const getBodyMarkingPathCache = memoize((shapeName: string) =>
+  memoize((style: BodyMarkingStyle) => style.buildPath(getShapePaths(shapeName).body)),
+);
+
+const getShadingBandPaths = memoize((shapeName: string) =>
+  SHADING_BANDS.map(({ startDepth, endDepth }) =>
+    buildDepthBand(getShapePaths(shapeName).body, startDepth, endDepth),
+  ),
+);
 
 /** `isDetailed` adds scales, fin rays and other lines that a thumbnail is too small to show. */
 export function buildDrawing(illustration: Illustration, isDetailed: boolean): Drawing {
@@ -111,9 +123,9 @@ export function buildDrawing(illustration: Illustration, isDetailed: boolean): D
       isDetailed && buildRays(paths.finRays),
     ]),
     onBody: selectVisibleLayers([
-      ...(shape.shading === 'bands' ? buildShadingBands(paths, illustration) : []),
+      ...(shape.shading === 'bands' ? buildShadingBands(illustration) : []),
       isDetailed && buildLine(paths.lateralLine, 0.8, shape.lateralLine ? 0.85 : 0.3),
-      ...buildBodyMarkingLayers(paths, illustration),
+      ...buildBodyMarkingLayers(illustration),
       tailColor !== undefined && { d: paths.bodyTip, fill: tailColor, fillOpacity: 0.8 },
       isDetailed && buildLine(paths.scales, 0.5, 0.17),
       isDetailed && buildLine(paths.outline, 5, 0.08),
@@ -161,28 +173,20 @@ function buildGradient(
 }
 
 /** A vertical gradient cannot follow a winding body, so translucent bands approximate one. */
-function buildShadingBands({ body }: ShapePaths, { shape, colors }: Illustration): Layer[] {
-  const buildBand = (startDepth: number, endDepth: number, fill: string): Layer => ({
-    d: getOrCreate(markingPathCache, `${shape} ${startDepth} ${endDepth}`, () =>
-      buildDepthBand(body, startDepth, endDepth),
-    ),
-    fill,
+function buildShadingBands({ shape, colors }: Illustration): Layer[] {
+  return getShadingBandPaths(shape).map((d, index) => ({
+    d,
+    fill: colors[SHADING_BANDS[index].colorName],
     fillOpacity: 0.5,
-  });
-  return [
-    buildBand(-0.2, 0.42, colors.back),
-    buildBand(-0.2, 0.24, colors.back),
-    buildBand(0.68, 1.2, colors.belly),
-    buildBand(0.82, 1.2, colors.belly),
-  ];
+  }));
 }
 
 /** Returns the layers in reverse order of `markings`, so that the first is painted on top. */
-function buildBodyMarkingLayers({ body }: ShapePaths, { shape, markings }: Illustration): Layer[] {
+function buildBodyMarkingLayers({ shape, markings }: Illustration): Layer[] {
   return [...markings].reverse().flatMap(({ kind, color }) => {
     const style = BODY_MARKING_STYLES[kind];
     if (!style) return [];
-    const d = getOrCreate(markingPathCache, `${shape} ${kind}`, () => style.buildPath(body));
+    const d = getBodyMarkingPathCache(shape)(style);
     return buildMarkingLayer(d, color, style.opacity, style.strokeWidth);
   });
 }
@@ -208,17 +212,9 @@ function buildMarkingLayer(d: string, color: string, opacity: number, strokeWidt
 }
 
 function mixColors(first: string, second: string, ratio: number): string {
-  const channels = createRange(3).map((index) => {
-    const readChannel = (color: string): number =>
-      parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16);
-    const value = Math.round(interpolateNumber(readChannel(first), readChannel(second), ratio));
-    return value.toString(16).padStart(2, '0');
-  });
-  return `#${channels.join('')}`;
-}
-
-function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
-  const value = cache.get(key) ?? create();
-  cache.set(key, value);
-  return value;
+  const secondChannels = parseHexColor(second);
+  const channels = parseHexColor(first).map((channel, index) =>
+    Math.round(interpolateNumber(channel, secondChannels[index], ratio)),
+  );
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }

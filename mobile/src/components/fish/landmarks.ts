@@ -40,7 +40,7 @@ const BODY_LOCATORS: Partial<Record<Feature, (body: Body) => Point>> = {
   gillCover: getGillPoint,
   earFlap: getGillPoint,
   back: (body) => getFlankPoint(body, 0.4, 0.16),
-  side: (body) => getFlankPoint(body, 0.5, 0.5),
+  side: (body) => getFlankPoint(body, 0.62, 0.52),
   wings: (body) => getFlankPoint(body, 0.1, 0.2),
   lateralLine: ({ lateralLine }) => lateralLine[Math.floor(lateralLine.length * 0.45)],
   belly: (body) => getFlankPoint(body, 0.25, 0.85),

@@ -6,10 +6,13 @@ import { Notice } from '../feedback/Notice';
 
 const DANGER_TITLES: Record<Danger['kind'], string> = {
   venom: 'Venomous',
-  toxin: 'Risk of poisoning',
+  toxin: 'Poisonous',
+  ciguatera: 'Food poisoning risk',
   bite: 'Serious bite',
   injury: 'Dangerous to handle',
 };
+
+const CIGUATERA_NOTE = 'Ciguatera comes from a reef toxin that cooking does not destroy.';
 
 interface DangerNoticeProps {
   speciesList: Species[];
@@ -28,7 +31,7 @@ export function DangerNotice({ speciesList, showsNames = true }: DangerNoticePro
         tone="error"
         icon="warning"
         title={showsNames ? `${commonName}: ${title.toLowerCase()}` : title}
-        message={danger.text}
+        message={danger.kind === 'ciguatera' ? `${danger.text} ${CIGUATERA_NOTE}` : danger.text}
       />
     );
   });

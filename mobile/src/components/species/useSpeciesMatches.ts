@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 
 import { catches } from '@/database/schema';
-import { getCatchHistory } from '@/database/speciesCatches';
+import { listCaughtSpeciesIds } from '@/database/speciesCatches';
 import type { Coordinates } from '@/domain/geo/geo';
 import type { Species } from '@/domain/species/species';
 import { getSpeciesIndex } from '@/domain/species/speciesLibrary';
 import { findRegionsAt } from '@/domain/species/speciesRegions';
 import { type RelevanceContext, sortByRelevance } from '@/domain/species/speciesRelevance';
 import { searchSpeciesIndex } from '@/domain/species/speciesSearch';
+import { useLatestCatch } from '@/hooks/log/useCatches';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 
 interface SpeciesMatches {
@@ -20,20 +21,19 @@ interface SpeciesMatches {
 /** Without `position`, the latest catch decides which species are local. */
 export function useSpeciesMatches(query: string, position?: Coordinates | null): SpeciesMatches {
   // If the log cannot be read, the search still works in order of popularity.
-  const { data: history, isPending } = useLiveQuery(['catchHistory'], getCatchHistory, {
-    tables: [catches],
-  });
-  const localPosition = position ?? history?.latestPosition;
+  const caught = useLiveQuery(['caughtSpeciesIds'], listCaughtSpeciesIds, { tables: [catches] });
+  const latestCatch = useLatestCatch();
+  const localPosition = position ?? latestCatch.data;
   const context = useMemo(
     () => ({
-      caughtIds: history?.speciesIds ?? [],
+      caughtIds: caught.data ?? [],
       localRegions: localPosition ? findRegionsAt(localPosition) : [],
     }),
-    [history, localPosition],
+    [caught.data, localPosition],
   );
   const index = useMemo(() => sortByRelevance(getSpeciesIndex(), context), [context]);
   // `query` must not be deferred. FlashList mutates its layout while rendering, so after an
   // interrupted render it passes `renderItem` an index that the committed data lacks.
   const matches = useMemo(() => searchSpeciesIndex(index, query), [index, query]);
-  return { isPending, matches, context };
+  return { isPending: caught.isPending || latestCatch.isPending, matches, context };
 }

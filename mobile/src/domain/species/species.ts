@@ -116,7 +116,7 @@ export interface Illustration {
 
 /** A risk of envenomation, poisoning or serious injury. */
 export interface Danger {
-  kind: 'venom' | 'toxin' | 'bite' | 'injury';
+  kind: 'venom' | 'toxin' | 'ciguatera' | 'bite' | 'injury';
   text: string;
 }
 

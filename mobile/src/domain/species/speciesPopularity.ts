@@ -1,6 +1,6 @@
 import type { Species } from './species';
 
-/** An editorial order for the best-known catches: "bass" lists Largemouth before Australian. */
+/** A fixed order for the most common catches: "bass" lists Largemouth before Australian. */
 export const TOP_CATCH_IDS = [
   'micropterus-nigricans',
   'oncorhynchus-mykiss',

@@ -21,7 +21,7 @@ export interface SizeScale {
   bestPosition: number | null;
 }
 
-/** Lays out the typical length of `species`, and the angler's longest, in display units. */
+/** Lays out the typical length of `species`, and `bestLengthCm`, in display units. */
 export function buildSizeScale(
   species: Pick<Species, 'minLengthCm' | 'maxLengthCm'>,
   bestLengthCm: number | null,

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { FishIllustration } from '@/components/fish/FishIllustration';
 import { Header } from '@/components/layout/Header';
 import { useBottomPadding } from '@/components/layout/Screen';
+import { Text } from '@/components/Text';
 import type { Species } from '@/domain/species/species';
 import { useColors } from '@/hooks/useTheme';
 
@@ -55,10 +56,16 @@ export function CollapsingSpeciesPage({ species, children }: CollapsingSpeciesPa
     transform: [{ scale: expansion.get() }],
   }));
 
+  const collapsedTitle = (
+    <Text variant="heading" color="onBrand" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+      {species.commonName}
+    </Text>
+  );
+
   return (
     <>
       <Animated.View style={[{ zIndex: 1 }, headerStyle]}>
-        <Header title={isCollapsed ? species.commonName : 'Species'}>
+        <Header title={isCollapsed ? collapsedTitle : 'Species'}>
           <Animated.View style={[{ justifyContent: 'center', pointerEvents: 'none' }, fishStyle]}>
             <SpeciesHero species={species} width={2 * fishHeight} />
           </Animated.View>

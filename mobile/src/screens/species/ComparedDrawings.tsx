@@ -33,7 +33,7 @@ export function ComparedDrawings({ pair, features, onSelect }: ComparedDrawingsP
           role="button"
           aria-label={`About ${species.commonName}`}
           onPress={() => onSelect(species)}
-          className="items-center gap-2 overflow-hidden rounded-control px-2.5 pb-3 pt-2 active:opacity-70"
+          className="items-center gap-3 overflow-hidden rounded-control px-2.5 pb-3 pt-2 active:opacity-70"
         >
           <LinearGradient
             colors={[colors.tileStart, colors.tileEnd]}

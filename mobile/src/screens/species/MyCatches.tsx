@@ -7,9 +7,9 @@ import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import type { SpeciesCatches } from '@/database/speciesCatches';
 import type { Catch } from '@/domain/catch/catch';
+import { formatSizes } from '@/domain/catch/catchSize';
 import type { Species } from '@/domain/species/species';
 import { formatDate, toLocalTime } from '@/domain/time/dateTime';
-import { formatQuantity, formatWeight, type Units } from '@/domain/units/units';
 import { useNow } from '@/hooks/useNow';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -55,7 +55,7 @@ export function MyCatches({ species, catches: { totalCount, recentCatches } }: M
 }
 
 function CatchTile({ record, onPress }: { record: Catch; onPress: () => void }) {
-  const size = formatSize(record, useUnits());
+  const size = formatSizes(record, useUnits())[0]?.value ?? 'No size';
   const currentYear = toLocalTime(useNow()).year;
   const date = formatDate(toLocalTime(record.caughtAt, record.timeZone), currentYear);
   return (
@@ -71,9 +71,4 @@ function CatchTile({ record, onPress }: { record: Catch; onPress: () => void }) 
       </View>
     </Card>
   );
-}
-
-function formatSize({ lengthCm, weightKg }: Catch, units: Units): string {
-  if (lengthCm !== null) return formatQuantity('length', lengthCm, units);
-  return weightKg === null ? 'No size' : formatWeight(weightKg, units);
 }

@@ -3,22 +3,25 @@ import { type DimensionValue, View } from 'react-native';
 
 import { Card, SectionTitle } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
+import { type CatchSize, hasLength } from '@/domain/catch/catch';
+import { formatSizes } from '@/domain/catch/catchSize';
 import type { Species } from '@/domain/species/species';
 import { buildSizeScale } from '@/domain/species/speciesSize';
-import { formatQuantity } from '@/domain/units/units';
 import { useColors } from '@/hooks/useTheme';
 import { useUnits } from '@/hooks/useUnits';
 
 interface SizeCardProps {
   species: Species;
-  bestLengthCm: number | null;
+  bestCatch: CatchSize | undefined;
 }
 
-export function SizeCard({ species, bestLengthCm }: SizeCardProps) {
+export function SizeCard({ species, bestCatch }: SizeCardProps) {
   const colors = useColors();
   const units = useUnits();
+  const bestLengthCm = bestCatch && hasLength(bestCatch) ? bestCatch.lengthCm : null;
   const scale = buildSizeScale(species, bestLengthCm, units);
   const { bestPosition } = scale;
+  const labelPosition = bestPosition ?? 0;
   return (
     <Card className="gap-2 px-4 py-3">
       <SectionTitle title="Typical size">
@@ -26,12 +29,17 @@ export function SizeCard({ species, bestLengthCm }: SizeCardProps) {
           {scale.rangeLabel}
         </Text>
       </SectionTitle>
-      {bestLengthCm !== null && bestPosition !== null && (
+      {bestCatch && (
         // The spacers keep the label above the marker and inside the card.
         <View className="flex-row">
-          <View style={{ flexGrow: bestPosition * 100 }} />
-          <Text variant="label">Your best {formatQuantity('length', bestLengthCm, units)}</Text>
-          <View style={{ flexGrow: (1 - bestPosition) * 100 }} />
+          <View style={{ flexGrow: labelPosition * 100 }} />
+          <Text variant="label" className="shrink">
+            Your best{' '}
+            {formatSizes(bestCatch, units)
+              .map(({ value }) => value)
+              .join(', ')}
+          </Text>
+          <View style={{ flexGrow: (1 - labelPosition) * 100 }} />
         </View>
       )}
       <View aria-hidden className="gap-2">

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Header } from '@/components/layout/Header';
@@ -57,18 +58,26 @@ export function SpeciesCompareScreen({ navigation, route }: ScreenProps<'Species
   );
 }
 
+/** Pressing the photo enlarges it to the full width, and pressing again restores it. */
 function ComparedPhoto({ photo }: { photo: Photo }) {
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const photoAspectRatio = photo.width / photo.height;
+  const canEnlarge = photoAspectRatio < MIN_PHOTO_ASPECT_RATIO;
+  const aspectRatio = canEnlarge && !isEnlarged ? MIN_PHOTO_ASPECT_RATIO : photoAspectRatio;
+  const toggleIcon = isEnlarged ? 'contract' : 'expand';
   return (
-    <View className="overflow-hidden rounded-card bg-mediaBackground">
-      <Image
-        source={{ uri: photo.uri }}
-        accessibilityLabel="Your photo"
-        contentFit="contain"
-        style={{ aspectRatio: Math.max(photo.width / photo.height, MIN_PHOTO_ASPECT_RATIO) }}
-      />
-      <View aria-hidden className="absolute left-2 top-2">
-        <Pill label="Your photo" tint="surface" />
+    <Pressable
+      role="button"
+      aria-label="Your photo"
+      aria-expanded={isEnlarged}
+      disabled={!canEnlarge}
+      onPress={() => setIsEnlarged(!isEnlarged)}
+      className="overflow-hidden rounded-card bg-mediaBackground active:opacity-70"
+    >
+      <Image source={{ uri: photo.uri }} contentFit="contain" style={{ aspectRatio }} />
+      <View className="absolute left-2 top-2">
+        <Pill label="Your photo" tint="surface" icon={canEnlarge ? toggleIcon : undefined} />
       </View>
-    </View>
+    </Pressable>
   );
 }

@@ -9,9 +9,11 @@ import { Pill } from '@/components/Pill';
 import { DangerNotice } from '@/components/species/DangerNotice';
 import { OftenConfusedWith } from '@/components/species/OftenConfusedWith';
 import { Text } from '@/components/Text';
+import { catches } from '@/database/schema';
 import { getSpeciesCatches } from '@/database/speciesCatches';
 import { WATER_LABELS } from '@/domain/species/species';
 import { getSpecies } from '@/domain/species/speciesLibrary';
+import { usePersonalBests } from '@/hooks/log/useCatches';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -24,9 +26,12 @@ import { UnknownSpeciesScreen } from './UnknownSpeciesScreen';
 export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesDetail'>) {
   const { speciesId, editorParams } = route.params;
   const species = getSpecies(speciesId);
-  const { data: catches, isError } = useLiveQuery(['speciesCatches', speciesId], (database) =>
-    getSpeciesCatches(database, speciesId),
+  const { data: speciesCatches, isError } = useLiveQuery(
+    ['speciesCatches', speciesId],
+    (database) => getSpeciesCatches(database, speciesId),
+    { tables: [catches] },
   );
+  const bestCatch = usePersonalBests().data?.find((record) => record.speciesId === speciesId);
 
   if (!species) return <UnknownSpeciesScreen />;
 
@@ -47,7 +52,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
         </View>
         <DangerNotice speciesList={[species]} showsNames={false} />
         <FadeIn>
-          <SizeCard species={species} bestLengthCm={catches?.bestLengthCm ?? null} />
+          <SizeCard species={species} bestCatch={bestCatch} />
         </FadeIn>
         <Text>{species.description}</Text>
         {species.handlingTip !== null && (
@@ -61,7 +66,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
             message="Identify can only suggest it from its close relatives, so check the marks yourself."
           />
         )}
-        {catches && <MyCatches species={species} catches={catches} />}
+        {speciesCatches && <MyCatches species={species} catches={speciesCatches} />}
         {!editorParams && (
           <Button
             isCompact

@@ -26,7 +26,7 @@ class Illustration(ApiModel):
 
 
 class Danger(ApiModel):
-    kind: Literal["venom", "toxin", "bite", "injury"]
+    kind: Literal["venom", "toxin", "ciguatera", "bite", "injury"]
     text: str
 
 

@@ -299,7 +299,9 @@ const greenling: FishShape = {
 };
 
 const cusk: FishShape = {
-...burbot, dorsalFins: [['level', 66, 204, 10]], };
+  ...burbot,
+  dorsalFins: [['level', 66, 204, 10]],
+};
 
 /** Cods, gobies, sculpins and other fish of the bottom. */
 export const BOTTOM_FISH_SHAPES = {

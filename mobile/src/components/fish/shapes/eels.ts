@@ -56,14 +56,16 @@ const conger: FishShape = {
   mouth: '9,60.5 17,59 26,59',
 };
 
-const SQUID_ARMS = ['68,53! 44,46 20,48! 44,50 66,57!', '66,56! 36,54 6,55! 36,57.5 66,60!', '66,60! 36,62.5 6,65! 36,66 66,64!', '66,63! 44,70 20,72! 44,74 68,67!'];
+const SQUID_ARMS = [
+  '68,53! 44,46 20,48! 44,50 66,57!',
+  '66,56! 36,54 6,55! 36,57.5 66,60!',
+  '66,60! 36,62.5 6,65! 36,66 66,64!',
+  '66,63! 44,70 20,72! 44,74 68,67!',
+];
 
 const squid: FishShape = {
   back: '62,60 66,52 82,50 90,52! 92,47! 130,46 176,51 226,59.6',
-  extraFins: [
-    '150,50! 186,28! 228,60! 186,92! 150,70!',
-    ...SQUID_ARMS,
-  ],
+  extraFins: ['150,50! 186,28! 228,60! 186,92! 150,70!', ...SQUID_ARMS],
   eye: [77, 53, 3.8],
   secondEye: [77, 67, 3.8],
   gillX: 92,
@@ -119,7 +121,9 @@ const lobster: FishShape = {
 };
 
 const calamari: FishShape = {
-...squid, extraFins: ['94,48! 130,34 176,34 228,60! 176,86 130,86 94,72!', ...SQUID_ARMS], };
+  ...squid,
+  extraFins: ['94,48! 130,34 176,34 228,60! 176,86 130,86 94,72!', ...SQUID_ARMS],
+};
 
 /** Eels, squids, lobsters and other animals without the usual body plan of a fish. */
 export const EEL_SHAPES = {

@@ -230,7 +230,19 @@ const chimaera: FishShape = {
 };
 
 const elephantfish: FishShape = {
-...smoothHound, back: '4,66 8,59 22,53 44,46 72,44 108,47 146,53 176,57 196,58', belly: '5,73! 11,72! 12,66! 24,69 46,75 80,77 114,74 148,68 176,65 196,63', dorsalFins: [['shark', 58, 82, 27], ['shark', 122, 152, 17]], pectoralFin: ['shark', 38], eye: [32, 56, 3.8], gillX: 52, gill: 'cover', mouth: '22,68 27,67 33,69', };
+  ...smoothHound,
+  back: '4,66 8,59 22,53 44,46 72,44 108,47 146,53 176,57 196,58',
+  belly: '5,73! 11,72! 12,66! 24,69 46,75 80,77 114,74 148,68 176,65 196,63',
+  dorsalFins: [
+    ['shark', 58, 82, 27],
+    ['shark', 122, 152, 17],
+  ],
+  pectoralFin: ['shark', 38],
+  eye: [32, 56, 3.8],
+  gillX: 52,
+  gill: 'cover',
+  mouth: '22,68 27,67 33,69',
+};
 
 /** Sharks. */
 export const SHARK_SHAPES = {

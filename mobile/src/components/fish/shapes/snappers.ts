@@ -222,7 +222,15 @@ const troutCod: FishShape = {
 };
 
 const nannygai: FishShape = {
-...bigeye, dorsalFins: [['triangle', 92, 152, 20]], ventralFins: [['pelvic', 72, 90, 17], ['sloped', 126, 168, 17]], tail: ['forked', 38, 30], eye: [39, 53, 8], };
+  ...bigeye,
+  dorsalFins: [['triangle', 92, 152, 20]],
+  ventralFins: [
+    ['pelvic', 72, 90, 17],
+    ['sloped', 126, 168, 17],
+  ],
+  tail: ['forked', 38, 30],
+  eye: [39, 53, 8],
+};
 
 /** Snappers, groupers and rockfishes. */
 export const SNAPPER_SHAPES = {
