@@ -84,6 +84,19 @@ describe('a deletion on this phone', () => {
     expect(services.api.requestLog.join()).not.toContain('DELETE');
   });
 
+  test('that failed does not erase the log after a later deletion elsewhere', async () => {
+    const { services, email } = await startWithCatch('free', false);
+    await confirmDeletion();
+    await waitForDialogError();
+    await act(async () => services.network.setOnline(true));
+    await screen.findByText('Free plan');
+    services.api.accounts.deleteAccount(email!);
+
+    await restartApp(services);
+
+    expect(await screen.findByText(DELETED_TITLE)).toBeOnTheScreen();
+  });
+
   test('loses nothing when it fails offline', async () => {
     const { services, userId } = await startWithCatch('free', false);
 

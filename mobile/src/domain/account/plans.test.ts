@@ -29,7 +29,7 @@ test('a cached plan lapses at periodEnd', () => {
   expect(getActivePlan(TRIAL, Date.parse(PERIOD_END))).toBeNull();
 });
 
-test('a slow phone clock does not revive a plan that the server has expired', () => {
+test('a slow phone clock does not reactivate a plan that the server has expired', () => {
   expect(getActivePlan({ ...TRIAL, status: 'expired' }, 0)).toBeNull();
 });
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { extractLoginCode, formatWait, isEmailShaped, normalizeEmail } from './signIn';
+import { extractLoginCode, formatRetryDelay, hasEmailSyntax, normalizeEmail } from './signIn';
 
 test.each([
   '048291',
@@ -25,13 +25,13 @@ test('case and surrounding spaces of an address are ignored', () => {
 test.each(['ada+fish@mail.example.com', 'jörg@bücher.example'])(
   'accepts the address %s',
   (email) => {
-    expect(isEmailShaped(email)).toBe(true);
+    expect(hasEmailSyntax(email)).toBe(true);
   },
 );
 
 test.each(['', 'ada', 'ada@example', 'ada@example,com', 'a da@example.com', 'ada@example..com'])(
   'refuses the address "%s"',
-  (email) => expect(isEmailShaped(email)).toBe(false),
+  (email) => expect(hasEmailSyntax(email)).toBe(false),
 );
 
 test.each([
@@ -39,6 +39,6 @@ test.each([
   [60, '60 seconds'],
   [121, '3 minutes'],
   [86_400, '24 hours'],
-])('formats a wait of %i seconds as %s', (seconds, expected) => {
-  expect(formatWait(seconds)).toBe(expected);
+])('formats a delay of %i seconds as %s', (seconds, expected) => {
+  expect(formatRetryDelay(seconds)).toBe(expected);
 });

@@ -12,13 +12,13 @@ export function normalizeEmail(text: string): string {
   return text.trim().toLowerCase();
 }
 
-/** Checks only the shape; the server decides whether the address is valid. */
-export function isEmailShaped(email: string): boolean {
+/** Checks only the syntax; the server decides whether the address is valid. */
+export function hasEmailSyntax(email: string): boolean {
   return /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email);
 }
 
 /** "45 seconds", "3 minutes" or "5 hours", rounded up. */
-export function formatWait(seconds: number): string {
+export function formatRetryDelay(seconds: number): string {
   if (seconds <= 90) return seconds === 1 ? '1 second' : `${seconds} seconds`;
   if (seconds <= 90 * 60) return `${Math.ceil(seconds / 60)} minutes`;
   return `${Math.ceil(seconds / 3600)} hours`;

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@/domain/errors';
 import { deleteAccount, fetchSessionState } from '@/services/accounts/accountApi';
-import { defineAccountValue } from '@/services/accounts/accountStorage';
+import { isDeletionRequested } from '@/services/accounts/accountStorage';
 import { eraseDeletedAccount } from '@/services/accounts/sessions';
 import { showToast } from '@/services/toast';
 import { saveSession, useOwnerId, useSession } from '@/stores/sessionStore';
@@ -8,9 +8,6 @@ import { saveSession, useOwnerId, useSession } from '@/stores/sessionStore';
 import { useApi } from '../useApi';
 import { useScheduledTask } from '../useScheduledTask';
 import { useServices } from '../useServices';
-
-/** Written before the request, and removed with the account's other values after the reply. */
-const isDeletionRequested = defineAccountValue<boolean>('isDeletionRequested.v1');
 
 export function useDeleteAccount(): () => Promise<void> {
   const services = useServices();

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** A white page that starts with a WaveBanner, and scrolls as a whole when it does not fit. */
+/** A page that starts with a WaveBanner, and scrolls as a whole when it does not fit. */
 export function BannerPage({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);

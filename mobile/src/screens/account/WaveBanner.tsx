@@ -12,7 +12,7 @@ interface WaveBannerProps {
   className?: string;
 }
 
-/** The gradient at the top of a white page, with a wave as its lower edge. */
+/** The gradient at the top of a page, with a wave as its lower edge. */
 export function WaveBanner({ children, className = '' }: WaveBannerProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();

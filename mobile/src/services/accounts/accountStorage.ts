@@ -29,6 +29,9 @@ export const cachedAccount = defineAccountValue<Account>('account.v1');
 /** A choice of units that the server has not acknowledged. */
 export const unsentUnits = defineAccountValue<UnitPreset>('unsentUnits.v1');
 
+/** Set before `DELETE /account`, so that a deletion whose reply is lost can be finished. */
+export const isDeletionRequested = defineAccountValue<boolean>('isDeletionRequested.v1');
+
 /** The owner whose records this owner takes over; set until they have all moved. */
 export const transferSourceId = defineAccountValue<string | null>('transferSourceId.v1');
 

@@ -32,7 +32,7 @@ function startSignIn(getQuery: (state: string) => string) {
   return { result: createAppleSignIn(BASE_URL).signIn(api), fetch, openBrowser };
 }
 
-test('trades the code with the verifier of the challenge that it sent', async () => {
+test('exchanges the code with the verifier of the challenge that it sent', async () => {
   const { result, fetch, openBrowser } = startSignIn((state) => `code=one-time&state=${state}`);
 
   expect(await result).toEqual(LOGIN);

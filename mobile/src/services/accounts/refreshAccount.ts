@@ -2,7 +2,7 @@ import { getUnitChoice, setUnitChoice } from '@/stores/settingsStore';
 
 import type { ApiClient } from '../api/client';
 import { fetchAccount, updateUnits } from './accountApi';
-import { unsentUnits } from './accountStorage';
+import { isDeletionRequested, unsentUnits } from './accountStorage';
 import type { Account } from './types';
 
 /** Sends `unsentUnits` instead of `GET /account`, whose reply would overwrite them. */
@@ -18,5 +18,7 @@ export async function refreshAccount(
   if (units) await unsentUnits.remove(userId);
   else if (account.units)
     setUnitChoice(userId, { ...getUnitChoice(userId), preset: account.units });
+  // The account still exists, so an earlier request to delete it has failed.
+  await isDeletionRequested.remove(userId);
   return account;
 }

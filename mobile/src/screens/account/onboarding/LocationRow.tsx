@@ -9,14 +9,14 @@ import { useServices } from '@/hooks/useServices';
 export function LocationRow() {
   const { links } = useServices();
   const { status, requestPermission } = usePermission('location');
-  const isRefused = status === 'denied' || status === 'blocked';
+  const isDenied = status === 'denied' || status === 'blocked';
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
         <DetailRow
           icon="location"
           title="Your location"
-          detail={isRefused ? 'Off. You can search for a place.' : 'For local tides and catch pins'}
+          detail={isDenied ? 'Off. You can search for a place.' : 'For local tides and catch pins'}
         />
       </View>
       {status === 'granted' && <Pill label="On" tint="success" icon="checkmark" size="large" />}

@@ -18,7 +18,7 @@ export function PaywallBanner({ isPremium }: { isPremium: boolean }) {
   const { formatDayAndTime } = useDateFormat();
   const quota = useQuota();
   const isExhausted = quota !== undefined && getRemainingCount(quota) === 0;
-  const usualTitle = isPremium ? 'You’re on\nPremium' : 'Plan the\nwhole week';
+  const defaultTitle = isPremium ? 'You’re on\nPremium' : 'Plan the\nwhole week';
   return (
     <WaveBanner className="grow">
       <View className="min-h-11 flex-row items-center">
@@ -32,7 +32,7 @@ export function PaywallBanner({ isPremium }: { isPremium: boolean }) {
             role="heading"
             className="flex-1"
           >
-            {isExhausted ? `You’ve used all ${quota.limit} identifications` : usualTitle}
+            {isExhausted ? `You’ve used all ${quota.limit} identifications` : defaultTitle}
           </Text>
           {width / fontScale >= MIN_ILLUSTRATED_WIDTH && (
             <View className="-mb-5 -mr-3 items-center justify-center">

@@ -52,7 +52,7 @@ export function CodeStep(props: CodeStepProps) {
 
   return (
     <>
-      <StepIntro picture={<Icon name="mail-unread" size={44} />} title="Check your inbox">
+      <StepIntro illustration={<Icon name="mail-unread" size={44} />} title="Check your inbox">
         Enter the {LOGIN_CODE_LENGTH}-digit code we sent to{'\n'}
         <Text variant="rowTitle">{delivery.email}</Text>
       </StepIntro>

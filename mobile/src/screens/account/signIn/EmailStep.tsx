@@ -30,7 +30,7 @@ export function EmailStep({ emailText, onChangeEmailText, onDelivery, onLogin }:
   return (
     <>
       <StepIntro
-        picture={<FishIllustration species={getSpecies('perca-flavescens')} width={140} />}
+        illustration={<FishIllustration species={getSpecies('perca-flavescens')} width={140} />}
         title="Welcome aboard"
       >
         Sign in or create an account to identify fish and back up your log. No password needed.

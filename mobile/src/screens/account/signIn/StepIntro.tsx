@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 
 interface StepIntroProps {
-  picture: ReactNode;
+  illustration: ReactNode;
   title: string;
   children: ReactNode;
 }
 
-export function StepIntro({ picture, title, children }: StepIntroProps) {
+export function StepIntro({ illustration, title, children }: StepIntroProps) {
   return (
     <View className="mb-2 items-center gap-1.5">
       <View className="mb-1.5 h-24 w-24 items-center justify-center rounded-full bg-primaryContainer">
-        {picture}
+        {illustration}
       </View>
       <Text variant="title" role="heading" className="text-center">
         {title}

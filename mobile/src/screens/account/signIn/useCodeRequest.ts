@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { formatWait, isEmailShaped } from '@/domain/account/signIn';
+import { formatRetryDelay, hasEmailSyntax } from '@/domain/account/signIn';
 import { AppError, hasErrorCode } from '@/domain/errors';
 import { useApi } from '@/hooks/useApi';
 import { useServices } from '@/hooks/useServices';
@@ -15,7 +15,7 @@ export interface CodeDelivery {
 
 function describeRequestError(error: Error): string {
   if (hasErrorCode(error, 'rate_limited') && error.retryAfterSeconds) {
-    return `Too many codes asked for. Try again in ${formatWait(error.retryAfterSeconds)}.`;
+    return `Too many codes asked for. Try again in ${formatRetryDelay(error.retryAfterSeconds)}.`;
   }
   // The address is the request's only field.
   const isInvalidEmail = hasErrorCode(error, 'invalid_request');
@@ -27,7 +27,7 @@ export function useCodeRequest(onDelivery: (delivery: CodeDelivery) => void) {
   const api = useApi();
   const { mutate, reset, isPending, error } = useMutation({
     async mutationFn(email: string) {
-      if (!isEmailShaped(email)) throw new AppError('email_invalid');
+      if (!hasEmailSyntax(email)) throw new AppError('email_invalid');
       const { resendAfterSeconds } = await requestLoginCode(api, email);
       return { email, resendAt: clock.now() + resendAfterSeconds * 1000 };
     },
