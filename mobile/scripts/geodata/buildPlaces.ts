@@ -1,46 +1,53 @@
-/** Writes assets/data/places.zip from GeoNames. Run by build.sh, which supplies both directories. */
-import { readFileSync, writeFileSync } from 'node:fs';
+/**
+ * Writes assets/data/places.zip in the format of src/domain/geo/placeFile.ts. Run by build.sh,
+ * which supplies both directories.
+ */
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { strToU8, zipSync } from 'fflate';
 
-import { PLACE_COORDINATE_SCALE, type PlaceArea } from '../../src/domain/geo/places';
-import { createSearchLine, normalizePlaceName } from '../../src/domain/geo/placeSearch';
-
-interface City {
-  name: string;
-  latitude: number;
-  longitude: number;
-  countrycode: string;
-  admin1code: string;
-  population: number;
-  timezone: string;
-  alternatenames: string[];
-}
+import {
+  COORDINATE_SCALE,
+  MAGNITUDE_SCALE,
+  MAX_WORD_COUNT,
+  TIER_ENDS,
+} from '../../src/domain/geo/placeFile';
+import { splitPlaceWords } from '../../src/domain/geo/placeWords';
+import { type PlaceRow, readStations, readTowns } from './placeSources';
 
 const OUTPUT_PATH = path.join(__dirname, '../../assets/data/places.zip');
-/** Larger cities are often known by a second name, such as "München" or "Bombay". */
-const MIN_ALIAS_POPULATION = 200_000;
-/** Excludes other scripts, airport codes (all capitals) and machine transliterations (none). */
-const ALIAS_PATTERN = /^\p{Lu}[\p{Script=Latin} .'-]*\p{Ll}$/u;
-/** Names that people type for a country, beyond its English name and ISO codes. */
-const COUNTRY_ALIASES: Record<string, string> = { GB: 'UK', AE: 'UAE' };
+/** GeoNames lists some seats of government with a population of 0. */
+const MIN_POPULATION = 100;
 
-function readJson<T>(directory: string, fileName: string): T {
-  return JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')) as T;
+function sortIntoTiers(towns: PlaceRow[]): PlaceRow[] {
+  const ranking = [...towns].sort((first, second) => second.population - first.population);
+  return TIER_ENDS.flatMap((tierEnd, index) =>
+    ranking
+      .slice(TIER_ENDS[index - 1] ?? 0, tierEnd)
+      .sort((first, second) => first.lat - second.lat),
+  );
 }
 
-function getOffsets(parts: { length: number }[]): Uint32Array {
+function getOffsets(parts: Uint8Array[]): Uint32Array {
   const offsets = new Uint32Array(parts.length + 1);
   parts.forEach((part, index) => (offsets[index + 1] = offsets[index] + part.length));
   return offsets;
 }
 
-function escapeNonAscii(json: string): string {
-  return json.replace(
-    /[^ -~]/g,
-    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+function getMagnitude({ population }: PlaceRow): number {
+  return Math.round(Math.log10(Math.max(population, MIN_POPULATION)) * MAGNITUDE_SCALE);
+}
+
+function listWordEntries(wordsByName: string[][]): number[] {
+  const entries = wordsByName.flatMap((words, nameIndex) =>
+    words.map((word, wordIndex) => ({ word, entry: nameIndex * MAX_WORD_COUNT + wordIndex })),
   );
+  // By UTF-16 code unit, as the search compares words.
+  entries.sort(
+    (first, second) => Number(first.word > second.word) - Number(first.word < second.word),
+  );
+  return entries.map(({ entry }) => entry);
 }
 
 function toBytes(column: Int32Array | Uint32Array | Uint16Array): Uint8Array {
@@ -48,52 +55,44 @@ function toBytes(column: Int32Array | Uint32Array | Uint16Array): Uint8Array {
 }
 
 function toCoordinateColumn(values: number[]): Uint8Array {
-  return toBytes(Int32Array.from(values, (value) => Math.round(value * PLACE_COORDINATE_SCALE)));
+  return toBytes(Int32Array.from(values, (value) => Math.round(value * COORDINATE_SCALE)));
 }
 
 const [cityDirectory, regionDirectory] = process.argv.slice(2);
-const cities = Object.values(readJson<Record<string, City>>(cityDirectory, 'cities5000.json')).sort(
-  (left, right) => right.population - left.population,
-);
-const countries = readJson<Record<string, { name: string; iso3: string }>>(
-  cityDirectory,
-  'countries.json',
-);
-const regions = readJson<{ code: string; name: string }[]>(regionDirectory, 'admin1.json');
-const regionNames = new Map(regions.map(({ code, name }) => [code, name]));
+const towns = sortIntoTiers(readTowns(cityDirectory, regionDirectory));
+const stations = readStations(towns);
+const places = [...towns, ...stations];
 
-function createArea({ countrycode, admin1code, timezone }: City): PlaceArea {
-  const region = regionNames.get(`${countrycode}.${admin1code}`) ?? '';
-  const { name, iso3 } = countries[countrycode];
-  const regionCode = /^[A-Z]+$/.test(admin1code) ? admin1code : '';
-  const words = [region, regionCode, name, countrycode, iso3, COUNTRY_ALIASES[countrycode] ?? ''];
-  const searchKey = ` ${words.filter(Boolean).map(normalizePlaceName).join(' ')}`;
-  return { region, country: name.trim(), timeZone: timezone, searchKey };
-}
+const areaTexts = places.map(({ area }) => JSON.stringify(area));
+const areaIndices = new Map([...new Set(areaTexts)].map((areaText, index) => [areaText, index]));
+const aliases = places.flatMap((place, id) => place.aliases.map((name) => ({ name, id })));
+const names = [...places, ...aliases].map(({ name }) => name);
+const encodedNames = names.map((name) => strToU8(name));
+const wordsByName = names.map((name) => splitPlaceWords(name).slice(0, MAX_WORD_COUNT));
 
-function getAliases({ population, alternatenames }: City): string[] {
-  if (population < MIN_ALIAS_POPULATION) return [];
-  return alternatenames.filter((alias) => ALIAS_PATTERN.test(alias));
-}
-
-const cityAreas = cities.map((city) => JSON.stringify(createArea(city)));
-const areaIndices = new Map([...new Set(cityAreas)].map((area, index) => [area, index]));
-const names = cities.map((city) => strToU8(city.name));
-const searchLines = cities.map((city) => createSearchLine(city.name, getAliases(city)));
+const townCountsByName = new Map<string, number>();
+for (const { name } of towns) townCountsByName.set(name, (townCountsByName.get(name) ?? 0) + 1);
 
 // Stored without compression: inflating in JavaScript is slow, and the app package is compressed.
 const archive = zipSync(
   {
-    'latitudes.i32': toCoordinateColumn(cities.map((city) => city.latitude)),
-    'longitudes.i32': toCoordinateColumn(cities.map((city) => city.longitude)),
-    'areaIndices.u16': toBytes(Uint16Array.from(cityAreas, (area) => areaIndices.get(area)!)),
-    'areas.json': strToU8(escapeNonAscii(`[${[...areaIndices.keys()].join()}]`)),
-    'names.txt': Buffer.concat(names),
-    'nameOffsets.u32': toBytes(getOffsets(names)),
-    'search.txt': strToU8(searchLines.join('')),
-    'searchOffsets.u32': toBytes(getOffsets(searchLines)),
+    'areas.json': strToU8(`[${[...areaIndices.keys()].join()}]`),
+    'stationIds.json': strToU8(JSON.stringify(stations.map(({ stationId }) => stationId))),
+    'latitudes.i32': toCoordinateColumn(places.map(({ lat }) => lat)),
+    'longitudes.i32': toCoordinateColumn(places.map(({ lon }) => lon)),
+    'areaIndices.u16': toBytes(Uint16Array.from(areaTexts, (text) => areaIndices.get(text)!)),
+    'magnitudes.u8': Uint8Array.from(places, getMagnitude),
+    'ambiguityFlags.u8': Uint8Array.from(places, ({ name }) =>
+      Number((townCountsByName.get(name) ?? 0) > 1),
+    ),
+    'names.txt': Buffer.concat(encodedNames),
+    'nameOffsets.u32': toBytes(getOffsets(encodedNames)),
+    'wordCounts.u8': Uint8Array.from(wordsByName, (words) => words.length),
+    'aliasPlaceIds.u32': toBytes(Uint32Array.from(aliases, ({ id }) => id)),
+    'wordEntries.u32': toBytes(Uint32Array.from(listWordEntries(wordsByName))),
   },
   { level: 0, mtime: new Date(2000, 0, 1) },
 );
 writeFileSync(OUTPUT_PATH, archive);
-console.log(`places.zip: ${cities.length} places, ${(archive.length / 1e6).toFixed(2)} MB`);
+const sizeMb = (archive.length / 1e6).toFixed(2);
+console.log(`places.zip: ${towns.length} towns, ${stations.length} stations, ${sizeMb} MB`);

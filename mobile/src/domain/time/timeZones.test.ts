@@ -10,8 +10,15 @@ function getIntlOffsetMinutes(timeZone, epochMs) {
   return Number(`${sign}${hours * 60 + Number(minutes)}`);
 }
 
-test('a position on land has its civil zone', () => {
-  expect(findTimeZone({ lat: 39.74, lon: -104.99 })).toBe('America/Denver');
+test.each([
+  ['Denver', 39.74, -104.99, 'America/Denver'],
+  ['Yuma', 32.725, -114.624, 'America/Phoenix'],
+  ['Tornio', 65.848, 24.147, 'Europe/Helsinki'],
+  ['Williston', 48.147, -103.618, 'America/Chicago'],
+  ['Coolangatta', -28.169, 153.535, 'Australia/Brisbane'],
+  ['100 km off Charleston', 32.2, -79.0, 'America/New_York'],
+])('%s has its civil zone', (_name, lat, lon, expectedZone) => {
+  expect(findTimeZone({ lat, lon })).toBe(expectedZone);
 });
 
 test('a nautical zone west of Greenwich is behind UTC', () => {

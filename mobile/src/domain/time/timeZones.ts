@@ -1,6 +1,5 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
-
 import type { Coordinates } from '../geo/geo';
+import { findFirstIndex } from '../numbers';
 
 interface TimeZoneTable {
   /** IANA zone name to its index in `histories`. */
@@ -15,9 +14,51 @@ function loadTable(): TimeZoneTable {
   return require('../../../assets/data/timeZones.json') as TimeZoneTable;
 }
 
-/** The IANA zone at a position; on the open sea, a nautical zone such as "Etc/GMT+5". */
+/** An index into `zones`, or the south-west, south-east, north-west and north-east quadrants. */
+type ZoneNode = number | ZoneNode[];
+
+interface ZoneBoundaries {
+  /** The world is `gridSize` rows of `gridSize` cells, counted from the south-west corner. */
+  gridSize: number;
+  zones: string[];
+  /** By cell index, a ZoneNode as JSON text. A cell of open sea has no entry. */
+  trees: Partial<Record<number, string>>;
+}
+
+const parsedTrees = new Map<string, ZoneNode>();
+
+function parseTree(treeText: string): ZoneNode {
+  const tree = parsedTrees.get(treeText) ?? (JSON.parse(treeText) as ZoneNode);
+  parsedTrees.set(treeText, tree);
+  return tree;
+}
+
+/** The sign in these names is the opposite of the offset's. */
+function getNauticalZone(lon: number): string {
+  const hoursEast = Math.round(lon / 15);
+  return `Etc/GMT${hoursEast > 0 ? '-' : '+'}${Math.abs(hoursEast)}`;
+}
+
+/**
+ * The IANA zone at a position, to about 2 km where offsets differ. Coastal waters have the zone of
+ * the nearest land, and the open sea a nautical zone such as "Etc/GMT+5".
+ */
 export function findTimeZone({ lat, lon }: Coordinates): string {
-  return lookUpTimeZone(lat, lon);
+  const { gridSize, zones, trees } =
+    require('../../../assets/data/zoneBoundaries.json') as ZoneBoundaries;
+  // In cell widths and heights from the south-west corner.
+  let x = (((lon + 180) / 360) * gridSize) % gridSize;
+  let y = Math.min(((lat + 90) / 180) * gridSize, gridSize - 1e-9);
+  const treeText = trees[Math.floor(y) * gridSize + Math.floor(x)];
+  if (treeText === undefined) return getNauticalZone(lon);
+
+  let node = parseTree(treeText);
+  while (typeof node !== 'number') {
+    x = (x % 1) * 2;
+    y = (y % 1) * 2;
+    node = node[Math.floor(y) * 2 + Math.floor(x)];
+  }
+  return zones[node];
 }
 
 export function isKnownTimeZone(timeZone: string): boolean {
@@ -37,14 +78,10 @@ export function getUtcOffsetMinutes(timeZone: string, epochMs: number): number {
   const { zones, histories } = loadTable();
   const history = histories[zones[timeZone]];
   const epochMinute = epochMs / 60_000;
-
-  // Binary search for the count of transitions at or before epochMinute.
-  let low = 0;
-  let high = (history.length - 1) / 2;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (history[2 * middle + 1] <= epochMinute) low = middle + 1;
-    else high = middle;
-  }
-  return history[2 * low];
+  const pastTransitionCount = findFirstIndex(
+    0,
+    (history.length - 1) / 2,
+    (index) => history[2 * index + 1] > epochMinute,
+  );
+  return history[2 * pastTransitionCount];
 }
