@@ -1,0 +1,217 @@
+/** Which column holds what, and how its values are written. The guess leaves open what it must. */
+import { parseCoordinates } from '../../geo/parseCoordinates';
+import { type DateOrder, detectDateOrder } from './dateCell';
+import { type Field, FIELDS, findColumns, getHeaderKey } from './headers';
+import { detectHemispheres, type Hemispheres } from './positionCell';
+import { findSizeUnit, listSizeUnits, needsUnit, type SizeUnit } from './sizeCell';
+import { type CsvRow, type CsvTable, getCell, listColumnValues } from './table';
+
+/** For each field its columns, of which a row's first non-empty cell is read. */
+export type Columns = Partial<Record<Field, number[]>>;
+
+export interface Mapping {
+  kind: 'catches' | 'waypoints';
+  columns: Columns;
+  /** These four are null while the file leaves them open and the angler has not answered. */
+  dateOrder: DateOrder | null;
+  lengthUnit: SizeUnit | null;
+  weightUnit: SizeUnit | null;
+  hemispheres: Hemispheres | null;
+  /** Appends the cells of unmapped columns to each note. */
+  keepsOtherColumns: boolean;
+}
+
+export type SettingName = 'dateOrder' | 'lengthUnit' | 'weightUnit' | 'hemispheres';
+
+/** A setting that changes how this file is read, with a cell that it applies to. */
+export interface Setting {
+  name: SettingName;
+  header: string;
+  example: string;
+}
+
+const POSITION_FIELDS = [
+  'lat',
+  'latMinutes',
+  'latSeconds',
+  'lon',
+  'lonMinutes',
+  'lonSeconds',
+  'position',
+] as const;
+
+export const KIND_FIELDS: Record<Mapping['kind'], readonly Field[]> = {
+  catches: FIELDS.filter((field) => field !== 'name'),
+  waypoints: ['name', ...POSITION_FIELDS, 'place', 'notes'],
+};
+/** Rows fill one of several columns: a lure where there is no bait, a lake where there is no spot. */
+const FIELDS_WITH_FALLBACK: Field[] = ['species', 'bait', 'place'];
+const SAMPLE_ROW_COUNT = 200;
+
+/** Shares of a trip's catch (1, 0.5, 0.3333333), which an analysis calls "weight". */
+function isStatisticalWeight(values: string[]): boolean {
+  const isReciprocal = (value: string) => Math.abs(Math.round(1 / +value) * +value - 1) < 1e-5;
+  return values.some((value) => /\.\d{6}/.test(value)) && values.every(isReciprocal);
+}
+
+function choosePositionColumns(headers: string[], latColumns: number[], lonColumns: number[]) {
+  if (latColumns.length === 0 || lonColumns.length === 0) return {};
+  const isPrivate = (column: number) => getHeaderKey(headers[column]).startsWith('private');
+  const lat = latColumns.slice(0, isPrivate(latColumns[0]) ? 2 : 1);
+  // In Spanish "Longitud" heads the length too; the longitude is the one beside the latitude.
+  const getDistance = (column: number, latColumn: number) => Math.abs(column - latColumn - 0.25);
+  const lon = lat.map((latColumn) =>
+    lonColumns.reduce((best, column) =>
+      getDistance(column, latColumn) < getDistance(best, latColumn) ? column : best,
+    ),
+  );
+  return { lat, lon };
+}
+
+function removeMisleadingColumns(table: CsvTable, guessed: Columns): Columns {
+  const columns = { ...guessed };
+  const sample = { ...table, rows: table.rows.slice(0, SAMPLE_ROW_COUNT) };
+  const listSample = (field: Field) => listColumnValues(sample, columns[field]);
+
+  if (isStatisticalWeight(listColumnValues(table, columns.weight))) delete columns.weight;
+  if (!listSample('time').some((text) => /\d/.test(text))) delete columns.time;
+  // Without a year and a month, "Day" holds either the date or the weekday.
+  if (columns.date || !columns.year || !columns.month) {
+    if (!columns.date && listSample('day').some((text) => /\d/.test(text)))
+      columns.date = columns.day;
+    for (const field of ['year', 'month', 'day'] as const) delete columns[field];
+  }
+  if (!columns.lat && !columns.position) {
+    const [place] = listSample('place');
+    if (place !== undefined && /\d[.,°]/.test(place) && parseCoordinates(place).isValid) {
+      columns.position = columns.place;
+      delete columns.place;
+    }
+  }
+  return columns;
+}
+
+function guessColumns(table: CsvTable, kind: Mapping['kind']): Columns {
+  const { headers } = table;
+  const usedColumns = new Set<number>();
+  const findUnused = (field: Field) =>
+    findColumns(headers, field).filter((column) => !usedColumns.has(column));
+  const columns: Columns = {};
+  for (const field of FIELDS.filter((name) => KIND_FIELDS[kind].includes(name))) {
+    if (field === 'lat') {
+      Object.assign(columns, choosePositionColumns(headers, findUnused('lat'), findUnused('lon')));
+    } else if (field !== 'lon' && findUnused(field).length > 0) {
+      columns[field] = findUnused(field).slice(0, FIELDS_WITH_FALLBACK.includes(field) ? 3 : 1);
+    }
+    columns[field]?.forEach((column) => usedColumns.add(column));
+  }
+  return removeMisleadingColumns(table, columns);
+}
+
+/** The unit that ends a header: "Length (in)", "size_cm", "WeightLb", "Weight (lb/oz)". */
+function findHeaderUnit(header: string, quantity: 'length' | 'weight'): SizeUnit | null {
+  const key = getHeaderKey(header);
+  if (quantity === 'weight' && /(lbs?|pounds)(and)?(oz|ounces)$/.test(key)) return 'lb';
+  // "Length (cm or in)" names no unit.
+  if (/(cm|kg)(or)?(in|lb)|(in|inches|lbs?)(or)(cm|kg)|lbs?kg/.test(key)) return null;
+  const suffixUnits = [...key].map((_, index) => findSizeUnit(key.slice(index)));
+  return suffixUnits.find((unit) => unit && listSizeUnits(quantity).includes(unit)) ?? null;
+}
+
+function listDateValues(table: CsvTable, { date, time }: Columns): string[] {
+  return [...listColumnValues(table, date), ...listColumnValues(table, time)];
+}
+
+function guessSettings(table: CsvTable, columns: Columns): Pick<Mapping, SettingName> {
+  const getHeader = (field: Field) => table.headers[columns[field]?.[0] ?? -1] ?? '';
+  const headerOrder = /(dd?mm?|mm?dd?)yy/.exec(getHeaderKey(getHeader('date')))?.[1][0];
+  const { dateOrder } = detectDateOrder(listDateValues(table, columns));
+  return {
+    dateOrder: dateOrder ?? (headerOrder === 'd' ? 'dmy' : headerOrder === 'm' ? 'mdy' : null),
+    lengthUnit: findHeaderUnit(getHeader('length'), 'length'),
+    weightUnit: findHeaderUnit(getHeader('weight'), 'weight') ?? (columns.ounces ? 'lb' : null),
+    hemispheres: detectHemispheres(table, columns).hemispheres,
+  };
+}
+
+/** Without `kind`, a table with a species and a date holds catches, and else points if it can. */
+export function guessMapping(table: CsvTable, kind?: Mapping['kind']): Mapping {
+  if (kind === undefined) {
+    const mapping = guessMapping(table, 'catches');
+    const { species, scientificName, length, weight, bait, date, day } = mapping.columns;
+    const describesFish = Boolean(species ?? scientificName ?? weight ?? bait ?? length);
+    const isLog = describesFish && Boolean(date ?? day ?? mapping.columns.time);
+    const hasPosition = Boolean(mapping.columns.lat ?? mapping.columns.position);
+    return hasPosition && !isLog ? guessMapping(table, 'waypoints') : mapping;
+  }
+  const columns = guessColumns(table, kind);
+  return { kind, columns, ...guessSettings(table, columns), keepsOtherColumns: false };
+}
+
+/** Maps `field` to `column`, or to none, and guesses again the settings that depend on it. */
+export function assignColumn(
+  table: CsvTable,
+  mapping: Mapping,
+  field: Field,
+  column: number | null,
+): Mapping {
+  const otherEntries = Object.entries(mapping.columns)
+    .map(([name, indexes]) => [name, indexes.filter((index) => index !== column)] as const)
+    .filter(([name, indexes]) => name !== field && indexes.length > 0);
+  const columns: Columns = Object.fromEntries(otherEntries);
+  if (column !== null) columns[field] = [column];
+
+  const isChanged = (...fields: Field[]) =>
+    fields.some((name) => String(columns[name]) !== String(mapping.columns[name]));
+  const guessed = guessSettings(table, columns);
+  return {
+    ...mapping,
+    columns,
+    dateOrder: (isChanged('date', 'time') ? guessed : mapping).dateOrder,
+    lengthUnit: (isChanged('length') ? guessed : mapping).lengthUnit,
+    weightUnit: (isChanged('weight', 'ounces') ? guessed : mapping).weightUnit,
+    hemispheres: (isChanged(...POSITION_FIELDS) ? guessed : mapping).hemispheres,
+  };
+}
+
+export function listSettings(table: CsvTable, columns: Columns): Setting[] {
+  const examples: [SettingName, Field, string | null | undefined][] = [
+    [
+      'dateOrder',
+      columns.date ? 'date' : 'time',
+      detectDateOrder(listDateValues(table, columns)).example,
+    ],
+    ['lengthUnit', 'length', listColumnValues(table, columns.length).find(needsUnit)],
+    ['weightUnit', 'weight', listColumnValues(table, columns.weight).find(needsUnit)],
+    ['hemispheres', columns.lon ? 'lon' : 'position', detectHemispheres(table, columns).example],
+  ];
+  return examples.flatMap(([name, field, example]) =>
+    example ? [{ name, example, header: table.headers[columns[field]?.[0] ?? 0] }] : [],
+  );
+}
+
+/** The column without which no row can be read, if it is unmapped. */
+export function findMissingField({ kind, columns }: Mapping): 'date' | 'lat' | 'lon' | null {
+  if (kind === 'catches' && !columns.date && !columns.day && !columns.time) return 'date';
+  if (columns.lat && !columns.lon) return 'lon';
+  const needsLatitude = Boolean(columns.lon) || (kind === 'waypoints' && !columns.position);
+  return needsLatitude && !columns.lat ? 'lat' : null;
+}
+
+/** The columns whose values no field of a record stores. */
+export function listOtherColumns(table: CsvTable, { kind, columns }: Mapping): number[] {
+  const unstoredFields = kind === 'catches' ? ['quantity', 'place'] : [];
+  const storedColumns = Object.entries(columns)
+    .filter(([field]) => !unstoredFields.includes(field))
+    .flatMap(([, indexes]) => indexes);
+  return [...table.headers.keys()].filter((column) => !storedColumns.includes(column));
+}
+
+/** Lines such as "Water temp: 54", for the note of `row`. */
+export function listOtherCells(table: CsvTable, mapping: Mapping, row: CsvRow): string[] {
+  if (!mapping.keepsOtherColumns) return [];
+  return listOtherColumns(table, mapping).flatMap((column) => {
+    const text = getCell(row, [column]);
+    return text === '' ? [] : [`${table.headers[column]}: ${text}`];
+  });
+}
