@@ -25,7 +25,7 @@ const BACKEND_FACTORIES: Record<string, () => Backend> = {
   },
 };
 
-/** Declares the same test once for the real server and once for the fake, so that they cannot drift. */
+/** Declares the same test once for the real server and once for the fake, to detect differences. */
 export function testContract(title: string, body: (backend: Backend) => Promise<void>): void {
   for (const [name, createBackend] of Object.entries(BACKEND_FACTORIES)) {
     test(`${name}: ${title}`, () => body(createBackend()));

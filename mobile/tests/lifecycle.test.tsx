@@ -87,7 +87,7 @@ describe('backgrounding', () => {
     expect(openSocket).toHaveBeenCalledTimes(2);
   });
 
-  test('picks up a camera permission that was granted in Settings', async () => {
+  test('detects a camera permission that was granted in Settings', async () => {
     const services = await renderApp({ cameraPermission: 'blocked' });
     await openTab('Identify');
     await pressButton('Open Settings');
@@ -99,7 +99,7 @@ describe('backgrounding', () => {
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   });
 
-  test('keeps what was typed', async () => {
+  test('keeps the form’s text', async () => {
     await openEditorWithBait();
 
     await setAppState('background');

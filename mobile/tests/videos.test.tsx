@@ -75,7 +75,7 @@ describe('feed', () => {
     expect(screen.queryByText('Jigging for perch')).toBeNull();
   });
 
-  test('a tag without videos leads back to all videos', async () => {
+  test('the empty state of a tag clears the filter', async () => {
     await openVideos();
     await selectTag('Species');
     await screen.findByText('No species videos yet');
@@ -109,7 +109,7 @@ describe('feed', () => {
     expect(await screen.findByText('Palomar knot')).toBeOnTheScreen();
   });
 
-  test('the feed asks for a connection and loads when it returns', async () => {
+  test('the feed loads on reconnecting', async () => {
     const services = createTestServices();
     services.network.setOnline(false);
     await openVideos(services);
@@ -141,7 +141,7 @@ describe('feed', () => {
     expect(await screen.findByText('Palomar knot')).toBeOnTheScreen();
   });
 
-  test('pulling down shows a new video', async () => {
+  test('pull-to-refresh shows a new video', async () => {
     const { api } = await openVideos();
     await screen.findByText('Palomar knot');
     api.videos.addVideo({ title: 'Pike at dawn', tag: 'catch' });
@@ -230,7 +230,7 @@ describe('player', () => {
     expect(screen.getByText('This video is slow to load')).toBeOnTheScreen();
   });
 
-  test('a playback error while offline asks for a connection', async () => {
+  test('a playback error while offline shows the offline message', async () => {
     const { network } = await openVideos();
     await pressButton(KNOT_BUTTON);
     act(() => network.setOnline(false));

@@ -8,7 +8,7 @@ jest.mock('expo-location', () => ({
   getLastKnownPositionAsync: jest.fn(async () => null),
 }));
 
-test('a fix becomes coordinates', async () => {
+test('getCurrentPosition resolves to the fix’s coordinates', async () => {
   expect(await deviceLocation.getCurrentPosition()).toEqual({ lat: 59.3, lon: -18.1 });
 });
 

@@ -5,7 +5,7 @@ import type { PermissionStatus } from '@/services/types';
 import { useServices } from './useServices';
 
 interface PermissionState {
-  /** Undefined until the phone has answered. Re-read on return from the phone's settings. */
+  /** Undefined while loading. Refetched on foreground, since the system settings can change it. */
   status: PermissionStatus | undefined;
   requestPermission: () => Promise<PermissionStatus>;
 }

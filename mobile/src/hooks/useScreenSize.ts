@@ -10,7 +10,7 @@ export function useIsNarrowScreen(): boolean {
   return width / fontScale < MIN_REGULAR_WIDTH;
 }
 
-/** True where pictures must shrink for the first button to show without scrolling. */
+/** True where illustrations must shrink for the first button to show without scrolling. */
 export function useIsShortScreen(): boolean {
   return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }

@@ -40,7 +40,7 @@ interface AccountRootProps {
   onStateChange: (state: NavigationState | undefined) => void;
 }
 
-/** Everything that belongs to one account or to the guest; remounted when the account changes. */
+/** The providers and navigator of one owner; remounted when the account changes. */
 export function AccountRoot({ initialState, onStateChange }: AccountRootProps) {
   const navigationTheme = useNavigationTheme();
   const [queryClient] = useState(createQueryClient);

@@ -37,7 +37,7 @@ export function RootNavigator() {
   const hasCompletedOnboarding = useSettingsStore((settings) => settings.hasCompletedOnboarding);
   return (
     <Stack.Navigator
-      // iOS 26 goes back on a swipe from anywhere, which would take drags from charts and maps.
+      // iOS 26's full-screen back gesture would capture drags on charts and maps.
       screenOptions={{
         headerShown: false,
         fullScreenGestureEnabled: false,

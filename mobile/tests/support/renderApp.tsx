@@ -31,7 +31,7 @@ interface RenderOptions extends TestServiceOptions {
   services?: TestServices;
 }
 
-/** Mounts the app on whatever storage holds. */
+/** Mounts the app on the existing storage. */
 export async function mountApp(services: TestServices) {
   render(<App services={services} />);
   await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));

@@ -69,10 +69,18 @@ def list_media_files(settings):
 
 
 def test_added_video_is_listed_with_its_duration(add_video, video_path, client):
-    result = add_video(video_path, title="  Palomar   knot ")
+    add_video(video_path, title="  Palomar   knot ")
 
     [video] = list_videos(client)
-    assert (video["title"], video["tag"], video["durationS"]) == ("Palomar knot", "rig", 3)
+    assert video["title"] == "Palomar knot"
+    assert video["tag"] == "rig"
+    assert video["durationS"] == 3
+
+
+def test_add_video_prints_the_id(add_video, video_path, client):
+    result = add_video(video_path)
+
+    [video] = list_videos(client)
     assert video["id"] in result.stdout
 
 
@@ -93,11 +101,18 @@ def test_rotated_video_gets_an_upright_thumbnail(add_video, tmp_path, client):
     assert Image.open(io.BytesIO(download_file(client, "thumbKey"))).size == (48, 64)
 
 
-def test_served_video_keeps_its_rotation_and_audio(add_video, tmp_path, client):
+def test_served_video_keeps_its_rotation(add_video, tmp_path, client):
     add_video(write_video(tmp_path / "portrait.mp4", rotation=-90))
 
     with av.open(io.BytesIO(download_file(client, "videoKey"))) as container:
-        assert (next(container.decode(video=0)).rotation, len(container.streams.audio)) == (-90, 1)
+        assert next(container.decode(video=0)).rotation == -90
+
+
+def test_served_video_keeps_its_audio(add_video, video_path, client):
+    add_video(video_path)
+
+    with av.open(io.BytesIO(download_file(client, "videoKey"))) as container:
+        assert len(container.streams.audio) == 1
 
 
 def test_served_video_has_its_index_before_the_frames(add_video, video_path, client):
@@ -124,7 +139,8 @@ def test_served_video_supports_range_requests(add_video, video_path, client):
 
     response = client.get(f"/media/{video['videoKey']}", headers={"Range": "bytes=4-7"})
 
-    assert (response.status_code, response.content) == (206, b"ftyp")
+    assert response.status_code == 206
+    assert response.content == b"ftyp"
 
 
 def write_text_file(path):
@@ -154,7 +170,9 @@ def test_unplayable_file_is_refused_with_the_cause(
     result = add_video(path)
 
     assert expected in result.output
-    assert (result.exit_code, list_videos(client), list_media_files(settings)) == (1, [], [])
+    assert result.exit_code == 1
+    assert list_videos(client) == []
+    assert list_media_files(settings) == []
 
 
 @pytest.mark.parametrize("title", ["  ", "x" * 101])
@@ -181,7 +199,8 @@ def test_remove_video_deletes_the_record_and_its_files(
 
     run_command("remove-video", video["id"])
 
-    assert (list_videos(client), list_media_files(settings)) == ([], [])
+    assert list_videos(client) == []
+    assert list_media_files(settings) == []
 
 
 def test_remove_video_reports_an_unknown_id(run_command):

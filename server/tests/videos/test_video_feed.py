@@ -73,4 +73,5 @@ def test_video_added_between_pages_does_not_shift_the_next_page(client, insert_v
 def test_invalid_parameter_gets_a_coded_error(client, parameters):
     response = client.get("/videos", params=parameters)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert response.status_code == 422
+    assert response.json()["code"] == "invalid_request"

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
-/** Asks before the screen is left, by any means, while `hasChanges` is true. */
+/** Intercepts every navigation away from the screen while `hasChanges` is true. */
 export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -13,7 +13,7 @@ interface EmptyStateProps {
   picture: IconName | ReactNode;
   title: string;
   message?: string;
-  /** Buttons that say what to do next. */
+  /** Action buttons. */
   children?: ReactNode;
 }
 

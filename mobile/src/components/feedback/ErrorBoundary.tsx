@@ -5,7 +5,7 @@ import { Button } from '../controls/Button';
 import { Screen } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 
-/** Replaces a crashed tree with a way back; the button mounts the tree afresh. */
+/** Shows an error screen in place of a tree that threw; its button remounts the tree. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
   state = { hasError: false };
 

@@ -21,7 +21,7 @@ test('Paris bears 148 degrees from London', () => {
   expect(getBearingDegrees(LONDON, PARIS)).toBeCloseTo(148.1, 1);
 });
 
-test('distance takes the short way across the antimeridian', () => {
+test('distance is the shorter arc across the antimeridian', () => {
   expect(getDistanceKm({ lat: 0, lon: 179.5 }, { lat: 0, lon: -179.5 })).toBeCloseTo(111.2, 1);
 });
 

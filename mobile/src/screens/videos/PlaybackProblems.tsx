@@ -16,7 +16,7 @@ interface PlayerMessageProps {
   icon: IconName;
   title: string;
   message: string;
-  /** The button that says what to do next. */
+  /** The action button. */
   children: ReactNode;
 }
 
