@@ -1,7 +1,10 @@
+import path from 'node:path';
+
 import { expect, type Page, test } from '@playwright/test';
 
 import { getButton, getDatasetPhoto, getText, openApp, openTab, pickPhoto } from '../support/app';
 import { chooseSpecies, openNewCatch, saveCatch } from '../support/catchEditor';
+import { REPOSITORY_DIRECTORY } from '../support/environment';
 import { loadSampleCatches } from '../support/sampleCatches';
 import { saveScreenshot } from '../support/screenshot';
 
@@ -40,12 +43,29 @@ test('premium stats', async ({ page }) => {
   await expect(getText(page, 'By hour')).toBeVisible();
   await saveScreenshot(page, 'stats-premium');
 
-  await getButton(page, /^Personal bests/).scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'stats-premium-end');
+  for (const title of ['By species', 'Size by bait', 'By tide', 'By wind direction']) {
+    await getText(page, title).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    await saveScreenshot(page, `stats-${title.toLowerCase().replaceAll(' ', '-')}`);
+  }
 
   await getButton(page, /^Personal bests/).click();
   await expect(page.getByRole('heading', { name: 'Personal bests' })).toBeVisible();
   await saveScreenshot(page, 'stats-personal-bests');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Species: All species').click();
+  await saveScreenshot(page, 'stats-filter');
+  await page.getByRole('radio', { name: 'Sheepshead' }).click();
+  await saveScreenshot(page, 'stats-few-days');
+  await getButton(page, /^Crab: /).click();
+  await saveScreenshot(page, 'stats-catches');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Species: Sheepshead').click();
+  await page.getByRole('radio', { name: /perch/i }).click();
+  await getButton(page, 'Period: All time').click();
+  await page.getByRole('radio', { name: 'This month' }).click();
+  await saveScreenshot(page, 'stats-no-matches');
 });
 
 test('premium card', async ({ page }) => {
@@ -56,8 +76,14 @@ test('premium card', async ({ page }) => {
   await expect(getButton(page, 'Remove photo')).toBeVisible();
   await page.getByLabel('Length').fill('74');
   await page.getByLabel('Weight').fill('4,3');
-  await page.getByLabel('Bait', { exact: true }).fill('Shrimp');
+  await page
+    .getByLabel('Bait', { exact: true })
+    .fill('Chartreuse paddle tail on a quarter ounce jig');
   await page.getByRole('radio', { name: 'Approximate' }).click();
   await saveCatch(page);
   await saveCardScreenshot(page, 'share-premium');
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share this card').click();
+  await (await download).saveAs(path.join(REPOSITORY_DIRECTORY, 'screenshots', 'shared-card.png'));
 });

@@ -1,4 +1,5 @@
 import { and, eq, gte, lt } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Catch } from '@/domain/catch/catch';
 import type { CatchStatisticsRow } from '@/domain/statistics/annotatedCatch';
@@ -41,32 +42,44 @@ export function getLogPage(database: Database, before: number | null): Promise<L
   });
 }
 
+const STATISTICS_COLUMNS = {
+  id: catches.id,
+  speciesId: catches.speciesId,
+  speciesText: catches.speciesText,
+  photoKey: catches.photoKey,
+  lengthCm: catches.lengthCm,
+  weightKg: catches.weightKg,
+  bait: catches.bait,
+  lat: catches.lat,
+  lon: catches.lon,
+  caughtAt: catches.caughtAt,
+  timeZone: catches.timeZone,
+  notes: catches.notes,
+  disposition: catches.disposition,
+  rejectionCode: catches.rejectionCode,
+  pressureTrend: snapshots.pressureTrend,
+  tideState: snapshots.tideState,
+  windKph: snapshots.windKph,
+  windDir: snapshots.windDir,
+} satisfies Record<keyof CatchStatisticsRow, SQLiteColumn>;
+
 /** Every catch with its weather, newest first. */
-export function listStatisticsRows(database: Database): Promise<CatchStatisticsRow[]> {
-  return database.read((queries) =>
-    queries
-      .select({
-        id: catches.id,
-        speciesId: catches.speciesId,
-        speciesText: catches.speciesText,
-        photoKey: catches.photoKey,
-        lengthCm: catches.lengthCm,
-        weightKg: catches.weightKg,
-        bait: catches.bait,
-        lat: catches.lat,
-        lon: catches.lon,
-        caughtAt: catches.caughtAt,
-        timeZone: catches.timeZone,
-        notes: catches.notes,
-        disposition: catches.disposition,
-        rejectionCode: catches.rejectionCode,
-        pressureTrend: snapshots.pressureTrend,
-        tideState: snapshots.tideState,
-        windKph: snapshots.windKph,
-        windDir: snapshots.windDir,
-      })
-      .from(catches)
-      .leftJoin(snapshots, eq(snapshots.catchId, catches.id))
-      .orderBy(...NEWEST_FIRST),
+export async function listStatisticsRows(database: Database): Promise<CatchStatisticsRow[]> {
+  // These columns need no decoding, and drizzle's row mapper takes twice as long as the query.
+  const valueRows = await database.read((queries) =>
+    queries.values(
+      queries
+        .select(STATISTICS_COLUMNS)
+        .from(catches)
+        .leftJoin(snapshots, eq(snapshots.catchId, catches.id)),
+    ),
   );
+  const names = Object.keys(STATISTICS_COLUMNS);
+  return valueRows
+    .map((values) => {
+      const row: Record<string, unknown> = {};
+      names.forEach((name, index) => (row[name] = values[index]));
+      return row as unknown as CatchStatisticsRow;
+    })
+    .sort((first, second) => second.caughtAt - first.caughtAt);
 }

@@ -44,6 +44,7 @@ interface Population {
   name: string | null;
   filter: CatchFilter;
   catches: AnnotatedCatch[];
+  days: AnnotatedCatch[][];
 }
 
 interface Candidate {
@@ -59,20 +60,23 @@ const FALSE_POSITIVE_RATE = 0.05;
 /** In a long log, a smaller ratio to the expected share is significant but of no use. */
 const MIN_SHARE_RATIO = 1.3;
 /**
- * The days that make one trial: about as long as the condition recurs at one hour of the day. An
- * angler's own hours and bait last for a whole trip.
+ * Fishing days are one trial while they are at most `maxGap` days apart and within `maxSpan` days
+ * of the first: about as long as the condition recurs. An angler's hours and bait last a whole trip.
  */
-const TRIAL_DAY_COUNTS: Record<CatchPattern['attribute'], number> = {
-  solunarWindow: 1,
-  tideState: 2,
-  moonPhase: 4,
-  twilight: 7,
-  baitKey: 7,
+const TRIAL_LIMITS: Record<CatchPattern['attribute'], { maxGap: number; maxSpan: number }> = {
+  solunarWindow: { maxGap: 1, maxSpan: 1 },
+  tideState: { maxGap: 1, maxSpan: 2 },
+  moonPhase: { maxGap: 4, maxSpan: 4 },
+  twilight: { maxGap: 1, maxSpan: 7 },
+  baitKey: { maxGap: 1, maxSpan: 7 },
 };
 const TIDE_TURN_MS = 30 * MINUTE_MS;
 
-export function countDays(catches: readonly AnnotatedCatch[]): number {
-  return new Set(catches.map(({ dayIndex }) => dayIndex)).size;
+/** The catches of each fishing day, oldest day first. */
+export function groupByDay(catches: readonly AnnotatedCatch[]): AnnotatedCatch[][] {
+  return [...groupItems(catches, ({ dayIndex }) => dayIndex).values()].sort(
+    ([first], [second]) => first.dayIndex - second.dayIndex,
+  );
 }
 
 /** The probability of at least `successCount` in `trialCount` trials. */
@@ -112,8 +116,25 @@ function testShare(
   };
 }
 
-function groupIntoTrials(catches: AnnotatedCatch[], trialDayCount: number): AnnotatedCatch[][] {
-  return [...groupItems(catches, ({ dayIndex }) => Math.floor(dayIndex / trialDayCount)).values()];
+function groupIntoTrials(
+  days: AnnotatedCatch[][],
+  attribute: CatchPattern['attribute'],
+): AnnotatedCatch[][] {
+  const { maxGap, maxSpan } = TRIAL_LIMITS[attribute];
+  const trials: AnnotatedCatch[][] = [];
+  let firstDayIndex = -Infinity;
+  let previousDayIndex = -Infinity;
+  for (const catches of days) {
+    const { dayIndex } = catches[0];
+    if (dayIndex - previousDayIndex > maxGap || dayIndex - firstDayIndex >= maxSpan) {
+      trials.push(catches);
+      firstDayIndex = dayIndex;
+    } else {
+      trials[trials.length - 1] = trials[trials.length - 1].concat(catches);
+    }
+    previousDayIndex = dayIndex;
+  }
+  return trials;
 }
 
 function formatPercent(share: number): string {
@@ -137,9 +158,9 @@ function testConditions(
     attribute === 'tideState'
       ? population.catches.filter(({ tideState }) => tideState !== null)
       : population.catches;
-  const dayCount = countDays(catches);
-  if (dayCount < MIN_PATTERN_DAY_COUNT) return [];
-  const trials = groupIntoTrials(catches, TRIAL_DAY_COUNTS[attribute]);
+  const days = attribute === 'tideState' ? groupByDay(catches) : population.days;
+  if (days.length < MIN_PATTERN_DAY_COUNT) return [];
+  const trials = groupIntoTrials(days, attribute);
   const qualifier = catches.length < population.catches.length ? ' with a known tide' : '';
   const period = attribute === 'moonPhase' ? 'month' : 'day';
 
@@ -157,7 +178,7 @@ function testConditions(
       filter: { ...population.filter, ...condition },
       matchCount,
       catchCount: catches.length,
-      dayCount,
+      dayCount: days.length,
       comparisonShare: expectedShare,
     };
     return { pattern, pValue };
@@ -167,9 +188,9 @@ function testConditions(
 /** The time that each bait was fished is unknown, so the first must clearly beat the second. */
 function testLeadingBait(population: Population): Candidate[] {
   const [first, second] = rankGroups(population.catches, 'baitKey');
-  const dayCount = countDays(population.catches);
+  const dayCount = population.days.length;
   if (!second || second.value === null || dayCount < MIN_PATTERN_DAY_COUNT) return [];
-  const trials = groupIntoTrials([...first.catches, ...second.catches], TRIAL_DAY_COUNTS.baitKey);
+  const trials = groupIntoTrials(groupByDay([...first.catches, ...second.catches]), 'baitKey');
   const { matchCount, pValue } = testShare(trials, ({ baitKey }) => baitKey === first.value, 0.5);
   const catchCount = population.catches.length;
   const comparisonShare = second.catches.length / catchCount;
@@ -194,13 +215,17 @@ function listPopulations(catches: AnnotatedCatch[]): Population[] {
   const speciesPopulations = rankGroups(catches, 'speciesKey')
     .filter(({ value }) => value !== null)
     .slice(0, MAX_SPECIES_COUNT)
-    .map((group) => ({ ...group, name: getSpeciesGroupName(group.catches[0].record) }));
+    .map((group) => ({
+      ...group,
+      days: groupByDay(group.catches),
+      name: getSpeciesGroupName(group.catches[0].record),
+    }));
   return speciesPopulations[0]?.catches.length === catches.length
     ? speciesPopulations
-    : [...speciesPopulations, { name: null, filter: {}, catches }];
+    : [...speciesPopulations, { name: null, filter: {}, catches, days: groupByDay(catches) }];
 }
 
-/** At most three, strongest first, and at most one for each attribute. */
+/** At most three, strongest first, and at most one for each condition. */
 export function findPatterns(catches: AnnotatedCatch[]): CatchPattern[] {
   const conditionsByAttribute = [...groupItems(PATTERN_CONDITIONS, ({ attribute }) => attribute)];
   const candidates = listPopulations(catches).flatMap((population) => [
@@ -213,7 +238,7 @@ export function findPatterns(catches: AnnotatedCatch[]): CatchPattern[] {
     .filter(({ pValue }) => pValue <= FALSE_POSITIVE_RATE / candidates.length)
     .sort((first, second) => first.pValue - second.pValue)
     .map(({ pattern }) => pattern);
-  return [...groupItems(significantPatterns, ({ attribute }) => attribute).values()]
+  return [...groupItems(significantPatterns, ({ condition }) => JSON.stringify(condition)).values()]
     .map(([strongest]) => strongest)
     .slice(0, MAX_PATTERN_COUNT);
 }

@@ -10,8 +10,8 @@ import type { TintName } from '@/constants/colors';
 import type { AnnotatedCatch } from '@/domain/statistics/annotatedCatch';
 import {
   type CatchPattern,
-  countDays,
   findPatterns,
+  groupByDay,
   MIN_PATTERN_DAY_COUNT,
 } from '@/domain/statistics/patterns';
 
@@ -84,10 +84,10 @@ export function PatternsCard({
     <Card>
       <SectionTitle title="What works for you" />
       {patterns.map((pattern) => (
-        <PatternRow key={pattern.attribute} pattern={pattern} onOpen={onOpen} />
+        <PatternRow key={pattern.label} pattern={pattern} onOpen={onOpen} />
       ))}
       {patterns.length === 0 ? (
-        <NoPatterns dayCount={countDays(catches)} />
+        <NoPatterns dayCount={groupByDay(catches).length} />
       ) : (
         <Text variant="caption">
           This also reflects when and how you fish. A burst of fish on one day counts as one.

@@ -37,7 +37,7 @@ interface Chart {
   subject: string;
   groups: Group[];
   getName: (group: Group) => string;
-  /** Follows "Most" in the pill that names the leading group. */
+  /** The text of the pill that names the leading group. */
   describeLeader: (name: string, group: Group) => string;
   renderBars: (bars: Bar[]) => ReactNode;
   renderPicture?: (group: Group) => ReactNode;
@@ -61,9 +61,7 @@ function ChartCard({ chart, onOpen }: { chart: Chart; onOpen: OpenCatches }) {
   return (
     <Card>
       <SectionTitle title={`By ${subject}`}>
-        {leader && (
-          <Pill tint="success" label={`Most ${describeLeader(getName(leader), leader)}`} />
-        )}
+        {leader && <Pill tint="success" label={describeLeader(getName(leader), leader)} />}
       </SectionTitle>
       {renderBars(bars)}
     </Card>
@@ -109,7 +107,7 @@ export function PremiumCharts({ catches, onOpen }: ChartsProps) {
       subject: 'species',
       groups: breakdowns.bySpecies,
       getName: getSpeciesName,
-      describeLeader: (name) => `are ${name}`,
+      describeLeader: (name) => `Most: ${name}`,
       renderBars: (bars) => <BarList bars={bars} color="primary" />,
       renderPicture: (group) => (
         <FishIllustration species={getCatchSpecies(group.catches[0].record)} width={56} />
@@ -119,7 +117,7 @@ export function PremiumCharts({ catches, onOpen }: ChartsProps) {
       subject: 'hour',
       groups: breakdowns.byHour,
       getName: ({ value }) => formatHour(Number(value), uses24HourClock),
-      describeLeader: (name) => `at ${name}`,
+      describeLeader: (name) => `Most at ${name}`,
       renderBars: (bars) => (
         <ColumnChart bars={bars} axis={<HourAxis uses24HourClock={uses24HourClock} />} />
       ),
@@ -128,7 +126,7 @@ export function PremiumCharts({ catches, onOpen }: ChartsProps) {
       subject: 'bait',
       groups: breakdowns.byBait,
       getName: getBaitName,
-      describeLeader: (name) => `on ${name.toLowerCase()}`,
+      describeLeader: (name) => `Most on ${name.toLowerCase()}`,
       renderBars: (bars) => <BarList bars={bars} color="chartTide" />,
     },
   ];
@@ -138,28 +136,28 @@ export function PremiumCharts({ catches, onOpen }: ChartsProps) {
       groups: breakdowns.bySpot,
       getName: getSpotName,
       describeLeader: (_name, { catches: [{ spot }] }) =>
-        `${spot?.kind === 'town' ? 'near' : 'at'} ${spot?.name}`,
+        `Most ${spot?.kind === 'town' ? 'near' : 'at'} ${spot?.name}`,
       renderBars: (bars) => <BarList bars={bars} color="waypoint" />,
     },
     {
       subject: 'month',
       groups: breakdowns.byMonth,
       getName: ({ value }) => MONTH_NAMES[Number(value) - 1],
-      describeLeader: (name) => `in ${name}`,
+      describeLeader: (name) => `Most in ${name}`,
       renderBars: (bars) => <ColumnChart bars={bars} axis={<MonthAxis />} />,
     },
     {
       subject: 'tide',
       groups: breakdowns.byTideState,
       getName: getCapitalizedValue,
-      describeLeader: (name) => `on a ${name.toLowerCase()} tide`,
+      describeLeader: (name) => `Most on a ${name.toLowerCase()} tide`,
       renderBars: (bars) => <BarList bars={bars} color="chartTide" />,
     },
     {
       subject: 'pressure',
       groups: breakdowns.byPressureTrend,
       getName: getCapitalizedValue,
-      describeLeader: (name) => `when ${name.toLowerCase()}`,
+      describeLeader: (name) => `Most when ${name.toLowerCase()}`,
       renderBars: (bars) => (
         <Doughnut
           bars={bars}
@@ -171,21 +169,21 @@ export function PremiumCharts({ catches, onOpen }: ChartsProps) {
       subject: 'wind',
       groups: breakdowns.byWindStrength,
       getName: (group) => getWindStrengthName(group, units),
-      describeLeader: (_name, { value }) => `when ${value}`,
+      describeLeader: (_name, { value }) => `Most when ${value}`,
       renderBars: (bars) => <BarList bars={bars} color="primary" />,
     },
     {
       subject: 'wind direction',
       groups: breakdowns.byWindDirection,
       getName: ({ value }) => `From ${value}`,
-      describeLeader: (_name, { value }) => `from ${value}`,
+      describeLeader: (_name, { value }) => `Most from ${value}`,
       renderBars: (bars) => <BarList bars={bars} color="chartMinor" />,
     },
     {
       subject: 'moon phase',
       groups: breakdowns.byMoonPhase,
       getName: ({ value }) => MOON_PHASE_NAMES[value as MoonPhase],
-      describeLeader: (name) => `at ${name.toLowerCase()}`,
+      describeLeader: (name) => `Most at ${name.toLowerCase()}`,
       renderBars: (bars) => <ColumnChart bars={bars} axis={<MoonAxis />} />,
     },
   ];

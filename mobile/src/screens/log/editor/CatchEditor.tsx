@@ -165,7 +165,7 @@ export function CatchEditor({ original, isDeleted, params }: CatchEditorProps) {
             tone="caution"
             icon="trash"
             title="Deleted on another phone"
-            message="What you see here is not lost."
+            message="Save it again to keep what you see here."
           />
         )}
         {saving.isError && (
