@@ -238,6 +238,25 @@ describe('photo', () => {
     expect(await countStoredCatches(services)).toBe(0);
   });
 
+  test('the form and the photo return after the app is ended behind the camera', async () => {
+    const services = await openNewCatch();
+    fireEvent.changeText(screen.getByLabelText('Bait'), 'Jig');
+    services.imagePicker.takeWithSystemCamera.mockReturnValue(createDeferred<never>().promise);
+    await pressButton('Camera');
+    await waitFor(() => expect(services.imagePicker.takeWithSystemCamera).toHaveBeenCalled());
+    services.imagePicker.getPendingImage.mockResolvedValueOnce({ uri: JPEG.uri, exif: {} });
+
+    await restartApp(services);
+    await screen.findByRole('button', { name: 'Remove photo' });
+    await saveCatch();
+
+    expect(await readLatestCatch(services)).toMatchObject({
+      speciesText: 'Mystery fish',
+      bait: 'Jig',
+      photoKey: expect.any(String),
+    });
+  });
+
   test('changing only the bait keeps the photo after a restart', async () => {
     const services = await openNewCatch();
     await attachGalleryPhoto(services);

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
+import { Accuracy, getCurrentPositionAsync } from 'expo-location';
 
 import { createDeviceServices } from '@/device/createDeviceServices';
+import type { Coordinates } from '@/domain/geo/geo';
 import { showToast } from '@/services/toast';
 import type { Services } from '@/services/types';
 
@@ -9,6 +11,13 @@ import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { createPreviewFileStore } from './previewFileStore';
 import { PreviewMap } from './PreviewMap';
 import { previewShareSheet } from './previewShareSheet';
+
+/** In a browser expo-location accepts a cached position of any age, unless given `maximumAge`. */
+async function getCurrentPosition(): Promise<Coordinates> {
+  const options = { accuracy: Accuracy.High, maximumAge: 0 };
+  const { coords } = await getCurrentPositionAsync(options);
+  return { lat: coords.latitude, lon: coords.longitude };
+}
 
 /** The device adapters, with a browser version of each one that works only on a phone. */
 export async function createPreviewServices(apiUrl: string): Promise<Services> {
@@ -27,6 +36,7 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
       ...services.imageProcessor,
       deleteOriginal: async (uri) => URL.revokeObjectURL(uri),
     },
+    location: { ...services.location, getCurrentPosition },
     secureStore: AsyncStorage,
     links: {
       ...services.links,

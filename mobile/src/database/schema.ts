@@ -64,7 +64,7 @@ export const catches = sqliteTable(
     basePhotoKey: text('base_photo_key'),
   },
   (table) => [
-    // Covers the log's order, its search and its month counts.
+    // The log's order.
     index('catches_by_time').on(
       table.caughtAt,
       table.id,

@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { replacePhoto } from '@/domain/catch/catchForm';
 import type { Photo } from '@/domain/photo/photo';
 import type { Units } from '@/domain/units/units';
 import { usePermission } from '@/hooks/usePermission';
 import { useServices } from '@/hooks/useServices';
-import { readExifCaptureTime, readExifPosition } from '@/domain/photo/exif';
-import { prepareCameraPhoto } from '@/services/photos';
+import { prepareCameraPhoto, prepareGalleryPhoto } from '@/services/photos';
 import type { PickedImage } from '@/services/types';
 import { useOwnerId } from '@/stores/sessionStore';
 
@@ -43,12 +42,7 @@ export function usePhotoPicking(form: CatchForm, params: EditorParams, units: Un
       if (!image) return null;
       return source === 'camera'
         ? prepareCameraPhoto(services, image.uri)
-        : {
-            ...(await prepareCameraPhoto(services, image.uri)),
-            source,
-            position: readExifPosition(image.exif),
-            captureTime: readExifCaptureTime(image.exif),
-          };
+        : prepareGalleryPhoto(services, image);
     },
     onSuccess(photo) {
       if (photo) setPhotoValues(form, replacePhoto(form.getValues(), photo));
@@ -78,6 +72,12 @@ export function usePhotoPicking(form: CatchForm, params: EditorParams, units: Un
       await suspendedEditor.remove(ownerId);
     }
   }
+
+  const recoverPendingPhoto = useEffectEvent(() => {
+    const source = params.suspendedForm?.photoSource;
+    if (source) startRequest({ source, getImage: () => imagePicker.getPendingImage() });
+  });
+  useEffect(() => recoverPendingPhoto(), []);
 
   const latestSource = picking.variables?.source ?? null;
   return {

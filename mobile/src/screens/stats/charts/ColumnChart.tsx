@@ -9,7 +9,7 @@ import { type Bar, describeBar } from './bars';
 
 const MAX_COLUMN_HEIGHT = 56;
 const MIN_COLUMN_HEIGHT = 3;
-/** With more columns than this, only the leading one has room for its count. */
+/** With more columns than this, only the tallest have room for a count. */
 const MAX_LABELED_COLUMN_COUNT = 12;
 
 function getFillClass({ isLeading, value }: Bar): string {
@@ -19,7 +19,9 @@ function getFillClass({ isLeading, value }: Bar): string {
 
 function Columns({ bars }: { bars: Bar[] }) {
   const maxValue = Math.max(...bars.map(({ value }) => value));
-  const labelsEveryColumn = bars.length <= MAX_LABELED_COLUMN_COUNT;
+  // Tied columns can be adjacent, where there is room for one digit each.
+  const hasLabel = ({ value, isLeading }: Bar) =>
+    bars.length <= MAX_LABELED_COLUMN_COUNT || isLeading || (value === maxValue && value < 10);
   const description = bars
     .filter(({ value }) => value > 0)
     .map(describeBar)
@@ -36,7 +38,7 @@ function Columns({ bars }: { bars: Bar[] }) {
           className="flex-1 items-center justify-end gap-0.5 active:opacity-70"
           onPress={bar.onPress}
         >
-          {bar.value > 0 && (labelsEveryColumn || bar.isLeading) && (
+          {bar.value > 0 && hasLabel(bar) && (
             <Text
               variant={bar.isLeading ? 'label' : 'caption'}
               maxFontSizeMultiplier={1.1}

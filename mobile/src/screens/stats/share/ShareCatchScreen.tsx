@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, type View } from 'react-native';
 
 import { CatchFallbackScreen } from '@/components/catch/CatchFallbackScreen';
 import { PrivacyPicker } from '@/components/catch/PrivacyPicker';
@@ -11,6 +11,7 @@ import { Card } from '@/components/layout/Card';
 import { DetailRow } from '@/components/layout/DetailRow';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { ThemeProvider } from '@/components/ThemeProvider';
 import type { Catch } from '@/domain/catch/catch';
 import { getShareCardContent } from '@/domain/catch/shareCard';
 import { useIsPremium } from '@/hooks/account/useAccount';
@@ -58,7 +59,8 @@ function SharePreview({ record }: { record: Catch }) {
       <Header title="Share catch" />
       <ScreenBody contentContainerStyle={{ paddingBottom: 12 }}>
         {isPremium ? <PrivacyPicker value={privacy} onChange={choosePrivacy} /> : <LockedPrivacy />}
-        <View className="overflow-hidden rounded-card">
+        {/* The picture is the same in both themes. */}
+        <ThemeProvider scheme="light" className="overflow-hidden rounded-card">
           <ShareCard
             ref={cardRef}
             record={record}
@@ -69,7 +71,7 @@ function SharePreview({ record }: { record: Catch }) {
             onPhotoLoad={setPhotoAspectRatio}
             onPhotoError={() => setHasPhotoFailed(true)}
           />
-        </View>
+        </ThemeProvider>
         {record.photoKey !== null && photoUri === null && (
           <Notice
             title="The photo isn’t on this phone yet"
