@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { getButton, getText, openApp } from './support/app';
 import {
@@ -7,6 +7,12 @@ import {
   openSpeciesLibrary,
   searchSpecies,
 } from './support/species';
+
+async function scrollListDown(page: Page): Promise<void> {
+  await getButton(page, 'Bluegill').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(getButton(page, 'Bluegill')).not.toBeInViewport();
+}
 
 test('a guest finds a species by another name and reads about it offline', async ({ page }) => {
   await openApp(page, { units: 'metric' });
@@ -23,9 +29,7 @@ test('a guest finds a species by another name and reads about it offline', async
 test('a new search shows its best match after the list was scrolled', async ({ page }) => {
   await openApp(page);
   await openSpeciesLibrary(page);
-  await getButton(page, 'Bluegill').hover();
-  await page.mouse.wheel(0, 5000);
-  await expect(getButton(page, 'Bluegill')).not.toBeInViewport();
+  await scrollListDown(page);
 
   await searchSpecies(page, 'snapper');
 

@@ -141,7 +141,7 @@ describe('compare', () => {
 
   test('logs the other species with the identified photo', async () => {
     await openMatches();
-    await pressButton(/^Spotted bass/);
+    await pressButton(/^Spotted bass, /);
     await screen.findByText('Typical size');
     await pressButton('Compare with Smallmouth bass');
 
@@ -165,7 +165,7 @@ test('the picker lists the most often caught species first', async () => {
 
 test('the page of a lower match logs that species with the photo', async () => {
   await openMatches();
-  await pressButton(/^Spotted bass/);
+  await pressButton(/^Spotted bass, /);
   await screen.findByText('Typical size');
 
   await pressButton('Log this catch');

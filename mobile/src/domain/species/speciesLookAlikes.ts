@@ -9,7 +9,7 @@ const MAX_LOOK_ALIKE_COUNT = 6;
  * the classifier also confuses species whose photos share a background.
  */
 const WEIGHTS = { hasDecidingMarks: 8, sameGenus: 2, sameFamily: 1, sameShape: 1, confused: 2 };
-/** Excludes a relative of another genus and shape, and a confusion with an unrelated species. */
+/** Excludes a species that shares only the family. */
 const MIN_SCORE = 2;
 
 /** Returns the species that share a region with `species` and resemble it, most similar first. */
@@ -37,12 +37,13 @@ function sharesRegion(species: Species, other: Species): boolean {
 }
 
 function scoreCandidate(species: Species, other: Species, comparableIds: string[]): number {
+  const confusionScore = species.confusedIds.includes(other.id) ? WEIGHTS.confused : 0;
+  if (comparableIds.includes(other.id)) return WEIGHTS.hasDecidingMarks + confusionScore;
   return (
-    (comparableIds.includes(other.id) ? WEIGHTS.hasDecidingMarks : 0) +
     (getGenus(other) === getGenus(species) ? WEIGHTS.sameGenus : 0) +
     (other.family === species.family ? WEIGHTS.sameFamily : 0) +
     (hasSameShape(species, other) ? WEIGHTS.sameShape : 0) +
-    (species.confusedIds.includes(other.id) ? WEIGHTS.confused : 0)
+    confusionScore
   );
 }
 
