@@ -1,7 +1,16 @@
 import { expect, test } from '@playwright/test';
 
 import { getButton, getText, openApp } from './support/app';
-import { getMap, longPressMap, openMap, saveWaypoint } from './support/map';
+import {
+  getMap,
+  HERDSMAN_LAKE,
+  longPressMap,
+  openMap,
+  saveWaypoint,
+  TILE_TIMEOUT_MS,
+  waitForMap,
+  zoomMap,
+} from './support/map';
 
 test('acceptance check 8: a long press adds a waypoint that survives a restart', async ({
   page,
@@ -19,20 +28,63 @@ test('acceptance check 8: a long press adds a waypoint that survives a restart',
   await expect(getButton(page, 'Waypoint Reed bay')).toBeVisible();
 });
 
-test('the pin of the location field follows a tap and a drag', async ({ page }) => {
-  await openApp(page);
-  await openMap(page);
-  await getButton(page, 'Add waypoint').click();
-  const coordinates = page.getByLabel('Coordinates');
-  await expect(coordinates).toHaveValue('32.7712, -79.8946');
+test.describe('the picker', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await openMap(page);
+    await getButton(page, 'Add waypoint').click();
+    await getButton(page, 'Move pin').click();
+    await expect(page.getByRole('img', { name: 'Chosen location' })).toBeInViewport({ ratio: 1 });
+  });
 
-  // At this zoom 100 points are 0.034 degrees of longitude.
-  const { width, height } = (await getMap(page).boundingBox())!;
-  await getMap(page).click({ position: { x: width / 2 + 100, y: height / 2 } });
-  await expect(coordinates).toHaveValue(/^32\.771\d, -79\.860\d$/);
-  await page
-    .getByRole('img', { name: 'Chosen location' })
-    .dragTo(getMap(page), { targetPosition: { x: 40, y: 150 }, steps: 20 });
+  test('places the pin at a tap', async ({ page }) => {
+    // At this zoom 100 points are 0.034 degrees of longitude.
+    const { width, height } = (await getMap(page).boundingBox())!;
+    await getMap(page).click({ position: { x: width / 2 + 100, y: height / 2 } });
+    await getButton(page, 'Use this spot').click();
 
-  await expect(coordinates).toHaveValue(/^32\.7[45]\d\d, -79\.9[23]\d\d$/);
+    await expect(page.getByLabel('Coordinates')).toHaveValue(/^32\.771\d, -79\.860\d$/);
+  });
+
+  test('moves the pin with a drag', async ({ page }) => {
+    await page
+      .getByRole('img', { name: 'Chosen location' })
+      .dragTo(getMap(page), { targetPosition: { x: 40, y: 500 }, steps: 20 });
+    await getButton(page, 'Use this spot').click();
+
+    await expect(page.getByLabel('Coordinates')).toHaveValue(/^32\.7[123]\d\d, -79\.9[345]\d\d$/);
+  });
+});
+
+test.describe('in the area of the sample archive', () => {
+  test.use({ geolocation: HERDSMAN_LAKE });
+
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await openMap(page);
+    await expect(getText(page, '© OpenStreetMap')).toBeVisible();
+    await zoomMap(page, 2);
+    await waitForMap(page);
+  });
+
+  test('viewed tiles stay available offline', async ({ page, context }) => {
+    const tileCount = await page.getByTestId('mapTile').count();
+
+    await context.setOffline(true);
+    await zoomMap(page, -3);
+    await zoomMap(page, 3);
+
+    await expect(page.getByTestId('mapTile')).toHaveCount(tileCount);
+  });
+
+  test('a saved area shows offline at a zoom that was never viewed', async ({ page, context }) => {
+    await getButton(page, 'Offline maps').click();
+    await getButton(page, 'Save this area').click();
+    await expect(getText(page, /^Available offline/)).toBeVisible({ timeout: TILE_TIMEOUT_MS });
+
+    await context.setOffline(true);
+    await zoomMap(page, -6);
+
+    await expect(page.getByTestId('mapTile').first()).toBeVisible();
+  });
 });

@@ -1,7 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { getButton, getText, openApp } from '../support/app';
-import { getMap, openMap, saveWaypoint, zoomMap } from '../support/map';
+import {
+  HERDSMAN_LAKE,
+  openMap,
+  saveWaypoint,
+  TILE_TIMEOUT_MS,
+  waitForMap,
+  zoomMap,
+} from '../support/map';
 import { loadSampleCatches } from '../support/sampleCatches';
 import { saveScreenshot } from '../support/screenshot';
 
@@ -49,7 +56,7 @@ test('map with pins at one position', async ({ page }) => {
     await expect(getButton(page, 'Navigate')).toBeVisible();
   }
   await saveScreenshot(page, 'map-waypoint-long-name');
-  await getButton(page, /^Waypoint The long/).click();
+  await getButton(page, '2 waypoints').click();
   await expect(getText(page, '2 pins at this spot')).toBeVisible();
   await saveScreenshot(page, 'map-same-position');
 });
@@ -66,11 +73,91 @@ test.describe('without location', () => {
     await saveScreenshot(page, 'map-location-denied');
 
     await getButton(page, 'Add waypoint').click();
-    await expect(getMap(page).locator('path').first()).toBeAttached();
+    await getButton(page, 'Choose on map').click();
+    await waitForMap(page);
+    await saveScreenshot(page, 'map-picker-world');
+    await getButton(page, 'Close').last().click();
     await getButton(page, 'Save waypoint').click();
     await saveScreenshot(page, 'map-waypoint-errors');
     await getButton(page, 'Use my location').click();
     await page.getByLabel('Coordinates').scrollIntoViewIfNeeded();
     await saveScreenshot(page, 'map-waypoint-location-denied');
+  });
+});
+
+test.describe('inland, without detail', () => {
+  test.use({ geolocation: { latitude: 32.85, longitude: -95.58 } });
+
+  test('graticule and directions', async ({ page }) => {
+    await openApp(page, { units: 'imperial' });
+    await openMap(page);
+    await getButton(page, 'Close').click();
+    await expect(getText(page, 'No detailed map for this area')).toBeVisible();
+    await saveScreenshot(page, 'map-uncovered');
+    await getButton(page, 'Offline maps').click();
+    await saveScreenshot(page, 'map-save-uncovered');
+    await getButton(page, 'Saved areas').click();
+    await saveScreenshot(page, 'map-saved-areas-empty');
+    await getButton(page, 'Go to the map').click();
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Add waypoint').click();
+    await waitForMap(page);
+    await saveScreenshot(page, 'map-waypoint-uncovered');
+  });
+});
+
+test.describe('with detail', () => {
+  test.use({ geolocation: HERDSMAN_LAKE });
+
+  test('detailed map and picker', async ({ page }) => {
+    await openApp(page, { units: 'metric' });
+    await loadSampleCatches(page);
+    await openMap(page);
+    await expect(getText(page, '© OpenStreetMap')).toBeVisible();
+    await zoomMap(page, -2);
+    await waitForMap(page);
+    await saveScreenshot(page, 'map-detail-edge');
+    await zoomMap(page, 2);
+    await waitForMap(page);
+    await saveScreenshot(page, 'map-detail');
+    await getButton(page, 'Waypoint Herdsman reeds').click();
+    await getButton(page, 'Open').click();
+    await waitForMap(page);
+    await saveScreenshot(page, 'map-waypoint-detail');
+    await getButton(page, 'Move pin').click();
+    await waitForMap(page);
+    await saveScreenshot(page, 'map-picker');
+  });
+
+  test('saved areas', async ({ page, context }) => {
+    await openApp(page, { units: 'metric' });
+    await openMap(page);
+    await expect(getText(page, '© OpenStreetMap')).toBeVisible();
+    await zoomMap(page, 1);
+    await waitForMap(page);
+    await getButton(page, 'Offline maps').click();
+    await saveScreenshot(page, 'map-save-area');
+
+    await page.route('**/map/tiles/*/16/**', (route) => route.abort());
+    await getButton(page, 'Save this area').click();
+    await expect(getText(page, /^Interrupted/)).toBeVisible({ timeout: TILE_TIMEOUT_MS });
+    await saveScreenshot(page, 'map-save-interrupted');
+    await getButton(page, 'Pause').click();
+    await getButton(page, 'Saved areas').click();
+    await saveScreenshot(page, 'map-saved-areas-paused');
+    await page.unrouteAll();
+    await getButton(page, 'Resume').click();
+    await expect(getText(page, /^Available offline/)).toBeVisible({ timeout: TILE_TIMEOUT_MS });
+    await saveScreenshot(page, 'map-saved-areas');
+
+    await context.setOffline(true);
+    await getButton(page, 'Delete').click();
+    await saveScreenshot(page, 'map-saved-area-delete');
+    await getButton(page, 'Delete area').click();
+    await getButton(page, 'Go to the map').click();
+    await getButton(page, 'Close').click();
+    await zoomMap(page, -4);
+    await expect(getText(page, 'Offline, and this area isn’t saved')).toBeVisible();
+    await saveScreenshot(page, 'map-offline');
   });
 });

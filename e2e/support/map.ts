@@ -3,6 +3,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { getButton, openTab } from './app';
 
 const LONG_PRESS_MS = 800;
+export const TILE_TIMEOUT_MS = 60_000;
+/** In Perth, which the dev server's sample archive covers. */
+export const HERDSMAN_LAKE = { latitude: -31.9232, longitude: 115.8128 };
 
 /** The map of the screen in front. */
 export function getMap(page: Page): Locator {
@@ -11,7 +14,14 @@ export function getMap(page: Page): Locator {
 
 export async function openMap(page: Page): Promise<void> {
   await openTab(page, 'Map');
-  await expect(getMap(page).locator('path').first()).toBeAttached();
+  await waitForMap(page);
+}
+
+/** Waits until the map shows the bundled shapes or detail tiles, and no tile is loading. */
+export async function waitForMap(page: Page): Promise<void> {
+  const map = getMap(page);
+  await expect(map.locator('path').or(map.getByTestId('mapTile')).first()).toBeAttached();
+  await expect(map.getByTestId('pendingMapTile')).toHaveCount(0, { timeout: TILE_TIMEOUT_MS });
 }
 
 /** `position` is measured from the map's top left corner. */

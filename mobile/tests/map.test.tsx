@@ -1,50 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createCatch } from '@/database/catchWrites';
-import { getOwnerDatabase } from '@/database/database';
-import { createWaypoint, listWaypoints } from '@/database/waypoints';
+import { deleteWaypoint, listWaypoints, updateWaypoint } from '@/database/waypoints';
 import { getDestination } from '@/domain/geo/geo';
 import { WORLD_CAMERA } from '@/domain/map/centering';
+import { defineAccountValue } from '@/services/accounts/accountStorage';
 
-import { createCatchFields } from './support/catchFields';
-import { createTestServices, TEST_POSITION } from './support/createTestServices';
-import { openTab, pressButton, renderApp } from './support/renderApp';
+import { TEST_POSITION } from './support/createTestServices';
+import { getPinLabels, getSurface, layOutMap, openMap, pressPin } from './support/map';
+import { pressButton } from './support/renderApp';
 
 const REED_BAY = { name: 'Reed bay', note: 'Drop-off', ...getDestination(TEST_POSITION, 135, 1.2) };
 const OSLO = { lat: 59.9, lon: 10.7 };
 
-/** Opens the Map tab on a surface that draws nothing and exposes its props. */
-async function openMap({
-  catches = [],
-  waypoints = [],
-  arrange = (_services) => {},
-  ...options
-} = {}) {
-  const services = { ...createTestServices(options), Map: 'MapSurface' };
-  const database = await getOwnerDatabase(services.openDatabase, 'guest');
-  const context = { ...services, database };
-  for (const fields of catches) await createCatch(context, createCatchFields(fields));
-  for (const fields of waypoints) await createWaypoint(context, fields);
-  arrange(services);
-  await renderApp({ services });
-  await openTab('Map');
-  fireEvent(await screen.findByTestId('map'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 700 } },
-  });
-  await waitFor(() => expect(getSurface().shapes).not.toHaveLength(0));
-  return { services, database };
-}
-
-const getSurface = () => screen.UNSAFE_getAllByType('MapSurface')[0].props;
-const getPins = () => getSurface().markers.filter((marker) => marker.onPress);
-const getPinLabels = () => getPins().map((marker) => marker.label);
-const pressPin = (label) =>
-  act(() =>
-    getPins()
-      .find((marker) => marker.label === label)
-      .onPress(),
-  );
 const typeText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -56,7 +24,7 @@ function deferFix(services) {
   return (position) => act(async () => resolveFix(position));
 }
 
-describe('centring', () => {
+describe('centering', () => {
   test('starts at the own position', async () => {
     await openMap({ catches: [OSLO] });
 
@@ -121,7 +89,7 @@ describe('pins', () => {
     );
   });
 
-  test('a cluster zooms in until its pins part', async () => {
+  test('a cluster zooms in until its pins separate', async () => {
     await openMap({ catches: [{}, getDestination(TEST_POSITION, 90, 0.4)] });
 
     pressPin('2 catches');
@@ -132,9 +100,30 @@ describe('pins', () => {
   test('catches and a waypoint at one position open one list', async () => {
     await openMap({ catches: [{}, {}], waypoints: [{ ...REED_BAY, ...TEST_POSITION }] });
 
-    pressPin('2 catches');
+    pressPin('2 catches and 1 waypoint');
 
     expect(await screen.findByText('3 pins at this spot')).toBeOnTheScreen();
+  });
+
+  test('a selected waypoint adds no marker over the catch at its position', async () => {
+    await openMap({ catches: [{}], waypoints: [{ ...REED_BAY, ...TEST_POSITION }] });
+
+    await pressButton('List waypoints');
+
+    await screen.findByRole('heading', { name: 'Reed bay' });
+    expect(getPinLabels()).toEqual(['1 catch and 1 waypoint']);
+  });
+
+  test.each([
+    ['Waypoint Reed bay', { waypoints: [REED_BAY] }],
+    ['Catch', { catches: [{}] }],
+  ])('"Forecast here" on the card of %s opens the Forecast tab', async (label, records) => {
+    await openMap(records);
+    pressPin(label);
+
+    await pressButton('Forecast here');
+
+    expect(await screen.findByRole('tab', { name: 'Forecast', selected: true })).toBeOnTheScreen();
   });
 
   test('a legend chip hides its pins', async () => {
@@ -181,6 +170,75 @@ describe('waypoints', () => {
     expect(await listWaypoints(database)).toMatchObject([{ ...REED_BAY, name: 'Reed point' }]);
   });
 
+  test('are saved once after two presses at one instant', async () => {
+    const { database } = await openMap();
+    act(() => getSurface().onLongPress(OSLO));
+    await typeText('Name', 'Fjord');
+    const saveButton = screen.getByRole('button', { name: 'Save waypoint' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    await screen.findByRole('heading', { name: 'Fjord' });
+    expect(await listWaypoints(database)).toHaveLength(1);
+  });
+
+  test('are visible after saving although their filter was off', async () => {
+    await openMap();
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Waypoints' }));
+    act(() => getSurface().onLongPress(OSLO));
+    await typeText('Name', 'Fjord');
+
+    await pressButton('Save waypoint');
+
+    await waitFor(() => expect(getPinLabels()).toEqual(['Waypoint Fjord']));
+  });
+
+  describe('that change elsewhere during an edit', () => {
+    async function startRenaming() {
+      const { context, database } = await openMap({ waypoints: [REED_BAY] });
+      pressPin('Waypoint Reed bay');
+      await pressButton('Open');
+      await typeText('Name', 'Reed point');
+      const [{ id }] = await listWaypoints(database);
+      return { context, database, id };
+    }
+
+    test('keep the other change', async () => {
+      const { context, database, id } = await startRenaming();
+      await act(() => updateWaypoint(context, id, { note: 'Weedy', ...OSLO }));
+
+      await pressButton('Save waypoint');
+
+      await screen.findByRole('heading', { name: 'Reed point' });
+      expect(await listWaypoints(database)).toMatchObject([{ note: 'Weedy', ...OSLO }]);
+    });
+
+    test('are added again after a deletion', async () => {
+      const { context, database, id } = await startRenaming();
+      await act(() => deleteWaypoint(context, id));
+      await screen.findByText('Deleted on another device');
+
+      await pressButton('Save waypoint');
+
+      await screen.findByRole('heading', { name: 'Reed point' });
+      expect(await listWaypoints(database)).toMatchObject([{ ...REED_BAY, name: 'Reed point' }]);
+    });
+  });
+
+  test('leave the Map tab open after two presses on "Delete waypoint"', async () => {
+    await openMap({ waypoints: [REED_BAY] });
+    pressPin('Waypoint Reed bay');
+    await pressButton('Delete');
+    const deleteButton = await screen.findByRole('button', { name: 'Delete waypoint' });
+
+    fireEvent.press(deleteButton);
+    fireEvent.press(deleteButton);
+
+    await screen.findByText('No pins yet');
+    expect(screen.getByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+  });
+
   test('are deleted after a confirmation', async () => {
     await openMap({ waypoints: [REED_BAY] });
     pressPin('Waypoint Reed bay');
@@ -215,6 +273,66 @@ describe('waypoints', () => {
   });
 });
 
+describe('picker', () => {
+  async function openPicker(records = {}) {
+    await openMap({ locationPermission: 'denied', ...records });
+    act(() => getSurface().onCameraChange(WORLD_CAMERA));
+    await pressButton('Add waypoint');
+    await pressButton('Choose on map');
+    await screen.findByRole('button', { name: 'Use this spot' });
+    layOutMap();
+  }
+
+  test('starts at the last catch', async () => {
+    await openPicker({ catches: [OSLO], waypoints: [REED_BAY] });
+
+    expect(getSurface().camera.center).toEqual(OSLO);
+  });
+
+  test("starts at the forecast's town without pins", async () => {
+    const place = { name: 'Oslo', region: '', country: '', timeZone: 'Europe/Oslo', ...OSLO };
+    const settings = { choice: { kind: 'place', place }, recentPlaces: [] };
+    await defineAccountValue('forecastLocation.v1').write('guest', settings);
+
+    await openPicker();
+
+    expect(getSurface().camera.center).toEqual(OSLO);
+  });
+
+  test('takes the exact position of a tapped waypoint', async () => {
+    await openPicker({ waypoints: [{ ...REED_BAY, ...OSLO }] });
+    pressPin('Waypoint Reed bay');
+
+    await pressButton('Use this spot');
+
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('59.9000, 10.7000');
+  });
+
+  test('places no pin for a tap at world scale', async () => {
+    await openPicker();
+
+    act(() => getSurface().onPress(OSLO));
+
+    expect(screen.getByRole('button', { name: 'Use this spot' })).toBeDisabled();
+  });
+
+  test('zooms in on a tap at world scale', async () => {
+    await openPicker();
+
+    act(() => getSurface().onPress(OSLO));
+
+    expect(getSurface().requestedCamera).toEqual({ center: OSLO, zoom: 6 });
+  });
+
+  test('has no marker for a town, which would take the tap', async () => {
+    await openPicker({ catches: [OSLO] });
+
+    await screen.findByText('Oslo');
+
+    expect(getSurface().markers).toEqual([]);
+  });
+});
+
 test('"Show my location" offers the settings when location is blocked', async () => {
   const { services } = await openMap({ locationPermission: 'blocked' });
   await pressButton('Show my location');
@@ -224,12 +342,12 @@ test('"Show my location" offers the settings when location is blocked', async ()
   expect(services.links.openSettings).toHaveBeenCalled();
 });
 
-test('map data that cannot be read is reported and can be retried', async () => {
+test('map data that cannot be read is loaded by "Try again"', async () => {
   const { services } = await openMap();
   jest.spyOn(services.assets, 'readBytes').mockRejectedValueOnce(new Error('Read failed.'));
   act(() => getSurface().onCameraChange({ center: TEST_POSITION, zoom: 6 }));
 
   await pressButton('Try again');
 
-  await waitFor(() => expect(getSurface().shapes.at(-1).key).toMatch(/^6\//));
+  await waitFor(() => expect(getSurface().shapes[0].key).toMatch(/^5\//));
 });

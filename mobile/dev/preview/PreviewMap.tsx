@@ -15,6 +15,8 @@ import { clamp } from '@/domain/numbers';
 import { useColors } from '@/hooks/useTheme';
 import type { MapMarker, MapShape, MapSurfaceProps } from '@/services/map/mapSurface';
 
+import { PreviewTileLayer } from './PreviewTileLayer';
+
 const NO_OFFSET = { x: 0, y: 0 };
 const WHEEL_DELTA_PER_ZOOM = 200;
 
@@ -123,7 +125,8 @@ export function PreviewMap(props: MapSurfaceProps) {
     >
       <GestureDetector gesture={gesture}>
         <View style={StyleSheet.absoluteFill}>
-          <Svg {...size} style={{ overflow: 'visible' }}>
+          <PreviewTileLayer layer={props.tileLayer} viewport={viewport} />
+          <Svg {...size} style={{ position: 'absolute', overflow: 'visible' }}>
             {paths}
             {userPoint && (
               <Circle

@@ -10,8 +10,9 @@ const SURFACES: ColorName[] = [
 ];
 
 const FILLS_BY_TEXT_COLOR: Partial<Record<ColorName, ColorName[]>> = {
-  textStrong: [...SURFACES, 'cautionSurface', 'mapLand', 'mapWater'],
-  text: [...SURFACES, 'mapLand', 'mapWater'],
+  textStrong: [...SURFACES, 'cautionSurface'],
+  text: SURFACES,
+  mapText: ['mapLand', 'mapWater'],
   textMuted: [...SURFACES, 'cautionSurface'],
   textNeutral: SURFACES,
   primary: SURFACES,

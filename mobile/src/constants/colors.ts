@@ -76,12 +76,12 @@ const lightColors = {
   markerRim: '#FFFFFF',
   waypoint: '#D9600A',
   waypointContainer: '#FFEDD5',
-  mapLand: '#F3F4EA',
-  mapWater: '#86C2F0',
-  mapShore: '#C3E5FB',
-  mapShallows: '#A5D4F6',
-  mapShoreline: '#93BBD8',
-  mapBorder: '#C2C6B4',
+  // `mapLand` and `mapWater` equal those of the server's tiles, which they adjoin.
+  mapLand: '#F4F4EC',
+  mapWater: '#8CC4F0',
+  mapBorder: '#A8A4BC',
+  mapGrid: '#5B6B82',
+  mapText: '#27364D',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -153,12 +153,11 @@ const darkColors: Colors = {
   markerRim: '#EEF3FA',
   waypoint: '#FF9A4D',
   waypointContainer: '#45290F',
-  mapLand: '#1A2330',
-  mapWater: '#0F3155',
-  mapShore: '#174572',
-  mapShallows: '#143C66',
-  mapShoreline: '#2F6394',
-  mapBorder: '#46536A',
+  mapLand: '#142034',
+  mapWater: '#185090',
+  mapBorder: '#5C6484',
+  mapGrid: '#8EA2C0',
+  mapText: '#DCE5F2',
 };
 
 export const COLORS_BY_SCHEME = { light: lightColors, dark: darkColors };

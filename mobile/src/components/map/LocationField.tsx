@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import type { Coordinates } from '@/domain/geo/geo';
 import {
@@ -7,6 +7,7 @@ import {
   parseLocationInput,
   toLocationInput,
 } from '@/domain/geo/locationInput';
+import type { PinKind } from '@/domain/map/clustering';
 import { usePermission } from '@/hooks/usePermission';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
@@ -15,15 +16,15 @@ import { Button } from '../controls/Button';
 import { TextField } from '../controls/TextField';
 import { Notice } from '../feedback/Notice';
 import { LocationPicker } from './LocationPicker';
-import type { PinKind } from './markers';
+import { LocationPreview } from './LocationPreview';
 
-const MANUAL_ENTRY_HINT = 'Tap the map or enter coordinates.';
+const MANUAL_ENTRY_HINT = 'Choose the spot on the map or enter coordinates.';
 
 interface LocationFieldProps {
   value: LocationInput;
   onChange: (value: LocationInput) => void;
   error?: string;
-  /** Where the map starts while there is no position. */
+  /** Where the picker starts without a position, in preference to the last catch. */
   initialCenter?: Coordinates | null;
   /** Receives a fix that is taken on mount, unless a position is set before it arrives. */
   onInitialFix?: (value: LocationInput) => void;
@@ -37,11 +38,12 @@ export function LocationField({
   error,
   initialCenter,
   onInitialFix,
-  kind,
+  kind = 'catch',
 }: LocationFieldProps) {
   const { location, links } = useServices();
   const permission = usePermission('location');
   const { requestStatus: status, requestPosition, cancelRequest } = usePosition();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const requestInitialFix = useEffectEvent(() => {
     if (!onInitialFix || value.text !== '') return;
@@ -61,6 +63,17 @@ export function LocationField({
       (position) => onChange(toLocationInput(position)),
       permission.requestPermission,
     );
+  }
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function confirmPosition(position: Coordinates) {
+    setIsPickerOpen(false);
+    // An unmoved pin keeps the text as it was typed.
+    if (position !== value.coordinates) onChange(toLocationInput(position));
   }
 
   return (
@@ -85,12 +98,16 @@ export function LocationField({
           message={MANUAL_ENTRY_HINT}
         />
       )}
-      <LocationPicker
-        kind={kind}
-        value={value.coordinates}
-        initialCenter={initialCenter}
-        onChange={(position) => onChange(toLocationInput(position))}
-      />
+      <LocationPreview coordinates={value.coordinates} kind={kind} onPress={openPicker} />
+      {isPickerOpen && (
+        <LocationPicker
+          kind={kind}
+          value={value.coordinates}
+          initialCenter={initialCenter}
+          onConfirm={confirmPosition}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
       <Button
         isCompact
         variant="tinted"

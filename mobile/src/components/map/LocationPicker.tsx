@@ -1,75 +1,193 @@
-import { useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
-import { type Coordinates, getDistanceKm } from '@/domain/geo/geo';
-import { getSpotCamera, getStartCamera, MIN_PRECISE_ZOOM, SPOT_ZOOM } from '@/domain/map/centering';
-import { SAME_POSITION_KM } from '@/domain/map/clustering';
-import { isInViewport } from '@/domain/map/viewport';
+import { BAR_RADIUS } from '@/constants/theme';
+import { type Coordinates, formatCoordinates, getDistanceKm } from '@/domain/geo/geo';
+import {
+  getCloserCamera,
+  getSpotCamera,
+  isPreciseZoom,
+  WORLD_CAMERA,
+} from '@/domain/map/centering';
+import { countPins, createPinIndex, type PinKind, SAME_POSITION_KM } from '@/domain/map/clustering';
+import type { MapCamera } from '@/domain/map/viewport';
+import type { Waypoint } from '@/domain/map/waypoint';
+import { useCatchPins } from '@/hooks/log/useCatches';
+import { useWaypoints } from '@/hooks/log/useWaypoints';
+import { useMapCoverage } from '@/hooks/map/useMapCoverage';
+import { type MapView, useMapView } from '@/hooks/map/useMapView';
+import { useLocationSettings } from '@/hooks/useLocationSettings';
+import { usePosition } from '@/hooks/usePosition';
+import { useColors } from '@/hooks/useTheme';
+import type { MapMarker } from '@/services/map/mapSurface';
 
+import { Button } from '../controls/Button';
+import { ThemedModal } from '../dialogs/ThemedModal';
+import { BottomBar } from '../layout/BottomBar';
+import { Header } from '../layout/Header';
+import { Screen } from '../layout/Screen';
 import { Text } from '../Text';
 import { MapCanvas } from './MapCanvas';
-import { createPinMarker, type PinKind } from './markers';
+import { DetailCredit, MissingDetailNote } from './MapNotes';
+import { createPinMarker } from './markers';
 import { ScaleBar } from './ScaleBar';
-import { useMapView } from './useMapView';
 
-/** After a tap below MIN_PRECISE_ZOOM the map closes in by this much, for the next tap. */
-const ZOOM_STEP = 3;
+const LABEL_INSETS = { top: BAR_RADIUS + 44, right: 8, bottom: 76, left: 8 };
 
 interface LocationPickerProps {
   value: Coordinates | null;
-  onChange: (coordinates: Coordinates) => void;
-  /** Where the map starts without a value, such as the previous catch; else it shows the world. */
+  kind: PinKind;
+  /** Where the map starts without a value, in preference to the last catch. */
   initialCenter?: Coordinates | null;
-  kind?: PinKind;
+  onConfirm: (coordinates: Coordinates) => void;
+  onCancel: () => void;
 }
 
-export function LocationPicker({
-  value,
-  onChange,
-  initialCenter = null,
-  kind = 'catch',
-}: LocationPickerProps) {
-  const view = useMapView(getStartCamera(value, initialCenter));
-  const { viewport, moveCamera } = view;
+function isSamePosition(first: Coordinates, second: Coordinates): boolean {
+  return getDistanceKm(first, second) <= SAME_POSITION_KM;
+}
 
-  // A value from GPS or from typing can be anywhere; one from a tap is in view or was just centred.
-  const revealValue = useEffectEvent(() => {
-    if (!value) return;
-    const isShown = viewport && isInViewport(viewport, value) && viewport.zoom >= MIN_PRECISE_ZOOM;
-    const isCentered = getDistanceKm(view.camera.center, value) < SAME_POSITION_KM;
-    if (!isShown && !isCentered) moveCamera(getSpotCamera(value));
+/** A tap on a waypoint calls `onSelect`, and a tap on a cluster of them zooms in. */
+function useWaypointMarkers(
+  view: MapView,
+  waypoints: Waypoint[],
+  onSelect: (waypoint: Waypoint) => void,
+): MapMarker[] {
+  const index = useMemo(() => createPinIndex([], waypoints), [waypoints]);
+  return (view.area ? index.getClusters(view.area) : []).map((cluster) => {
+    const { key, lat, lon } = cluster;
+    const count = countPins(cluster);
+    const waypoint = cluster.getPins()[0] as Waypoint;
+    function handlePress() {
+      const zoom = cluster.getExpansionZoom();
+      if (zoom === null) onSelect(waypoint);
+      else view.moveCamera({ center: { lat, lon }, zoom });
+    }
+    const label = count === 1 ? `Waypoint ${waypoint.name}` : `${count} waypoints`;
+    return createPinMarker(
+      'waypoint',
+      { key, label, coordinates: cluster, onPress: handlePress },
+      { count },
+    );
   });
-  useEffect(() => revealValue(), [value?.lat, value?.lon]);
+}
 
-  function placePin(coordinates: Coordinates) {
-    const { zoom } = view.camera;
-    if (zoom < MIN_PRECISE_ZOOM)
-      moveCamera({ center: coordinates, zoom: Math.min(zoom + ZOOM_STEP, SPOT_ZOOM) });
-    onChange(coordinates);
+function getInstruction(hasPin: boolean, zoom: number): string {
+  if (!isPreciseZoom(zoom)) return 'Tap the map to zoom in on your spot.';
+  return hasPin
+    ? 'Tap the map, or hold and drag the pin, to move it.'
+    : 'Tap the map to place the pin.';
+}
+
+interface PickerMapProps extends Pick<LocationPickerProps, 'value' | 'kind' | 'onConfirm'> {
+  initialCamera: MapCamera;
+  waypoints: Waypoint[];
+  userPosition: Coordinates | null;
+}
+
+function PickerMap(props: PickerMapProps) {
+  const { value, kind, initialCamera, waypoints, userPosition, onConfirm } = props;
+  const view = useMapView(initialCamera);
+  const [pin, setPin] = useState(value);
+  const otherWaypoints = useMemo(
+    () => waypoints.filter((waypoint) => !pin || !isSamePosition(waypoint, pin)),
+    [waypoints, pin],
+  );
+  const waypointMarkers = useWaypointMarkers(view, otherWaypoints, ({ lat, lon }) =>
+    setPin({ lat, lon }),
+  );
+  const isPrecise = isPreciseZoom(view.camera.zoom);
+
+  function handlePress(coordinates: Coordinates) {
+    if (isPrecise) setPin(coordinates);
+    else view.moveCamera(getCloserCamera(view.camera, coordinates));
   }
 
-  const markers = value
-    ? [
-        createPinMarker(kind, {
-          key: 'value',
-          coordinates: value,
-          label: 'Chosen location',
-          onDragEnd: placePin,
-        }),
-      ]
-    : [];
+  const pinMarker =
+    pin &&
+    createPinMarker(
+      kind,
+      {
+        key: 'value',
+        coordinates: pin,
+        label: 'Chosen location',
+        onDragEnd: isPrecise ? setPin : undefined,
+      },
+      { isSelected: true },
+    );
+  const waypointAtPin = pin && waypoints.find((waypoint) => isSamePosition(waypoint, pin));
 
   return (
-    <View className="gap-1.5">
-      <View className="h-[220px] overflow-hidden rounded-control border border-border">
-        <MapCanvas view={view} markers={markers} onPress={placePin} />
-        <View className="absolute left-3 top-2">{viewport && <ScaleBar camera={viewport} />}</View>
+    <>
+      <View className="flex-1" style={{ marginTop: -BAR_RADIUS }}>
+        <MapCanvas
+          view={view}
+          markers={pinMarker ? [...waypointMarkers, pinMarker] : waypointMarkers}
+          labelInsets={LABEL_INSETS}
+          userPosition={userPosition}
+          onPress={handlePress}
+        />
+        <View pointerEvents="none" className="flex-1 justify-between px-4 pb-8 pt-9">
+          <View className="flex-row">
+            <MissingDetailNote detail={view.detail} />
+          </View>
+          <View className="flex-row items-end justify-between">
+            <ScaleBar camera={view.camera} />
+            <View>
+              <DetailCredit detail={view.detail} />
+            </View>
+          </View>
+        </View>
       </View>
-      <Text variant="caption">
-        {value
-          ? 'Tap the map, or hold and drag the pin, to move it.'
-          : 'Tap the map to place the pin.'}
-      </Text>
-    </View>
+      <BottomBar>
+        <View aria-live="polite">
+          <Text variant="rowTitle" numberOfLines={1}>
+            {pin ? (waypointAtPin?.name ?? formatCoordinates(pin)) : 'No spot chosen yet'}
+          </Text>
+          <Text variant="caption">{getInstruction(pin !== null, view.camera.zoom)}</Text>
+        </View>
+        <Button label="Use this spot" isDisabled={!pin} onPress={() => pin && onConfirm(pin)} />
+      </BottomBar>
+    </>
+  );
+}
+
+/** A full-screen map on which a pin is placed. It is open while it is mounted. */
+export function LocationPicker({ initialCenter, onCancel, ...props }: LocationPickerProps) {
+  const colors = useColors();
+  const catchQuery = useCatchPins();
+  const waypointQuery = useWaypoints();
+  const coverage = useMapCoverage().rectangle;
+  const { position } = usePosition();
+  const waypoints = waypointQuery.data ?? [];
+  const { choice, isLoading: isChoiceLoading } = useLocationSettings();
+  const forecastPlace = choice.kind === 'place' ? choice.place : null;
+  const newestPin = catchQuery.data?.at(0) ?? waypoints.at(0);
+  const center = props.value ?? initialCenter ?? newestPin ?? forecastPlace ?? position;
+  return (
+    <ThemedModal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      onRequestClose={onCancel}
+    >
+      <Screen>
+        <Header title="Choose the spot" onClose={onCancel} />
+        {catchQuery.isPending || waypointQuery.isPending || isChoiceLoading ? (
+          <ActivityIndicator
+            aria-label="Loading the map"
+            className="flex-1"
+            color={colors.primary}
+          />
+        ) : (
+          <PickerMap
+            {...props}
+            initialCamera={center ? getSpotCamera(center, coverage) : WORLD_CAMERA}
+            waypoints={waypoints}
+            userPosition={position}
+          />
+        )}
+      </Screen>
+    </ThemedModal>
   );
 }

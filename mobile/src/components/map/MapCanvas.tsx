@@ -1,23 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import type { Coordinates } from '@/domain/geo/geo';
-import { getTileZoom } from '@/domain/map/baseMap';
-import { selectLabels } from '@/domain/map/labels';
-import { MIN_ZOOM, type RenderArea, type Size } from '@/domain/map/viewport';
+import { buildBaseMap, getTileZoom } from '@/domain/map/baseMap';
+import { MIN_DETAIL_ZOOM } from '@/domain/map/detail';
+import { getGraticule } from '@/domain/map/graticule';
+import type { Insets } from '@/domain/map/labels';
+import type { WorldRectangle } from '@/domain/map/projection';
+import { splitAtAntimeridian, subtractHoles } from '@/domain/map/tiles';
+import type { RenderArea, Size, Viewport } from '@/domain/map/viewport';
+import type { MapView } from '@/hooks/map/useMapView';
+import { useTileArchive } from '@/hooks/map/useTileArchive';
 import { useIsForeground } from '@/hooks/useAppStatus';
-import { usePlaces } from '@/hooks/usePlaces';
 import { useServices } from '@/hooks/useServices';
 import { useColors } from '@/hooks/useTheme';
 import type { MapMarker, MapSurfaceProps } from '@/services/map/mapSurface';
 
 import { Button } from '../controls/Button';
 import { Text } from '../Text';
-import { createBackdropShapes, createBearingLine, createDetailShapes } from './mapShapes';
-import { createLabelMarker } from './markers';
-import type { MapView } from './useMapView';
-import { useTileArchive } from './useTileArchive';
+import { MapLabels } from './MapLabels';
+import { appendLines, createBearingLine, createGraticuleShape, toMapShape } from './mapShapes';
 
 interface MapCanvasProps extends Partial<
   Pick<
@@ -27,83 +30,100 @@ interface MapCanvasProps extends Partial<
 > {
   view: MapView;
   markers: MapMarker[];
+  /** The edges that the owner's controls cover, which labels avoid. */
+  labelInsets: Insets;
   /** A dotted line joins the user's position to this one. */
   destination?: Coordinates;
 }
 
-function useBaseShapes(area: RenderArea) {
+/** `isNeeded` is false, and the bundled data is not read, when `holes` cover the whole area. */
+function useBaseShapes(area: RenderArea, holes: WorldRectangle[]) {
   const colors = useColors();
-  const world = useTileArchive(getTileZoom(MIN_ZOOM));
-  const detail = useTileArchive(getTileZoom(area.zoomLevel));
-  // The backdrop alone would flash a crude coast while the first detail loads.
-  const [hasLoadedDetail, setHasLoadedDetail] = useState(false);
-  if (detail.data && !hasLoadedDetail) setHasLoadedDetail(true);
-  const worldArchive = hasLoadedDetail ? world.data : undefined;
-  const backdrop = useMemo(
-    () => worldArchive && createBackdropShapes(worldArchive, colors),
-    [worldArchive, colors],
-  );
-  // The detail waits for the backdrop, because a shape that is added later is drawn on top.
-  const shapes = useMemo(
+  const isNeeded = splitAtAntimeridian(area).some((part) => subtractHoles(part, holes).length > 0);
+  const archiveQuery = useTileArchive(getTileZoom(area.zoomLevel), isNeeded);
+  const archive = archiveQuery.data;
+  const baseShapes = useMemo(
     () =>
-      backdrop
-        ? [...backdrop, ...(detail.data ? createDetailShapes(detail.data, area, colors) : [])]
-        : [],
-    [backdrop, detail.data, area, colors],
+      archive ? buildBaseMap(archive, area, holes).map((shape) => toMapShape(shape, colors)) : [],
+    [archive, area, holes, colors],
   );
-  return { shapes, failedQuery: [world, detail].find((query) => query.isError) };
+  return { baseShapes, isNeeded, archiveQuery };
 }
 
-function MeasuredMap(props: MapCanvasProps & { size: Size; area: RenderArea }) {
-  const { view, size, area, markers, destination, userPosition = null } = props;
+interface MeasuredMapProps extends MapCanvasProps {
+  size: Size;
+  viewport: Viewport;
+  area: RenderArea;
+}
+
+function MeasuredMap(props: MeasuredMapProps) {
+  const { view, size, viewport, area, markers, destination, userPosition = null } = props;
+  const { detail } = view;
   const colors = useColors();
   const { Map } = useServices();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const { data: places } = usePlaces();
-  const { shapes: baseShapes, failedQuery } = useBaseShapes(area);
+  const { baseShapes, isNeeded, archiveQuery } = useBaseShapes(area, detail.rectangles);
 
-  const shapes = useMemo(() => {
-    const topShape = baseShapes.at(-1);
-    if (!userPosition || !destination || !topShape) return baseShapes;
-    return [...baseShapes, createBearingLine([userPosition, destination], topShape, colors)];
-  }, [baseShapes, userPosition, destination, colors]);
-
-  const labelMarkers = useMemo(() => {
-    const obstacles = markers.map((marker) => marker.coordinates);
-    if (userPosition) obstacles.push(userPosition);
-    return places ? selectLabels(places, area, obstacles).map(createLabelMarker) : [];
-  }, [places, area, markers, userPosition]);
+  const hasGraticule = area.zoomLevel >= MIN_DETAIL_ZOOM && detail.rectangles.length === 0;
+  const graticule = useMemo(() => (hasGraticule ? getGraticule(area) : null), [hasGraticule, area]);
+  const shapes = useMemo(
+    () =>
+      appendLines(baseShapes, [
+        ...(graticule ? [createGraticuleShape(graticule, colors)] : []),
+        ...(userPosition && destination
+          ? [createBearingLine(userPosition, destination, colors)]
+          : []),
+      ]),
+    [baseShapes, graticule, userPosition, destination, colors],
+  );
+  const pinPositions = useMemo(
+    () => [...markers.map((marker) => marker.coordinates), ...(userPosition ? [userPosition] : [])],
+    [markers, userPosition],
+  );
 
   return (
     <>
       <Map
+        // The directory changes with the theme, and a native map keeps its layer and its colors.
+        key={detail.tileLayer.cacheDirectory}
         size={size}
         camera={view.camera}
         requestedCamera={view.requestedCamera}
+        tileLayer={detail.tileLayer}
         shapes={shapes}
-        markers={[...labelMarkers, ...markers]}
+        markers={markers}
         userPosition={userPosition}
         isInteractive={props.isInteractive ?? true}
         isActive={isFocused && isForeground}
         verticalInset={props.verticalInset ?? 0}
+        onMoveStart={view.reportMoveStart}
         onCameraChange={view.reportCamera}
         onPress={props.onPress}
         onLongPress={props.onLongPress}
       />
-      {failedQuery && (
+      {isNeeded && !view.isMoving && (
+        <MapLabels
+          viewport={viewport}
+          detail={detail}
+          graticule={graticule}
+          pinPositions={pinPositions}
+          insets={props.labelInsets}
+        />
+      )}
+      {isNeeded && archiveQuery.isError && (
         <View className="absolute inset-0 items-center justify-center bg-surfaceMuted">
           <Text role="alert">The map could not be loaded.</Text>
-          <Button label="Try again" variant="link" onPress={() => void failedQuery.refetch()} />
+          <Button label="Try again" variant="link" onPress={() => archiveQuery.refetch()} />
         </View>
       )}
     </>
   );
 }
 
-/** The bundled map with place names, under the given markers. It fills its parent. */
+/** Detail tiles where there are any, and else the bundled map, under `markers`. Fills its parent. */
 export function MapCanvas(props: MapCanvasProps) {
-  const { size, area, reportSize } = props.view;
+  const { size, viewport, area, reportSize } = props.view;
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;
@@ -114,10 +134,12 @@ export function MapCanvas(props: MapCanvasProps) {
   return (
     <View
       testID="map"
-      className="absolute inset-0 overflow-hidden bg-mapShore"
+      className="absolute inset-0 overflow-hidden bg-mapLand"
       onLayout={handleLayout}
     >
-      {size && area && <MeasuredMap {...props} size={size} area={area} />}
+      {size && viewport && area && (
+        <MeasuredMap {...props} size={size} viewport={viewport} area={area} />
+      )}
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
-import type { Place } from '@/domain/geo/places';
-import { getLabelWidth, LABEL_HEIGHT } from '@/domain/map/labels';
+import type { PinCluster, PinKind } from '@/domain/map/clustering';
 import { useColors } from '@/hooks/useTheme';
 import type { MapMarker } from '@/services/map/mapSurface';
 
@@ -15,13 +14,12 @@ export const PIN_STYLES = {
   waypoint: { icon: 'flag', color: 'waypoint', countColor: 'cautionText' },
 } as const;
 
-export type PinKind = keyof typeof PIN_STYLES;
-
 const RIM_WIDTH = 3;
 /** Room around a pin's disc for its shadow and tip; it also makes the target 44 points wide. */
 const PIN_MARGIN = 4;
 const TIP_HEIGHT = 8;
 const CLUSTER_HALO_WIDTH = 7;
+const BADGE_RADIUS = 12;
 
 function CountText({ count }: { count: number }) {
   return (
@@ -65,20 +63,54 @@ function PinGlyph({ kind, radius, count }: { kind: PinKind; radius: number; coun
   );
 }
 
-function ClusterGlyph({ count, radius }: { count: number; radius: number }) {
+type ClusterCounts = Pick<PinCluster, 'catchCount' | 'waypointCount'>;
+
+interface ClusterGlyphProps extends ClusterCounts {
+  radius: number;
+  /** The kind of the selected pin, if it is in the cluster. */
+  selectedKind: PinKind | undefined;
+}
+
+/** The count of catches, with a flag at the rim if the cluster also holds waypoints. */
+function ClusterGlyph({ catchCount, waypointCount, radius, selectedKind }: ClusterGlyphProps) {
   const colors = useColors();
   const center = radius + CLUSTER_HALO_WIDTH;
-  const { color, countColor } = PIN_STYLES.catch;
+  const { countColor, icon } = PIN_STYLES.catch;
+  const badgeCenter = { cx: 2 * center - BADGE_RADIUS, cy: BADGE_RADIUS };
   return (
     <>
       <Svg width={center * 2} height={center * 2}>
-        <Circle cx={center} cy={center} r={center} fill={colors[color]} opacity={0.2} />
+        <Circle
+          cx={center}
+          cy={center}
+          r={center}
+          fill={colors[PIN_STYLES[selectedKind ?? 'catch'].color]}
+          opacity={selectedKind ? 0.75 : 0.2}
+        />
         <Circle cx={center} cy={center} r={radius} fill={colors.markerRim} />
         <Circle cx={center} cy={center} r={radius - RIM_WIDTH} fill={colors[countColor]} />
+        {waypointCount > 0 && (
+          <>
+            <Circle {...badgeCenter} r={BADGE_RADIUS} fill={colors.markerRim} />
+            <Circle {...badgeCenter} r={BADGE_RADIUS - 2} fill={colors.waypoint} />
+          </>
+        )}
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
-        <CountText count={count} />
+        {catchCount > 1 ? (
+          <CountText count={catchCount} />
+        ) : (
+          <Icon name={icon} size={20} color="onPrimary" />
+        )}
       </View>
+      {waypointCount > 0 && (
+        <View
+          className="absolute right-0 top-0 items-center justify-center"
+          style={{ width: 2 * BADGE_RADIUS, height: 2 * BADGE_RADIUS }}
+        >
+          <Icon name={PIN_STYLES.waypoint.icon} size={12} color="onPrimary" />
+        </View>
+      )}
     </>
   );
 }
@@ -101,44 +133,27 @@ export function createPinMarker(
   };
 }
 
-export function createCatchClusterMarker(identity: MarkerIdentity, count: number): MapMarker {
-  const radius = count < 10 ? 22 : 24;
+/** For two or more pins, of which at least one is a catch. */
+export function createClusterMarker(
+  identity: MarkerIdentity,
+  { catchCount, waypointCount }: ClusterCounts,
+  selectedKind: PinKind | undefined,
+): MapMarker {
+  const radius = catchCount < 10 ? 22 : 24;
   const side = 2 * (radius + CLUSTER_HALO_WIDTH);
   return {
     ...identity,
-    key: `catchCluster:${identity.key}`,
+    key: `cluster:${identity.key}:${selectedKind}`,
     anchor: 'center',
     width: side,
     height: side,
-    content: <ClusterGlyph count={count} radius={radius} />,
-  };
-}
-
-function PlaceLabel({ name }: { name: string }) {
-  const colors = useColors();
-  return (
-    <Text
-      variant="caption"
-      font="label"
-      color="text"
-      className="text-center"
-      style={{ textShadowColor: colors.surface, textShadowRadius: 3 }}
-      numberOfLines={1}
-      allowFontScaling={false}
-    >
-      {name}
-    </Text>
-  );
-}
-
-export function createLabelMarker(place: Place): MapMarker {
-  return {
-    key: `place:${place.id}`,
-    coordinates: place,
-    label: place.name,
-    anchor: 'center',
-    width: getLabelWidth(place.name),
-    height: LABEL_HEIGHT,
-    content: <PlaceLabel name={place.name} />,
+    content: (
+      <ClusterGlyph
+        catchCount={catchCount}
+        waypointCount={waypointCount}
+        radius={radius}
+        selectedKind={selectedKind}
+      />
+    ),
   };
 }

@@ -1,15 +1,20 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 import { NativeMap } from './NativeMap';
 
-const mockAnimateToRegion = jest.fn();
+const mockMap = { animateToRegion: jest.fn(), animateCamera: jest.fn(), setCamera: jest.fn() };
 
-jest.mock('expo-file-system', () => ({ Paths: { cache: { uri: 'file:///cache/' } } }));
+jest.mock('expo-file-system', () => ({
+  Paths: { document: 'file:///My%20Files' },
+  Directory: function Directory(parentUri, path) {
+    return { uri: `${parentUri}/${path}/` };
+  },
+}));
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
   function MockMapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+    useImperativeHandle(ref, () => mockMap);
     return createElement('MapView', props);
   }
   return {
@@ -25,7 +30,14 @@ jest.mock('react-native-maps', () => {
 const CENTER = { lat: 32.77, lon: -79.89 };
 const COORDINATE = { latitude: 32.77, longitude: -79.89 };
 const SHAPE = { key: 'shape', path: [COORDINATE], strokeColor: 'blue', strokeWidth: 1 };
+const TILE_LAYER = {
+  urlTemplate: 'https://api.creel.test/map/tiles/light/{z}/{x}/{y}.png',
+  cacheDirectory: 'guest/map-tiles/light',
+  isOffline: false,
+};
 const DEFAULT_PROPS = {
+  tileLayer: TILE_LAYER,
+  onMoveStart() {},
   size: { width: 256, height: 500 },
   camera: { center: CENTER, zoom: 10 },
   requestedCamera: { center: CENTER, zoom: 10 },
@@ -51,36 +63,57 @@ const createMarker = (key, overrides = {}) => ({
 });
 const getNode = (type) => screen.UNSAFE_getByType(type);
 
-beforeEach(() => mockAnimateToRegion.mockClear());
+beforeEach(() => jest.clearAllMocks());
 
-test('no hosted base map is shown', () => {
+const getChildNames = () =>
+  getNode('MapView')
+    .findAll((node) => ['UrlTile', 'Marker', 'Polyline'].includes(node.type))
+    .map((node) => node.props.accessibilityLabel ?? node.type);
+
+function getInitialCameraProps() {
+  const { initialCamera, initialRegion } = getNode('MapView').props;
+  return { initialCamera, initialRegion };
+}
+
+test('mapType none removes the hosted base map on Android', () => {
   render(createMap());
 
-  const tileLayers = screen.UNSAFE_queryAllByType('UrlTile').map((node) => node.props);
-  expect({ mapType: getNode('MapView').props.mapType, tileLayers }).toEqual(
+  expect(getNode('MapView').props.mapType).toBe(Platform.select({ android: 'none' }));
+});
+
+test('the tile layer replaces the base map and caches in a decoded path, without a maximum age', () => {
+  render(createMap());
+
+  expect(getNode('UrlTile').props).toEqual({
+    shouldReplaceMapContent: true,
+    urlTemplate: TILE_LAYER.urlTemplate,
+    tileCachePath: '/My Files/guest/map-tiles/light',
+    offlineMode: false,
+    tileSize: 512,
+    maximumNativeZ: 17,
+  });
+});
+
+test('going offline sets offlineMode on the mounted tile layer', () => {
+  render(createMap());
+  const tileLayer = getNode('UrlTile');
+
+  screen.rerender(createMap({ tileLayer: { ...TILE_LAYER, isOffline: true } }));
+
+  expect(tileLayer.props.offlineMode).toBe(true);
+});
+
+test('Android starts from a camera, and iOS from a region that spans the width', () => {
+  render(createMap());
+
+  expect(getInitialCameraProps()).toEqual(
     Platform.select({
-      android: { mapType: 'none', tileLayers: [] },
+      android: { initialCamera: { center: COORDINATE, zoom: 10, heading: 0, pitch: 0 } },
       ios: {
-        tileLayers: [
-          {
-            shouldReplaceMapContent: true,
-            offlineMode: true,
-            tileCachePath: 'file:///cache/blank-map-tiles',
-            urlTemplate: 'file:///cache/blank-map-tiles/{z}/{x}/{y}',
-          },
-        ],
+        initialRegion: expect.objectContaining({ ...COORDINATE, longitudeDelta: 360 / 1024 }),
       },
     }),
   );
-});
-
-test('the initial region spans the width at the requested zoom', () => {
-  render(createMap());
-
-  expect(getNode('MapView').props.initialRegion).toMatchObject({
-    ...COORDINATE,
-    longitudeDelta: 360 / 1024,
-  });
 });
 
 test('the map stays flat and north-up, which the shared geometry assumes', () => {
@@ -89,7 +122,7 @@ test('the map stays flat and north-up, which the shared geometry assumes', () =>
   expect(getNode('MapView').props).toMatchObject({ rotateEnabled: false, pitchEnabled: false });
 });
 
-test('a still map neither pans nor zooms', () => {
+test('a non-interactive map neither pans nor zooms', () => {
   render(createMap({ isInteractive: false }));
 
   expect(getNode('MapView').props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
@@ -104,37 +137,66 @@ test.each([
   expect(getNode('MapView').props.showsUserLocation).toBe(expected);
 });
 
-test('a move that is requested early happens once the map is ready', () => {
-  render(createMap());
-  screen.rerender(createMap({ requestedCamera: { center: { lat: 60, lon: 20 }, zoom: 12 } }));
-  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+describe('a move that is requested before the map is ready', () => {
+  const moveMethod = Platform.select({
+    android: mockMap.animateCamera,
+    ios: mockMap.animateToRegion,
+  });
 
-  fireEvent(getNode('MapView'), 'mapReady');
+  beforeEach(() => {
+    render(createMap());
+    screen.rerender(createMap({ requestedCamera: { center: { lat: 60, lon: 20 }, zoom: 12 } }));
+  });
 
-  expect(mockAnimateToRegion.mock.calls).toEqual([
-    [expect.objectContaining({ latitude: 60, longitude: 20 }), expect.any(Number)],
-  ]);
+  test('is not sent to the map', () => {
+    expect(moveMethod).not.toHaveBeenCalled();
+  });
+
+  test('is sent on mapReady', () => {
+    fireEvent(getNode('MapView'), 'mapReady');
+
+    const center = { latitude: 60, longitude: 20 };
+    expect(moveMethod.mock.calls).toMatchObject([
+      Platform.select({ android: [{ center, zoom: 12 }, { duration: 350 }], ios: [center, 350] }),
+    ]);
+  });
 });
 
-test.each([45, 45 - 360])(
-  'a region with longitudeDelta %d is reported as zoom 3',
-  (longitudeDelta) => {
-    const onCameraChange = jest.fn();
-    render(createMap({ onCameraChange }));
+function reportRegion(region) {
+  const onCameraChange = jest.fn();
+  render(createMap({ onCameraChange }));
+  fireEvent(getNode('MapView'), 'regionChangeComplete', { longitude: 0, ...region });
+  return onCameraChange.mock.calls[0][0];
+}
 
-    fireEvent(getNode('MapView'), 'regionChangeComplete', {
-      ...COORDINATE,
-      latitudeDelta: 60,
-      longitudeDelta,
-    });
+test.each([45, 45 - 360])('a region with longitudeDelta %d has zoom 3', (longitudeDelta) => {
+  expect(reportRegion({ latitude: 0, latitudeDelta: 60, longitudeDelta }).zoom).toBe(3);
+});
 
-    expect(onCameraChange).toHaveBeenCalledWith({ center: CENTER, zoom: 3 });
-  },
-);
+test('the mean latitude that Android reports is converted to the Mercator center', () => {
+  const { center } = reportRegion({ latitude: 30, latitudeDelta: 60, longitudeDelta: 45 });
 
-test('the map is covered until it is ready', () => {
+  // Halfway between the equator and 60 degrees north on the screen.
+  expect(center.lat).toBeCloseTo(Platform.select({ android: 35.264, ios: 30 }));
+});
+
+test('regionChangeStart calls onMoveStart', () => {
+  const onMoveStart = jest.fn();
+  render(createMap({ onMoveStart }));
+
+  fireEvent(getNode('MapView'), 'regionChangeStart');
+
+  expect(onMoveStart).toHaveBeenCalledTimes(1);
+});
+
+test('the map is covered before mapReady', () => {
   render(createMap());
+
   expect(screen.getByTestId('mapCover')).toBeOnTheScreen();
+});
+
+test('mapReady removes the cover', () => {
+  render(createMap());
 
   fireEvent(getNode('MapView'), 'mapReady');
 
@@ -156,38 +218,46 @@ test('only Android gets a new map, at the last camera, when it is active again',
 
   screen.rerender(createMap({ camera }));
 
-  expect(getNode('MapView').props.initialRegion.latitude).toBe(
-    Platform.select({ android: 60, ios: CENTER.lat }),
-  );
-});
-
-test('a filled shape is a polygon and an unfilled one a polyline', () => {
-  render(
-    createMap({
-      shapes: [
-        { ...SHAPE, key: 'land', fillColor: 'green' },
-        { ...SHAPE, dashPattern: [1, 7] },
-      ],
+  expect(getInitialCameraProps()).toMatchObject(
+    Platform.select({
+      android: { initialCamera: { center: { latitude: 60 } } },
+      ios: { initialRegion: { latitude: CENTER.lat } },
     }),
   );
-
-  expect(getNode('Polygon').props).toMatchObject({ coordinates: [COORDINATE], fillColor: 'green' });
-  expect(getNode('Polyline').props).toMatchObject({ strokeColor: 'blue', lineDashPattern: [1, 7] });
 });
 
-test('new children are appended after those that stay', () => {
+test('a filled shape is a polygon', () => {
+  render(createMap({ shapes: [{ ...SHAPE, fillColor: 'green' }] }));
+
+  expect(getNode('Polygon').props).toMatchObject({ coordinates: [COORDINATE], fillColor: 'green' });
+});
+
+test('dash lengths are pixels on Android and points on iOS', () => {
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+
+  render(createMap({ shapes: [{ ...SHAPE, dashPattern: [1, 7] }] }));
+
+  expect(getNode('Polyline').props.lineDashPattern).toEqual(
+    Platform.select({ android: [3, 21], ios: [1, 7] }),
+  );
+});
+
+test('a shape with an unchanged key keeps its native props', () => {
+  render(createMap({ shapes: [SHAPE] }));
+
+  screen.rerender(createMap({ shapes: [{ ...SHAPE, path: [...SHAPE.path] }] }));
+
+  expect(getNode('Polyline').props.coordinates).toBe(SHAPE.path);
+});
+
+test('new children are appended after the tile layer and those that stay', () => {
   render(createMap({ markers: [createMarker('removed'), createMarker('kept')] }));
 
   screen.rerender(
     createMap({ shapes: [SHAPE], markers: [createMarker('added'), createMarker('kept')] }),
   );
 
-  const children = getNode('MapView').findAll((node) => ['Marker', 'Polyline'].includes(node.type));
-  expect(children.map((node) => node.props.accessibilityLabel ?? node.type)).toEqual([
-    'kept',
-    'Polyline',
-    'added',
-  ]);
+  expect(getChildNames()).toEqual(['UrlTile', 'kept', 'Polyline', 'added']);
 });
 
 test('the tip of a pin is anchored on both platforms', () => {
@@ -199,13 +269,18 @@ test('the tip of a pin is anchored on both platforms', () => {
   });
 });
 
+test('a marker with onDragEnd is draggable', () => {
+  render(createMap({ markers: [createMarker('pin', { onDragEnd() {} })] }));
+
+  expect(getNode('Marker').props.draggable).toBe(true);
+});
+
 test('a dragged pin reports where it was dropped', () => {
   const onDragEnd = jest.fn();
   render(createMap({ markers: [createMarker('pin', { onDragEnd })] }));
 
   fireEvent(getNode('Marker'), 'dragEnd', { nativeEvent: { coordinate: COORDINATE } });
 
-  expect(getNode('Marker').props.draggable).toBe(true);
   expect(onDragEnd).toHaveBeenCalledWith(CENTER);
 });
 

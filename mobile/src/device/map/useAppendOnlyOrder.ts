@@ -3,8 +3,8 @@ import { useState } from 'react';
 /**
  * Orders items so that those already shown keep their order and new ones follow.
  *
- * On Android, react-native-maps 1.27 overwrites the child at an insertion index instead of shifting
- * it (MapView.safeAddFeature), which leaves the overwritten marker or shape on the map for good.
+ * React Native moves a reordered child by removing and inserting it, which adds it to the map again,
+ * on top. In Expo Go, whose native map is 1.27, an insertion before the end can also crash.
  */
 export function useAppendOnlyOrder<T extends { key: string }>(items: T[]): T[] {
   const [shownKeys, setShownKeys] = useState<string[]>([]);

@@ -1,34 +1,58 @@
-import { clamp } from '../numbers';
-import { hasIntersection, type WorldRectangle } from './projection';
+/** Selects what the bundled map draws in an area. Each shape is a native view, hence the caps. */
+import { clipPolygon, clipPolyline } from 'lineclip';
+import simplify from 'simplify-js';
+
+import { getWorldSize, hasIntersection, type WorldPoint, type WorldRectangle } from './projection';
+import type { FeatureKind, MapFeature, TileArchive } from './tileArchive';
 import {
-  toVertex,
-  type FeatureKind,
-  type MapFeature,
-  type TileArchive,
-  type Vertex,
-} from './tileArchive';
+  getTileRectangle,
+  intersectView,
+  listTiles,
+  splitAtAntimeridian,
+  subtractHoles,
+} from './tiles';
+import type { RenderArea } from './viewport';
 
 export type TileZoom = 2 | 3 | 5 | 7 | 9;
 
-/** Each polygon and line is a native view, so a render area draws only its largest ones. */
-export const MAX_POLYGON_COUNT = 200;
-const MAX_RIVER_COUNT = 50;
+export const MAX_POLYGON_COUNT = 150;
+const MAX_RIVER_COUNT = 40;
 const MAX_BORDER_COUNT = 100;
+export const MAX_VERTEX_COUNT = 12_000;
+/** In screen points. Each attempt to meet MAX_VERTEX_COUNT doubles it. */
+const FIRST_TOLERANCE = 1;
 
-export interface BaseMap {
-  /** Rectangles that together cover the area; none is wider than a tile. */
-  seaPaths: Vertex[][];
-  /** Largest first. An island is smaller than its lake, so it never outlasts it under the cap. */
-  polygons: MapFeature[];
-  rivers: MapFeature[];
-  borders: MapFeature[];
+const POLYGON_KINDS: FeatureKind[] = ['land', 'lake', 'lakeIsland'];
+const PAINT_ORDER: BaseShapeKind[] = [
+  'sea',
+  'land',
+  'river',
+  'lake',
+  'lakeIsland',
+  'stateBorder',
+  'countryBorder',
+];
+
+export type BaseShapeKind = FeatureKind | 'sea';
+
+export interface BaseShape {
+  /** Equal in every area for the same points, so that a pan replaces only the shapes that left. */
+  key: string;
+  kind: BaseShapeKind;
+  points: WorldPoint[];
 }
 
-interface TileSelection {
-  column: number;
-  row: number;
-  /** The part of the tile that is inside the area. */
-  overlap: WorldRectangle;
+/** A bundled tile, or a rectangular part of one that lies beside detail tiles. */
+interface Piece extends WorldRectangle {
+  key: string;
+  features: MapFeature[];
+}
+
+interface Candidate {
+  piece: Piece;
+  feature: MapFeature;
+  key: string;
+  extent: number;
 }
 
 /** Each tile set is simplified to about one point on screen at the two zoom levels it serves. */
@@ -39,55 +63,103 @@ export function getTileZoom(zoomLevel: number): TileZoom {
   return zoomLevel >= 4 ? 3 : 2;
 }
 
-export function selectTiles(area: WorldRectangle, tileZoom: number): TileSelection[] {
-  const tileCount = 2 ** tileZoom;
-  const tiles: TileSelection[] = [];
-  for (let row = Math.floor(area.top * tileCount); row < area.bottom * tileCount; row += 1) {
-    for (let x = Math.floor(area.left * tileCount); x < area.right * tileCount; x += 1) {
-      const worldIndex = Math.floor(x / tileCount);
-      const overlap = {
-        left: clamp(x / tileCount, area.left, area.right) - worldIndex,
-        right: clamp((x + 1) / tileCount, area.left, area.right) - worldIndex,
-        top: clamp(row / tileCount, area.top, area.bottom),
-        bottom: clamp((row + 1) / tileCount, area.top, area.bottom),
-      };
-      tiles.push({ column: x - worldIndex * tileCount, row, overlap });
+function listPieces(archive: TileArchive, area: RenderArea, holes: WorldRectangle[]): Piece[] {
+  const pieces = new Map<string, Piece>();
+  for (const tile of splitAtAntimeridian(area).flatMap((part) => listTiles(part, archive.zoom))) {
+    for (const rectangle of subtractHoles(getTileRectangle(tile), holes)) {
+      if (intersectView(area, rectangle).length === 0) continue;
+      const { left, top, right, bottom } = rectangle;
+      const key = `${archive.zoom}/${left},${top},${right},${bottom}`;
+      pieces.set(key, { ...rectangle, key, features: archive.readTile(tile.column, tile.row) });
     }
   }
-  return tiles;
+  return [...pieces.values()];
 }
 
-function getRectanglePath({ left, top, right, bottom }: WorldRectangle): Vertex[] {
-  return [
-    toVertex(left, top),
-    toVertex(right, top),
-    toVertex(right, bottom),
-    toVertex(left, bottom),
-  ];
+function listCandidates(piece: Piece, area: RenderArea): Candidate[] {
+  const visibleParts = intersectView(area, piece);
+  return piece.features.flatMap((feature, index) => {
+    if (!visibleParts.some((part) => hasIntersection(feature, part))) return [];
+    const extent = feature.right - feature.left + (feature.bottom - feature.top);
+    return { piece, feature, key: `${piece.key}/${index}`, extent };
+  });
 }
 
-function getExtent({ left, top, right, bottom }: WorldRectangle): number {
-  return right - left + (bottom - top);
-}
-
-function selectLargest(features: MapFeature[], kinds: FeatureKind[], limit: number): MapFeature[] {
-  return features
-    .filter((feature) => kinds.includes(feature.kind))
-    .map((feature) => ({ feature, extent: getExtent(feature) }))
+/** An island is smaller than its lake, so the cap never keeps it without the lake. */
+function selectLargest(candidates: Candidate[], kinds: FeatureKind[], limit: number): Candidate[] {
+  return candidates
+    .filter(({ feature }) => kinds.includes(feature.kind))
     .sort((first, second) => second.extent - first.extent)
-    .slice(0, limit)
-    .map(({ feature }) => feature);
+    .slice(0, limit);
 }
 
-export function buildBaseMap(archive: TileArchive, area: WorldRectangle): BaseMap {
-  const tiles = selectTiles(area, archive.zoom);
-  const features = tiles.flatMap(({ column, row, overlap }) =>
-    archive.readTile(column, row).filter((feature) => hasIntersection(feature, overlap)),
-  );
-  return {
-    seaPaths: tiles.map(({ overlap }) => getRectanglePath(overlap)),
-    polygons: selectLargest(features, ['land', 'lake', 'lakeIsland'], MAX_POLYGON_COUNT),
-    rivers: selectLargest(features, ['river'], MAX_RIVER_COUNT),
-    borders: selectLargest(features, ['countryBorder', 'stateBorder'], MAX_BORDER_COUNT),
-  };
+function clipFeature(feature: MapFeature, { left, top, right, bottom }: Piece): WorldPoint[][] {
+  const isInside =
+    feature.left >= left &&
+    feature.top >= top &&
+    feature.right <= right &&
+    feature.bottom <= bottom;
+  if (isInside) return [feature.getPoints()];
+  const positions = feature.getPoints().map(({ x, y }): [number, number] => [x, y]);
+  const parts = POLYGON_KINDS.includes(feature.kind)
+    ? [clipPolygon(positions, [left, top, right, bottom])]
+    : clipPolyline(positions, [left, top, right, bottom]);
+  return parts.map((part) => part.map(([x, y]) => ({ x, y })));
+}
+
+function createFeatureShapes({ piece, feature, key }: Candidate): BaseShape[] {
+  return clipFeature(feature, piece).map((points, partIndex) => ({
+    key: `${key}/${partIndex}`,
+    kind: feature.kind,
+    points,
+  }));
+}
+
+function createSeaShape({ key, left, top, right, bottom }: Piece): BaseShape {
+  const points = [
+    { x: left, y: top },
+    { x: right, y: top },
+    { x: right, y: bottom },
+    { x: left, y: bottom },
+  ];
+  return { key, kind: 'sea', points };
+}
+
+export function countVertices(shapes: BaseShape[]): number {
+  return shapes.reduce((total, shape) => total + shape.points.length, 0);
+}
+
+function limitVertices(shapes: BaseShape[], zoomLevel: number): BaseShape[] {
+  let result = shapes;
+  for (let tolerance = FIRST_TOLERANCE; countVertices(result) > MAX_VERTEX_COUNT; tolerance *= 2) {
+    const worldTolerance = tolerance / getWorldSize(zoomLevel);
+    result = shapes.map(({ key, kind, points }) => ({
+      key: `${key}~${worldTolerance}`,
+      kind,
+      points: kind === 'sea' ? points : simplify(points, worldTolerance),
+    }));
+  }
+  return result;
+}
+
+export function isPolygon({ kind }: BaseShape): boolean {
+  return kind === 'sea' || POLYGON_KINDS.includes(kind);
+}
+
+/** The shapes of `area`, bottom first. None of them enters `holes`, where detail tiles show. */
+export function buildBaseMap(
+  archive: TileArchive,
+  area: RenderArea,
+  holes: WorldRectangle[] = [],
+): BaseShape[] {
+  const pieces = listPieces(archive, area, holes);
+  const candidates = pieces.flatMap((piece) => listCandidates(piece, area));
+  const featureShapes = [
+    ...selectLargest(candidates, POLYGON_KINDS, MAX_POLYGON_COUNT),
+    ...selectLargest(candidates, ['river'], MAX_RIVER_COUNT),
+    ...selectLargest(candidates, ['countryBorder', 'stateBorder'], MAX_BORDER_COUNT),
+  ].flatMap(createFeatureShapes);
+  return limitVertices([...pieces.map(createSeaShape), ...featureShapes], area.zoomLevel)
+    .filter((shape) => shape.points.length >= (isPolygon(shape) ? 3 : 2))
+    .sort((first, second) => PAINT_ORDER.indexOf(first.kind) - PAINT_ORDER.indexOf(second.kind));
 }

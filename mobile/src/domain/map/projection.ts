@@ -40,3 +40,10 @@ export function hasIntersection(first: WorldRectangle, second: WorldRectangle): 
     first.bottom >= second.top
   );
 }
+
+export function containsCoordinates(rectangles: WorldRectangle[], position: Coordinates): boolean {
+  const { x, y } = projectCoordinates(position);
+  return rectangles.some(
+    ({ left, top, right, bottom }) => x >= left && x <= right && y >= top && y <= bottom,
+  );
+}

@@ -1,5 +1,4 @@
 import { type Coordinates, getDistanceKm } from '../geo/geo';
-import { SPOT_ZOOM } from './centering';
 import { type Pin, SAME_POSITION_KM } from './clustering';
 import { fromScreenPoint, type MapCamera, toScreenPoint, type Viewport } from './viewport';
 
@@ -10,8 +9,8 @@ export interface PinSelection {
 }
 
 /** In points from the map's edges: room for the legend and the pin itself, and for a card. */
-const TOP_MARGIN = 130;
-const BOTTOM_MARGIN = 310;
+const TOP_MARGIN = 170;
+const BOTTOM_MARGIN = 330;
 const SIDE_MARGIN = 30;
 
 /** Selects `pins` and every other pin at their position, which their marker would hide. */
@@ -33,11 +32,11 @@ export function selectPinsAt(
 export function getRevealCamera(
   viewport: Viewport,
   position: Coordinates,
-  shouldZoomIn: boolean,
+  minZoom: number,
 ): MapCamera | null {
   const { width, height } = viewport;
   const { x, y } = toScreenPoint(viewport, position);
-  const zoom = shouldZoomIn ? Math.max(viewport.zoom, SPOT_ZOOM) : viewport.zoom;
+  const zoom = Math.max(viewport.zoom, minZoom);
   const isClear =
     x >= SIDE_MARGIN && x <= width - SIDE_MARGIN && y >= TOP_MARGIN && y <= height - BOTTOM_MARGIN;
   if (isClear && zoom === viewport.zoom) return null;

@@ -9,7 +9,7 @@
  */
 import { inflateSync } from 'fflate';
 
-import { unprojectPoint, type WorldRectangle } from './projection';
+import type { WorldPoint, WorldRectangle } from './projection';
 
 /** In the order of the kind codes, which start at 1. */
 const FEATURE_KINDS = [
@@ -23,16 +23,10 @@ const FEATURE_KINDS = [
 
 export type FeatureKind = (typeof FEATURE_KINDS)[number];
 
-/** The vertex type of react-native-maps, so that long paths reach it without a copy. */
-export interface Vertex {
-  latitude: number;
-  longitude: number;
-}
-
 export interface MapFeature extends WorldRectangle {
   kind: FeatureKind;
-  /** Projects the path on first call; most features of a tile are never drawn. */
-  getPath(): Vertex[];
+  /** Creates the points on first call; most features of a tile are never drawn. */
+  getPoints(): WorldPoint[];
 }
 
 export interface TileArchive {
@@ -42,13 +36,6 @@ export interface TileArchive {
 
 const TILE_EXTENT = 4096;
 const MAX_CACHED_TILE_COUNT = 32;
-/** Google Maps turns a longitude of 180 into -180. */
-const MAX_LONGITUDE = 179.999999;
-
-export function toVertex(x: number, y: number): Vertex {
-  const { lat, lon } = unprojectPoint({ x, y });
-  return { latitude: lat, longitude: Math.min(lon, MAX_LONGITUDE) };
-}
 
 function decodeVarints(bytes: Uint8Array): Int32Array {
   const values = new Int32Array(bytes.length);
@@ -84,17 +71,18 @@ function createFeature(kind: FeatureKind, steps: Int32Array, x: number, y: numbe
     if (y < top) top = y;
     if (y > bottom) bottom = y;
   }
-  let path: Vertex[] | undefined;
+  let points: WorldPoint[] | undefined;
   return {
     kind,
     left: left * scale,
     top: top * scale,
     right: right * scale,
     bottom: bottom * scale,
-    getPath: () =>
-      (path ??= Array.from({ length: steps.length / 2 }, (_, index) =>
-        toVertex(steps[2 * index] * scale, steps[2 * index + 1] * scale),
-      )),
+    getPoints: () =>
+      (points ??= Array.from({ length: steps.length / 2 }, (_, index) => ({
+        x: steps[2 * index] * scale,
+        y: steps[2 * index + 1] * scale,
+      }))),
   };
 }
 

@@ -38,11 +38,11 @@ const RENDER_MARGIN = 0.5;
 /** A native map reports a requested zoom of 12 as, for example, 11.998. */
 const ZOOM_TOLERANCE = 0.05;
 
-function getZoomLevel(zoom: number): number {
+export function getZoomLevel(zoom: number): number {
   return clamp(Math.floor(zoom + ZOOM_TOLERANCE), MIN_ZOOM, MAX_ZOOM);
 }
 
-function getVisibleRectangle(viewport: Viewport, margin = 0): WorldRectangle {
+export function getVisibleRectangle(viewport: Viewport, margin = 0): WorldRectangle {
   const { x, y } = projectCoordinates(viewport.center);
   const worldSize = getWorldSize(viewport.zoom);
   const halfWidth = Math.min(0.5, (viewport.width / 2 + margin) / worldSize);
@@ -73,7 +73,7 @@ export function getRenderArea(viewport: Viewport, previous?: RenderArea): Render
 export function getBounds({ left, top, right, bottom }: WorldRectangle): Bounds {
   const { lat: north, lon: west } = unprojectPoint({ x: left, y: top });
   const { lat: south, lon: east } = unprojectPoint({ x: right, y: bottom });
-  // The rounding error of two wrapped longitudes must not reduce the whole world to a sliver.
+  // The rounding error of two wrapped longitudes must not give the whole world a width near zero.
   return east - west > 359
     ? { west: -180, south, east: 180, north }
     : { west: wrapLongitude(west), south, east: wrapLongitude(east), north };

@@ -7,10 +7,12 @@ import { getCatchName } from '@/domain/catch/catchNames';
 import type { Coordinates } from '@/domain/geo/geo';
 import { formatQuantity, formatWeight } from '@/domain/units/units';
 import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
+import { useSpotFinder } from '@/hooks/log/useSpotFinder';
+import { useOpenForecast } from '@/hooks/useOpenForecast';
 import { useUnits } from '@/hooks/useUnits';
 
-import { appendOffset } from './appendOffset';
 import { MapCard, PinActions } from './MapCard';
+import { appendOffset, getSpotName } from './positionText';
 
 interface CatchCardProps {
   record: Catch;
@@ -20,8 +22,10 @@ interface CatchCardProps {
 
 export function CatchCard({ record, position, onClose }: CatchCardProps) {
   const navigation = useNavigation();
+  const openForecast = useOpenForecast();
   const units = useUnits();
   const formatCatchTime = useCatchTimeFormatter();
+  const { findSpot } = useSpotFinder();
   const name = getCatchName(record);
   const details = [
     formatCatchTime(record),
@@ -29,6 +33,12 @@ export function CatchCard({ record, position, onClose }: CatchCardProps) {
     record.weightKg !== null && formatWeight(record.weightKg, units),
     record.bait,
   ];
+
+  function showForecast() {
+    const { lat, lon, timeZone } = record;
+    openForecast({ lat, lon, timeZone, name: getSpotName(findSpot, record) });
+  }
+
   return (
     <MapCard
       picture={<CatchThumbnail record={record} width={60} height={48} />}
@@ -40,6 +50,7 @@ export function CatchCard({ record, position, onClose }: CatchCardProps) {
       <PinActions
         position={record}
         name={name}
+        onForecast={showForecast}
         onOpen={() => navigation.navigate('CatchDetail', { catchId: record.id })}
       />
     </MapCard>

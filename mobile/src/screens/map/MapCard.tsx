@@ -55,11 +55,12 @@ interface PinActionsProps {
   position: Coordinates;
   /** The pin's name in the maps app. */
   name: string;
+  onForecast: () => void;
   onOpen: () => void;
   onDelete?: () => void;
 }
 
-export function PinActions({ position, name, onOpen, onDelete }: PinActionsProps) {
+export function PinActions({ position, name, onForecast, onOpen, onDelete }: PinActionsProps) {
   const { links } = useServices();
 
   function openMapsApp() {
@@ -68,13 +69,14 @@ export function PinActions({ position, name, onOpen, onDelete }: PinActionsProps
       .catch(() => showToast('No maps app could be opened', 'error'));
   }
 
+  // Four buttons form two rows of two.
+  const buttonProps = { isCompact: true, className: onDelete ? 'grow basis-2/5' : 'grow' };
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button isCompact label="Navigate" icon="navigate" className="grow" onPress={openMapsApp} />
-      <Button isCompact label="Open" variant="tinted" className="grow" onPress={onOpen} />
-      {onDelete && (
-        <Button isCompact label="Delete" variant="danger" className="grow" onPress={onDelete} />
-      )}
+      <Button {...buttonProps} label="Navigate" icon="navigate" onPress={openMapsApp} />
+      <Button {...buttonProps} label="Forecast here" variant="tinted" onPress={onForecast} />
+      <Button {...buttonProps} label="Open" variant="tinted" onPress={onOpen} />
+      {onDelete && <Button {...buttonProps} label="Delete" variant="danger" onPress={onDelete} />}
     </View>
   );
 }

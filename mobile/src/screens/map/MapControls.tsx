@@ -1,13 +1,14 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
-import { Icon } from '@/components/Icon';
-import { PIN_STYLES, type PinKind } from '@/components/map/markers';
+import { Icon, type IconName } from '@/components/Icon';
+import { DETAIL_CREDIT, MapNote } from '@/components/map/MapNotes';
+import { PIN_STYLES } from '@/components/map/markers';
 import { Text } from '@/components/Text';
 import { shadows } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
-export type PinVisibility = Record<PinKind, boolean>;
+import type { PinVisibility } from './usePinSelection';
 
 const FILTERS = [
   { kind: 'catch', label: 'Catches' },
@@ -22,7 +23,7 @@ interface PinFiltersProps {
 /** The legend; each entry also hides or shows its pins. */
 export function PinFilters({ visibility, onChange }: PinFiltersProps) {
   return (
-    <View pointerEvents="box-none" className="flex-1 flex-row flex-wrap gap-2">
+    <View pointerEvents="box-none" className="flex-row flex-wrap gap-2">
       {FILTERS.map(({ kind, label }) => {
         const isShown = visibility[kind];
         return (
@@ -54,40 +55,31 @@ export function PinFilters({ visibility, onChange }: PinFiltersProps) {
   );
 }
 
-interface MapButtonsProps {
-  isLocating: boolean;
-  onLocate: () => void;
-  onAdd: () => void;
-  /** Omitted while there is no waypoint. */
-  onList?: () => void;
+interface MapButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Replaces the button with a spinner of this accessible name. */
+  busyLabel?: string;
 }
 
-const BUTTON_CLASS = 'h-11 w-11 items-center justify-center rounded-full bg-surface';
-
-export function MapButtons({ isLocating, onLocate, onAdd, onList }: MapButtonsProps) {
+export function MapButton({ busyLabel, ...buttonProps }: MapButtonProps) {
   const colors = useColors();
   return (
-    <View className="gap-2">
-      <View className={BUTTON_CLASS} style={shadows.overPhoto}>
-        {isLocating ? (
-          <ActivityIndicator aria-label="Finding your location" color={colors.primary} />
-        ) : (
-          <IconButton icon="locate" label="Show my location" onPress={onLocate} />
-        )}
-      </View>
-      <View className={BUTTON_CLASS} style={shadows.overPhoto}>
-        <IconButton icon="add" label="Add waypoint" onPress={onAdd} />
-      </View>
-      {onList && (
-        <View className={BUTTON_CLASS} style={shadows.overPhoto}>
-          <IconButton icon="list" label="List waypoints" onPress={onList} />
-        </View>
+    <View
+      className="h-11 w-11 items-center justify-center rounded-full bg-surface"
+      style={shadows.overPhoto}
+    >
+      {busyLabel ? (
+        <ActivityIndicator aria-label={busyLabel} color={colors.primary} />
+      ) : (
+        <IconButton {...buttonProps} />
       )}
     </View>
   );
 }
 
-export function CreditsLink({ onPress }: { onPress: () => void }) {
+export function CreditsLink({ hasDetail, onPress }: { hasDetail: boolean; onPress: () => void }) {
   return (
     <Pressable
       role="link"
@@ -95,12 +87,7 @@ export function CreditsLink({ onPress }: { onPress: () => void }) {
       onPress={onPress}
       className="h-11 justify-center active:opacity-70"
     >
-      <View className="flex-row items-center gap-1 rounded-full bg-surface px-2 py-0.5">
-        <Icon name="information-circle-outline" size={14} color="text" />
-        <Text variant="caption" color="text" maxFontSizeMultiplier={1.2}>
-          Map data
-        </Text>
-      </View>
+      <MapNote icon="information-circle-outline" text={hasDetail ? DETAIL_CREDIT : 'Map data'} />
     </Pressable>
   );
 }

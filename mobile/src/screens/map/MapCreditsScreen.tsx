@@ -1,12 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { Notice } from '@/components/feedback/Notice';
 import { Card, SectionTitle } from '@/components/layout/Card';
 import { DetailRow } from '@/components/layout/DetailRow';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { getCoverageCamera } from '@/domain/map/centering';
+import { useMapCoverage } from '@/hooks/map/useMapCoverage';
 import { useServices } from '@/hooks/useServices';
 import { showToast } from '@/services/toast';
 
+import { useShowOnMap } from './useShowOnMap';
+
 const SOURCES = [
+  {
+    icon: 'map',
+    title: 'The detailed map',
+    detail: '© OpenStreetMap contributors, from the Protomaps basemap. ODbL.',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
   {
     icon: 'water',
     title: 'Coasts, lakes, rivers and borders',
@@ -16,7 +28,7 @@ const SOURCES = [
   {
     icon: 'business',
     title: 'Place names',
-    detail: 'GeoNames, places of about 5,000 people or more. CC BY 4.0.',
+    detail: 'GeoNames. CC BY 4.0.',
     url: 'https://www.geonames.org/',
   },
   {
@@ -28,7 +40,10 @@ const SOURCES = [
 ] as const;
 
 export function MapCreditsScreen() {
+  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
   const { links } = useServices();
+  const { rectangle } = useMapCoverage();
 
   function openSource(url: string) {
     links.openUrl(url).catch(() => showToast('The page could not be opened', 'error'));
@@ -41,21 +56,27 @@ export function MapCreditsScreen() {
         <Notice
           tone="caution"
           title="Not for navigation"
-          message="Shores can be a few hundred metres off, and the pale band along a coast does not show depth."
+          message="The map shows no depths or hazards, and away from the detailed map a shore can be a few hundred metres off."
         />
         <Card>
           <SectionTitle title="What the map shows" />
           <DetailRow
+            icon="fish"
+            tint="secondary"
+            title="Ponds, creeks and slipways"
+            detail={
+              rectangle
+                ? 'See where the detailed map has them.'
+                : 'Not available yet. Set a spot that isn’t drawn by GPS or coordinates.'
+            }
+            onPress={rectangle ? () => showOnMap(getCoverageCamera(rectangle)) : undefined}
+          />
+          <DetailRow
             icon="cloud-offline"
             tint="success"
             title="Works without signal"
-            detail="The whole map is stored on your phone."
-          />
-          <DetailRow
-            icon="locate"
-            tint="secondary"
-            title="Small waters are missing"
-            detail="If your lake or creek is not drawn, set the spot by GPS or type its coordinates."
+            detail="Coasts, large lakes and towns are always on your phone, and so is the detail you have viewed or saved."
+            onPress={() => navigation.navigate('SavedAreas')}
           />
         </Card>
         <Card>

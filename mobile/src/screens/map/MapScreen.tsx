@@ -1,41 +1,43 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { MapCanvas } from '@/components/map/MapCanvas';
+import { MissingDetailNote } from '@/components/map/MapNotes';
 import { ScaleBar } from '@/components/map/ScaleBar';
-import { useMapView } from '@/components/map/useMapView';
 import { BAR_RADIUS } from '@/constants/theme';
 import type { Coordinates } from '@/domain/geo/geo';
-import { getNewWaypointPosition, getStartCamera, SPOT_ZOOM } from '@/domain/map/centering';
+import { getNewWaypointPosition, getSpotCamera, getStartCamera } from '@/domain/map/centering';
+import { useMapCoverage } from '@/hooks/map/useMapCoverage';
+import { useMapView } from '@/hooks/map/useMapView';
 import { usePermission } from '@/hooks/usePermission';
 import { type PositionState, usePosition } from '@/hooks/usePosition';
-import { useIsNarrowScreen } from '@/hooks/useScreenSize';
-import { useColors } from '@/hooks/useTheme';
+import { useIsShortScreen } from '@/hooks/useScreenSize';
+import { useColors, useColorScheme } from '@/hooks/useTheme';
 import type { TabRoutes } from '@/navigation/routes';
 
-import { CreditsLink, MapButtons, PinFilters, type PinVisibility } from './MapControls';
+import { CreditsLink, MapButton, PinFilters } from './MapControls';
 import { LocationHint, PinsHint } from './MapHints';
+import { SaveAreaCard } from './offline/SaveAreaCard';
 import { SelectionCard } from './SelectionCard';
 import { useAutoCentering } from './useAutoCentering';
 import { useCloseOnBack } from './useCloseOnBack';
-import { type MapPins, NO_PINS, useMapPins } from './useMapPins';
+import { type MapPins, useMapPins } from './useMapPins';
 import { usePinMarkers } from './usePinMarkers';
-import { usePinSelection } from './usePinSelection';
+import { type Selection, usePinSelection } from './usePinSelection';
 
 const POSITION_POLL_INTERVAL_MS = 10_000;
+const CONTROL_MARGIN = 8;
+/** The filters and the note below them. */
+const TOP_CONTROLS_HEIGHT = 84;
+const BUTTON_COLUMN_WIDTH = 66;
 
-/** The map runs under the rounded corners of the header and the tab bar. */
-const FULL_BLEED_STYLE = {
-  position: 'absolute',
-  left: 0,
-  right: 0,
-  top: -BAR_RADIUS,
-  bottom: -BAR_RADIUS,
-} as const;
+/** The map extends under the rounded corners of the tab bar. */
+const MAP_STYLE = { position: 'absolute', inset: 0, bottom: -BAR_RADIUS } as const;
 
 interface LoadedMapProps {
   pins: MapPins;
@@ -45,26 +47,50 @@ interface LoadedMapProps {
 
 function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
   const navigation = useNavigation();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
+  const controlsTop = useSafeAreaInsets().top + CONTROL_MARGIN;
   const permission = usePermission('location');
   // After a failure the last fix can be old, and a distance from it would mislead.
   const position = ownPosition.hasFixFailed ? null : ownPosition.position;
-  const view = useMapView(getStartCamera(position, pins.newestPin));
-  const [visibility, setVisibility] = useState<PinVisibility>({ catch: true, waypoint: true });
-  const { selection, selectedPin, setSelection } = usePinSelection(view, pins, params);
-  const stopAutoCentering = useAutoCentering(view, position, pins.newestPin, selection !== null);
-  const markers = usePinMarkers({
+  const coverage = useMapCoverage().rectangle;
+  const startCamera = getStartCamera(position, pins.newestPin, coverage);
+  const view = useMapView(startCamera);
+  const { moveCamera } = view;
+  const [isSavingArea, setIsSavingArea] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { selection, selectedPin, setSelection, visibility, setVisibility, visiblePins } =
+    usePinSelection(view, pins, params);
+  const markers = usePinMarkers(view, visiblePins, selectedPin, showSelection);
+  const hasCard = selection !== null || isSavingArea;
+  const requestedCamera = params?.camera;
+  const stopAutoCentering = useAutoCentering(
     view,
-    catchPins: visibility.catch ? pins.catchPins : NO_PINS,
-    waypoints: visibility.waypoint ? pins.waypoints : NO_PINS,
-    selectedPin,
-    onSelect: setSelection,
-  });
+    startCamera,
+    position !== null,
+    hasCard || requestedCamera !== undefined,
+  );
+  const labelInsets = useMemo(
+    () => ({
+      top: controlsTop + TOP_CONTROLS_HEIGHT,
+      right: BUTTON_COLUMN_WIDTH,
+      bottom: footerHeight + BAR_RADIUS,
+      left: CONTROL_MARGIN,
+    }),
+    [controlsTop, footerHeight],
+  );
 
-  useCloseOnBack(selection !== null, () => setSelection(null));
+  useCloseOnBack(hasCard, () => showSelection(null));
+  useEffect(() => {
+    if (requestedCamera) moveCamera(requestedCamera);
+  }, [requestedCamera, moveCamera]);
+
+  function showSelection(newSelection: Selection | null) {
+    setIsSavingArea(false);
+    setSelection(newSelection);
+  }
 
   function centerOn(center: Coordinates) {
-    view.moveCamera({ center, zoom: Math.max(view.camera.zoom, SPOT_ZOOM) });
+    moveCamera({ center, zoom: Math.max(view.camera.zoom, getSpotCamera(center, coverage).zoom) });
   }
 
   function showOwnPosition() {
@@ -79,19 +105,28 @@ function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
 
   function showAllWaypoints() {
     const waypointIds = pins.waypoints.map(({ id }) => id);
-    setSelection({ title: 'Your waypoints', catchIds: [], waypointIds, shouldZoomIn: true });
+    showSelection({ title: 'Your waypoints', catchIds: [], waypointIds, shouldZoomIn: true });
+  }
+
+  function showSaveAreaCard() {
+    setSelection(null);
+    setIsSavingArea(true);
   }
 
   function renderCard() {
-    if (selection)
+    if (selection) {
       return (
         <SelectionCard
           selection={selection}
           pins={pins}
           position={position}
-          onSelect={setSelection}
+          onSelect={showSelection}
         />
       );
+    }
+    if (isSavingArea && view.viewport) {
+      return <SaveAreaCard viewport={view.viewport} onClose={() => setIsSavingArea(false)} />;
+    }
     const { requestStatus: status, cancelRequest } = ownPosition;
     const isLocationMissing = !position && (status === 'denied' || status === 'unavailable');
     return isLocationMissing && <LocationHint status={status} onClose={cancelRequest} />;
@@ -101,7 +136,7 @@ function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
   return (
     <>
       <View
-        style={FULL_BLEED_STYLE}
+        style={MAP_STYLE}
         onStartShouldSetResponderCapture={() => {
           stopAutoCentering();
           return false;
@@ -110,28 +145,61 @@ function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
         <MapCanvas
           view={view}
           markers={markers}
+          labelInsets={labelInsets}
           userPosition={position}
           destination={selectedPin?.pin}
           verticalInset={BAR_RADIUS}
-          onPress={() => setSelection(null)}
+          onPress={() => showSelection(null)}
           onLongPress={addWaypoint}
         />
       </View>
-      {!(isNarrowScreen && selection) && (
-        <View pointerEvents="box-none" className="flex-row items-start gap-2 px-4 pt-3">
-          <PinFilters visibility={visibility} onChange={setVisibility} />
-          <MapButtons
-            isLocating={ownPosition.requestStatus === 'locating'}
-            onLocate={showOwnPosition}
-            onAdd={() => addWaypoint(getNewWaypointPosition(view.viewport, position))}
-            onList={pins.waypoints.length > 0 ? showAllWaypoints : undefined}
-          />
+      {!(isShortScreen && hasCard) && (
+        <View
+          pointerEvents="box-none"
+          className="flex-row items-start gap-2 px-4"
+          style={{ paddingTop: controlsTop }}
+        >
+          <View pointerEvents="box-none" className="flex-1 gap-2">
+            <PinFilters visibility={visibility} onChange={setVisibility} />
+            <MissingDetailNote detail={view.detail} />
+          </View>
+          <View className="gap-2">
+            <MapButton
+              icon="person"
+              label="Profile"
+              onPress={() => navigation.navigate('Profile')}
+            />
+            <MapButton
+              icon="locate"
+              label="Show my location"
+              busyLabel={
+                ownPosition.requestStatus === 'locating' ? 'Finding your location' : undefined
+              }
+              onPress={showOwnPosition}
+            />
+            <MapButton
+              icon="add"
+              label="Add waypoint"
+              onPress={() => addWaypoint(getNewWaypointPosition(view.viewport, position))}
+            />
+            {pins.waypoints.length > 0 && (
+              <MapButton icon="list" label="List waypoints" onPress={showAllWaypoints} />
+            )}
+            <MapButton icon="download-outline" label="Offline maps" onPress={showSaveAreaCard} />
+          </View>
         </View>
       )}
-      <View pointerEvents="box-none" className="absolute inset-x-4 bottom-2.5">
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-4 bottom-0 pb-2.5"
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
         <View pointerEvents="box-none" className="flex-row items-center justify-between">
           <ScaleBar camera={view.camera} />
-          <CreditsLink onPress={() => navigation.navigate('MapCredits')} />
+          <CreditsLink
+            hasDetail={view.detail.rectangles.length > 0}
+            onPress={() => navigation.navigate('MapCredits')}
+          />
         </View>
         {/* The minimum height keeps the scale bar above the platform's logo. */}
         <View pointerEvents="box-none" className="min-h-5">
@@ -145,6 +213,7 @@ function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
 
 export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   const colors = useColors();
+  const scheme = useColorScheme();
   const pins = useMapPins();
   const isFocused = useIsFocused();
   const ownPosition = usePosition({
@@ -156,18 +225,12 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
   if (!hasLoaded && !pins.isLoading && ownPosition.isSettled) setHasLoaded(true);
   return (
     <Screen>
-      <Header isTab title="Map" />
-      <View className="flex-1">
-        {hasLoaded ? (
-          <LoadedMap pins={pins} ownPosition={ownPosition} params={route.params} />
-        ) : (
-          <ActivityIndicator
-            aria-label="Loading the map"
-            className="flex-1"
-            color={colors.primary}
-          />
-        )}
-      </View>
+      {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
+      {hasLoaded ? (
+        <LoadedMap pins={pins} ownPosition={ownPosition} params={route.params} />
+      ) : (
+        <ActivityIndicator aria-label="Loading the map" className="flex-1" color={colors.primary} />
+      )}
     </Screen>
   );
 }

@@ -3,17 +3,17 @@ import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { CatchThumbnail } from '@/components/catch/CatchThumbnail';
 import { Icon } from '@/components/Icon';
-import type { PinKind } from '@/components/map/markers';
 import { Text } from '@/components/Text';
 import type { Catch } from '@/domain/catch/catch';
 import { getCatchName } from '@/domain/catch/catchNames';
 import { type Coordinates, getDistanceKm } from '@/domain/geo/geo';
+import type { PinKind } from '@/domain/map/clustering';
 import type { Waypoint } from '@/domain/map/waypoint';
 import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useUnits } from '@/hooks/useUnits';
 
-import { appendOffset } from './appendOffset';
 import { MapCard, WaypointDisc } from './MapCard';
+import { appendOffset } from './positionText';
 
 /** The share of the window's height that the list may take. */
 const MAX_HEIGHT_FRACTION = 0.24;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
@@ -9,12 +8,14 @@ import { deleteWaypoint } from '@/database/waypoints';
 import type { Coordinates } from '@/domain/geo/geo';
 import type { Waypoint } from '@/domain/map/waypoint';
 import { useWriteContext } from '@/hooks/log/useDatabase';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
+import { useOpenForecast } from '@/hooks/useOpenForecast';
 import { useUnits } from '@/hooks/useUnits';
 import { describeError } from '@/services/errorDescriptions';
 import { showToast } from '@/services/toast';
 
-import { appendOffset } from './appendOffset';
 import { MapCard, PinActions, WaypointDisc } from './MapCard';
+import { appendOffset } from './positionText';
 
 interface WaypointCardProps {
   waypoint: Waypoint;
@@ -24,10 +25,11 @@ interface WaypointCardProps {
 
 export function WaypointCard({ waypoint, position, onClose }: WaypointCardProps) {
   const navigation = useNavigation();
+  const openForecast = useOpenForecast();
   const units = useUnits();
   const context = useWriteContext();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
+  const deletion = useExclusiveMutation({
     mutationFn: () => deleteWaypoint(context, waypoint.id),
     onSuccess() {
       showToast('Waypoint deleted');
@@ -46,6 +48,7 @@ export function WaypointCard({ waypoint, position, onClose }: WaypointCardProps)
       <PinActions
         position={waypoint}
         name={waypoint.name}
+        onForecast={() => openForecast({ ...waypoint, waypointId: waypoint.id })}
         onOpen={() => navigation.navigate('WaypointEditor', { waypointId: waypoint.id })}
         onDelete={() => setIsConfirming(true)}
       />
@@ -56,7 +59,7 @@ export function WaypointCard({ waypoint, position, onClose }: WaypointCardProps)
         message={`“${waypoint.name}” will be removed from your map. This cannot be undone.`}
         confirmLabel="Delete waypoint"
         isLoading={deletion.isPending}
-        onConfirm={() => deletion.mutate()}
+        onConfirm={() => deletion.mutateOnce()}
         onCancel={() => setIsConfirming(false)}
       >
         {deletion.isError && (

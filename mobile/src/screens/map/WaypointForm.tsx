@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -16,45 +15,49 @@ import { Text } from '@/components/Text';
 import { createWaypoint, updateWaypoint } from '@/database/waypoints';
 import type { Coordinates } from '@/domain/geo/geo';
 import { toLocationInput } from '@/domain/geo/locationInput';
-import { type WaypointFields, waypointFormSchema } from '@/domain/map/waypoint';
+import {
+  getChangedFields,
+  type Waypoint,
+  type WaypointFields,
+  waypointFormSchema,
+} from '@/domain/map/waypoint';
 import { useWriteContext } from '@/hooks/log/useDatabase';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { describeError } from '@/services/errorDescriptions';
 import { showToast } from '@/services/toast';
 
-/** Keeps the focused field and its error above the Save bar, which rides on the keyboard. */
+/** Keeps the focused field and its error above the Save bar, which moves with the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
 
 interface WaypointFormProps {
-  /** Omitted for a new waypoint. */
-  waypointId?: string;
-  name: string;
-  note: string;
+  /** Undefined for a new waypoint, and once the edited one has been deleted on another phone. */
+  waypoint: Waypoint | undefined;
+  /** The position of a new waypoint. */
   position: Coordinates | null;
-  initialCenter: Coordinates | null;
 }
 
-export function WaypointForm({
-  waypointId,
-  name,
-  note,
-  position,
-  initialCenter,
-}: WaypointFormProps) {
+export function WaypointForm({ waypoint, position }: WaypointFormProps) {
   const navigation = useNavigation();
   const context = useWriteContext();
+  const [initialWaypoint] = useState(waypoint);
+  const isDeleted = initialWaypoint !== undefined && waypoint === undefined;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(waypointFormSchema),
-    defaultValues: { name, note, location: toLocationInput(position) },
+    defaultValues: {
+      name: waypoint?.name ?? '',
+      note: waypoint?.note ?? '',
+      location: toLocationInput(waypoint ?? position),
+    },
   });
-  const saving = useMutation({
+  const saving = useExclusiveMutation({
     async mutationFn(fields: WaypointFields): Promise<string> {
-      if (!waypointId) return (await createWaypoint(context, fields)).id;
-      await updateWaypoint(context, waypointId, fields);
-      return waypointId;
+      if (!initialWaypoint || isDeleted) return (await createWaypoint(context, fields)).id;
+      await updateWaypoint(context, initialWaypoint.id, getChangedFields(initialWaypoint, fields));
+      return initialWaypoint.id;
     },
   });
 
-  // This runs after the render that lifts the guard against leaving.
+  // This runs after the render that disables DiscardChangesDialog.
   const savedId = saving.data;
   useEffect(() => {
     if (!savedId) return;
@@ -63,9 +66,9 @@ export function WaypointForm({
   }, [savedId, navigation]);
 
   const submit = handleSubmit(
-    (fields) => saving.mutate(fields),
+    (fields) => saving.mutateOnce(fields),
     ({ name: nameError, note: noteError, location }) => {
-      // The location field can be below the fold, and has no input for the form to focus.
+      // The location field can be scrolled out of view, and has no input for the form to focus.
       if (!nameError && !noteError && location?.message) showToast(location.message, 'error');
     },
   );
@@ -86,7 +89,7 @@ export function WaypointForm({
               label="Name"
               placeholder="Reed bay, north jetty…"
               returnKeyType="done"
-              autoFocus={!waypointId && position !== null}
+              autoFocus={!initialWaypoint && position !== null}
               value={field.value}
               error={fieldState.error?.message}
               onChangeText={field.onChange}
@@ -118,7 +121,6 @@ export function WaypointForm({
             render={({ field, fieldState }) => (
               <LocationField
                 kind="waypoint"
-                initialCenter={initialCenter}
                 value={field.value}
                 error={fieldState.error?.message}
                 onChange={field.onChange}
@@ -128,13 +130,20 @@ export function WaypointForm({
         </View>
       </KeyboardAwareScrollView>
       <BottomBar>
-        {saving.isError && (
+        {isDeleted && (
+          <Notice
+            tone="caution"
+            title="Deleted on another device"
+            message="Saving adds this waypoint again."
+          />
+        )}
+        {saving.isError && !isDeleted && (
           <Notice tone="error" title="Not saved" message={describeError(saving.error).message} />
         )}
         <Button
           label="Save waypoint"
           isLoading={saving.isPending || saving.isSuccess}
-          onPress={() => void submit()}
+          onPress={() => submit()}
         />
       </BottomBar>
       <DiscardChangesDialog hasChanges={formState.isDirty && !saving.isSuccess} />

@@ -1,25 +1,25 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import type { MapView } from '@/components/map/useMapView';
-import type { Coordinates } from '@/domain/geo/geo';
-import { getStartCamera } from '@/domain/map/centering';
+import type { MapCamera } from '@/domain/map/viewport';
+import type { MapView } from '@/hooks/map/useMapView';
 
 /**
- * Applies the start camera again when a first fix or a newer pin arrives late. It returns a function
- * that ends this, to be called once the angler takes over the map.
+ * Applies `startCamera` again when a first fix, a newer pin or the coverage arrives late. Returns a
+ * function that ends this, to be called at the first gesture.
  */
 export function useAutoCentering(
   view: MapView,
-  position: Coordinates | null,
-  newestPin: Coordinates | null,
-  hasSelection: boolean,
+  startCamera: MapCamera,
+  isOwnPosition: boolean,
+  isSuspended: boolean,
 ): () => void {
   const isEnabled = useRef(true);
   const centerMap = useEffectEvent(() => {
-    if (isEnabled.current && !hasSelection) view.moveCamera(getStartCamera(position, newestPin));
+    if (isEnabled.current && !isSuspended) view.moveCamera(startCamera);
   });
-  const target = position ? 'position' : `${newestPin?.lat},${newestPin?.lon}`;
-  useEffect(() => centerMap(), [target]);
+  // The map does not follow later fixes.
+  const target = isOwnPosition ? 'position' : JSON.stringify(startCamera.center);
+  useEffect(() => centerMap(), [target, startCamera.zoom]);
   return () => {
     isEnabled.current = false;
   };

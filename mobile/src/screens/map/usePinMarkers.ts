@@ -1,79 +1,64 @@
 import { useMemo } from 'react';
 
-import { createCatchClusterMarker, createPinMarker, type PinKind } from '@/components/map/markers';
-import type { MapView } from '@/components/map/useMapView';
-import type { CatchPin } from '@/domain/catch/catch';
-import { createPinIndex, type Pin, type PinCluster } from '@/domain/map/clustering';
+import { createClusterMarker, createPinMarker } from '@/components/map/markers';
+import { countPins, type Pin, type PinCluster, type PinIndex } from '@/domain/map/clustering';
 import { type PinSelection, selectPinsAt } from '@/domain/map/selection';
 import type { Waypoint } from '@/domain/map/waypoint';
+import type { MapView } from '@/hooks/map/useMapView';
 import type { MapMarker } from '@/services/map/mapSurface';
 
 import type { SelectedPin } from './usePinSelection';
 
-interface PinMarkerOptions {
-  view: MapView;
-  catchPins: CatchPin[];
-  waypoints: Waypoint[];
-  selectedPin: SelectedPin | undefined;
-  onSelect: (selection: PinSelection) => void;
+interface VisiblePins {
+  index: PinIndex;
+  catchPins: Pin[];
+  waypoints: Pin[];
 }
-
-const PLURAL_NAMES = { catch: 'catches', waypoint: 'waypoints' };
 
 function getPinLabel(pin: Pin | Waypoint): string {
   return 'name' in pin ? `Waypoint ${pin.name}` : 'Catch';
 }
 
-function useClusters(pins: Pin[], { area }: MapView): PinCluster<Pin>[] {
-  const index = useMemo(() => createPinIndex(pins), [pins]);
-  return useMemo(() => (area ? index.getClusters(area) : []), [index, area]);
+/** As in "2 catches and 1 waypoint". */
+function getClusterLabel(cluster: PinCluster): string {
+  const { catchCount, waypointCount } = cluster;
+  if (countPins(cluster) === 1) return getPinLabel(cluster.getPins()[0]);
+  const parts = [
+    catchCount > 0 && `${catchCount} ${catchCount === 1 ? 'catch' : 'catches'}`,
+    waypointCount > 0 && `${waypointCount} ${waypointCount === 1 ? 'waypoint' : 'waypoints'}`,
+  ];
+  return parts.filter(Boolean).join(' and ');
 }
 
-export function usePinMarkers({
-  view,
-  catchPins,
-  waypoints,
-  selectedPin,
-  onSelect,
-}: PinMarkerOptions): MapMarker[] {
-  const catchClusters = useClusters(catchPins, view);
-  const waypointClusters = useClusters(waypoints, view);
+export function usePinMarkers(
+  { area, moveCamera }: MapView,
+  { index, catchPins, waypoints }: VisiblePins,
+  selectedPin: SelectedPin | undefined,
+  onSelect: (selection: PinSelection) => void,
+): MapMarker[] {
+  const clusters = useMemo(() => (area ? index.getClusters(area) : []), [index, area]);
+  const pin = selectedPin?.pin;
+  const selectedCluster = useMemo(
+    () => (area && pin ? index.findCluster(pin, area.zoomLevel) : undefined),
+    [index, area, pin],
+  );
 
-  function openCluster(cluster: PinCluster<Pin>) {
+  function openCluster(cluster: PinCluster) {
     const zoom = cluster.getExpansionZoom();
     if (zoom === null) onSelect(selectPinsAt(cluster, cluster.getPins(), catchPins, waypoints));
-    else view.moveCamera({ center: { lat: cluster.lat, lon: cluster.lon }, zoom });
+    else moveCamera({ center: { lat: cluster.lat, lon: cluster.lon }, zoom });
   }
 
-  function createMarkers(kind: PinKind, clusters: PinCluster<Pin>[]): MapMarker[] {
-    return clusters
-      .filter((cluster) => cluster.key !== selectedPin?.pin.id)
-      .map((cluster) => {
-        const { key, count } = cluster;
-        const label =
-          count === 1 ? getPinLabel(cluster.getPins()[0]) : `${count} ${PLURAL_NAMES[kind]}`;
-        const identity = { key, label, coordinates: cluster, onPress: () => openCluster(cluster) };
-        // A waypoint cluster keeps the pin's shape, so it stands above a catch cluster at the same spot.
-        return kind === 'catch' && count > 1
-          ? createCatchClusterMarker(identity, count)
-          : createPinMarker(kind, identity, { count });
-      });
-  }
-
-  const markers = [
-    ...createMarkers('catch', catchClusters),
-    ...createMarkers('waypoint', waypointClusters),
-  ];
-  if (selectedPin) {
-    const { kind, pin } = selectedPin;
-    const onPress = () => onSelect(selectPinsAt(pin, [pin], catchPins, waypoints));
-    markers.push(
-      createPinMarker(
-        kind,
-        { key: pin.id, coordinates: pin, label: getPinLabel(pin), onPress },
-        { isSelected: true },
-      ),
-    );
-  }
-  return markers;
+  // A selected pin that is part of a cluster highlights it, since its own marker would cover it.
+  return clusters.map((cluster) => {
+    const { key, catchCount } = cluster;
+    const count = countPins(cluster);
+    const isSelected = key === selectedCluster?.key;
+    const label = getClusterLabel(cluster);
+    const identity = { key, label, coordinates: cluster, onPress: () => openCluster(cluster) };
+    if (count > 1 && catchCount > 0) {
+      return createClusterMarker(identity, cluster, isSelected ? selectedPin?.kind : undefined);
+    }
+    return createPinMarker(catchCount > 0 ? 'catch' : 'waypoint', identity, { count, isSelected });
+  });
 }

@@ -1,12 +1,18 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import type { PinKind } from '@/components/map/markers';
-import type { MapView } from '@/components/map/useMapView';
-import type { Pin } from '@/domain/map/clustering';
+import { getSpotCamera } from '@/domain/map/centering';
+import {
+  createPinIndex,
+  findSeparationZoom,
+  type Pin,
+  type PinKind,
+} from '@/domain/map/clustering';
 import { getRevealCamera, type PinSelection } from '@/domain/map/selection';
+import { useMapCoverage } from '@/hooks/map/useMapCoverage';
+import type { MapView } from '@/hooks/map/useMapView';
 import type { TabRoutes } from '@/navigation/routes';
 
-import type { MapPins } from './useMapPins';
+import { type MapPins, NO_PINS } from './useMapPins';
 
 export interface Selection extends PinSelection {
   /** The heading of the list, when the pins are not at one position. */
@@ -14,6 +20,8 @@ export interface Selection extends PinSelection {
   /** Set for a pin that was not picked on the map and may be far away. */
   shouldZoomIn?: boolean;
 }
+
+export type PinVisibility = Record<PinKind, boolean>;
 
 export interface SelectedPin {
   kind: PinKind;
@@ -50,14 +58,34 @@ function findSelectedPin(
   return pin && { kind, pin };
 }
 
-/** Holds the selection, follows the route's parameters, and keeps a selected pin clear of its card. */
+/**
+ * Holds the selection and the filters, follows the route's parameters, and keeps a selected pin
+ * clear of its card.
+ */
 export function usePinSelection(view: MapView, pins: MapPins, params: TabRoutes['Map']) {
-  const [storedSelection, setSelection] = useState<Selection | null>(null);
+  const [storedSelection, setStoredSelection] = useState<Selection | null>(null);
+  const [visibility, setVisibility] = useState<PinVisibility>({ catch: true, waypoint: true });
+  const coverage = useMapCoverage().rectangle;
+  const catchPins = visibility.catch ? pins.catchPins : NO_PINS;
+  const waypoints = visibility.waypoint ? pins.waypoints : NO_PINS;
+  const index = useMemo(() => createPinIndex(catchPins, waypoints), [catchPins, waypoints]);
+
+  /** Also clears the filter that hides the selected pins, such as a waypoint that was just saved. */
+  function setSelection(newSelection: Selection | null) {
+    setStoredSelection(newSelection);
+    if (!newSelection) return;
+    setVisibility({
+      catch: visibility.catch || newSelection.catchIds.length > 0,
+      waypoint: visibility.waypoint || newSelection.waypointIds.length > 0,
+    });
+  }
+
   const [appliedParams, setAppliedParams] = useState<TabRoutes['Map']>();
   if (params !== appliedParams) {
     setAppliedParams(params);
     if (params?.catchId) setSelection(selectOnePin('catch', params.catchId));
     if (params?.waypointId) setSelection(selectOnePin('waypoint', params.waypointId));
+    if (params?.camera) setSelection(null);
   }
 
   const selection =
@@ -65,15 +93,21 @@ export function usePinSelection(view: MapView, pins: MapPins, params: TabRoutes[
   const selectedPin = findSelectedPin(selection, pins);
   const revealPin = useEffectEvent(() => {
     if (!selectedPin || !view.viewport) return;
-    const camera = getRevealCamera(
-      view.viewport,
-      selectedPin.pin,
-      selection?.shouldZoomIn ?? false,
-    );
+    const { pin } = selectedPin;
+    const { zoom } = getSpotCamera(pin, coverage);
+    const minZoom = selection?.shouldZoomIn ? findSeparationZoom(index, pin, zoom) : 0;
+    const camera = getRevealCamera(view.viewport, pin, minZoom);
     if (camera) view.moveCamera(camera);
   });
   const isMeasured = view.viewport !== null;
   useEffect(() => revealPin(), [selection, selectedPin?.pin.lat, selectedPin?.pin.lon, isMeasured]);
 
-  return { selection, selectedPin, setSelection };
+  return {
+    selection,
+    selectedPin,
+    setSelection,
+    visibility,
+    setVisibility,
+    visiblePins: { index, catchPins, waypoints },
+  };
 }

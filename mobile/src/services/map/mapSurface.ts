@@ -2,20 +2,36 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import type { Coordinates } from '@/domain/geo/geo';
-import type { Vertex } from '@/domain/map/tileArchive';
 import type { MapCamera, Size } from '@/domain/map/viewport';
 
-/** A polygon when it has a fill, else a line. A shape whose look changes needs a new key. */
+/** The vertex type of react-native-maps, so that long paths reach it without a copy. */
+export interface Vertex {
+  latitude: number;
+  longitude: number;
+}
+
+/** The server's detail tiles, which are drawn under all shapes. */
+export interface MapTileLayer {
+  /** Holds {z}, {x} and {y}. */
+  urlTemplate: string;
+  /** In the file store. A tile is read from `z/x/y` in it, and written there after a request. */
+  cacheDirectory: string;
+  /** Makes no requests, and magnifies a stored ancestor in place of a missing tile. */
+  isOffline: boolean;
+}
+
+/** A polygon when it has a fill, else a line. A shape that changes needs a new key. */
 export interface MapShape {
   key: string;
   path: Vertex[];
   fillColor?: string;
   strokeColor: string;
   strokeWidth: number;
+  /** In screen points. */
   dashPattern?: number[];
 }
 
-/** Android draws `content` into a bitmap once, so a marker whose look changes needs a new key. */
+/** Android draws `content` into a bitmap once, so a marker whose content changes needs a new key. */
 export interface MapMarker extends Size {
   key: string;
   coordinates: Coordinates;
@@ -35,6 +51,8 @@ export interface MapSurfaceProps {
   camera: MapCamera;
   /** The map moves here whenever this is a new object. */
   requestedCamera: MapCamera;
+  /** Only `isOffline` may change while the map is mounted. */
+  tileLayer: MapTileLayer;
   /** Bottom first. A shape that is added is drawn over all that are already shown. */
   shapes: MapShape[];
   markers: MapMarker[];
@@ -44,7 +62,9 @@ export interface MapSurfaceProps {
   isActive: boolean;
   /** The height that other views cover at both the top and the bottom edge. */
   verticalInset: number;
-  /** Called when a gesture or an animation ends. */
+  /** Called when a gesture or an animation starts. */
+  onMoveStart: () => void;
+  /** Called when it ends. */
   onCameraChange: (camera: MapCamera) => void;
   onPress?: (coordinates: Coordinates) => void;
   onLongPress?: (coordinates: Coordinates) => void;

@@ -2,13 +2,13 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { TileZoom } from '@/domain/map/baseMap';
 import { openTileArchive, type TileArchive } from '@/domain/map/tileArchive';
-import { useServices } from '@/hooks/useServices';
 
 import zoom2Asset from '../../../assets/data/map-z2.bin';
 import zoom3Asset from '../../../assets/data/map-z3.bin';
 import zoom5Asset from '../../../assets/data/map-z5.bin';
 import zoom7Asset from '../../../assets/data/map-z7.bin';
 import zoom9Asset from '../../../assets/data/map-z9.bin';
+import { useServices } from '../useServices';
 
 const ARCHIVE_ASSETS: Record<TileZoom, number> = {
   2: zoom2Asset,
@@ -19,12 +19,16 @@ const ARCHIVE_ASSETS: Record<TileZoom, number> = {
 };
 
 /** Reads one bundled tile set; the query cache frees it some minutes after its last use. */
-export function useTileArchive(tileZoom: TileZoom): UseQueryResult<TileArchive> {
+export function useTileArchive(
+  tileZoom: TileZoom,
+  isEnabled: boolean,
+): UseQueryResult<TileArchive> {
   const { assets } = useServices();
   return useQuery({
     queryKey: ['tileArchive', tileZoom],
     queryFn: async () =>
       openTileArchive(await assets.readBytes(ARCHIVE_ASSETS[tileZoom]), tileZoom),
+    enabled: isEnabled,
     staleTime: Infinity,
   });
 }
