@@ -4,6 +4,7 @@ import type { Transport } from '@/services/types';
 import { createFakeAccounts } from './accounts';
 import { createFakeIdentification } from './identification';
 import { createFakeLogbook } from './logbook';
+import { createFakeMap } from './map';
 import { FakeApiError, type FakeRequest, type FakeRoutes } from './types';
 import { createFakeVideos } from './videos';
 import { createFakeWeather } from './weather';
@@ -45,6 +46,7 @@ export function createFakeApi(clock: Clock) {
     accounts,
     identification: createFakeIdentification(context),
     logbook: createFakeLogbook(context),
+    map: createFakeMap(),
     videos: createFakeVideos(context),
     weather: createFakeWeather(context),
   };

@@ -33,6 +33,11 @@ export async function createPreviewFileStore(): Promise<FileStore> {
   return {
     getUri: (path) => files.get(path)?.uri ?? '',
     hasFile: (path) => files.has(path),
+    // The insertion index stands in for the modification time.
+    listFiles: async (directory) =>
+      [...files]
+        .map(([path, { blob }], index) => ({ path, byteCount: blob.size, modifiedAt: index }))
+        .filter(({ path }) => path.startsWith(`${directory}/`)),
     importFile: async (sourceUri, path) => saveFile(path, await (await fetch(sourceUri)).blob()),
     readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
     writeBytes: (path, bytes) => saveFile(path, new Blob([bytes], { type: 'image/jpeg' })),

@@ -50,6 +50,18 @@ test('writeBytes replaces an existing file', async () => {
   expect(await files.readBytes(PATH)).toEqual(BYTES);
 });
 
+test('listFiles finds the files of nested directories', async () => {
+  await files.writeBytes(PATH, BYTES);
+
+  expect(await files.listFiles('owner')).toEqual([
+    { path: PATH, byteCount: 3, modifiedAt: expect.any(Number) },
+  ]);
+});
+
+test('listFiles is empty for a missing directory', async () => {
+  expect(await files.listFiles('missing')).toEqual([]);
+});
+
 test('an interrupted write leaves no file at the path', async () => {
   const writeFile = File.prototype.write;
   jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {

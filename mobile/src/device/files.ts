@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { AppError } from '@/domain/errors';
-import type { AssetReader, FileStore } from '@/services/types';
+import type { AssetReader, FileStore, StoredFile } from '@/services/types';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -14,9 +14,28 @@ function prepareDestination(path: string): File {
   return file;
 }
 
+async function listFiles(directoryPath: string): Promise<StoredFile[]> {
+  // Listing is synchronous, so each directory waits for its own task to keep the UI responsive.
+  await new Promise((resolve) => setTimeout(resolve));
+  const directory = new Directory(Paths.document, directoryPath);
+  const entries = directory.exists ? directory.list() : [];
+  const files = entries
+    .filter((entry) => entry instanceof File)
+    .map((file) => ({
+      path: `${directoryPath}/${file.name}`,
+      byteCount: file.size,
+      modifiedAt: file.lastModified ?? 0,
+    }));
+  for (const subdirectory of entries.filter((entry) => entry instanceof Directory)) {
+    files.push(...(await listFiles(`${directoryPath}/${subdirectory.name}`)));
+  }
+  return files;
+}
+
 export const deviceFileStore: FileStore = {
   getUri: (path) => getFile(path).uri,
   hasFile: (path) => getFile(path).exists,
+  listFiles,
   importFile: (sourceUri, path) =>
     new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
   readBytes: (path) => getFile(path).bytes(),

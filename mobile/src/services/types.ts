@@ -92,10 +92,19 @@ export interface ImageProcessor {
   deleteOriginal(uri: string): Promise<void>;
 }
 
+export interface StoredFile {
+  path: string;
+  byteCount: number;
+  /** Epoch milliseconds. */
+  modifiedAt: number;
+}
+
 /** Permanent storage. Paths are relative, because the base directory changes with OS updates. */
 export interface FileStore {
   getUri(path: string): string;
   hasFile(path: string): boolean;
+  /** The files at any depth under `directory`; none if it does not exist. */
+  listFiles(directory: string): Promise<StoredFile[]>;
   importFile(sourceUri: string, path: string): Promise<void>;
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
   writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;

@@ -16,6 +16,11 @@ export function createMemoryFileStore(baseUri = 'file:///documents') {
   const store: FileStore = {
     getUri: (path) => `${baseUri}/${path}`,
     hasFile: (path) => contents.has(path),
+    // The insertion index stands in for the modification time.
+    listFiles: async (directory) =>
+      [...contents]
+        .map(([path, bytes], index) => ({ path, byteCount: bytes.length, modifiedAt: index }))
+        .filter(({ path }) => path.startsWith(`${directory}/`)),
     importFile: async (uri, path) => void contents.set(path, readUri(uri)),
     computeDigest: async (uri) => createHash('md5').update(readUri(uri)).digest('hex'),
     readBytes: async (path) => getContent(path),

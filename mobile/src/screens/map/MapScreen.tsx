@@ -14,6 +14,7 @@ import type { Coordinates } from '@/domain/geo/geo';
 import { getNewWaypointPosition, getSpotCamera, getStartCamera } from '@/domain/map/centering';
 import { useMapCoverage } from '@/hooks/map/useMapCoverage';
 import { useMapView } from '@/hooks/map/useMapView';
+import { useTilePruning } from '@/hooks/map/useTilePruning';
 import { usePermission } from '@/hooks/usePermission';
 import { type PositionState, usePosition } from '@/hooks/usePosition';
 import { useIsShortScreen } from '@/hooks/useScreenSize';
@@ -220,6 +221,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>) {
     isWatching: isFocused,
     pollIntervalMs: POSITION_POLL_INTERVAL_MS,
   });
+  useTilePruning();
   const [hasLoaded, setHasLoaded] = useState(false);
   // The start camera needs both. Later loading, as after a new permission, must not remount the map.
   if (!hasLoaded && !pins.isLoading && ownPosition.isSettled) setHasLoaded(true);

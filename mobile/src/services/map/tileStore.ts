@@ -43,6 +43,26 @@ function getAreaPaths(ownerId: string, areas: SavedArea[]): Set<string> {
   return new Set(areas.flatMap(listAreaTiles).map((tile) => getTilePath(ownerId, tile)));
 }
 
+/** Deletes the least recently used tiles outside the saved areas until they take at most `maxBytes`. */
+export async function pruneViewedTiles(
+  files: FileStore,
+  ownerId: string,
+  getAreas: () => SavedArea[],
+  maxBytes: number,
+): Promise<void> {
+  const storedFiles = await files.listFiles(getRootDirectory(ownerId));
+  // Read after the listing, during which an area can be added.
+  const savedPaths = getAreaPaths(ownerId, getAreas());
+  const viewedFiles = storedFiles
+    .filter(({ path }) => !savedPaths.has(path))
+    .sort((first, second) => second.modifiedAt - first.modifiedAt);
+  let totalBytes = 0;
+  for (const { path, byteCount } of viewedFiles) {
+    totalBytes += byteCount;
+    if (totalBytes > maxBytes) await files.deleteFile(path);
+  }
+}
+
 /** Keeps the tiles that `remainingAreas` share with `area`. */
 export async function deleteAreaTiles(
   files: FileStore,
