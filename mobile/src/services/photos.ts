@@ -28,7 +28,9 @@ export async function prepareCameraPhoto(services: Services, uri: string): Promi
     createDownscaledJpeg(services, uri),
     getKnownPosition(services),
   ]);
-  return { ...jpeg, source: 'camera', position, captureTime: null };
+  // An identified photo can be logged days later, when the editor offers this time.
+  const localTime = new Date(services.clock.now()).toISOString().replace(/\.\d+Z$/, '');
+  return { ...jpeg, source: 'camera', position, captureTime: { localTime, utcOffsetMinutes: 0 } };
 }
 
 export async function prepareGalleryPhoto(services: Services, image: PickedImage): Promise<Photo> {

@@ -151,6 +151,7 @@ describe('a photo’s details', () => {
       { captureTime: { ...OLD_TIME, localTime: '2027-05-11T07:38:00' } },
       false,
     ],
+    ['a camera photo’s last known position', { source: 'camera', position: SYDNEY }, false],
     ['no details', {}, false],
   ])('%s is offered: %j', (_name, overrides, expected) => {
     expect(hasOpenPhotoOffer(createValues(overrides), NOW)).toBe(expected);

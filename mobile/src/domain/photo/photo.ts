@@ -25,7 +25,7 @@ export interface Photo extends Size {
   source: 'camera' | 'gallery';
   /** The phone's position for a camera photo; the EXIF position for a gallery photo. */
   position: Coordinates | null;
-  /** From EXIF; gallery photos only. */
+  /** The phone's clock for a camera photo; the EXIF time for a gallery photo. */
   captureTime: CaptureTime | null;
   /** The hash of the file that this photo was first stored as; links it to its identification. */
   digest?: string;
