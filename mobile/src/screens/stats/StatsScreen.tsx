@@ -10,6 +10,7 @@ import { DetailRow } from '@/components/layout/DetailRow';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScreenBody } from '@/components/layout/Screen';
 import { Pill } from '@/components/Pill';
+import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { getCatchName } from '@/domain/catch/catchNames';
 import { formatRankedSize } from '@/domain/catch/catchSize';
 import { getMonthIndex } from '@/domain/catch/catchTime';
@@ -45,13 +46,15 @@ function useOpenCatches(selection: FilterSelection): OpenCatches {
 function NoCatches() {
   const navigation = useNavigation();
   return (
-    <EmptyState
-      picture="stats-chart"
-      title="No catches to count yet"
-      message="Each fish you log shows you more about what works."
-    >
-      <Button label="Add catch" icon="add" onPress={() => navigation.navigate('CatchEditor')} />
-    </EmptyState>
+    <FirstSyncState>
+      <EmptyState
+        picture="stats-chart"
+        title="No catches to count yet"
+        message="Each fish you log shows you more about what works."
+      >
+        <Button label="Add catch" icon="add" onPress={() => navigation.navigate('CatchEditor')} />
+      </EmptyState>
+    </FirstSyncState>
   );
 }
 

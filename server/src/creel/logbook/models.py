@@ -18,6 +18,15 @@ StaleValues = Literal["all", "tide"]
 SNAPSHOT_NEEDS_FETCH = text("(status = 'pending' OR stale_values IS NOT NULL)")
 
 
+def create_revision_index() -> Index:
+    """An index for pulls only: its predicate holds for every row, but no lookup by id implies it.
+
+    Otherwise the planner uses it for such lookups in a log that is newer than the table statistics,
+    and a first push takes quadratic time (`benchmark_sync.py`).
+    """
+    return Index(None, "user_id", "revision", postgresql_where=text("revision IS NOT NULL"))
+
+
 class SyncedRow(UserOwned):
     __abstract__ = True
 
@@ -39,7 +48,7 @@ class VersionedRow(SyncedRow):
 
 class Catch(VersionedRow):
     __tablename__ = "catches"
-    __table_args__ = (Index(None, "user_id", "revision"), Index(None, "photo_key"))
+    __table_args__ = (create_revision_index(), Index(None, "photo_key"))
 
     species_id: Mapped[str | None]
     species_text: Mapped[str | None]
@@ -66,7 +75,7 @@ class Snapshot(SyncedRow):
         ForeignKeyConstraint(
             ["user_id", "catch_id"], [Catch.user_id, Catch.id], ondelete="CASCADE"
         ),
-        Index(None, "user_id", "revision"),
+        create_revision_index(),
         Index(None, "attempted_at", postgresql_where=SNAPSHOT_NEEDS_FETCH),
     )
 
@@ -90,7 +99,7 @@ class Snapshot(SyncedRow):
 
 class Waypoint(VersionedRow):
     __tablename__ = "waypoints"
-    __table_args__ = (Index(None, "user_id", "revision"),)
+    __table_args__ = (create_revision_index(),)
 
     name: Mapped[str]
     note: Mapped[str]
@@ -101,7 +110,7 @@ class Waypoint(VersionedRow):
 
 class Tombstone(SyncedRow):
     __tablename__ = "tombstones"
-    __table_args__ = (Index(None, "user_id", "revision"),)
+    __table_args__ = (create_revision_index(),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     kind: Mapped[DeletableKind] = mapped_column(primary_key=True)

@@ -77,8 +77,7 @@ Timestamp = Annotated[
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
 FieldTimes = Annotated[
-    # Serialized as text in Python mode too, because the column is JSON.
-    dict[str, Annotated[Timestamp, PlainSerializer(format_timestamp)]],
+    dict[str, Timestamp],
     Field(description="The time of each field whose last edit was not at `updatedAt`."),
 ]
 ShortText = Annotated[str, Field(max_length=100), AfterValidator(remove_nul_characters)]

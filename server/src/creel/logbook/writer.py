@@ -3,6 +3,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from pydantic_core import to_json
+from sqlalchemy import JSON, cast, func, literal, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,12 +15,16 @@ from creel.notifications import notify_devices
 
 
 def upsert_rows(session: Session, model: type[SyncedRow], rows: list[dict[str, Any]]) -> None:
-    statement = insert(model)
-    session.connection().execute(
+    """Sends `rows` as one JSON parameter. A statement a row triples PostgreSQL's CPU time."""
+    column_names = model.__table__.columns.keys()
+    source = func.json_populate_recordset(
+        literal_column(f"NULL::{model.__tablename__}"), cast(literal(to_json(rows).decode()), JSON)
+    ).table_valued(*column_names)
+    statement = insert(model).from_select(column_names, select(source))
+    session.execute(
         statement.on_conflict_do_update(
             index_elements=model.__table__.primary_key, set_=dict(statement.excluded)
-        ),
-        rows,
+        )
     )
 
 

@@ -42,7 +42,6 @@ def upgrade() -> None:
     )
     clamp_timestamps()
 
-    replace_revision_indexes(predicate=None)
     op.drop_index(op.f("ix_snapshots_user_id"), "snapshots")
     op.create_index(
         op.f("ix_snapshots_attempted_at"),
@@ -76,13 +75,6 @@ def clamp_timestamps() -> None:
             )
 
 
-def replace_revision_indexes(predicate: sa.TextClause | None) -> None:
-    for table in TIMESTAMP_COLUMNS_BY_TABLE:
-        name = op.f(f"ix_{table}_user_id_revision")
-        op.drop_index(name, table)
-        op.create_index(name, table, ["user_id", "revision"], postgresql_where=predicate)
-
-
 def downgrade() -> None:
     op.drop_index(op.f("ix_snapshots_attempted_at"), "snapshots")
     op.create_index(
@@ -91,7 +83,6 @@ def downgrade() -> None:
         ["user_id"],
         postgresql_where=sa.text("status = 'pending'"),
     )
-    replace_revision_indexes(predicate=sa.text("revision IS NOT NULL"))
     op.execute(
         "UPDATE catches SET species_text = 'Unidentified fish'"
         " WHERE species_id IS NULL AND species_text IS NULL"
