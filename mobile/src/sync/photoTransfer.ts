@@ -97,14 +97,24 @@ export async function deleteUnusedPhotos(
     await deletePhoto(context, context.ownerId, key);
 }
 
-/** Downloads the photos that this phone lacks, so that they show offline. */
+/**
+ * Downloads the photos that this phone lacks, so that they show offline. `storedKeys` remembers the
+ * files that earlier runs found, since each check blocks the JavaScript thread.
+ */
 export async function downloadMissingPhotos(
   context: PhotoQueueContext,
   failures: FailureTracker,
+  storedKeys = new Set<string>(),
 ): Promise<void> {
-  for (const key of await listUsedPhotoKeys(context.database)) {
+  const usedKeys = new Set(await listUsedPhotoKeys(context.database));
+  for (const key of storedKeys) if (!usedKeys.has(key)) storedKeys.delete(key);
+  for (const key of usedKeys) {
     if (context.signal?.aborted) return;
-    if (failures.hasFailed(key) || hasPhotoFile(context, key)) continue;
+    if (storedKeys.has(key) || failures.hasFailed(key)) continue;
+    if (hasPhotoFile(context, key)) {
+      storedKeys.add(key);
+      continue;
+    }
     failures.throwOnRepeatedFailures();
     await failures.attemptItem(key, async () => {
       await downloadPhoto(context, key, context.signal);

@@ -41,8 +41,9 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     const context = { api, clock, database, files, ownerId };
     const uploadFailures = new FailureTracker();
     const downloadFailures = new FailureTracker();
+    const storedPhotoKeys = new Set<string>();
     const downloadScheduler = createScheduler((signal) =>
-      downloadMissingPhotos({ ...context, signal }, downloadFailures),
+      downloadMissingPhotos({ ...context, signal }, downloadFailures, storedPhotoKeys),
     );
     const scheduler = createScheduler(
       (signal) => syncLogbook({ ...context, signal }, uploadFailures),
