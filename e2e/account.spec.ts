@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { getButton, getText, openApp, openTab } from './support/app';
 import { runDeveloperTool } from './support/developerTools';
@@ -30,17 +30,29 @@ test('acceptance check 11: buying the annual plan removes ads, unlocks Stats and
   await expect(getButton(page, 'Unlock with Premium')).toHaveCount(0);
 });
 
-test('a guest who signs up from the paywall returns to it and keeps the log', async ({ page }) => {
-  await openApp(page);
-  await loadSampleCatches(page);
+async function signUpFromPaywall(page: Page) {
   await getButton(page, /locked, needs Premium/)
     .first()
     .click();
   await getButton(page, 'Sign in to continue').click();
-
   await signInByEmail(page);
+}
+
+test('a guest who signs up from the paywall returns to it', async ({ page }) => {
+  await openApp(page);
+
+  await signUpFromPaywall(page);
 
   await expect(getButton(page, 'Start my free trial')).toBeVisible();
+});
+
+test('a guest who signs up keeps the log', async ({ page }) => {
+  await openApp(page);
+  await loadSampleCatches(page);
+
+  await signUpFromPaywall(page);
+
+  await getButton(page, 'Start my free trial').waitFor();
   await getButton(page, 'Close').click();
   await openTab(page, 'Log');
   await expect(getText(page, /\d+ catch/).first()).toBeVisible();
@@ -59,7 +71,7 @@ test('signing in by e-mail from onboarding survives a restart', async ({ page })
   await openApp(page, { isFirstLaunch: true });
   await getButton(page, 'Continue with e-mail').click();
   const email = await signInByEmail(page);
-  await expect(page.getByRole('tab', { name: 'Identify' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Identify' }).waitFor();
 
   await page.reload();
 
@@ -80,7 +92,7 @@ test('an expired plan returns the account to the free quota', async ({ page }) =
 test('deleting the account revokes its session and clears the phone', async ({ page, request }) => {
   const { token, userId } = (await openApp(page, { login: 'free' }))!;
   await getButton(page, 'Profile').click();
-  await expect(getText(page, 'Free plan')).toBeVisible();
+  await getText(page, 'Free plan').waitFor();
 
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete everything').click();
@@ -103,7 +115,7 @@ test('a phone is told of a deletion on another phone, and keeps its log as a gue
   await request.delete(`${API_URL}/account`, { headers: { Authorization: `Bearer ${token}` } });
   await getButton(page, 'Keep my log').click();
 
-  await expect(getText(page, 'You’re now a guest')).toBeVisible();
+  await getText(page, 'You’re now a guest').waitFor();
   await openTab(page, 'Log');
   await expect(getText(page, /\d+ catches/).first()).toBeVisible();
 });
@@ -120,7 +132,7 @@ test('a correct code whose reply is lost signs in on the retry', async ({ page }
   );
   await getButton(page, 'Continue with e-mail').click();
   await signInByEmail(page);
-  await expect(getText(page, /can’t reach the server/)).toBeVisible();
+  await getText(page, /can’t reach the server/).waitFor();
 
   await getButton(page, 'Verify code').click();
 

@@ -29,6 +29,8 @@ function listTextRuns(page: Page): Promise<TextRun[]> {
       sheet.replaceSync('[dir=auto], svg text { pointer-events: auto !important }');
       document.adoptedStyleSheets.push(sheet);
       const topElements = elements.filter((element) => {
+        // WCAG sets no minimum for a disabled control.
+        if (element.closest('[aria-disabled=true]')) return false;
         const { x, y, width, height } = element.getBoundingClientRect();
         return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
       });

@@ -17,6 +17,7 @@ import {
   hasCatchPhoto,
   signIn,
   waitForGuest,
+  waitForRequest,
 } from './steps';
 
 const DELETED_TITLE = 'Your account no longer exists';
@@ -32,6 +33,10 @@ async function listAccountData(services: TestServices, userId: string): Promise<
   const names = [...services.files.contents.keys(), ...(await AsyncStorage.getAllKeys())];
   const catches = Array<string>(await getCatchCount(services, userId)).fill('catch');
   return [...names.filter((name) => name.includes(userId)), ...catches];
+}
+
+function waitForGuestCatch(services: TestServices) {
+  return waitFor(async () => expect(await getCatchCount(services, 'guest')).toBe(1));
 }
 
 describe('a deletion on this phone', () => {
@@ -144,7 +149,7 @@ describe('after a deletion on another phone', () => {
 
     await pressButton('Keep my log');
 
-    await waitFor(async () => expect(await getCatchCount(services, 'guest')).toBe(1));
+    await waitForGuestCatch(services);
     expect(hasCatchPhoto(services, 'guest')).toBe(true);
   });
 
@@ -159,7 +164,7 @@ describe('after a deletion on another phone', () => {
   test('a kept log joins no new account unasked', async () => {
     const { services } = await deleteOnAnotherPhone();
     await pressButton('Keep my log');
-    await waitFor(async () => expect(await getCatchCount(services, 'guest')).toBe(1));
+    await waitForGuestCatch(services);
 
     await signIn(services);
 
@@ -193,7 +198,7 @@ describe('when an expired session’s address signs in to a new account', () => 
     await waitFor(() => expect(services.api.logbook.getLog(userId).listCatches()).toHaveLength(1));
     services.api.accounts.revokeSessions(userId);
     await restartApp(services);
-    await waitFor(() => expect(services.api.requestLog).toContain('GET /auth/session'));
+    await waitForRequest(services, 'GET /auth/session');
     await pressButton('Profile');
     await pressButton('Sign in again');
     services.api.accounts.deleteAccount(email!);

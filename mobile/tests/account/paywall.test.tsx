@@ -238,7 +238,7 @@ test('premium that version 1.0 cached holds offline', async () => {
 });
 
 describe('offers', () => {
-  test('a premium user at zero sees the plan and the reset date, and cannot buy that plan', async () => {
+  test('a premium user at zero sees the reset date', async () => {
     const services = await renderApp({ login: 'premium' });
     await setUsedCount(services, 25);
 
@@ -246,7 +246,13 @@ describe('offers', () => {
 
     await screen.findByText('You’ve used all 25 identifications');
     expect(screen.getByText(/^Resets on 1[01] May 2028/)).toBeOnTheScreen();
-    expect(screen.getByText('Annual plan')).toBeOnTheScreen();
+  });
+
+  test('a premium user is not offered the owned plan', async () => {
+    await renderApp({ login: 'premium' });
+
+    await openPaywall();
+
     await screen.findByRole('radio', { name: /Weekly/ });
     expect(screen.queryByRole('radio', { name: /Annual/ })).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/time/dateTime';
 import { verifyLoginCode } from '@/services/accounts/accountApi';
@@ -17,6 +17,7 @@ import {
   requestCode,
   signIn,
   signOut,
+  waitForRequest,
 } from './steps';
 
 const FIRST_LAUNCH = { settings: { hasCompletedOnboarding: false } };
@@ -51,8 +52,7 @@ describe('onboarding', () => {
 
     await renderApp({ ...FIRST_LAUNCH, services });
 
-    await waitFor(() => expect(services.api.requestLog).toContain('GET /auth/methods'));
-    await act(async () => {});
+    await waitForRequest(services, 'GET /auth/methods');
     expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
   });
 

@@ -72,3 +72,9 @@ export function hasCatchPhoto(services: TestServices, ownerId: string): boolean 
 export async function getCatchCount(services: TestServices, ownerId: string) {
   return (await countRecords(await getOwnerDatabase(services.openDatabase, ownerId))).catchCount;
 }
+
+/** Resolves once the app has sent `request`, such as "GET /account", and rendered its reply. */
+export async function waitForRequest(services: TestServices, request: string) {
+  await waitFor(() => expect(services.api.requestLog).toContain(request));
+  await act(async () => {});
+}

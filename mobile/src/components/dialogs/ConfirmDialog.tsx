@@ -34,7 +34,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       visible={isVisible}
       onRequestClose={props.onCancel}
     >
-      <View className="flex-1 items-center justify-center bg-scrim/60 px-6 py-16">
+      <View className="flex-1 items-center justify-center bg-scrim/60 px-6 py-10">
         <ScrollView
           className="w-full max-w-[360px] grow-0 rounded-bar bg-surface"
           contentContainerClassName="gap-2 p-5"

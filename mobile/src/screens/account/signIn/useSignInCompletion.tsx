@@ -35,12 +35,12 @@ function TransferDialog({
   const content = isGuest
     ? {
         title: 'Add your guest log?',
-        message: `This phone has ${records} saved as a guest. Anything you don’t add to this account stays here, and shows again when you sign out.`,
+        message: `This phone has ${records} saved as a guest. A log kept separate shows again when you sign out.`,
         alternative: { label: 'Keep separate', onPress: () => answer.mutate('keepSeparate') },
       }
     : {
         title: 'Keep your earlier log?',
-        message: `Your earlier account no longer exists, but this phone still has its ${records}. Starting afresh erases that log and its photos for good.`,
+        message: `This phone has ${records} from an account that no longer exists. Starting afresh erases that log for good.`,
         alternative: {
           label: 'Start afresh',
           isDestructive: true,
