@@ -5,7 +5,6 @@ import {
   CM_PER_INCH,
   formatNumber,
   formatValue,
-  getDisplayUnit,
   KG_PER_POUND,
   OUNCES_PER_POUND,
   roundMeasurement,

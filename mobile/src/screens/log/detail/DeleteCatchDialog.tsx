@@ -1,11 +1,10 @@
-import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Notice } from '@/components/feedback/Notice';
+import { useCatchContext } from '@/hooks/log/useCatchContext';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { deleteCatchAndPhoto } from '@/services/catches';
 import { describeError } from '@/services/errorDescriptions';
 import { showToast } from '@/services/toast';
-
-import { useCatchContext } from '@/hooks/log/useCatchContext';
 
 interface DeleteCatchDialogProps {
   catchId: string;

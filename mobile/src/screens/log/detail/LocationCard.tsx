@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
 import { PRIVACY_OPTIONS } from '@/components/catch/privacyOptions';
+import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { MiniMap } from '@/components/map/MiniMap';
-import { Button } from '@/components/controls/Button';
-import { useOpenForecast } from '@/hooks/useOpenForecast';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import type { Catch } from '@/domain/catch/catch';
 import { formatCoordinates } from '@/domain/geo/geo';
 import { useIsPremium } from '@/hooks/account/useAccount';
+import { useOpenForecast } from '@/hooks/useOpenForecast';
 
 export function LocationCard({ record, spotName }: { record: Catch; spotName: string | null }) {
   const navigation = useNavigation();

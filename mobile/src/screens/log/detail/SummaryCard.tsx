@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
+import { DISPOSITION_OPTIONS } from '@/components/catch/DispositionPicker';
 import { Icon } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { Pill } from '@/components/Pill';
@@ -8,7 +9,6 @@ import { Text } from '@/components/Text';
 import type { Catch } from '@/domain/catch/catch';
 import { getCatchName } from '@/domain/catch/catchNames';
 import { formatSizes } from '@/domain/catch/catchSize';
-import { DISPOSITION_OPTIONS } from '@/components/catch/DispositionPicker';
 import { useIsPersonalBest } from '@/hooks/log/useCatches';
 import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useUnits } from '@/hooks/useUnits';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { Chip } from '@/components/controls/Chip';
 import { FieldError } from '@/components/controls/TextField';
 import { FishTile } from '@/components/fish/FishTile';
 import { Icon } from '@/components/Icon';
@@ -9,9 +10,8 @@ import { SpeciesPicker } from '@/components/species/SpeciesPicker';
 import { Text } from '@/components/Text';
 import { listRecentSpecies } from '@/database/catchQueries';
 import { type CatchSpecies, isUnidentified } from '@/domain/catch/catch';
-import { useLiveQuery } from '@/hooks/log/useLiveQuery';
-import { Chip } from '@/components/controls/Chip';
 import { getCatchName, getCatchSpecies } from '@/domain/catch/catchNames';
+import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 
 import { FieldButton, FieldGroup, SuggestionRow } from './fieldParts';
 import type { CatchFormProps } from './useCatchForm';

@@ -8,13 +8,13 @@ import { shadows } from '@/constants/theme';
 import { type Catch, isUnidentified } from '@/domain/catch/catch';
 import { getCatchName } from '@/domain/catch/catchNames';
 import { formatSizes } from '@/domain/catch/catchSize';
+import { useCatchContext } from '@/hooks/log/useCatchContext';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useUnits } from '@/hooks/useUnits';
 import { deleteCatchAndPhoto } from '@/services/catches';
 import { describeError } from '@/services/errorDescriptions';
 import { showToast } from '@/services/toast';
 
-import { useCatchContext } from '@/hooks/log/useCatchContext';
 import { SameAgainSheet } from './SameAgainSheet';
 
 /** Long enough to put the fish back first. */
