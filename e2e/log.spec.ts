@@ -76,7 +76,7 @@ test('acceptance check 12: a deleted catch leaves the list, map and Stats', asyn
 test('a photo survives an edit of the bait and a restart', async ({ page }) => {
   await enterBass(page, '42');
   await pickPhoto(page, 'Gallery', getDatasetPhoto('sciaenops-ocellatus/135abeb8d2.webp'));
-  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await getButton(page, 'Remove photo').waitFor();
   await saveCatch(page);
 
   await getButton(page, 'Edit catch').click();
@@ -110,8 +110,8 @@ test('Same again saves the fish where the phone is now', async ({ page, context 
 
   await getButton(page, 'Same again').click();
   await getButton(page, 'Save catch').click();
+  await getButton(page, 'Undo').waitFor();
 
-  await expect(getButton(page, 'Undo')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, /^Largemouth bass, [^,]+, [^,]+, worm$/).click();
   await expect(getText(page, '33.2815, -80.0402')).toBeVisible();

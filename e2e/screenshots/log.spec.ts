@@ -233,7 +233,7 @@ test('an old upright photo without a position, and a failed save', async ({ page
   await getButton(page, 'Yes, use').click();
   await saveScreenshot(page, 'log-editor-photo-spot');
   await page.getByLabel('Coordinates').fill('32 46.272 79 53.676');
-  await scrollToCenter(page, 'Coordinates');
+  await scrollToCenter(page, 'Keep as typed');
   await saveScreenshot(page, 'log-editor-hemisphere');
 
   await page.getByLabel('Coordinates').fill('32 46.272 79 53.676 W');

@@ -41,6 +41,12 @@ async function startSlowPhoto(services: TestServices) {
   return preparation;
 }
 
+async function openCameraWithoutReturning(services: TestServices) {
+  services.imagePicker.takeWithSystemCamera.mockReturnValue(createDeferred<never>().promise);
+  await pressButton('Camera');
+  await waitFor(() => expect(services.imagePicker.takeWithSystemCamera).toHaveBeenCalled());
+}
+
 async function findPhotoUri() {
   return (await screen.findByLabelText('Photo of Mystery fish')).props.source[0].uri;
 }
@@ -128,6 +134,15 @@ describe('location', () => {
     await pressButton('Save catch');
 
     expect(await screen.findByText('Not saved yet. Check the location.')).toBeOnTheScreen();
+  });
+
+  test('coordinates without their W, typed near Charleston, are corrected on request', async () => {
+    await openNewCatch();
+    fireEvent.changeText(await screen.findByDisplayValue('32.7712, -79.8946'), '32 45 79 54');
+
+    await pressButton('Use 32.7500, -79.9000');
+
+    expect(await screen.findByDisplayValue('32.7500, -79.9000')).toBeOnTheScreen();
   });
 
   test('it is taken from the last catch', async () => {
@@ -241,9 +256,7 @@ describe('photo', () => {
   test('the form and the photo return after the app is ended behind the camera', async () => {
     const services = await openNewCatch();
     fireEvent.changeText(screen.getByLabelText('Bait'), 'Jig');
-    services.imagePicker.takeWithSystemCamera.mockReturnValue(createDeferred<never>().promise);
-    await pressButton('Camera');
-    await waitFor(() => expect(services.imagePicker.takeWithSystemCamera).toHaveBeenCalled());
+    await openCameraWithoutReturning(services);
     services.imagePicker.getPendingImage.mockResolvedValueOnce({ uri: JPEG.uri, exif: {} });
 
     await restartApp(services);

@@ -2,19 +2,15 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { Coordinates } from '@/domain/geo/geo';
-import {
-  type LocationInput,
-  parseLocationInput,
-  toLocationInput,
-} from '@/domain/geo/locationInput';
+import { type LocationInput, toLocationInput } from '@/domain/geo/locationInput';
 import type { PinKind } from '@/domain/map/clustering';
 import { usePermission } from '@/hooks/usePermission';
 import { usePosition } from '@/hooks/usePosition';
 import { useServices } from '@/hooks/useServices';
 
 import { Button } from '../controls/Button';
-import { TextField } from '../controls/TextField';
 import { Notice } from '../feedback/Notice';
+import { CoordinatesField } from './CoordinatesField';
 import { LocationPicker } from './LocationPicker';
 import { LocationPreview } from './LocationPreview';
 
@@ -116,17 +112,7 @@ export function LocationField({
         isLoading={status === 'locating'}
         onPress={requestFix}
       />
-      <TextField
-        label="Coordinates"
-        placeholder="Latitude, longitude"
-        value={value.text}
-        error={error}
-        onChangeText={(text) => onChange(parseLocationInput(text))}
-        // iOS only; Android's numeric keypads lack the space and the letters N, S, E and W.
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <CoordinatesField value={value} onChange={onChange} error={error} />
     </View>
   );
 }

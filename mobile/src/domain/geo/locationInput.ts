@@ -35,6 +35,6 @@ export const locationInputSchema = z
   .custom<LocationInput>()
   .transform(({ coordinates, problem }, context) => {
     if (coordinates) return coordinates;
-    context.addIssue(problem?.message ?? 'Tap the map or enter coordinates');
+    context.addIssue(problem?.message ?? 'Choose the spot or enter coordinates');
     return z.NEVER;
   });

@@ -31,7 +31,7 @@ test.each([
   ['name', '   ', 'Give the waypoint a name'],
   ['name', 'x'.repeat(61), 'Use at most 60 characters'],
   ['note', 'x'.repeat(501), 'Use at most 500 characters'],
-  ['location', toLocationInput(null), 'Tap the map or enter coordinates'],
+  ['location', toLocationInput(null), 'Choose the spot or enter coordinates'],
   ['location', parseLocationInput('10, 200'), 'Longitude must be between -180 and 180'],
 ])('an invalid %s has its own message (%#)', (field, value, message) => {
   expect(parseForm({ [field]: value }).error.issues).toMatchObject([{ path: [field], message }]);

@@ -7,6 +7,20 @@ import type { AnnotatedCatch } from './annotatedCatch';
 /** The keys that a query word, or a run of words, is searched as: as typed and in the singular. */
 type WordKeys = string[];
 
+interface SearchTerm {
+  keys: WordKeys;
+  /** `keys`, each after a space. */
+  wordStarts: string[];
+}
+
+interface SearchEntry {
+  item: AnnotatedCatch;
+  /** The keys of the typed species name and the bait. */
+  typedNames: string;
+  /** The notes, the spot and the year. */
+  wordText: string;
+}
+
 /** Returns the catches that match `query`, in their order. A blank `query` matches all. */
 export type CatchSearch = (query: string) => AnnotatedCatch[];
 
@@ -63,6 +77,18 @@ function matchSpecies(record: CatchSpecies, words: string[]): boolean[] {
   );
 }
 
+function createSearchTerm(word: string): SearchTerm {
+  const keys = getWordKeys(word);
+  return { keys, wordStarts: keys.map((key) => ` ${key}`) };
+}
+
+function matchesTerm({ typedNames, wordText }: SearchEntry, term: SearchTerm): boolean {
+  return (
+    term.keys.some((key) => typedNames.includes(key)) ||
+    term.wordStarts.some((wordStart) => wordText.includes(wordStart))
+  );
+}
+
 /**
  * Every word of a query must be in the catch's species or bait, or start a word of its notes, its
  * spot or its year.
@@ -70,7 +96,7 @@ function matchSpecies(record: CatchSpecies, words: string[]): boolean[] {
 export function createCatchSearch(catches: readonly AnnotatedCatch[]): CatchSearch {
   const getNameKey = memoize(toNameKey);
   const getWordText = memoize(toWordText);
-  const entries = catches.map((item) => ({
+  const entries: SearchEntry[] = catches.map((item) => ({
     item,
     typedNames: `${getNameKey(item.record.speciesText ?? '')} ${getNameKey(item.record.bait ?? '')}`,
     wordText: `${getWordText(item.record.notes)}${getWordText(item.spot?.name ?? '')} ${item.year}`,
@@ -78,21 +104,15 @@ export function createCatchSearch(catches: readonly AnnotatedCatch[]): CatchSear
 
   return (query) => {
     const words = toWordText(query).split(' ').filter(Boolean);
-    const terms = words.map(getWordKeys).map((keys) => keys.map((key) => [key, ` ${key}`]));
-    const getSpeciesMatches = memoize((speciesId: string | null) =>
-      matchSpecies({ speciesId, speciesText: null }, words),
-    );
+    // The words that the species' names leave to be found in the other fields.
+    const getRemainingTerms = memoize((speciesId: string | null) => {
+      const speciesMatches = matchSpecies({ speciesId, speciesText: null }, words);
+      return words.filter((_word, index) => !speciesMatches[index]).map(createSearchTerm);
+    });
     return entries
-      .filter(({ item, typedNames, wordText }) => {
-        const speciesMatches = getSpeciesMatches(item.record.speciesId);
-        return terms.every(
-          (term, index) =>
-            speciesMatches[index] ||
-            term.some(
-              ([key, wordStart]) => typedNames.includes(key) || wordText.includes(wordStart),
-            ),
-        );
-      })
+      .filter((entry) =>
+        getRemainingTerms(entry.item.record.speciesId).every((term) => matchesTerm(entry, term)),
+      )
       .map(({ item }) => item);
   };
 }
