@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton, openTab } from './app';
+import { getButton, getText, openTab } from './app';
 
 const LONG_PRESS_MS = 800;
 export const TILE_TIMEOUT_MS = 60_000;
@@ -43,4 +43,10 @@ export async function zoomMap(page: Page, zoomDelta: number): Promise<void> {
 export async function saveWaypoint(page: Page, name: string): Promise<void> {
   await page.getByLabel('Name', { exact: true }).fill(name);
   await getButton(page, 'Save waypoint').click();
+}
+
+export async function saveArea(page: Page): Promise<void> {
+  await getButton(page, 'Offline maps').click();
+  await getButton(page, 'Save this area').click();
+  await getText(page, /^Available offline/).waitFor({ timeout: TILE_TIMEOUT_MS });
 }

@@ -124,6 +124,13 @@ def test_request_past_the_rate_limit_is_refused(start_client, settings):
     assert client.get(LAKE_TILE_URL).json()["code"] == "rate_limited"
 
 
+def test_coverage_shares_the_rate_limit_of_tiles(start_client):
+    client = start_client(map_tiles_per_ip_per_minute=1)
+    client.get(LAKE_TILE_URL)
+
+    assert client.get("/map/coverage").status_code == 429
+
+
 def test_rate_limit_resets_after_a_minute(start_client, settings, clock):
     client = start_client(map_tiles_per_ip_per_minute=1)
     import_archive(SAMPLE_ARCHIVE_PATH, settings.map_directory)

@@ -1,7 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Path, Request, Response
-from fastapi.concurrency import run_in_threadpool
+from fastapi import APIRouter, Depends, Header, Path, Request, Response
 
 from creel.dependencies import ServicesDependency, SettingsDependency
 from creel.errors import NotFoundError, RateLimitedError, ServerBusyError, document_errors
@@ -13,10 +12,18 @@ from creel.map.tiles import MAX_ZOOM, Tile
 
 CACHE_CONTROL = "public, max-age=86400"
 
-router = APIRouter(prefix="/map", tags=["map"])
+
+def limit_request_rate(
+    request: Request, settings: SettingsDependency, services: ServicesDependency
+) -> None:
+    service.count_request(settings, services, request.client.host if request.client else "")
 
 
-@router.get("/coverage")
+# The coverage route shares the limit, so it fails whenever tiles would. The app relies on that.
+router = APIRouter(prefix="/map", tags=["map"], dependencies=[Depends(limit_request_rate)])
+
+
+@router.get("/coverage", responses=document_errors(RateLimitedError))
 def get_map_coverage(settings: SettingsDependency) -> MapCoverage:
     """Where the server has detail tiles. Needs no token."""
     return service.get_coverage(settings)
@@ -34,7 +41,6 @@ def get_map_coverage(settings: SettingsDependency) -> MapCoverage:
 async def get_map_tile(
     request: Request,
     settings: SettingsDependency,
-    services: ServicesDependency,
     theme: ThemeName,
     z: Annotated[int, Path(ge=0, le=MAX_ZOOM)],
     x: Annotated[int, Path(ge=0)],
@@ -51,8 +57,6 @@ async def get_map_tile(
     archive = open_installed_archive(settings.map_directory)
     if archive is None:
         raise NotFoundError("No map archive is installed.")
-    ip_address = request.client.host if request.client else ""
-    await run_in_threadpool(service.count_tile_request, settings, services, ip_address)
 
     headers = {"Cache-Control": CACHE_CONTROL, "ETag": f'"{service.get_version(archive)}"'}
     if if_none_match == headers["ETag"]:

@@ -36,9 +36,9 @@ def get_coverage(settings: MapSettings) -> MapCoverage:
     )
 
 
-def count_tile_request(settings: MapSettings, services: Services, ip_address: str) -> None:
+def count_request(settings: MapSettings, services: Services, ip_address: str) -> None:
     limit = RateLimit(
-        "map tiles per minute", settings.map_tiles_per_ip_per_minute, timedelta(minutes=1)
+        "map requests per minute", settings.map_tiles_per_ip_per_minute, timedelta(minutes=1)
     )
     with services.session_factory.begin() as session:
         consume_rate_limit(session, limit, ip_address, services.clock.now())
