@@ -99,7 +99,7 @@ def read_lines(name: str, level: DetailLevel) -> list[shapely.Geometry]:
         if len(part) > 1
     ]
     lines = shapely.get_parts(shapely.line_merge(shapely.MultiLineString(segments)))
-    # The line sources are coarser than the shorelines, so they bear twice the tolerance.
+    # The line sources are coarser than the shorelines, so their tolerance is doubled.
     return [line.simplify(level.tolerance * 2) for line in lines]
 
 

@@ -5,12 +5,12 @@ import type { MapCamera } from './viewport';
 
 export const MAX_SCALE_BAR_WIDTH = 100;
 
-const EQUATOR_METRES = 40_075_017;
+const EQUATOR_METERS = 40_075_017;
 const SCALE_UNITS = {
-  km: { small: { symbol: 'm', metres: 1 }, large: { symbol: 'km', metres: 1000 } },
+  km: { small: { symbol: 'm', meters: 1 }, large: { symbol: 'km', meters: 1000 } },
   mi: {
-    small: { symbol: 'ft', metres: METERS_PER_FOOT },
-    large: { symbol: 'mi', metres: KM_PER_MILE * 1000 },
+    small: { symbol: 'ft', meters: METERS_PER_FOOT },
+    large: { symbol: 'mi', meters: KM_PER_MILE * 1000 },
   },
 };
 
@@ -19,12 +19,12 @@ export function getScaleBar(
   { center, zoom }: MapCamera,
   units: Units,
 ): { label: string; width: number } {
-  const metresPerPoint = (EQUATOR_METRES * Math.cos(toRadians(center.lat))) / getWorldSize(zoom);
-  const maxMetres = metresPerPoint * MAX_SCALE_BAR_WIDTH;
+  const metersPerPoint = (EQUATOR_METERS * Math.cos(toRadians(center.lat))) / getWorldSize(zoom);
+  const maxMeters = metersPerPoint * MAX_SCALE_BAR_WIDTH;
   const { small, large } = SCALE_UNITS[units.distance];
-  const unit = maxMetres >= large.metres ? large : small;
-  const maxLength = maxMetres / unit.metres;
+  const unit = maxMeters >= large.meters ? large : small;
+  const maxLength = maxMeters / unit.meters;
   const magnitude = 10 ** Math.floor(Math.log10(maxLength));
   const length = ([5, 2].find((factor) => factor * magnitude <= maxLength) ?? 1) * magnitude;
-  return { label: `${length} ${unit.symbol}`, width: (length * unit.metres) / metresPerPoint };
+  return { label: `${length} ${unit.symbol}`, width: (length * unit.meters) / metersPerPoint };
 }

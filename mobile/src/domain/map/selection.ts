@@ -8,7 +8,7 @@ export interface PinSelection {
   waypointIds: string[];
 }
 
-/** In points from the map's edges: room for the legend and the pin itself, and for a card. */
+/** In points from the map's edges: the filters with the pin's own height, and a card. */
 const TOP_MARGIN = 170;
 const BOTTOM_MARGIN = 330;
 const SIDE_MARGIN = 30;
@@ -28,7 +28,7 @@ export function selectPinsAt(
   return { catchIds: getSelectedIds(catchPins), waypointIds: getSelectedIds(waypoints) };
 }
 
-/** A camera that shows `position` clear of the card, or null when the viewport already does. */
+/** A camera with `position` inside the margins at `minZoom` or more; null if `viewport` is one. */
 export function getRevealCamera(
   viewport: Viewport,
   position: Coordinates,

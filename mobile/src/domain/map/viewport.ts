@@ -26,7 +26,7 @@ export interface Size {
 export type Viewport = MapCamera & Size;
 
 /**
- * The area whose content is drawn: the viewport and a margin. It outlives small pans, so that they
+ * The area whose content is drawn: the viewport and a margin. It is kept across small pans, so that they
  * need no redraw.
  */
 export interface RenderArea extends WorldRectangle {
@@ -79,7 +79,7 @@ export function getBounds({ left, top, right, bottom }: WorldRectangle): Bounds 
     : { west: wrapLongitude(west), south, east: wrapLongitude(east), north };
 }
 
-/** The screen position of `coordinates`, in the copy of the world nearest to the centre. */
+/** The screen position of `coordinates`, in the copy of the world nearest to the center. */
 export function toScreenPoint(viewport: Viewport, coordinates: Coordinates) {
   const center = projectCoordinates(viewport.center);
   const point = projectCoordinates(coordinates);

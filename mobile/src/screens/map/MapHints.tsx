@@ -14,7 +14,7 @@ interface LocationHintProps {
   onClose: () => void;
 }
 
-/** Says why "Show my location" found nothing. */
+/** The reason that "Show my location" got no position. */
 export function LocationHint({ status, onClose }: LocationHintProps) {
   const { links } = useServices();
   const isDenied = status === 'denied';

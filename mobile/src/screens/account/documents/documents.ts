@@ -56,6 +56,11 @@ const privacy: TextDocument = {
       text: 'They go to Creel’s server without their metadata and are erased after 30 days. Your rough position, to about 10 km, goes with them to favour local species. It isn’t stored.',
     },
     {
+      icon: 'map',
+      heading: 'The detailed map',
+      text: 'Your phone asks Creel’s server for the part of the map that you view or save. Those requests don’t name your account and aren’t logged by place.',
+    },
+    {
       icon: 'share-social',
       heading: 'Cards you share',
       text: 'A card shows no position unless you have Premium and choose to show one for that catch.',
@@ -84,7 +89,7 @@ const credits: TextDocument = {
     {
       icon: 'map',
       heading: 'Map',
-      text: 'Shorelines, lakes, rivers and borders from GSHHG by Wessel and Smith (LGPL 3.0 or later), modified.',
+      text: 'The detailed map is © OpenStreetMap contributors (ODbL), from the Protomaps basemap. Shorelines, lakes, rivers and borders from GSHHG by Wessel and Smith (LGPL 3.0 or later), modified.',
     },
     {
       icon: 'location',
