@@ -71,6 +71,7 @@ test('free plan', async ({ page }) => {
 
 test('premium plan on sample weather', async ({ page }) => {
   await openApp(page, { login: 'premium' });
+  await loadSampleCatches(page);
   await getButton(page, /day, score \d+, wind/)
     .nth(2)
     .click();

@@ -101,6 +101,7 @@ export function ForecastLocationScreen({ navigation }: ScreenProps<'ForecastLoca
   const hasPermission = permission === 'granted';
   const searchKey = getTextKey(query);
   const parsed = parseCoordinates(query, reference);
+  const foundPlaces = places.data?.search(query, { near: reference }) ?? [];
   const waypointSection = {
     title: 'Your waypoints',
     data: waypoints
@@ -121,7 +122,7 @@ export function ForecastLocationScreen({ navigation }: ScreenProps<'ForecastLoca
             data: listCoordinatesOptions(parsed),
           },
           waypointSection,
-          { title: 'Places', data: (places.data?.search(query) ?? []).map(toSearchResultOption) },
+          { title: 'Places', data: foundPlaces.map(toSearchResultOption) },
         ];
   const coordinatesError =
     !parsed.isValid && COORDINATES_PATTERN.test(query) ? parsed.message : undefined;
