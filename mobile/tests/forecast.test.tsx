@@ -30,6 +30,10 @@ function countRequests({ api }: TestServices): number {
   return api.requestLog.filter((request) => /weather|tides/.test(request)).length;
 }
 
+function waitForRequestCount(services: TestServices, expectedCount: number) {
+  return waitFor(() => expect(countRequests(services)).toBe(expectedCount));
+}
+
 function failRequests({ api }: TestServices, path: string) {
   api.setInterceptor(async (request, respond) =>
     request.url.includes(path) ? new Response(null, { status: 500 }) : respond(),
@@ -363,7 +367,7 @@ describe('the cache', () => {
     const services = await renderLoadedApp();
     services.api.weather.setConditions(() => 'pending');
     await restartLater(services, 4 * HOUR_MS);
-    await waitFor(() => expect(countRequests(services)).toBe(4));
+    await waitForRequestCount(services, 4);
 
     await restartLater(services, 4 * HOUR_MS, false);
 

@@ -25,7 +25,7 @@ export function ScoreBadge({ score, isPartial = false }: ScoreBadgeProps) {
     RATING_COLORS[score === undefined || isPartial ? 'Slow' : getBiteRating(score)];
   return (
     <View
-      className="min-w-9 items-center rounded-full px-1.5"
+      className="min-w-9 items-center rounded-md px-1.5"
       style={{ backgroundColor: colors[fill] }}
     >
       <Text variant="rowTitle" color={text}>

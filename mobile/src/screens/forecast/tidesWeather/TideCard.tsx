@@ -139,14 +139,11 @@ function TideChartCard({ forecast, cursor, onChooseStation }: DayViewProps & Sta
     </>
   );
 
-  const pills = (
-    <View className="shrink flex-row gap-1.5">
-      {rangePhase && <Pill {...RANGE_PHASE_PILLS[rangePhase]} />}
-      {direction && <Pill tint="secondary" {...DIRECTION_PILLS[direction]} />}
-    </View>
-  );
   return (
-    <ChartCard title="Tide" accessory={pills}>
+    <ChartCard
+      title="Tide"
+      accessory={direction && <Pill tint="secondary" {...DIRECTION_PILLS[direction]} />}
+    >
       <DayChart
         timeline={cursor.timeline}
         plotHeight={PLOT_HEIGHT}
@@ -159,6 +156,11 @@ function TideChartCard({ forecast, cursor, onChooseStation }: DayViewProps & Sta
       >
         {renderSeries}
       </DayChart>
+      {rangePhase && (
+        <View className="flex-row">
+          <Pill {...RANGE_PHASE_PILLS[rangePhase]} />
+        </View>
+      )}
       <StationRow
         forecast={forecast}
         station={data.tideStation}

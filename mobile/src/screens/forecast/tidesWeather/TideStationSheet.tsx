@@ -22,7 +22,7 @@ const AUTOMATIC_OPTION: StationOption = {
   icon: 'navigate',
   tint: 'primary',
   name: 'Automatic',
-  detail: 'The nearest station in range, official ones first',
+  detail: 'Nearest first, official preferred',
 };
 
 function listOptions({ data, format }: Forecast): StationOption[] {
@@ -38,7 +38,7 @@ function listOptions({ data, format }: Forecast): StationOption[] {
       icon: 'water',
       tint: 'secondary',
       name,
-      detail: `${format.formatDistance(distanceKm)} away · ${isOfficial ? 'Official tide table' : 'From a tide gauge'}`,
+      detail: `${format.formatDistance(distanceKm)} away · ${isOfficial ? 'Official' : 'Tide gauge'}`,
     })),
   ];
 }
