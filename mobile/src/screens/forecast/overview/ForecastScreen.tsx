@@ -72,10 +72,10 @@ function SpotForecast({ spot, onRefresh }: SpotForecastProps) {
         }
       >
         <DayStrip forecast={forecast} onSelect={selectDay} />
+        {forecast.isLoading && <Skeleton label="Loading forecast" heights={[52]} />}
         {hasTides && <TideTile {...view} />}
         <ForecastStatus forecast={forecast} />
         <BiteWindowsCard {...view} />
-        {forecast.isLoading && <Skeleton label="Loading forecast" heights={[58]} />}
         {forecast.day.bestHour && <WeatherTiles {...view} />}
         <SkyTiles {...view} />
         {!hasTides && <TideTile {...view} />}

@@ -1,5 +1,5 @@
 import { AreaCurve } from '@/components/charts/AreaCurve';
-import { DayChart } from '@/components/charts/DayChart';
+import { DayChart, type SeriesLabel } from '@/components/charts/DayChart';
 import {
   createScale,
   getDomain,
@@ -31,10 +31,11 @@ export function PressureCard({ forecast: { period, format }, cursor }: DayViewPr
   const labels = [
     { ...sortedValues[0], offset: 18 },
     { ...sortedValues[sortedValues.length - 1], offset: -9 },
-  ].map(({ hour, value, offset }) => ({
+  ].map(({ hour, value, offset }): SeriesLabel => ({
     text: format.formatValue('pressure', value),
     time: hour.time,
     y: toY(value) + offset,
+    color: 'text',
   }));
 
   return (

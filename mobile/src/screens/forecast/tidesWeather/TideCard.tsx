@@ -111,7 +111,12 @@ function TideChartCard({ forecast, cursor, onChooseStation }: DayViewProps & Sta
     const y = toY(tide.heightM) + LABEL_OFFSETS[tide.type];
     return [
       { time, y, text: format.formatTime(time), isBold: true },
-      { time, y: y + LINE_HEIGHT, text: format.formatQuantity('height', tide.heightM) },
+      {
+        time,
+        y: y + LINE_HEIGHT,
+        text: format.formatQuantity('height', tide.heightM),
+        color: 'text',
+      },
     ];
   });
 
