@@ -8,6 +8,7 @@ import { showToast } from '@/services/toast';
 import type { Services } from '@/services/types';
 
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { previewDocuments } from './previewDocuments';
 import { createPreviewFileStore } from './previewFileStore';
 import { PreviewMap } from './PreviewMap';
 import { previewShareSheet } from './previewShareSheet';
@@ -25,6 +26,7 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
   return {
     ...services,
     files: await createPreviewFileStore(),
+    documents: previewDocuments,
     assets: {
       async readBytes(moduleId) {
         const response = await fetch(Asset.fromModule(moduleId).uri);

@@ -4,6 +4,7 @@ import type { Services } from '@/services/types';
 import { deviceCamera } from './camera';
 import { DeviceDateTimePicker } from './dateTimePicker';
 import { openDeviceDatabase } from './deviceDriver';
+import { deviceDocuments } from './documents';
 import { deviceAssetReader, deviceFileStore } from './files';
 import { deviceImagePicker, deviceImageProcessor } from './images';
 import { deviceLocation } from './location';
@@ -36,6 +37,7 @@ export function createDeviceServices(apiUrl: string, Map: Services['Map']): Serv
     imagePicker: deviceImagePicker,
     imageProcessor: deviceImageProcessor,
     files: deviceFileStore,
+    documents: deviceDocuments,
     assets: deviceAssetReader,
     secureStore: deviceSecureStore,
     links: deviceLinks,

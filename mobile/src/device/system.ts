@@ -13,6 +13,7 @@ import type { SecureStore } from '@/stores/sessionStore';
 export const deviceLocale: Locale = {
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
   getRegionCode: () => getLocales()[0].regionCode,
+  getDecimalMark: () => (getLocales()[0].decimalSeparator === ',' ? ',' : '.'),
 };
 
 export const deviceAppearance: Appearance = {

@@ -8,6 +8,8 @@ import type { Coordinates } from '@/domain/geo/geo';
 import type { MapCamera } from '@/domain/map/viewport';
 import type { Photo } from '@/domain/photo/photo';
 import type { CatchFilter } from '@/domain/statistics/annotatedCatch';
+import type { PickedDocument } from '@/services/transfer/documents';
+import type { PickedImage } from '@/services/types';
 import type { Video } from '@/services/videos';
 
 export type TabRoutes = {
@@ -86,6 +88,13 @@ type StatsRoutes = {
   ShareCatch: { catchId: string };
 };
 
+type TransferRoutes = {
+  Import: undefined;
+  ImportFile: PickedDocument;
+  ImportPhotos: { images: PickedImage[] };
+  Export: undefined;
+};
+
 type VideoRoutes = { VideoPlayer: { video: Video } };
 
 export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
@@ -95,6 +104,7 @@ export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined }
   MapRoutes &
   SpeciesRoutes &
   StatsRoutes &
+  TransferRoutes &
   VideoRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

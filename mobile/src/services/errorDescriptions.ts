@@ -18,6 +18,7 @@ const RETRYABLE_MESSAGES: Record<string, string> = {
   store_timeout: 'The store didn’t answer. If it charged you, your plan starts by itself.',
   request_timeout: 'That took too long. Check your signal and try again.',
   storage_unavailable: 'Creel’s server can’t store photos right now. Try again later.',
+  storage_failed: 'Creel couldn’t read or write on this phone. Check its free space and try again.',
   share_failed: 'The card couldn’t be shared. Try again.',
   server_busy: 'Creel is very busy right now. Try again in a moment.',
   database_unavailable: 'Creel’s server is having trouble. Try again in a few minutes.',
@@ -50,6 +51,7 @@ const FINAL_MESSAGES: Record<string, string> = {
   invalid_record: 'The server refused an entry. Edit it and save it again.',
   catch_deleted: 'This catch was deleted on another device.',
   waypoint_deleted: 'This waypoint was deleted on another device.',
+  backup_too_large: 'Your photos take more than 4 GB, which is too much for one backup file.',
   database_too_new: 'Your log was saved by a newer Creel. Update the app to open it.',
 };
 

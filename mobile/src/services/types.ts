@@ -12,6 +12,7 @@ import type { ThemeSetting } from '@/stores/settingsStore';
 
 import type { AccountServices } from './accounts/types';
 import type { MapSurface } from './map/mapSurface';
+import type { Documents } from './transfer/documents';
 
 /** `denied` can be asked again; `blocked` can only be changed in the phone's settings. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
@@ -25,6 +26,7 @@ export interface Locale {
   uses24HourClock(): boolean;
   /** ISO 3166-1, such as `GB`. */
   getRegionCode(): string | null;
+  getDecimalMark(): '.' | ',';
 }
 
 export interface Appearance {
@@ -158,6 +160,7 @@ export interface Services extends AccountServices {
   imagePicker: ImagePicker;
   imageProcessor: ImageProcessor;
   files: FileStore;
+  documents: Documents;
   assets: AssetReader;
   secureStore: SecureStore;
   links: Links;

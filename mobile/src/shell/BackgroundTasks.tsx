@@ -1,5 +1,6 @@
 import { useAccountSync } from '@/hooks/account/useAccountSync';
 import { useSnapshotFetching } from '@/hooks/log/useSnapshotFetching';
+import { useTransferCleanup } from '@/hooks/log/useTransferCleanup';
 import { useAreaDownloads } from '@/hooks/map/useSavedAreas';
 import { DeletedAccountPrompt } from '@/screens/account/profile/DeletedAccountDialog';
 
@@ -7,6 +8,7 @@ import { DeletedAccountPrompt } from '@/screens/account/profile/DeletedAccountDi
 export function BackgroundTasks() {
   useAccountSync();
   useSnapshotFetching();
+  useTransferCleanup();
   useAreaDownloads();
   return <DeletedAccountPrompt />;
 }

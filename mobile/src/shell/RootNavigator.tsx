@@ -8,6 +8,7 @@ import { logScreens, logTab } from '@/screens/log/routes';
 import { mapScreens, mapTab } from '@/screens/map/routes';
 import { speciesScreens } from '@/screens/species/routes';
 import { statsScreens } from '@/screens/stats/routes';
+import { transferScreens } from '@/screens/transfer/routes';
 import { videoScreens, videosTab } from '@/screens/videos/routes';
 import { useSettingsStore } from '@/stores/settingsStore';
 
@@ -51,6 +52,7 @@ export function RootNavigator() {
       {mapScreens}
       {speciesScreens}
       {statsScreens}
+      {transferScreens}
       {videoScreens}
     </Stack.Navigator>
   );

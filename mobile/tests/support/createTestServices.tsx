@@ -11,6 +11,7 @@ import { createFakeApi, type FakeApi } from '../../dev/fakeApi/createFakeApi';
 import { PreviewMap } from '../../dev/preview/PreviewMap';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createMemoryDatabaseOpener } from './memoryDatabase';
+import { createMemoryDocuments } from './memoryDocuments';
 import { createMemoryFileStore } from './memoryFileStore';
 
 export const TEST_NOW = Date.parse('2027-05-11T11:41:00Z');
@@ -80,7 +81,11 @@ export function createTestServices(options: TestServiceOptions = {}) {
     transport,
     clock,
     network,
-    locale: { uses24HourClock: () => true, getRegionCode: () => options.regionCode ?? null },
+    locale: {
+      uses24HourClock: () => true,
+      getRegionCode: () => options.regionCode ?? null,
+      getDecimalMark: () => '.',
+    },
     appearance: { setTheme: jest.fn(), setWindowColor: jest.fn() },
     location: {
       ...createFakePermission(options.locationPermission ?? 'granted'),
@@ -105,6 +110,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
       })),
     },
     files: createMemoryFileStore(),
+    documents: createMemoryDocuments(),
     assets: { readBytes: async (filePath) => new Uint8Array(await readFile(String(filePath))) },
     secureStore: {
       getItem: async (key) => secrets.get(key) ?? null,

@@ -9,14 +9,13 @@ export function createByteSource(content: string | Uint8Array): ByteSource {
   };
 }
 
-/** A URI that was not given to `setNextDocument` has its own text as its content. */
 export function createMemoryDocuments() {
   const contents = new Map<string, string | Uint8Array>();
   const sharedFiles: { name: string; bytes: Buffer }[] = [];
   let nextDocument: PickedDocument | null = null;
   const documents: Documents = {
     pickDocument: async () => nextDocument,
-    openDocument: async (uri) => createByteSource(contents.get(uri) ?? uri),
+    openDocument: async (uri) => createByteSource(contents.get(uri) ?? ''),
     createExportFile(name) {
       const parts: Uint8Array[] = [];
       return {

@@ -1,12 +1,11 @@
 import { IMPORT_NOW } from '../../../tests/support/importFiles';
-import { createByteSource } from '../../../tests/support/memoryDocuments';
 import type { Photo } from '../photo/photo';
 import { toRowSpot } from './catchChoices';
 import { createPhotoDraft, setPhotoDate, toPhotoCatches } from './photoDrafts';
 
 const SYDNEY = toRowSpot({ lat: -33.86, lon: 151.21 });
 
-function createDraft(localTime: string | null, content = 'jpeg') {
+function createDraft(localTime: string | null, digest = 'a1') {
   const photo: Photo = {
     uri: 'file:///cache/1.jpg',
     width: 4,
@@ -15,7 +14,7 @@ function createDraft(localTime: string | null, content = 'jpeg') {
     position: null,
     captureTime: localTime === null ? null : { localTime, utcOffsetMinutes: null },
   };
-  return createPhotoDraft(photo, createByteSource(content), IMPORT_NOW);
+  return createPhotoDraft(photo, digest, IMPORT_NOW);
 }
 
 it('reads a time without an offset on the clock of the spot that is chosen later', () => {

@@ -8,10 +8,6 @@ import { toRowSpot } from './catchChoices';
 import type { RowSpot } from './csv/catchRows';
 import type { CalendarDate } from './csv/dateCell';
 import { createContentId, type ImportedCatch, NEW_CATCH_DEFAULTS } from './records';
-import type { ByteSource } from './zipArchive';
-
-/** Two different JPEG files never share their size and this much of their compressed data. */
-const FINGERPRINT_BYTES = 4096;
 
 export interface PhotoDraft {
   /** The id of its catch; the same whenever this photo is picked. */
@@ -21,12 +17,6 @@ export interface PhotoDraft {
   /** Null until the angler gives it: neither "now" nor "here" is assumed. */
   time: TimeInput | null;
   spot: RowSpot | null;
-}
-
-function createPhotoId({ size, readBytes }: ByteSource): string {
-  const length = Math.min(size, FINGERPRINT_BYTES);
-  const middleBytes = readBytes(Math.floor((size - length) / 2), length);
-  return createContentId(`photo ${size} ${createContentId(middleBytes)}`);
 }
 
 export function isPossibleCatchDate(date: CalendarDate, now: number): boolean {
@@ -57,13 +47,13 @@ export function setPhotoDate(
 }
 
 /** A time from a camera whose clock was set wrongly is dropped, so that the angler is asked. */
-export function createPhotoDraft(photo: Photo, content: ByteSource, now: number): PhotoDraft {
+export function createPhotoDraft(photo: Photo, digest: string, now: number): PhotoDraft {
   const spot = photo.position && toRowSpot(photo.position);
   const time = photo.captureTime && toTimeInput(photo.captureTime);
   const caughtAt = getPhotoTime({ time, spot }, now)?.caughtAt;
   const isPossible = caughtAt !== undefined && isPossibleCatchDate(toLocalTime(caughtAt), now);
   return {
-    id: createPhotoId(content),
+    id: createContentId(`photo ${digest}`),
     uri: photo.uri,
     species: { speciesId: null, speciesText: null },
     time: isPossible ? time : null,

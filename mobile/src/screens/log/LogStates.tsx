@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ScrollViewProps } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -35,6 +36,7 @@ interface EmptyLogProps extends Pick<ScrollViewProps, 'refreshControl'> {
 }
 
 export function EmptyLog({ refreshControl, onAdd }: EmptyLogProps) {
+  const navigation = useNavigation();
   return (
     <ScreenBody refreshControl={refreshControl}>
       <FirstSyncState
@@ -47,6 +49,12 @@ export function EmptyLog({ refreshControl, onAdd }: EmptyLogProps) {
           message="Creel saves the spot and the weather with each fish, even without signal."
         >
           <Button icon="add" label="Add catch" onPress={onAdd} />
+          <Button
+            variant="tinted"
+            icon="download"
+            label="Import a log"
+            onPress={() => navigation.navigate('Import')}
+          />
         </EmptyState>
       </FirstSyncState>
     </ScreenBody>

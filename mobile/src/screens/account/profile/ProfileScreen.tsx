@@ -71,6 +71,21 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         <SessionNotice />
         {hasAccount && <PlanCard />}
         {!session && <GuestCard />}
+        <Card className="gap-2 px-4 py-3">
+          <DetailRow
+            icon="download"
+            title="Import"
+            detail="A spreadsheet, waypoints, photos or a backup"
+            onPress={() => navigation.navigate('Import')}
+          />
+          <DetailRow
+            icon="share-outline"
+            tint="secondary"
+            title="Export"
+            detail="Your catches, waypoints or a full backup"
+            onPress={() => navigation.navigate('Export')}
+          />
+        </Card>
         <UnitsCard />
         <ThemeCard />
         <Card className="gap-1 px-4 py-2.5">

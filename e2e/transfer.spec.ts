@@ -1,0 +1,94 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { getButton, getText, openApp, openTab } from './support/app';
+import {
+  createFile,
+  enterSpot,
+  exportFile,
+  FISH_PHOTO_PATH,
+  openFromProfile,
+  pickFiles,
+} from './support/transfer';
+
+const ROW_COUNT = 300;
+const LOG_CSV = [
+  'Mein Fangbuch',
+  'Datum;Uhrzeit;Fischart;Länge (cm);Breitengrad;Längengrad',
+  ...Array.from(
+    { length: ROW_COUNT },
+    (_, index) => `20.08.2023;06:30;Zander;${40 + index},5;52,37;4,89`,
+  ),
+].join('\r\n');
+
+async function importLog(page: Page) {
+  await openFromProfile(page, 'Import');
+  await pickFiles(page, 'Choose a file', createFile('fangbuch.csv', LOG_CSV));
+  await getButton(page, 'Continue').click();
+  await getButton(page, `Import ${ROW_COUNT} catches`).click();
+  await expect(getText(page, `${ROW_COUNT} catches added`)).toBeVisible();
+}
+
+test('an imported spreadsheet reaches a second phone, and so does its undoing', async ({
+  page,
+  browser,
+}) => {
+  const login = await openApp(page, { login: 'free' });
+  await importLog(page);
+
+  const secondPhone = await browser.newPage();
+  await openApp(secondPhone, { login });
+  await openTab(secondPhone, 'Log');
+  await expect(getText(secondPhone, `${ROW_COUNT} catches`).first()).toBeVisible({
+    timeout: 30_000,
+  });
+
+  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo import').click();
+  await expect(getText(secondPhone, 'No catches yet')).toBeVisible({ timeout: 30_000 });
+  await secondPhone.close();
+});
+
+test('an exported CSV file adds nothing to the log that it came from', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await importLog(page);
+  await getButton(page, 'Open your log').click();
+  await openFromProfile(page, 'Export');
+  await context.setOffline(true);
+  const file = await exportFile(page, 'Export catches');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Import/).click();
+  await pickFiles(page, 'Choose a file', file);
+  await getButton(page, 'Continue').click();
+  await expect(getText(page, 'Already in your log')).toBeVisible();
+});
+
+test('a backup restores a gallery photo on another phone', async ({ page, browser }) => {
+  await openApp(page);
+  await openFromProfile(page, 'Import');
+  await pickFiles(page, 'Choose photos', [FISH_PHOTO_PATH]);
+  await getButton(page, 'All (1)').click();
+  await getButton(page, 'Spot').click();
+  await enterSpot(page, '32.7712, -79.8946');
+  await getButton(page, 'Date').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).click();
+  await getButton(page, 'Import 1 catch').click();
+  await getButton(page, 'Open your log').click();
+  await openFromProfile(page, 'Export');
+  const backup = await exportFile(page, 'Export backup');
+
+  const newPhone = await browser.newPage();
+  await openApp(newPhone);
+  await openFromProfile(newPhone, 'Import');
+  await pickFiles(newPhone, 'Choose a file', backup);
+  await getButton(newPhone, 'Restore').click();
+  await getButton(newPhone, 'Open your log').click();
+  await expect(getButton(newPhone, /^Unidentified fish/).locator('img')).toHaveAttribute(
+    'src',
+    /^blob:/,
+  );
+  await newPhone.close();
+});

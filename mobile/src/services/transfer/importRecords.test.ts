@@ -1,0 +1,342 @@
+import fc from 'fast-check';
+
+import { deleteCatch, updateCatch } from '@/database/catchWrites';
+import { listExportCatches } from '@/database/exports';
+import { listImports } from '@/database/imports';
+import { countRecords } from '@/database/recordCounts';
+import { createWaypoint, listWaypoints } from '@/database/waypoints';
+import { DISPOSITIONS, PRIVACY_LEVELS } from '@/domain/catch/catch';
+import { PENDING_WEATHER } from '@/domain/catch/snapshot';
+import {
+  type ImportedCatch,
+  type ImportedWaypoint,
+  NEW_CATCH_DEFAULTS,
+} from '@/domain/import/records';
+import { ignoreProgress, type ReportProgress } from '@/domain/progress';
+
+import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
+import {
+  createCatchCsvText,
+  IMPORT_NOW,
+  openFile,
+  readCatches,
+} from '../../../tests/support/importFiles';
+import { createByteSource, createMemoryDocuments } from '../../../tests/support/memoryDocuments';
+import { createPhone } from '../../../tests/support/syncPhone';
+import { getPhotoPath } from '../catchPhotos';
+import { createBackup } from './exportLog';
+import {
+  createRestoreRequest,
+  deleteUnusedImportPhotos,
+  importRecords,
+  undoImport,
+} from './importRecords';
+
+const CLOCK = { now: () => IMPORT_NOW };
+const POSITION = { lat: 32.7712, lon: -79.8946 };
+
+/** Returns a function that creates a phone of one account. */
+function createAccount() {
+  const api = createFakeApi(CLOCK);
+  const { token } = api.accounts.createTestLogin('free');
+  return async () => ({
+    ...(await createPhone(api.transport, token, CLOCK)),
+    documents: createMemoryDocuments(),
+  });
+}
+
+type Phone = Awaited<ReturnType<ReturnType<typeof createAccount>>>;
+type CatchWithPhoto = Omit<ImportedCatch, 'photoKey'> & { photo: Uint8Array<ArrayBuffer> | null };
+
+async function importCsv(phone: Phone, rowCount: number, reportProgress = ignoreProgress) {
+  const catches = await readCatches(createCatchCsvText(rowCount));
+  return importRecords(phone, { sourceName: 'log.csv', catches, waypoints: [] }, reportProgress);
+}
+
+function importWithPhotos(
+  phone: Phone,
+  records: CatchWithPhoto[],
+  waypoints: ImportedWaypoint[] = [],
+  reportProgress = ignoreProgress,
+) {
+  const catches = records.map(({ photo, ...record }, index) => ({
+    ...record,
+    photoKey: photo && String(index),
+  }));
+  const copyPhoto = (index: string, path: string) =>
+    phone.files.writeBytes(path, records[Number(index)].photo!);
+  return importRecords(
+    phone,
+    { sourceName: 'test', catches, waypoints, copyPhoto },
+    reportProgress,
+  );
+}
+
+function createPhotoCatches(count: number): CatchWithPhoto[] {
+  return Array.from({ length: count }, (_, index) => ({
+    ...NEW_CATCH_DEFAULTS,
+    ...POSITION,
+    id: `00000000-0000-4000-8000-00000000000${index}`,
+    speciesId: 'esox-lucius',
+    speciesText: null,
+    caughtAt: IMPORT_NOW - 1000,
+    timeZone: 'America/New_York',
+    photo: new TextEncoder().encode(`photo ${index}`),
+  }));
+}
+
+function cancelAfter(maxFraction: number): ReportProgress {
+  return async (fraction) => {
+    if (fraction > maxFraction) throw new Error('cancelled');
+  };
+}
+
+async function exportBackup(phone: Phone): Promise<Buffer> {
+  await (await createBackup(phone, ignoreProgress)).share();
+  return phone.documents.sharedFiles[0].bytes;
+}
+
+async function restoreBackup(phone: Phone, archive: Buffer) {
+  const file = await openFile(archive);
+  if (file.format !== 'backup') throw new Error(`Expected format "backup", got "${file.format}".`);
+  const request = createRestoreRequest(
+    phone.files,
+    'backup.zip',
+    file.backup,
+    createByteSource(archive),
+  );
+  return importRecords(phone, request, ignoreProgress);
+}
+
+async function readCatchesWithPhotos({
+  database,
+  files,
+  ownerId,
+}: Phone): Promise<CatchWithPhoto[]> {
+  const catches = await listExportCatches(database);
+  return catches.map(({ photoKey, ...record }) => ({
+    ...record,
+    photo: photoKey === null ? null : files.contents.get(getPhotoPath(ownerId, photoKey))!,
+  }));
+}
+
+function sortById<Item extends { id: string }>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => first.id.localeCompare(second.id));
+}
+
+describe('importRecords', () => {
+  it('adds nothing when it is repeated', async () => {
+    const phone = await createAccount()();
+    await importCsv(phone, 5);
+    expect(await importCsv(phone, 5)).toMatchObject({ catchCount: 0 });
+  });
+
+  it('adds only the rows that a file has gained', async () => {
+    const phone = await createAccount()();
+    await importCsv(phone, 5);
+    expect(await importCsv(phone, 7)).toMatchObject({ catchCount: 2 });
+  });
+
+  it('keeps the edits of a catch whose row is imported again', async () => {
+    const phone = await createAccount()();
+    await importCsv(phone, 1);
+    const [{ id }] = await listExportCatches(phone.database);
+    await updateCatch(phone, id, { lengthCm: 99 });
+    await importCsv(phone, 1);
+    expect(await listExportCatches(phone.database)).toMatchObject([{ lengthCm: 99 }]);
+  });
+
+  it('leaves out a waypoint that was saved by hand with the same name and position', async () => {
+    const phone = await createAccount()();
+    const waypoint = await createWaypoint(phone, { ...POSITION, name: 'Reed bay', note: '' });
+    const copy = { ...waypoint, id: phone.random.createUuid(), name: 'REED BAY' };
+    expect(await importWithPhotos(phone, [], [copy])).toMatchObject({ waypointCount: 0 });
+  });
+
+  it('adds no row when it is cancelled after some were inserted', async () => {
+    const phone = await createAccount()();
+    await importCsv(phone, 600, cancelAfter(0.5)).catch(() => {});
+    expect(await countRecords(phone.database)).toEqual({ catchCount: 0, waypointCount: 0 });
+  });
+
+  it('leaves no file when it is cancelled after some photos were copied', async () => {
+    const phone = await createAccount()();
+    await importWithPhotos(phone, createPhotoCatches(4), [], cancelAfter(0.5)).catch(() => {});
+    expect([...phone.files.contents.keys()]).toEqual([]);
+  });
+
+  it('leaves no file after the next start when the app is ended midway', async () => {
+    const phone = await createAccount()();
+    await new Promise((signalCopied) => {
+      const stopForever = () => new Promise<void>(() => signalCopied(null));
+      void importWithPhotos(phone, createPhotoCatches(4), [], stopForever);
+    });
+    await deleteUnusedImportPhotos(phone);
+    expect([...phone.files.contents.keys()]).toEqual([]);
+  });
+
+  it('reaches the account’s other phone', async () => {
+    const createAccountPhone = createAccount();
+    const [first, second] = [await createAccountPhone(), await createAccountPhone()];
+    await importCsv(first, 300);
+    await first.synchronize();
+    await second.synchronize();
+    expect(await countRecords(second.database)).toMatchObject({ catchCount: 300 });
+  });
+
+  it('gives one log when two offline phones import the same file', async () => {
+    const createAccountPhone = createAccount();
+    const [first, second] = [await createAccountPhone(), await createAccountPhone()];
+    for (const phone of [first, second]) await importCsv(phone, 5);
+    for (const phone of [first, second]) await phone.synchronize();
+    expect(await countRecords(second.database)).toMatchObject({ catchCount: 5 });
+  });
+});
+
+describe('undoImport', () => {
+  it('removes the records of that import only', async () => {
+    const phone = await createAccount()();
+    await importCsv(phone, 3);
+    await undoImport(phone, (await importCsv(phone, 8)).id);
+    expect(await countRecords(phone.database)).toMatchObject({ catchCount: 3 });
+  });
+
+  it('deletes the photos', async () => {
+    const phone = await createAccount()();
+    await undoImport(phone, (await importWithPhotos(phone, createPhotoCatches(2))).id);
+    expect([...phone.files.contents.keys()]).toEqual([]);
+  });
+
+  it('removes synced records from the other phone', async () => {
+    const createAccountPhone = createAccount();
+    const [first, second] = [await createAccountPhone(), await createAccountPhone()];
+    const { id } = await importCsv(first, 3);
+    for (const phone of [first, second]) await phone.synchronize();
+    await undoImport(first, id);
+    for (const phone of [first, second]) await phone.synchronize();
+    expect(await countRecords(second.database)).toMatchObject({ catchCount: 0 });
+  });
+
+  it('lets the same file be imported and synced again', async () => {
+    const createAccountPhone = createAccount();
+    const [first, second] = [await createAccountPhone(), await createAccountPhone()];
+    const { id } = await importCsv(first, 3);
+    await first.synchronize();
+    await undoImport(first, id);
+    await first.synchronize();
+    await importCsv(first, 3);
+    for (const phone of [first, second]) await phone.synchronize();
+    expect(await countRecords(second.database)).toMatchObject({ catchCount: 3 });
+  });
+});
+
+describe('listImports', () => {
+  it('counts the records that are still in the log', async () => {
+    const phone = await createAccount()();
+    await importCsv(phone, 3);
+    await deleteCatch(phone, (await listExportCatches(phone.database))[0].id);
+    expect(await listImports(phone.database)).toMatchObject([
+      { sourceName: 'log.csv', catchCount: 2, waypointCount: 0 },
+    ]);
+  });
+});
+
+describe('a backup', () => {
+  const createText = (maxLength: number, minLength = 0) =>
+    fc
+      .string({ unit: 'grapheme', minLength, maxLength: 8 })
+      .filter((text) => [...text].length <= maxLength && !text.startsWith('\ufeff'));
+  // SQLite and JSON store -0 as 0.
+  const createNumber = (min: number, max: number) =>
+    fc.double({ min, max, noNaN: true }).map((value) => value + 0);
+  const instant = fc.integer({ min: Date.UTC(1950, 0), max: IMPORT_NOW });
+  const position = { lat: createNumber(-90, 90), lon: createNumber(-180, 180) };
+  const zipSignature = fc.constantFrom([0x50, 0x4b, 7, 8], [0x50, 0x4b, 3, 4], [0x50, 0x4b, 5, 6]);
+  const catchArbitrary: fc.Arbitrary<CatchWithPhoto> = fc.record({
+    ...position,
+    id: fc.uuid(),
+    speciesId: fc.option(fc.constant('esox-lucius')),
+    speciesText: fc.option(createText(100, 1)),
+    lengthCm: fc.option(createNumber(0, 500)),
+    weightKg: fc.option(createNumber(0, 1000)),
+    bait: fc.option(createText(100)),
+    disposition: fc.option(fc.constantFrom(...DISPOSITIONS)),
+    caughtAt: instant,
+    timeZone: fc.constantFrom('Europe/London', 'Australia/Sydney', 'Etc/GMT+5'),
+    notes: createText(2000).map((text) => `${text}\n\u2028"`),
+    privacy: fc.constantFrom(...PRIVACY_LEVELS),
+    approximateLat: position.lat,
+    approximateLon: position.lon,
+    weather: fc.oneof(
+      fc.constant(PENDING_WEATHER),
+      fc.record({
+        status: fc.constant('ok' as const),
+        tempC: createNumber(-50, 50),
+        pressureMb: createNumber(900, 1100),
+        pressureTrend: fc.option(fc.constantFrom('rising', 'steady', 'falling')),
+        windKph: createNumber(0, 200),
+        windDir: fc.constantFrom('N', 'WSW'),
+        cloudPct: fc.option(fc.integer({ min: 0, max: 100 })),
+        tideState: fc.constantFrom('rising', 'low', 'none'),
+        fetchedAt: instant,
+      }),
+    ),
+    // A photo's bytes can hold a ZIP signature, at which a streaming reader would cut it.
+    photo: fc.option(
+      fc
+        .tuple(fc.uint8Array(), zipSignature, fc.uint8Array())
+        .map((parts) => Uint8Array.from(parts.flatMap((part) => [...part]))),
+    ),
+  });
+  const waypointArbitrary = fc.record({
+    ...position,
+    id: fc.uuid(),
+    name: createText(60, 1),
+    note: createText(500),
+    createdAt: instant,
+  });
+  const logArbitrary = fc
+    .tuple(
+      fc.array(catchArbitrary, { maxLength: 6 }),
+      fc.array(waypointArbitrary, { maxLength: 4 }),
+    )
+    .filter((lists) => new Set(lists.flat().map(({ id }) => id)).size === lists.flat().length);
+
+  it('restores every field and photo on another phone', async () => {
+    await fc.assert(
+      fc.asyncProperty(logArbitrary, async ([catches, waypoints]) => {
+        const [oldPhone, newPhone] = [await createAccount()(), await createAccount()()];
+        await importWithPhotos(oldPhone, catches, waypoints);
+        await restoreBackup(newPhone, await exportBackup(oldPhone));
+        expect({
+          catches: sortById(await readCatchesWithPhotos(newPhone)),
+          waypoints: sortById(await listWaypoints(newPhone.database)),
+        }).toMatchObject({ catches: sortById(catches), waypoints: sortById(waypoints) });
+      }),
+      { seed: 16, numRuns: 30 },
+    );
+  });
+
+  it('adds nothing on the phone that made it', async () => {
+    const phone = await createAccount()();
+    await importWithPhotos(phone, createPhotoCatches(2));
+    expect(await restoreBackup(phone, await exportBackup(phone))).toMatchObject({ catchCount: 0 });
+  });
+
+  it('restores a catch without the photo that the old phone lacked', async () => {
+    const [oldPhone, newPhone] = [await createAccount()(), await createAccount()()];
+    await importWithPhotos(oldPhone, createPhotoCatches(1));
+    oldPhone.files.contents.clear();
+    await restoreBackup(newPhone, await exportBackup(oldPhone));
+    expect(await listExportCatches(newPhone.database)).toMatchObject([{ photoKey: null }]);
+  });
+
+  it('restores nothing when one photo is damaged', async () => {
+    const [oldPhone, newPhone] = [await createAccount()(), await createAccount()()];
+    await importWithPhotos(oldPhone, createPhotoCatches(3));
+    const archive = await exportBackup(oldPhone);
+    archive[archive.indexOf('photo 2')] = 0;
+    await restoreBackup(newPhone, archive).catch(() => {});
+    expect(await countRecords(newPhone.database)).toMatchObject({ catchCount: 0 });
+  });
+});
