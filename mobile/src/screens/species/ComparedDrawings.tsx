@@ -5,12 +5,11 @@ import { AnnotatedFish } from '@/components/fish/AnnotatedFish';
 import { Icon } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
-import { tints } from '@/constants/colors';
 import type { Feature } from '@/domain/species/decidingMarks';
 import type { Species } from '@/domain/species/species';
 import { useColors } from '@/hooks/useTheme';
 
-import { PAIR_TINTS, type SpeciesPair } from './ComparisonTables';
+import type { SpeciesPair } from './ComparisonTables';
 
 const MAX_FISH_WIDTH = 260;
 const FISH_SIDE_MARGIN = 40;
@@ -27,7 +26,7 @@ export function ComparedDrawings({ pair, features, onSelect }: ComparedDrawingsP
   const width = Math.min(useWindowDimensions().width - 2 * FISH_SIDE_MARGIN, MAX_FISH_WIDTH);
   return (
     <Card className="gap-1.5 p-1.5">
-      {pair.map((species, index) => (
+      {pair.map((species) => (
         <Pressable
           key={species.id}
           role="button"
@@ -40,7 +39,7 @@ export function ComparedDrawings({ pair, features, onSelect }: ComparedDrawingsP
             style={StyleSheet.absoluteFill}
           />
           <View className="flex-row items-center gap-2 self-stretch">
-            <Text variant="heading" color={tints[PAIR_TINTS[index]].text} className="flex-1">
+            <Text variant="heading" className="flex-1">
               {species.commonName}
             </Text>
             <Icon name="chevron-forward" size={18} color="textMuted" />

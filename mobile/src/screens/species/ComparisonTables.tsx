@@ -13,7 +13,7 @@ import { useUnits } from '@/hooks/useUnits';
 export type SpeciesPair = [first: Species, second: Species];
 
 /** The tint of each species' name and cells. */
-export const PAIR_TINTS = ['primary', 'tertiary'] as const;
+const PAIR_TINTS = ['primary', 'tertiary'] as const;
 
 export function MarkTable({ pair, marks }: { pair: SpeciesPair; marks: DecidingMark[] }) {
   const colors = useColors();
