@@ -3,7 +3,14 @@ from sqlalchemy import select
 
 from creel.account.jobs import purge_deleted_accounts
 from creel.tables import metadata
-from dev.records import build_catch, build_snapshot, build_tombstone, build_waypoint
+from dev.records import (
+    build_catch,
+    build_change,
+    build_snapshot,
+    build_tombstone,
+    build_waypoint,
+    create_photo_key,
+)
 from tests.api_calls import (
     build_bearer_headers,
     get_error,
@@ -28,6 +35,9 @@ def fill_account(client, clock):
         waypoints=[build_waypoint()],
         tombstones=[build_tombstone(build_catch())],
     )
+    # A photo that loses a conflict, and a change whose time lies in the future.
+    post_sync(client, catches=[build_change(catch, "09:00", photoKey=create_photo_key())])
+    post_sync(client, catches=[build_change(catch, "23:00", bait="worm")])
     submit_receipt(client, clock.now())
     post_identify(client)
 
