@@ -19,7 +19,7 @@ interface TextRun {
   box: { left: number; top: number; right: number; bottom: number };
 }
 
-/** The text that is on top at its center, so neither covered by a dialog nor under a bar. */
+/** The text that is on top along its diagonal, so under no dialog, bar or floating button. */
 function listTextRuns(page: Page): Promise<TextRun[]> {
   return page
     .locator('[dir=auto]:not([aria-hidden=true], input, textarea), svg text')
@@ -32,7 +32,9 @@ function listTextRuns(page: Page): Promise<TextRun[]> {
         // WCAG sets no minimum for a disabled control.
         if (element.closest('[aria-disabled=true]')) return false;
         const { x, y, width, height } = element.getBoundingClientRect();
-        return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+        return [0.1, 0.5, 0.9].every((fraction) =>
+          element.contains(document.elementFromPoint(x + width * fraction, y + height * fraction)),
+        );
       });
       document.adoptedStyleSheets.pop();
 

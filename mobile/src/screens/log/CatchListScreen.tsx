@@ -46,7 +46,13 @@ export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>)
               {title}
             </Text>
             {records && (
-              <Text variant="caption" color="onBrand" font="label" className="max-w-[80%]">
+              <Text
+                variant="caption"
+                color="onBrand"
+                font="label"
+                numberOfLines={2}
+                className="max-w-[85%]"
+              >
                 {[formatCatchCount(records.length), detail].filter(Boolean).join(' · ')}
               </Text>
             )}

@@ -2,7 +2,6 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { SearchField } from '@/components/controls/SearchField';
 import { AdSlot } from '@/components/layout/AdSlot';
@@ -78,14 +77,16 @@ export function LogScreen() {
         />
         {latestCatch && (
           <View className="absolute inset-x-4 bottom-3" pointerEvents="box-none">
-            <SameAgainActions isFloating template={latestCatch} onSaved={revealNewCatch}>
-              <Button
-                icon="add"
-                label="Add catch"
-                className="shrink"
-                onPress={() => navigation.navigate('CatchEditor')}
-              />
-            </SameAgainActions>
+            <SameAgainActions
+              isFloating
+              template={latestCatch}
+              mainAction={{
+                icon: 'add',
+                label: 'Add catch',
+                onPress: () => navigation.navigate('CatchEditor'),
+              }}
+              onSaved={revealNewCatch}
+            />
           </View>
         )}
       </View>

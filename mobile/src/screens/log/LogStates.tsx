@@ -72,7 +72,7 @@ export function NoSearchResults({ query, onClearSearch }: NoSearchResultsProps) 
       <EmptyState
         picture="search"
         title="No matching catches"
-        message={`No species, bait, note, spot or year in your log matches “${query}”.`}
+        message={`No species, bait, note, spot or year has “${query}”.`}
       >
         <Button variant="tinted" label="Show all catches" onPress={onClearSearch} />
       </EmptyState>

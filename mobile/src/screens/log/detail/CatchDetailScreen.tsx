@@ -75,14 +75,14 @@ export function CatchDetailScreen({ navigation, route }: ScreenProps<'CatchDetai
         />
       </ScreenBody>
       <BottomBar>
-        <SameAgainActions template={record}>
-          <Button
-            icon="share-outline"
-            label="Share catch"
-            className="shrink grow"
-            onPress={() => navigation.navigate('ShareCatch', { catchId })}
-          />
-        </SameAgainActions>
+        <SameAgainActions
+          template={record}
+          mainAction={{
+            icon: 'share-outline',
+            label: 'Share catch',
+            onPress: () => navigation.navigate('ShareCatch', { catchId }),
+          }}
+        />
       </BottomBar>
       <DeleteCatchDialog
         catchId={catchId}

@@ -28,7 +28,7 @@ export function LocationCard({ record, spotName }: { record: Catch; spotName: st
       <Pressable
         role="button"
         aria-label="Show on map"
-        className="h-28 overflow-hidden rounded-t-card active:opacity-70"
+        className="h-40 overflow-hidden rounded-t-card active:opacity-70"
         onPress={showOnMap}
       >
         <MiniMap coordinates={record} />

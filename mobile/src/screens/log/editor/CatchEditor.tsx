@@ -165,7 +165,7 @@ export function CatchEditor({ original, isDeleted, params }: CatchEditorProps) {
             tone="caution"
             icon="trash"
             title="Deleted on another phone"
-            message="Save it again to keep what you see here."
+            message="Save it again to keep your entries."
           />
         )}
         {saving.isError && (

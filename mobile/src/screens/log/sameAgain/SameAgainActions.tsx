@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
+import { Button, type ButtonProps } from '@/components/controls/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { shadows } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { getCatchName } from '@/domain/catch/catchNames';
 import { formatSizes } from '@/domain/catch/catchSize';
 import { useCatchContext } from '@/hooks/log/useCatchContext';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { useUnits } from '@/hooks/useUnits';
 import { deleteCatchAndPhoto } from '@/services/catches';
 import { describeError } from '@/services/errorDescriptions';
@@ -51,15 +52,18 @@ interface SameAgainActionsProps {
   isFloating?: boolean;
   onSaved?: () => void;
   /** The screen's main button, at the right of "Same again". */
-  children: ReactNode;
+  mainAction: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>;
 }
 
 export function SameAgainActions({
   template,
   isFloating = false,
   onSaved,
-  children,
+  mainAction,
 }: SameAgainActionsProps) {
+  // On a narrow screen each label fits one line only without its icon.
+  const isCompact = useIsNarrowScreen();
+  const widthClass = isFloating ? 'shrink' : 'shrink grow';
   // A copy, so that a catch arriving through sync cannot change the species in the open sheet.
   const [openTemplate, setOpenTemplate] = useState<Catch | null>(null);
   const [savedCatch, setSavedCatch] = useState<Catch | null>(null);
@@ -84,19 +88,25 @@ export function SameAgainActions({
       <View className="flex-row justify-end gap-2" pointerEvents="box-none">
         {!isUnidentified(template) && (
           <View
-            className={isFloating ? 'shrink rounded-control' : 'shrink grow'}
+            className={`rounded-control ${widthClass}`}
             style={isFloating ? shadows.overMap : undefined}
           >
             <Button
               variant="tinted"
-              icon="repeat"
+              isCompact={isCompact}
+              icon={isCompact ? undefined : 'repeat'}
               label="Same again"
               className="grow"
               onPress={() => setOpenTemplate(template)}
             />
           </View>
         )}
-        {children}
+        <Button
+          {...mainAction}
+          isCompact={isCompact}
+          icon={isCompact ? undefined : mainAction.icon}
+          className={widthClass}
+        />
       </View>
       {openTemplate && (
         <SameAgainSheet

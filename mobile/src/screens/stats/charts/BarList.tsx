@@ -24,7 +24,7 @@ function BarRow({ bar, maxValue, color }: { bar: Bar; maxValue: number; color: C
       {bar.picture}
       <View className="flex-1 gap-1">
         <View className="flex-row justify-between gap-2">
-          <Text variant="link" font="regular" color="text" numberOfLines={1} className="shrink">
+          <Text variant="link" font="regular" color="text" numberOfLines={2} className="shrink">
             {bar.name}
           </Text>
           <Text variant="link" color="textStrong">
