@@ -2,7 +2,7 @@ import { parseHexColor } from '@/constants/colors';
 import { memoize } from '@/domain/collections';
 import type { Illustration, MarkingKind } from '@/domain/species/species';
 
-import { buildNamedFins, type FinName } from './fins';
+import { buildNamedFins, type FinGeometry, type FinName } from './fins';
 import type { FishShape } from './fishShape';
 import { formatPathNumber, formatPolygon, interpolateNumber } from './geometry';
 import { BODY_MARKING_STYLES, FIN_MARKING_STYLES } from './markings';
@@ -61,9 +61,15 @@ export const getShapePaths = memoize((shapeName: string) =>
   buildShapePaths(FISH_SHAPES[shapeName]),
 );
 
-export const getNamedFins = memoize((shapeName: string) =>
-  buildNamedFins(getShapePaths(shapeName).body, FISH_SHAPES[shapeName]),
+const getNamedFinCache = memoize((shapeName: string) =>
+  memoize((finName: FinName) =>
+    buildNamedFins(getShapePaths(shapeName).body, FISH_SHAPES[shapeName], finName),
+  ),
 );
+
+export function getNamedFins(shapeName: string, finName: FinName): FinGeometry[] {
+  return getNamedFinCache(shapeName)(finName);
+}
 
 const getBodyMarkingPathCache = memoize((shapeName: string) =>
   memoize((style: BodyMarkingStyle) => style.buildPath(getShapePaths(shapeName).body)),
@@ -198,7 +204,7 @@ function buildFinMarkingLayers({ shape, markings }: Illustration, finNames: FinN
     if (!style) return [];
     return style.finNames
       .filter((finName) => finNames.includes(finName))
-      .flatMap((finName) => getNamedFins(shape)[finName])
+      .flatMap((finName) => getNamedFins(shape, finName))
       .map((fin) => ({
         ...buildMarkingLayer(style.buildPath(fin), color, FIN_MARKING_OPACITY, style.strokeWidth),
         clip: formatPolygon(fin.outline),

@@ -34,26 +34,33 @@ const SPINE_STYLES = {
   finlets: { spacing: 7, notchHeight: 0 },
 };
 
-/** Returns the fins of `shape` that each name denotes. A name that the shape lacks has none. */
-export function buildNamedFins(body: Body, shape: FishShape): Record<FinName, FinGeometry[]> {
+/** Returns the fins of `shape` that `finName` denotes, or none if the shape lacks them. */
+export function buildNamedFins(body: Body, shape: FishShape, finName: FinName): FinGeometry[] {
   const { dorsalFins = [], ventralFins = [], pectoralFin, tail } = shape;
   const buildDorsal = (fin: Fin): FinGeometry => buildEdgeFin(body, fin, 'back');
   const buildVentral = (fin: Fin): FinGeometry => buildEdgeFin(body, fin, 'belly');
   const isFinlets = ([kind]: Fin): boolean => kind === 'finlets';
   const mainDorsalFins = dorsalFins.filter((fin) => !isFinlets(fin) && fin[0] !== 'adipose');
   const mainVentralFins = ventralFins.filter((fin) => !isFinlets(fin));
-  return {
-    frontDorsal: mainDorsalFins.slice(0, 1).map(buildDorsal),
-    rearDorsal: mainDorsalFins.slice(-1).map(buildDorsal),
-    finlets: [
-      ...dorsalFins.filter(isFinlets).map(buildDorsal),
-      ...ventralFins.filter(isFinlets).map(buildVentral),
-    ],
-    pectoral: pectoralFin ? [buildPectoralFin(body, pectoralFin)] : [],
-    pelvic: mainVentralFins.slice(0, 1).map(buildVentral),
-    anal: mainVentralFins.slice(-1).map(buildVentral),
-    tail: tail ? [buildTail(body, tail)] : [],
-  };
+  switch (finName) {
+    case 'frontDorsal':
+      return mainDorsalFins.slice(0, 1).map(buildDorsal);
+    case 'rearDorsal':
+      return mainDorsalFins.slice(-1).map(buildDorsal);
+    case 'finlets':
+      return [
+        ...dorsalFins.filter(isFinlets).map(buildDorsal),
+        ...ventralFins.filter(isFinlets).map(buildVentral),
+      ];
+    case 'pectoral':
+      return pectoralFin ? [buildPectoralFin(body, pectoralFin)] : [];
+    case 'pelvic':
+      return mainVentralFins.slice(0, 1).map(buildVentral);
+    case 'anal':
+      return mainVentralFins.slice(-1).map(buildVentral);
+    case 'tail':
+      return tail ? [buildTail(body, tail)] : [];
+  }
 }
 
 /** Builds a dorsal or ventral fin by bending its profile along that edge of the body. */

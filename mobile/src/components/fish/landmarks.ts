@@ -64,7 +64,7 @@ export function findLandmark(shapeName: string, feature: Feature): Point | undef
 
 function findFinCenter(shapeName: string, feature: Feature): Point | undefined {
   const finName = FIN_NAMES[feature];
-  const fin = finName && getNamedFins(shapeName)[finName][0];
+  const fin = finName && getNamedFins(shapeName, finName)[0];
   if (!fin) return undefined;
   const { left, top, right, bottom } = getBounds(fin.outline);
   return { x: (left + right) / 2, y: (top + bottom) / 2 };
