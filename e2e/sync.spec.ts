@@ -30,6 +30,10 @@ function listServerFiles(userId: string): string[] {
   return paths.filter((filePath) => filePath.includes(userId) && filePath.endsWith('.jpg'));
 }
 
+function waitForUpload(userId: string): Promise<void> {
+  return expect.poll(() => listServerFiles(userId)).toHaveLength(1);
+}
+
 test('a catch and its photo appear on a second phone without a reload', async ({
   page,
   browser,
@@ -38,7 +42,7 @@ test('a catch and its photo appear on a second phone without a reload', async ({
   const secondPhone = await browser.newPage();
   await openApp(secondPhone, { login });
   await openTab(secondPhone, 'Log');
-  await expect(getText(secondPhone, 'No catches yet')).toBeVisible();
+  await getText(secondPhone, 'No catches yet').waitFor();
 
   await logPikeWithPhoto(page);
 
@@ -64,14 +68,14 @@ test('a guest’s catch uploads on sign-up', async ({ page, browser }) => {
   await newPhone.close();
 });
 
-test('a catch saved offline says so, and syncs on reconnect', async ({ page, context }) => {
+test('a catch that was saved offline syncs on reconnect', async ({ page, context }) => {
   await openApp(page, { login: 'free' });
   await openNewCatch(page);
   await chooseSpecies(page, 'Northern pike');
   await context.setOffline(true);
   await saveCatch(page);
   await getButton(page, 'Back').click();
-  await expect(getText(page, /^1 change not synced. Saved on this phone/)).toBeVisible();
+  await getText(page, /^1 change not synced. Saved on this phone/).waitFor();
 
   await context.setOffline(false);
 
@@ -81,7 +85,7 @@ test('a catch saved offline says so, and syncs on reconnect', async ({ page, con
 test('deleting the account leaves no photo file', async ({ page, request }) => {
   const { userId } = (await openApp(page, { login: 'free' }))!;
   await logPikeWithPhoto(page);
-  await expect.poll(() => listServerFiles(userId)).toHaveLength(1);
+  await waitForUpload(userId);
 
   await getButton(page, 'Profile').click();
   await getButton(page, 'Delete account').click();

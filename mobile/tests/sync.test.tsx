@@ -103,6 +103,10 @@ test('photos are downloaded although the Log is never opened', async () => {
   );
 });
 
+function waitUntilNoticeIsHidden() {
+  return waitFor(() => expect(screen.queryAllByText('A photo was set aside')).toHaveLength(0));
+}
+
 describe('a photo that lost a conflict', () => {
   let lostKey;
 
@@ -134,12 +138,13 @@ describe('a photo that lost a conflict', () => {
   test('is no longer announced on the Log once it is declined', async () => {
     await pressButton('Keep the catch as it is');
 
-    await waitFor(() => expect(screen.queryByText('A photo was set aside')).toBeNull());
+    await waitUntilNoticeIsHidden();
+    expect(screen.queryByRole('button', { name: 'Review photo' })).toBeNull();
   });
 
   test('stays available on the catch after it is declined', async () => {
     await pressButton('Keep the catch as it is');
-    await waitFor(() => expect(screen.queryByText('A photo was set aside')).toBeNull());
+    await waitUntilNoticeIsHidden();
 
     await pressButton(/^Red drum,/);
 

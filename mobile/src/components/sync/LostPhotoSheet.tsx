@@ -33,7 +33,12 @@ function PhotoChoice({ label, photoKey }: PhotoChoiceProps) {
             {photoKey === null ? 'No photo' : 'Not downloaded yet'}
           </Text>
         ) : (
-          <Image source={{ uri }} alt={`${label} photo`} contentFit="contain" style={{ flex: 1 }} />
+          <Image
+            source={{ uri }}
+            accessibilityLabel={`${label} photo`}
+            contentFit="contain"
+            style={{ flex: 1 }}
+          />
         )}
       </View>
       <Text variant="link" color="text" className="text-center">

@@ -25,7 +25,7 @@ export function LoadingLog() {
 export function SyncNotices() {
   return (
     <>
-      <LostPhotoNotice className="mb-2" />
+      <LostPhotoNotice className="my-2" />
       <SyncStatusLine />
     </>
   );
