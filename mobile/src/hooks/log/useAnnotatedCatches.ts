@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { listStatisticsRows } from '@/database/logQueries';
+import * as schema from '@/database/schema';
 import { annotateCatches, type AnnotatedCatch } from '@/domain/statistics/annotatedCatch';
 import { type CatchPattern, findPatterns } from '@/domain/statistics/patterns';
 
@@ -20,6 +21,7 @@ interface AnnotatedCatchesState {
 function useStatisticsRows(isEnabled: boolean) {
   const isFocused = useIsFocused();
   return useLiveQuery(['statisticsRows'], listStatisticsRows, {
+    tables: [schema.catches, schema.snapshots],
     isEnabled: isEnabled && isFocused,
   });
 }
