@@ -153,7 +153,7 @@ const darkColors: Colors = {
   markerRim: '#EEF3FA',
   waypoint: '#FF9A4D',
   waypointContainer: '#45290F',
-  mapLand: '#142034',
+  mapLand: '#0C1424',
   mapWater: '#185090',
   mapBorder: '#5C6484',
   mapGrid: '#8EA2C0',

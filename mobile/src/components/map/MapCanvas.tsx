@@ -36,11 +36,11 @@ interface MapCanvasProps extends Partial<
   destination?: Coordinates;
 }
 
-/** `isNeeded` is false, and the bundled data is not read, when `holes` cover the whole area. */
+/** `isNeeded` is false when `holes` cover the whole area. */
 function useBaseShapes(area: RenderArea, holes: WorldRectangle[]) {
   const colors = useColors();
   const isNeeded = splitAtAntimeridian(area).some((part) => subtractHoles(part, holes).length > 0);
-  const archiveQuery = useTileArchive(getTileZoom(area.zoomLevel), isNeeded);
+  const archiveQuery = useTileArchive(getTileZoom(area.zoomLevel));
   const archive = archiveQuery.data;
   const baseShapes = useMemo(
     () =>

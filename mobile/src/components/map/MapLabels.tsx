@@ -35,7 +35,7 @@ function DirectionChip({ label }: { label: DirectionLabel }) {
         accessible
         role="img"
         aria-label={`${label.text}, ${distance} ${label.compassPoint}`}
-        className="flex-row items-center gap-1 rounded-full bg-surface py-1 pl-1.5 pr-2.5"
+        className="flex-row items-center gap-1 rounded-full border border-border bg-surface py-1 pl-1.5 pr-2.5"
         style={shadows.card}
       >
         <View style={{ transform: [{ rotate: `${label.bearingDegrees}deg` }] }}>

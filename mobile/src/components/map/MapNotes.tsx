@@ -14,7 +14,7 @@ const MISSING_DETAIL_NOTES: Record<MissingDetailReason, { icon: IconName; text: 
 
 export function MapNote({ icon, text }: { icon?: IconName; text: string }) {
   return (
-    <View className="shrink flex-row items-center gap-1 self-start rounded-xl bg-surface px-2 py-0.5">
+    <View className="shrink flex-row items-center gap-1 self-start rounded-xl border border-border bg-surface px-2 py-0.5">
       {icon && <Icon name={icon} size={14} color="text" />}
       <Text variant="caption" color="text" className="shrink" maxFontSizeMultiplier={1.2}>
         {text}

@@ -39,7 +39,7 @@ export function MiniMap({ coordinates: { lat, lon }, kind = 'catch' }: MiniMapPr
   return (
     <View aria-hidden className="flex-1" style={{ pointerEvents: 'none' }}>
       <MapCanvas view={view} markers={markers} labelInsets={LABEL_INSETS} isInteractive={false} />
-      <View className="absolute inset-x-1.5 top-1.5 flex-row">
+      <View className="absolute left-1.5 right-12 top-1.5 flex-row">
         <MissingDetailNote detail={view.detail} />
       </View>
       <View className="absolute bottom-1.5 right-1.5">

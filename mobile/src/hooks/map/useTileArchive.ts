@@ -19,16 +19,12 @@ const ARCHIVE_ASSETS: Record<TileZoom, number> = {
 };
 
 /** Reads one bundled tile set; the query cache frees it some minutes after its last use. */
-export function useTileArchive(
-  tileZoom: TileZoom,
-  isEnabled: boolean,
-): UseQueryResult<TileArchive> {
+export function useTileArchive(tileZoom: TileZoom): UseQueryResult<TileArchive> {
   const { assets } = useServices();
   return useQuery({
     queryKey: ['tileArchive', tileZoom],
     queryFn: async () =>
       openTileArchive(await assets.readBytes(ARCHIVE_ASSETS[tileZoom]), tileZoom),
-    enabled: isEnabled,
     staleTime: Infinity,
   });
 }

@@ -33,7 +33,7 @@ export function PinFilters({ visibility, onChange }: PinFiltersProps) {
             aria-label={label}
             aria-checked={isShown}
             onPress={() => onChange({ ...visibility, [kind]: !isShown })}
-            className={`h-11 flex-row items-center gap-1.5 rounded-full px-3 active:opacity-70 ${isShown ? 'bg-surface' : 'bg-surfaceMuted'}`}
+            className={`h-11 flex-row items-center gap-1.5 rounded-full border border-border px-3 active:opacity-70 ${isShown ? 'bg-surface' : 'bg-surfaceMuted'}`}
             style={shadows.overPhoto}
           >
             <Icon
@@ -67,7 +67,7 @@ export function MapButton({ busyLabel, ...buttonProps }: MapButtonProps) {
   const colors = useColors();
   return (
     <View
-      className="h-11 w-11 items-center justify-center rounded-full bg-surface"
+      className="h-[46px] w-[46px] items-center justify-center rounded-full border border-border bg-surface"
       style={shadows.overPhoto}
     >
       {busyLabel ? (

@@ -33,8 +33,6 @@ import { type Selection, usePinSelection } from './usePinSelection';
 
 const POSITION_POLL_INTERVAL_MS = 10_000;
 const CONTROL_MARGIN = 8;
-/** The filters and the note below them. */
-const TOP_CONTROLS_HEIGHT = 84;
 const BUTTON_COLUMN_WIDTH = 66;
 
 /** The map extends under the rounded corners of the tab bar. */
@@ -58,6 +56,7 @@ function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
   const view = useMapView(startCamera);
   const { moveCamera } = view;
   const [isSavingArea, setIsSavingArea] = useState(false);
+  const [filtersHeight, setFiltersHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const { selection, selectedPin, setSelection, visibility, setVisibility, visiblePins } =
     usePinSelection(view, pins, params);
@@ -72,12 +71,12 @@ function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
   );
   const labelInsets = useMemo(
     () => ({
-      top: controlsTop + TOP_CONTROLS_HEIGHT,
+      top: controlsTop + filtersHeight + CONTROL_MARGIN,
       right: BUTTON_COLUMN_WIDTH,
       bottom: footerHeight + BAR_RADIUS,
       left: CONTROL_MARGIN,
     }),
-    [controlsTop, footerHeight],
+    [controlsTop, filtersHeight, footerHeight],
   );
 
   useCloseOnBack(hasCard, () => showSelection(null));
@@ -160,7 +159,11 @@ function LoadedMap({ pins, ownPosition, params }: LoadedMapProps) {
           className="flex-row items-start gap-2 px-4"
           style={{ paddingTop: controlsTop }}
         >
-          <View pointerEvents="box-none" className="flex-1 gap-2">
+          <View
+            pointerEvents="box-none"
+            className="flex-1 gap-2"
+            onLayout={({ nativeEvent }) => setFiltersHeight(nativeEvent.layout.height)}
+          >
             <PinFilters visibility={visibility} onChange={setVisibility} />
             <MissingDetailNote detail={view.detail} />
           </View>

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Literal
 
-STYLE_VERSION = 1
+STYLE_VERSION = 2
 """Part of every cache key. Increment it with any change to how a tile looks."""
 
 ThemeName = Literal["light", "dark"]
@@ -63,22 +63,22 @@ THEMES: dict[ThemeName, Theme] = {
         parking_symbol="#64748C",
     ),
     "dark": Theme(
-        land="#142034",
-        park="#142C30",
-        forest="#143830",
-        wetland="#183C48",
+        land="#0C1424",
+        park="#0C2424",
+        forest="#103028",
+        wetland="#103040",
         sand="#383834",
-        building="#1C2840",
+        building="#141C30",
         water="#185090",
         shoreline="#4890DC",
         highway="#5C5850",
-        major_road="#404C60",
-        minor_road="#283850",
-        road_casing="#101828",
+        major_road="#38445C",
+        minor_road="#202C44",
+        road_casing="#080C18",
         path="#7C8498",
         pier="#C4CCD8",
         boundary="#5C6484",
-        halo="#081020",
+        halo="#080C18",
         water_text="#D0E8FC",
         place_text="#CCD4E0",
         road_text="#98A8BC",
