@@ -6,7 +6,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { getButton, getText, openApp, openTab } from '../support/app';
 import { REPOSITORY_DIRECTORY } from '../support/environment';
 import { choosePlace, overrideWeather } from '../support/forecast';
-import { openMap, zoomMap } from '../support/map';
+import { openMap, waitForMap } from '../support/map';
 import { loadSampleCatches } from '../support/sampleCatches';
 import { openSpecies, openSpeciesLibrary } from '../support/species';
 
@@ -23,6 +23,7 @@ async function captureImageTag(page: Page): Promise<string> {
 }
 
 test('the README’s strip', async ({ page, browser }) => {
+  await page.emulateMedia({ colorScheme: 'light' });
   await page.clock.setSystemTime(new Date().setUTCHours(12, 41));
   await overrideWeather(page, () => ({}));
   await openApp(page, { login: 'premium', units: 'metric' });
@@ -42,15 +43,17 @@ test('the README’s strip', async ({ page, browser }) => {
   await expect(getText(page, /not synced/)).toBeHidden();
   imageTags.push(await captureImageTag(page));
 
+  await page.emulateMedia({ colorScheme: 'dark' });
   await getButton(page, 'Stats').click();
   await expect(getText(page, 'By hour')).toBeVisible();
   imageTags.push(await captureImageTag(page));
   await getButton(page, 'Back').click();
 
   await openMap(page);
-  await zoomMap(page, 0.7);
   await getButton(page, 'List waypoints').click();
-  await getButton(page, /^Oyster bar,/).click();
+  await getButton(page, /^Herdsman reeds,/).click();
+  await expect(getText(page, '© OpenStreetMap')).toBeVisible();
+  await waitForMap(page);
   imageTags.push(await captureImageTag(page));
 
   const strip = await browser.newPage({ viewport: { width: 1600, height: 900 } });

@@ -24,3 +24,11 @@ test('error boundary', async ({ page }) => {
   await getButton(page, 'Back to the start').click();
   await expect(getScoreButton(page)).toBeVisible();
 });
+
+test('units', async ({ page }) => {
+  await openApp(page, { units: 'imperial' });
+  await getButton(page, 'Profile').click();
+  await getButton(page, /Choose each unit/).click();
+  await page.getByRole('radio', { name: 'knots' }).click();
+  await saveScreenshot(page, 'settings-units');
+});
