@@ -1,18 +1,29 @@
 /** Inserts an import's records in one transaction, and remembers them so that it can be undone. */
 import { count, desc, eq } from 'drizzle-orm';
 
-import type { ImportedRecords, KnownRecords } from '@/domain/import/records';
+import {
+  type ImportedRecords,
+  type KnownRecords,
+  removeKnownRecords,
+} from '@/domain/import/records';
 import { processInBatches, type ReportProgress, scaleProgress } from '@/domain/progress';
 
 import { upsertRows } from './bulkWrites';
 import { deleteCatches, insertCatches } from './catchWrites';
-import type { Database } from './database';
+import type { Database, Queries } from './database';
 import type { RecordCounts } from './recordCounts';
-import { catches, importedRecords, imports, waypoints } from './schema';
+import { catches, importedRecords, imports, syncCursors, waypoints } from './schema';
 import { deleteWaypoints, insertWaypoints } from './waypoints';
 import type { WriteContext } from './writeContext';
 
 const BATCH_SIZE = 250;
+
+export interface ImportContent extends ImportedRecords {
+  /** Names the import in the list of those that can be undone. */
+  sourceName: string;
+  /** When the backup was made, if the records come from one. */
+  backupTime?: number;
+}
 
 /** The counts are of the records that are still in the log. */
 export interface ImportSummary extends RecordCounts {
@@ -21,35 +32,49 @@ export interface ImportSummary extends RecordCounts {
   importedAt: number;
 }
 
-export function listKnownRecords(database: Database): Promise<KnownRecords> {
-  return database.read(async (queries) => {
-    const catchRows = await queries.select({ id: catches.id }).from(catches);
-    const { id, name, lat, lon } = waypoints;
-    return {
-      catchIds: new Set(catchRows.map((row) => row.id)),
-      waypoints: await queries.select({ id, name, lat, lon }).from(waypoints),
-    };
-  });
+async function selectKnownRecords(queries: Queries): Promise<KnownRecords> {
+  const catchRows = await queries.select({ id: catches.id }).from(catches);
+  const { id, name, lat, lon } = waypoints;
+  return {
+    catchIds: new Set(catchRows.map((row) => row.id)),
+    waypoints: await queries.select({ id, name, lat, lon }).from(waypoints),
+  };
 }
 
-/** `records` must not be in the log yet. A rejection of `reportProgress` rolls everything back. */
+export function listKnownRecords(database: Database): Promise<KnownRecords> {
+  return database.read(selectKnownRecords);
+}
+
+/**
+ * A phone that has not pulled its account's log yet may lack records that were edited after the
+ * backup was made. The backup's own time lets those edits win. Otherwise an absent record is new
+ * or was deleted, and the current time lets it win over the deletion.
+ */
+async function chooseUpdatedAt(queries: Queries, now: number, backupTime = now): Promise<number> {
+  const pullCount = await queries.$count(syncCursors, eq(syncCursors.hasCompletedPull, true));
+  return pullCount > 0 ? now : Math.min(backupTime, now);
+}
+
+/** Leaves out known records. A rejection of `reportProgress` rolls everything back. */
 export function insertImport(
   { database, clock, random }: WriteContext,
-  sourceName: string,
-  records: ImportedRecords,
+  content: ImportContent,
   reportProgress: ReportProgress,
 ): Promise<ImportSummary> {
-  const header = { id: random.createUuid(), sourceName, importedAt: clock.now() };
-  const version = {
-    updatedAt: header.importedAt,
-    syncState: 'local',
-    rejectionCode: null,
-  } as const;
-  const catchCount = records.catches.length;
-  const waypointCount = records.waypoints.length;
-  const catchShare = catchCount / (catchCount + waypointCount);
+  const header = {
+    id: random.createUuid(),
+    sourceName: content.sourceName,
+    importedAt: clock.now(),
+  };
 
   return database.write(async (transaction) => {
+    // Checked inside the transaction, since sync can pull a record at any time before it.
+    const records = removeKnownRecords(content, await selectKnownRecords(transaction));
+    const updatedAt = await chooseUpdatedAt(transaction, header.importedAt, content.backupTime);
+    const version = { updatedAt, syncState: 'local', rejectionCode: null } as const;
+    const catchCount = records.catches.length;
+    const waypointCount = records.waypoints.length;
+    const catchShare = catchCount / (catchCount + waypointCount);
     await transaction.insert(imports).values(header);
 
     const reportCatchProgress = scaleProgress(reportProgress, 0, catchShare);

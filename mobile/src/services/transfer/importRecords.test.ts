@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { deleteCatch, updateCatch } from '@/database/catchWrites';
 import { listExportCatches } from '@/database/exports';
-import { listImports } from '@/database/imports';
+import { insertImport, listImports } from '@/database/imports';
 import { countRecords } from '@/database/recordCounts';
 import { createWaypoint, listWaypoints } from '@/database/waypoints';
 import { DISPOSITIONS, PRIVACY_LEVELS } from '@/domain/catch/catch';
@@ -36,11 +36,11 @@ const CLOCK = { now: () => IMPORT_NOW };
 const POSITION = { lat: 32.7712, lon: -79.8946 };
 
 /** Returns a function that creates a phone of one account. */
-function createAccount() {
-  const api = createFakeApi(CLOCK);
+function createAccount(clock = CLOCK) {
+  const api = createFakeApi(clock);
   const { token } = api.accounts.createTestLogin('free');
   return async () => ({
-    ...(await createPhone(api.transport, token, CLOCK)),
+    ...(await createPhone(api.transport, token, clock)),
     documents: createMemoryDocuments(),
   });
 }
@@ -173,6 +173,26 @@ describe('importRecords', () => {
     });
     await deleteUnusedImportPhotos(phone);
     expect([...phone.files.contents.keys()]).toEqual([]);
+  });
+
+  it('does not overwrite a record that arrives while the photos are being copied', async () => {
+    const phone = await createAccount()();
+    const [record] = createPhotoCatches(1);
+    const arrival = { ...record, photoKey: null, notes: 'Pulled' };
+    const copyPhoto = async () => {
+      await insertImport(
+        phone,
+        { sourceName: 'sync', catches: [arrival], waypoints: [] },
+        ignoreProgress,
+      );
+    };
+    const catches = [{ ...record, photoKey: 'a.jpg' }];
+    await importRecords(
+      phone,
+      { sourceName: 'test', catches, waypoints: [], copyPhoto },
+      ignoreProgress,
+    );
+    expect(await listExportCatches(phone.database)).toMatchObject([{ notes: 'Pulled' }]);
   });
 
   it('reaches the account’s other phone', async () => {
@@ -315,6 +335,37 @@ describe('a backup', () => {
       }),
       { seed: 16, numRuns: 30 },
     );
+  });
+
+  /** A synced catch with its backup, one hour later, and a new phone of the same account. */
+  async function createBackedUpCatch() {
+    let now = IMPORT_NOW;
+    const createAccountPhone = createAccount({ now: () => (now += 1000) });
+    const [oldPhone, newPhone] = [await createAccountPhone(), await createAccountPhone()];
+    const [record] = createPhotoCatches(1);
+    await importWithPhotos(oldPhone, [record]);
+    await oldPhone.synchronize();
+    const archive = await exportBackup(oldPhone);
+    now += 3_600_000;
+    return { oldPhone, newPhone, archive, id: record.id };
+  }
+
+  it('reverts no later edit when it is restored before the first sync', async () => {
+    const { oldPhone, newPhone, archive, id } = await createBackedUpCatch();
+    await updateCatch(oldPhone, id, { notes: 'Added later' });
+    await oldPhone.synchronize();
+    await restoreBackup(newPhone, archive);
+    await newPhone.synchronize();
+    expect(await listExportCatches(newPhone.database)).toMatchObject([{ notes: 'Added later' }]);
+  });
+
+  it('brings back a catch that another phone deleted', async () => {
+    const { oldPhone, newPhone, archive, id } = await createBackedUpCatch();
+    await deleteCatch(oldPhone, id);
+    for (const phone of [oldPhone, newPhone]) await phone.synchronize();
+    await restoreBackup(newPhone, archive);
+    for (const phone of [newPhone, oldPhone]) await phone.synchronize();
+    expect(await listExportCatches(oldPhone.database)).toMatchObject([{ id }]);
   });
 
   it('adds nothing on the phone that made it', async () => {

@@ -2,16 +2,13 @@
 import { listPhotoKeys } from '@/database/exports';
 import {
   deleteImport,
+  type ImportContent,
   type ImportSummary,
   insertImport,
   listKnownRecords,
 } from '@/database/imports';
 import { type Backup, readBackupPhoto } from '@/domain/import/backup';
-import {
-  type ImportedCatch,
-  type ImportedRecords,
-  removeKnownRecords,
-} from '@/domain/import/records';
+import { type ImportedCatch, removeKnownRecords } from '@/domain/import/records';
 import type { ByteSource } from '@/domain/import/zipArchive';
 import { processInBatches, type ReportProgress, scaleProgress } from '@/domain/progress';
 
@@ -19,9 +16,7 @@ import type { CatchContext } from '../catches';
 import { deletePhoto, getPhotoPath } from '../catchPhotos';
 import type { FileStore } from '../types';
 
-export interface ImportRequest extends ImportedRecords {
-  /** Names the import in the list of those that can be undone. */
-  sourceName: string;
+export interface ImportRequest extends ImportContent {
   /** Writes the photo that a catch's `photoKey` stands for to `path` in the file store. */
   copyPhoto?: (photoKey: string, path: string) => Promise<void>;
 }
@@ -85,7 +80,7 @@ export async function importRecords(
   request: ImportRequest,
   reportProgress: ReportProgress,
 ): Promise<ImportSummary> {
-  const { sourceName, copyPhoto } = request;
+  const { copyPhoto } = request;
   const { catches, waypoints } = removeKnownRecords(
     request,
     await listKnownRecords(context.database),
@@ -97,13 +92,8 @@ export async function importRecords(
     const storedCatches = copyPhoto
       ? await copyPhotos(context, catches, copyPhoto, scaleProgress(reportProgress, 0, photoShare))
       : catches;
-    const records = { catches: storedCatches, waypoints };
-    return await insertImport(
-      context,
-      sourceName,
-      records,
-      scaleProgress(reportProgress, photoShare, 1),
-    );
+    const content = { ...request, catches: storedCatches, waypoints };
+    return await insertImport(context, content, scaleProgress(reportProgress, photoShare, 1));
   } finally {
     // The outcome stands if this fails: the journal stays, and the next start tries again.
     await deleteUnusedImportPhotos(context).catch(() => {});
@@ -122,11 +112,12 @@ export async function undoImport(context: CatchContext, importId: string): Promi
 export function createRestoreRequest(
   files: FileStore,
   sourceName: string,
-  { catches, waypoints, photoEntries }: Backup,
+  { createdAt, catches, waypoints, photoEntries }: Backup,
   source: ByteSource,
 ): ImportRequest {
   return {
     sourceName,
+    backupTime: createdAt,
     waypoints,
     catches: catches.map((record) =>
       photoEntries.has(record.photoKey ?? '') ? record : { ...record, photoKey: null },

@@ -13,6 +13,10 @@ const LENGTH =
   '(total|fork)?length|len|size|tl|fl|lange|laenge|grosse|groesse|longueur|taille|lengte|langd|lengde|lunghezza|comprimento|talla|longitud|pituus|длина|サイズ|全長|体長';
 const WEIGHT = 'weight|wt|wgt|mass|gewicht|poids|peso|vikt|vekt|paino|waga|вес|重さ|重量';
 
+/** Words that make a header be about something other than the fish. */
+const NOT_THE_FISH =
+  '(?!.*(lure|bait|rod|line|leader|hook|jig|sinker|trip|boat|vessel|session|day|total(weight|wt)|avg|average|mean|min|max|limit|target|count|number|unit))';
+
 /**
  * For each field, patterns for the key of a header (see `getHeaderKey`), best first. A column goes
  * to the first field that matches it.
@@ -24,11 +28,15 @@ const HEADER_PATTERN_SOURCES = {
   latSeconds: [`(${LATITUDE})(sec|secs|seconds?)`],
   lonSeconds: [`(${LONGITUDE})(sec|secs|seconds?)`],
   // iNaturalist puts the true position of an obscured observation in its private columns.
-  lat: ['privatelatitude', `${POSITION_PREFIX}(${LATITUDE})${POSITION_SUFFIX}`, 'y|pointy|ycoord'],
+  lat: [
+    'privatelatitude',
+    `${POSITION_PREFIX}(${LATITUDE})${POSITION_SUFFIX}`,
+    '.*latitude.*|y|pointy|ycoord',
+  ],
   lon: [
     'privatelongitude',
     `${POSITION_PREFIX}(${LONGITUDE})${POSITION_SUFFIX}`,
-    'x|pointx|xcoord',
+    '.*longitude.*|x|pointx|xcoord',
   ],
   position: [
     '(gps)?(coordinates?|coords?|position|koordinaten|coordonnees|coordenadas)|gps(location)?|lat(itude)?(lon|long|lng|longitude)|wkt|geometry',
@@ -40,11 +48,13 @@ const HEADER_PATTERN_SOURCES = {
     'fish(type|name|caught|kind)?|(type|kind)offish|catch(name|type)?|speciesguess',
     'especies?|especes?|poisson|fischart|fisch|art|vissoort|soort|vis|fiskart|laji|gatunek|pesce|peixe|pez|вид|рыба|魚種|어종',
     '(fish)?species(id|code)',
+    `${NOT_THE_FISH}.*species.*`,
   ],
   date: [
     '(catch|caught|capture|fishing|trip|event|local)?(date(and)?time|timestamp)(utc|local)?|caught(at|on)|observedon',
     '(catch|caught|capture|fishing|trip|event|observation)?date(caught|ofcatch|fished|ofcapture)?([dmy]{3,8})?',
     'datum|fecha|data|dato|pvm|дата|日付|日時|날짜|when',
+    '(?!.*(update|creat|birth|modif|upload|end))(date.+|.+date(time)?)',
     'observedonstring|created(at|on)?',
   ],
   time: [
@@ -56,10 +66,15 @@ const HEADER_PATTERN_SOURCES = {
   year: ['year|yr'],
   month: ['month'],
   day: ['day|date'],
-  length: [`${SIZE_PREFIX}(${LENGTH})(offish)?(in)?(${LENGTH_UNIT_PATTERN}){0,3}`, 'inches|cm|mm'],
+  length: [
+    `${SIZE_PREFIX}(${LENGTH})(offish)?(in)?(${LENGTH_UNIT_PATTERN}){0,3}`,
+    'inches|cm|mm',
+    `${NOT_THE_FISH}.*length.*`,
+  ],
   weight: [
     `${SIZE_PREFIX}(${WEIGHT})(offish)?(in)?(${WEIGHT_UNIT_PATTERN}|and){0,3}`,
     '(fish)?(lbs?|pounds|kgs?|kilos|grams)(oz)?',
+    `${NOT_THE_FISH}(?!.*(oz|ounces)$).*weight.*`,
   ],
   ounces: ['(fish)?(weight|wt)?(oz|ozs|ounces)'],
   bait: [

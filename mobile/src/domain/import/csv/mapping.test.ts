@@ -64,6 +64,23 @@ describe('guessMapping', () => {
     expect(Object.keys(columns)).toEqual(['species', 'date']);
   });
 
+  it('maps headers that only contain the name of a field', async () => {
+    const header =
+      'Date of trip,Target species,Species landed,Rod length,Measured fish length (cm),Capture latitude,Capture longitude';
+    const { columns } = await guessFromText(`${header}\n2023-08-20,Pike,Perch,7,30,52.1,4.2`);
+    expect(columns).toEqual({ date: [0], species: [2], length: [4], lat: [5], lon: [6] });
+  });
+
+  it('maps no species to a column of numbers', async () => {
+    const { columns } = await guessFromText('Date,Fish caught,Fish type\n2023-08-20,3,Pike');
+    expect(columns.species).toEqual([2]);
+  });
+
+  it('takes a list of wrecks with dates and lengths for waypoints', async () => {
+    const text = 'Name,Deploy date,Length (ft),Lat,Lon\nBarge,2001-08-20,120,28.1,-95.2';
+    expect((await guessFromText(text)).kind).toBe('waypoints');
+  });
+
   it('takes a table with positions and no dates for waypoints', async () => {
     expect((await guessFromText('Reef,Species,Lat,Lon\nTwo Mile,Snapper,28.1,-95.2')).kind).toBe(
       'waypoints',

@@ -74,6 +74,12 @@ function removeMisleadingColumns(table: CsvTable, guessed: Columns): Columns {
   const listSample = (field: Field) => listColumnValues(sample, columns[field]);
 
   if (isStatisticalWeight(listColumnValues(table, columns.weight))) delete columns.weight;
+  // "Fish caught" can hold the number of fish.
+  const speciesColumns = columns.species?.filter((column) =>
+    listColumnValues(sample, [column]).some((text) => Number.isNaN(Number(text))),
+  );
+  if (speciesColumns?.length) columns.species = speciesColumns;
+  else delete columns.species;
   if (!listSample('time').some((text) => /\d/.test(text))) delete columns.time;
   // Without a year and a month, "Day" holds either the date or the weekday.
   if (columns.date || !columns.year || !columns.month) {
@@ -134,12 +140,12 @@ function guessSettings(table: CsvTable, columns: Columns): Pick<Mapping, Setting
   };
 }
 
-/** Without `kind`, a table with a species and a date holds catches, and else points if it can. */
+/** Without `kind`, a table with positions holds waypoints, unless it has dates and species or baits. */
 export function guessMapping(table: CsvTable, kind?: Mapping['kind']): Mapping {
   if (kind === undefined) {
     const mapping = guessMapping(table, 'catches');
-    const { species, scientificName, length, weight, bait, date, day } = mapping.columns;
-    const describesFish = Boolean(species ?? scientificName ?? weight ?? bait ?? length);
+    const { species, scientificName, bait, date, day } = mapping.columns;
+    const describesFish = Boolean(species ?? scientificName ?? bait);
     const isLog = describesFish && Boolean(date ?? day ?? mapping.columns.time);
     const hasPosition = Boolean(mapping.columns.lat ?? mapping.columns.position);
     return hasPosition && !isLog ? guessMapping(table, 'waypoints') : mapping;

@@ -64,6 +64,20 @@ function SettingField({
   );
 }
 
+function KindField({ table, mapping, onChange }: MappingProps) {
+  return (
+    <View className="gap-2">
+      <Text variant="rowTitle">What does each row hold?</Text>
+      <ChipGroup
+        label="What does each row hold?"
+        options={KIND_OPTIONS}
+        value={mapping.kind}
+        onChange={(kind) => kind !== mapping.kind && onChange(guessMapping(table, kind))}
+      />
+    </View>
+  );
+}
+
 function PreviewRows({ table, mapping }: Omit<MappingProps, 'onChange'>) {
   const { clock } = useServices();
   const rows = table.rows.slice(0, PREVIEW_ROW_COUNT);
@@ -129,7 +143,9 @@ export function MappingStep({ fileName, reading, hasChoices, ...props }: Mapping
             tone="caution"
             title={`Which column has the ${FIELD_LABELS[missingField].toLowerCase()}?`}
             message="Creel didn’t recognise it. Choose it under Columns."
-          />
+          >
+            <KindField {...props} />
+          </Notice>
         )}
         {questions.length > 0 && (
           <Card className="gap-4 p-4">
@@ -152,19 +168,13 @@ export function MappingStep({ fileName, reading, hasChoices, ...props }: Mapping
           )}
         </Card>
         <ColumnsCard {...props} />
-        <Card className="gap-4 p-4">
-          <SectionTitle title="How it is read" />
-          <View className="gap-2">
-            <Text variant="rowTitle">What does each row hold?</Text>
-            <ChipGroup
-              label="What does each row hold?"
-              options={KIND_OPTIONS}
-              value={mapping.kind}
-              onChange={(kind) => kind !== mapping.kind && onChange(guessMapping(table, kind))}
-            />
-          </View>
-          {guesses.map(renderSetting)}
-        </Card>
+        {!missingField && (
+          <Card className="gap-4 p-4">
+            <SectionTitle title="How it is read" />
+            <KindField {...props} />
+            {guesses.map(renderSetting)}
+          </Card>
+        )}
       </ScreenBody>
       <BottomBar>
         {reading.error && <Notice tone="error" title={describeTransferError(reading.error)} />}
