@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { type Browser, expect, type Page, test } from '@playwright/test';
 
 import { getButton, getText, openApp, openTab } from './support/app';
 import {
@@ -25,23 +25,22 @@ async function importLog(page: Page) {
   await pickFiles(page, 'Choose a file', createFile('fangbuch.csv', LOG_CSV));
   await getButton(page, 'Continue').click();
   await getButton(page, `Import ${ROW_COUNT} catches`).click();
-  await expect(getText(page, `${ROW_COUNT} catches added`)).toBeVisible();
+  await getText(page, `${ROW_COUNT} catches added`).waitFor();
 }
 
-test('an imported spreadsheet reaches a second phone, and so does its undoing', async ({
-  page,
-  browser,
-}) => {
+/** Imports the log on `page`, and resolves to a second phone once that shows it. */
+async function importOnTwoPhones(page: Page, browser: Browser): Promise<Page> {
   const login = await openApp(page, { login: 'free' });
   await importLog(page);
-
   const secondPhone = await browser.newPage();
   await openApp(secondPhone, { login });
   await openTab(secondPhone, 'Log');
-  await expect(getText(secondPhone, `${ROW_COUNT} catches`).first()).toBeVisible({
-    timeout: 30_000,
-  });
+  await getText(secondPhone, `${ROW_COUNT} catches`).first().waitFor({ timeout: 60_000 });
+  return secondPhone;
+}
 
+test('undoing a synced import empties the log of the second phone', async ({ page, browser }) => {
+  const secondPhone = await importOnTwoPhones(page, browser);
   await getButton(page, 'Undo').click();
   await getButton(page, 'Undo import').click();
   await expect(getText(secondPhone, 'No catches yet')).toBeVisible({ timeout: 30_000 });

@@ -11,6 +11,7 @@ export const previewDocuments: Documents = {
       readBytes: (offset, length) => bytes.slice(offset, offset + length),
     };
   },
+  deleteDocument: (uri) => URL.revokeObjectURL(uri),
   createExportFile(name) {
     const parts: Uint8Array<ArrayBuffer>[] = [];
     return {

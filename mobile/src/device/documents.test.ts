@@ -42,6 +42,12 @@ it('shares an export with its file type', async () => {
   );
 });
 
+it('deletes a picked copy', async () => {
+  await exportText('Date');
+  deviceDocuments.deleteDocument(getExportedFile().uri);
+  expect(getExportedFile().exists).toBe(false);
+});
+
 it('deletes a discarded export', () => {
   deviceDocuments.createExportFile('log.csv', 'csv').discard();
   expect(getExportedFile().exists).toBe(false);

@@ -37,6 +37,11 @@ export const deviceDocuments: Documents = {
     return { size: file.size, readBytes: (offset, length) => readFileRange(file, offset, length) };
   },
 
+  deleteDocument(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
   createExportFile(name, format) {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });

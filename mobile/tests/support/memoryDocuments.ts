@@ -16,6 +16,7 @@ export function createMemoryDocuments() {
   const documents: Documents = {
     pickDocument: async () => nextDocument,
     openDocument: async (uri) => createByteSource(contents.get(uri) ?? ''),
+    deleteDocument() {},
     createExportFile(name) {
       const parts: Uint8Array[] = [];
       return {

@@ -96,8 +96,8 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
           icon="images"
           tint="secondary"
           title="From your photos"
-          tags={['Uses no identifications']}
-          description="Pick as many as you like. Each one becomes a catch, on the day it was taken."
+          tags={['Gallery']}
+          description="Pick as many as you like. Each one becomes a catch, on the day it was taken. It uses no identifications."
         >
           <Button
             label="Choose photos"

@@ -22,6 +22,8 @@ export interface Documents {
   /** Null when the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
   openDocument(uri: string): Promise<ByteSource>;
+  /** Deletes the copy that `pickDocument` made; the user's own file stays. */
+  deleteDocument(uri: string): void;
   createExportFile(name: string, format: ExportFormat): ExportFile;
   /** Deletes the picked copies and the exports, which hold exact positions. */
   deleteTemporaryFiles(): void;

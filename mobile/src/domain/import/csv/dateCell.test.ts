@@ -25,6 +25,7 @@ describe('parseDateCell', () => {
   it.each([
     ['2023-08-20T15:18:00', null],
     ['2023-08-20 15:18', null],
+    ['20.8.2023 15.18', null],
     ['20/8/2023 3:18 PM', null],
     ['Aug 20, 2023, 3:18 p.m.', null],
     ['Aug 20, 2023 at 3:18 PM EDT', null],

@@ -142,7 +142,8 @@ function parseNumericInstant(text: string): DateTimeCell | null {
 /** Reads a date, a time or both. Null if any part of `cellText` is neither. */
 export function parseDateCell(cellText: string, options: DateOptions): DateTimeCell | null {
   if (cellText.length > MAX_CELL_LENGTH || TIME_RANGE_PATTERN.test(cellText)) return null;
-  const text = foldText(cellText);
+  // After a date, a point can separate the hour from the minute.
+  const text = foldText(cellText).replace(/(\d,? \d\d?)\.(\d\d)$/, '$1:$2');
   const instant = parseNumericInstant(text);
   if (instant) return instant;
   const clockMatch = CLOCK_PATTERN.exec(text);

@@ -24,6 +24,8 @@ describe('parseSizeCell', () => {
     ['3,5 kg', 'lb', 3.5],
     ['1,250', 'kg', 1.25],
     ['1,250', 'g', 1.25],
+    ['2 350', 'g', 2.35],
+    ['1.250', 'lb', 0.56699],
   ])('reads the weight %s under the unit %s', (text, unit, expectedKg) => {
     expect(parseSizeCell(text, 'weight', unit)).toBeCloseTo(expectedKg, 4);
   });
@@ -47,7 +49,10 @@ describe('parseSizeCell', () => {
     expect(() => parseSizeCell('600', 'length', 'cm')).toThrow('longer than any fish');
   });
 
-  it('refuses pounds whose comma has two readings', () => {
-    expect(() => parseSizeCell('1,050', 'weight', 'lb')).toThrow('decimal or a thousands comma');
+  it.each<[string, SizeUnit]>([
+    ['1,050', 'lb'],
+    ['1.250', 'g'],
+  ])('refuses %s %s, which has two readings', (text, unit) => {
+    expect(() => parseSizeCell(text, 'weight', unit)).toThrow('decimal or a thousands mark');
   });
 });

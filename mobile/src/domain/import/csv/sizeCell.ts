@@ -45,7 +45,7 @@ const UNIT_NAME_PATTERNS = UNIT_SYMBOLS.map((unit) => ({
 }));
 const MAX_CELL_LENGTH = 40;
 const DECIMAL_PATTERN = /^\d+(\.\d+)?(e[+-]?\d+)?$/i;
-const THOUSANDS_PATTERN = /^[1-9]\d{0,2},\d{3}(\.\d+)?$/;
+const THOUSANDS_PATTERN = /^[1-9]\d{0,2}([,. ])\d{3}(\.\d+)?$/;
 const MISSING_PATTERN = /^([-–—?.]*|-1(\.0)?|n\/?a|nan|null|none|unknown)$/i;
 /** An amount and the unit that follows it, if any. */
 const PART_PATTERN = /([\d.,/⁄ ¼½¾⅓⅔⅛⅜⅝⅞-]+)([a-zа-я]+\.?,?|$)/g;
@@ -83,21 +83,19 @@ export function needsUnit(text: string): boolean {
   return DECIMAL_PATTERN.test(text) || splitParts(text)[0]?.unitName === '';
 }
 
+/** In kilograms or centimeters a thousand is beyond the limits, so there a mark is decimal. */
 function convertPart(text: string, amountText: string, unit: SizeUnit): number {
-  const hasThousandsComma = THOUSANDS_PATTERN.test(amountText);
-  if (hasThousandsComma && (unit === 'lb' || unit === 'oz')) {
-    throw createValueError(text, 'could have a decimal or a thousands comma.');
-  }
-  // Nobody weighs to the milligram, and 1,000 cm or kg is beyond the limits.
+  const mark = THOUSANDS_PATTERN.exec(amountText)?.[1];
   const isSmallUnit = unit === 'g' || unit === 'mm';
-  const amount = parseAmount(
-    hasThousandsComma && isSmallUnit ? amountText.replace(',', '') : amountText,
-  );
+  const isAmbiguous = isSmallUnit ? mark === '.' : mark === ',' && (unit === 'lb' || unit === 'oz');
+  if (isAmbiguous) throw createValueError(text, 'could have a decimal or a thousands mark.');
+  const amount = parseAmount(mark && isSmallUnit ? amountText.replace(mark, '') : amountText);
   return (amount ?? NaN) * UNITS[unit].factor;
 }
 
 function sumParts(text: string, quantity: SizeQuantity, columnUnit: SizeUnit | null): number {
-  if (DECIMAL_PATTERN.test(text) && columnUnit) return Number(text) * UNITS[columnUnit].factor;
+  const isPlainNumber = DECIMAL_PATTERN.test(text) && !THOUSANDS_PATTERN.test(text);
+  if (isPlainNumber && columnUnit) return Number(text) * UNITS[columnUnit].factor;
   const parts = text.length > MAX_CELL_LENGTH ? [] : splitParts(text);
   const values = parts.map(({ amount, unitName }, index) => {
     // The 4 of "7 lb 4" counts ounces.

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { Button } from '@/components/controls/Button';
 import { readImportFile } from '@/domain/import/importFile';
 import { useServices } from '@/hooks/useServices';
@@ -21,6 +23,8 @@ export function ImportFileScreen({ navigation, route }: ScreenProps<'ImportFile'
     const source = await documents.openDocument(uri);
     return { source, file: await readImportFile({ ...source, name }, clock.now(), reportProgress) };
   });
+  // The copy of a backup can take hundreds of megabytes.
+  useEffect(() => () => documents.deleteDocument(uri), [documents, uri]);
 
   if (importTask.result) return <ImportDoneScreen summary={importTask.result} />;
   if (!opening.result) {
