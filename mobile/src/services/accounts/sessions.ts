@@ -27,9 +27,11 @@ function moveUnits(sourceId: string, targetId: string): void {
 }
 
 /** Moves the settings now. `useLogTransfer` moves the records, and resumes if the app is killed. */
-async function claimOwnerData(services: SessionServices, login: Login): Promise<void> {
-  const { userId, isNewAccount } = login;
-  const sourceId = getOwnerId();
+async function claimOwnerData(
+  services: SessionServices,
+  sourceId: string,
+  { userId, isNewAccount }: Login,
+): Promise<void> {
   // Each owner has one pending transfer at most, and records that it has not moved would be lost.
   await runPendingTransfer(services, sourceId);
   if (!(await transferSourceId.read(userId))) await transferSourceId.write(userId, sourceId);
@@ -42,14 +44,20 @@ async function claimOwnerData(services: SessionServices, login: Login): Promise<
   }
 }
 
+/**
+ * Applies `action` to the data of `previousOwnerId`, the owner for whom it was chosen. A reply that
+ * arrives after the owner has changed is discarded, since `action` is not meant for the new owner.
+ */
 export async function startSession(
   services: SessionServices,
+  previousOwnerId: string,
   login: Login,
   action: PreviousDataAction,
 ): Promise<void> {
+  if (getOwnerId() !== previousOwnerId) return;
   const { token, userId, email } = login;
-  if (action === 'move') await claimOwnerData(services, login);
-  if (action === 'erase') await deleteOwnerData(services, getOwnerId());
+  if (action === 'move') await claimOwnerData(services, previousOwnerId, login);
+  if (action === 'erase') await deleteOwnerData(services, previousOwnerId);
   if (action === 'keepSeparate') {
     // An earlier sign-in may have left a transfer unfinished.
     if ((await transferSourceId.read(userId)) === GUEST_OWNER_ID)

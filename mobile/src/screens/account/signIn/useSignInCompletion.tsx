@@ -11,7 +11,7 @@ import { useServices } from '@/hooks/useServices';
 import { startSession } from '@/services/accounts/sessions';
 import type { Login } from '@/services/accounts/types';
 import { describeError } from '@/services/errorDescriptions';
-import { useSession } from '@/stores/sessionStore';
+import { useOwnerId, useSession } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { formatRecordCounts } from '../formatRecordCounts';
@@ -27,9 +27,10 @@ function TransferDialog({
   onDismiss,
 }: TransferQuestion & { onDismiss: () => void }) {
   const services = useServices();
+  const ownerId = useOwnerId();
   const isGuest = useSession() === null;
   const answer = useMutation({
-    mutationFn: (action: PreviousDataAction) => startSession(services, login, action),
+    mutationFn: (action: PreviousDataAction) => startSession(services, ownerId, login, action),
   });
   const records = formatRecordCounts(counts);
   const content = isGuest
@@ -70,13 +71,14 @@ export function useSignInCompletion() {
   const navigation = useNavigation();
   const database = useDatabase();
   const session = useSession();
+  const ownerId = useOwnerId();
   const [question, setQuestion] = useState<TransferQuestion | null>(null);
 
   async function completeSignIn(login: Login): Promise<void> {
     if (login.userId === session?.userId) {
       // Another account remounts the app; the same account resumes where its session expired.
-      await startSession(services, login, 'leave');
-      navigation.goBack();
+      await startSession(services, ownerId, login, 'leave');
+      if (navigation.isFocused()) navigation.goBack();
       return;
     }
     const counts = await countRecords(database);
@@ -88,7 +90,7 @@ export function useSignInCompletion() {
       isGuestLogSeparate: useSettingsStore.getState().isGuestLogSeparate ?? true,
     });
     if (action === 'ask') setQuestion({ login, counts });
-    else await startSession(services, login, action);
+    else await startSession(services, ownerId, login, action);
   }
 
   const transferDialog = question && (
