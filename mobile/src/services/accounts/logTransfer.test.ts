@@ -1,9 +1,12 @@
 import { createCatch } from '@/database/catchWrites';
 import { getOwnerDatabase } from '@/database/database';
 import type { OpenDatabase } from '@/database/driver';
+import { insertImport, listImports } from '@/database/imports';
 import { countRecords } from '@/database/recordCounts';
-import { catches, snapshots, waypoints } from '@/database/schema';
+import { catches, imports, snapshots, waypoints } from '@/database/schema';
 import { createWaypoint } from '@/database/waypoints';
+import { NEW_CATCH_DEFAULTS } from '@/domain/import/records';
+import { ignoreProgress } from '@/domain/progress';
 
 import { createCatchFields } from '../../../tests/support/catchFields';
 import { createTestServices } from '../../../tests/support/createTestServices';
@@ -102,3 +105,37 @@ test.each(STEP_NUMBERS)(
     expect([...files.contents.keys()]).toEqual([getPhotoPath(USER_ID, PHOTO_KEY)]);
   },
 );
+
+describe('a guest’s import', () => {
+  async function createGuestImport(services: Services) {
+    const database = await getOwnerDatabase(services.openDatabase, 'guest');
+    const records = {
+      catches: [{ ...NEW_CATCH_DEFAULTS, ...createCatchFields(), id: 'catch-1', timeZone: 'UTC' }],
+      waypoints: [
+        { id: 'waypoint-1', name: 'Reed bay', note: '', lat: 32.7, lon: -79.9, createdAt: 0 },
+      ],
+    };
+    await transferSourceId.write(USER_ID, 'guest');
+    return insertImport({ ...services, database }, 'log.csv', records, ignoreProgress);
+  }
+
+  test('is listed in the account with its records', async () => {
+    const services = createTestServices();
+    const summary = await createGuestImport(services);
+
+    await runPendingTransfer(services, USER_ID);
+
+    const database = await getOwnerDatabase(services.openDatabase, USER_ID);
+    expect(await listImports(database)).toEqual([summary]);
+  });
+
+  test('leaves no row in the guest’s database', async () => {
+    const services = createTestServices();
+    await createGuestImport(services);
+
+    await runPendingTransfer(services, USER_ID);
+
+    const database = await getOwnerDatabase(services.openDatabase, 'guest');
+    expect(await database.read((queries) => queries.select().from(imports))).toEqual([]);
+  });
+});

@@ -1,8 +1,9 @@
 import { inArray } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { splitIntoBatches } from '@/database/bulkWrites';
-import { type Database, getOwnerDatabase } from '@/database/database';
-import { catches, snapshots, waypoints } from '@/database/schema';
+import { type Database, getOwnerDatabase, type Queries } from '@/database/database';
+import { catches, importedRecords, imports, snapshots, waypoints } from '@/database/schema';
 import { GUEST_OWNER_ID } from '@/stores/sessionStore';
 
 import { deletePhoto, getPhotoPath } from '../catchPhotos';
@@ -32,6 +33,22 @@ async function copyPhoto({ services: { files }, sourceId, targetId }: Transfer, 
   await files.writeBytes(getPhotoPath(targetId, photoKey), await files.readBytes(sourcePath));
 }
 
+/** The links by which an import of these catches or waypoints can be undone. */
+function readImportLinks(source: Database, idColumn: SQLiteColumn, ids: string[]) {
+  return source.read((queries) =>
+    queries.select().from(importedRecords).where(inArray(idColumn, ids)),
+  );
+}
+
+/** Unlike `values`, accepts an empty list. */
+async function insertMissingRows<Table extends SQLiteTable>(
+  transaction: Queries,
+  table: Table,
+  rows: SQLiteInsertValue<Table>[],
+): Promise<void> {
+  if (rows.length > 0) await transaction.insert(table).values(rows).onConflictDoNothing();
+}
+
 async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelect)[]) {
   const { services, sourceId, source, target } = transfer;
   const ids = rows.map((row) => row.id);
@@ -39,10 +56,12 @@ async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelec
   const snapshotRows = await source.read((queries) =>
     queries.select().from(snapshots).where(inArray(snapshots.catchId, ids)),
   );
+  const importLinks = await readImportLinks(source, importedRecords.catchId, ids);
   for (const photoKey of photoKeys) await copyPhoto(transfer, photoKey);
   await target.write(async (transaction) => {
-    await transaction.insert(catches).values(rows.map(markUnsent)).onConflictDoNothing();
-    await transaction.insert(snapshots).values(snapshotRows.map(markUnsent)).onConflictDoNothing();
+    await insertMissingRows(transaction, catches, rows.map(markUnsent));
+    await insertMissingRows(transaction, snapshots, snapshotRows.map(markUnsent));
+    await insertMissingRows(transaction, importedRecords, importLinks);
   });
   for (const photoKey of photoKeys) await deletePhoto(services, sourceId, photoKey);
   await source.write((transaction) => transaction.delete(catches).where(inArray(catches.id, ids)));
@@ -53,9 +72,11 @@ async function moveWaypoints(
   rows: (typeof waypoints.$inferSelect)[],
 ) {
   const ids = rows.map((row) => row.id);
-  await target.write((transaction) =>
-    transaction.insert(waypoints).values(rows.map(markUnsent)).onConflictDoNothing(),
-  );
+  const importLinks = await readImportLinks(source, importedRecords.waypointId, ids);
+  await target.write(async (transaction) => {
+    await insertMissingRows(transaction, waypoints, rows.map(markUnsent));
+    await insertMissingRows(transaction, importedRecords, importLinks);
+  });
   await source.write((transaction) =>
     transaction.delete(waypoints).where(inArray(waypoints.id, ids)),
   );
@@ -76,9 +97,15 @@ export async function runPendingTransfer(
   const transfer = { services, sourceId, targetId, source, target };
   const catchRows = await source.read((queries) => queries.select().from(catches));
   const waypointRows = await source.read((queries) => queries.select().from(waypoints));
+  const importRows = await source.read((queries) => queries.select().from(imports));
+  const importIds = importRows.map((row) => row.id);
+  await target.write((transaction) => insertMissingRows(transaction, imports, importRows));
   for (const batch of splitIntoBatches(catchRows, BATCH_SIZE)) await moveCatches(transfer, batch);
   for (const batch of splitIntoBatches(waypointRows, BATCH_SIZE))
     await moveWaypoints(transfer, batch);
+  await source.write((transaction) =>
+    transaction.delete(imports).where(inArray(imports.id, importIds)),
+  );
   // Any other source is an account that no longer exists.
   if (sourceId !== GUEST_OWNER_ID) await deleteOwnerData(services, sourceId);
   await transferSourceId.remove(targetId);
