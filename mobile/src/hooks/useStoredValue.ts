@@ -1,7 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { defineAccountValue } from '@/services/accounts/accountStorage';
-import { useOwnerId } from '@/stores/sessionStore';
+import { getOwnerId, useOwnerId } from '@/stores/sessionStore';
 
 export interface StoredValueDefinition<Value> {
   /** Ends in the version of the value's shape, as in "forecastCache.v1". */
@@ -17,18 +17,27 @@ export function useStoredValue<Value>({ name, defaultValue }: StoredValueDefinit
   const storedValue = defineAccountValue<Value>(name);
   const queryKey = ['storedValue', name];
 
-  const { data, isPending } = useQuery({
+  const options = queryOptions({
     queryKey,
     queryFn: () => storedValue.read(ownerId).catch(() => null),
     staleTime: Infinity,
     structuralSharing: false,
   });
+  const { data, isPending } = useQuery(options);
   const { mutate: saveValue } = useMutation({
     mutationFn: (value: Value) => storedValue.write(ownerId, value),
   });
 
   function updateValue(getNewValue: (value: Value) => Value): void {
-    const newValue = getNewValue(queryClient.getQueryData<Value>(queryKey) ?? defaultValue);
+    // A reply can arrive after its owner's values have been erased, or moved to an account.
+    if (getOwnerId() !== ownerId) return;
+    const currentValue = queryClient.getQueryData<Value | null>(queryKey);
+    if (currentValue === undefined) {
+      // Updating `defaultValue` instead would overwrite the stored value.
+      void queryClient.prefetchQuery(options).then(() => updateValue(getNewValue));
+      return;
+    }
+    const newValue = getNewValue(currentValue ?? defaultValue);
     queryClient.setQueryData(queryKey, newValue);
     saveValue(newValue);
   }
