@@ -48,7 +48,7 @@ const privacy: TextDocument = {
     {
       icon: 'cloud',
       heading: 'With an account',
-      text: 'Creel’s server stores your e-mail address or Apple sign-in ID, units, plan and allowance, and your catches with their photos, positions and weather, and your waypoints. No other angler can see them.',
+      text: 'Creel’s server stores your e-mail address or Apple sign-in ID, units, plan and allowance, and your catches with their photos, positions and weather, and your waypoints. No other angler can see them. When you sign out, this phone keeps its copy, hidden, for your next sign-in.',
     },
     {
       icon: 'camera',
@@ -68,7 +68,7 @@ const privacy: TextDocument = {
     {
       icon: 'trash',
       heading: 'Deleting your account',
-      text: 'Delete account, in Profile, signs you out everywhere, clears this phone, ends Creel’s Sign in with Apple access and erases your data from the server within 30 days. For up to 30 days the server keeps the number of identifications you used, under a one-way code made from your address, Apple sign-in ID or plan, so that a new account doesn’t refill the allowance. Your other phones ask whether to keep or erase their copy of your log.',
+      text: 'Delete account, in Profile, signs you out everywhere, clears this phone, ends Creel’s Sign in with Apple access and erases your data from the server within 30 days. For up to 30 days the server keeps the number of identifications you used, under a one-way code made from your address, Apple sign-in ID or plan, so that a new account doesn’t refill the allowance. Your other phones, if they are signed in, ask whether to keep or erase their copy of your log. A phone on which you signed out earlier can’t be told: its copy stays hidden there until Creel is uninstalled.',
     },
   ],
 };
