@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 import { getOwnerDatabase } from '@/database/database';
