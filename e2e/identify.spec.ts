@@ -84,7 +84,7 @@ test('the shutter takes a camera frame to the crop screen', async ({ page }) => 
   await openApp(page, { login: 'free' });
   await openTab(page, 'Identify');
   // In a browser, expo-camera reports ready before the video has a frame.
-  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
 
   await getButton(page, 'Take photo').click();
 

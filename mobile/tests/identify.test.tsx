@@ -29,6 +29,10 @@ function dropNextReply(services) {
   });
 }
 
+async function waitUntilCounted(services) {
+  await waitFor(() => expect(getFakeAccount(services).quota.used).toBe(1));
+}
+
 async function logUnidentifiedCatch() {
   await pressButton('Log now, identify later');
   await saveCatch();
@@ -108,7 +112,7 @@ describe('result', () => {
 
     await identifyGalleryPhoto();
 
-    expect(await screen.findByText('Creel has seen no photos of this fish')).toBeOnTheScreen();
+    expect(await screen.findByText('Creel has seen no photos of it')).toBeOnTheScreen();
   });
 
   test.each([0.2, 0.9])('opens a comparison at a confidence of %d', async (confidence) => {
@@ -160,7 +164,7 @@ describe('result', () => {
       return response;
     });
     await identifyGalleryPhoto();
-    await waitFor(() => expect(releaseFirstReply).toBeDefined());
+    await waitUntilCounted(services);
     await pressButton('Back');
     services.api.identification.setResult({ matches: [PIKE] });
     await pressButton('Take photo');

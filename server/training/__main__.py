@@ -2,8 +2,8 @@
 
 import os
 import re
-import statistics
 import sys
+from collections.abc import Iterable
 from enum import StrEnum
 from pathlib import Path
 from typing import Annotated
@@ -15,17 +15,19 @@ from rich.table import Table
 from creel.classifier.backbone import Backbone
 from creel.classifier.model import WEIGHTS_DIRECTORY, WEIGHTS_FILE_NAME, Model
 from creel.classifier.settings import ModelSettings
-from training.evaluate import Evaluator, Row, count_confusions
+from training.evaluate import Evaluator
 from training.extraction import ArrayCache, PhotoMapper
 from training.manifest import Photo, TrainingDataError, compute_digest, read_manifest, sample_photos
+from training.outcomes import Row, count_confusions
 from training.photo_import.command import import_photos
 from training.probes import create_extractor
-from training.train import find_species, train_model
+from training.train import check_species, train_model
 
 DEFAULT_CACHE_DIRECTORY = Path(__file__).resolve().parents[1] / "var" / "feature-cache"
 DEFAULT_THREAD_COUNT = os.cpu_count() or 1
+TABLE_WIDTH = 120
 CONFUSED_PAIR_COUNT = 10
-TIMED_PHOTO_COUNT = 20
+TIMED_PHOTO_COUNT = 100
 
 
 class Split(StrEnum):
@@ -82,11 +84,12 @@ def run_training(
     pattern = parse_pattern(license_pattern)
     photos = [photo for photo in read_split(manifest, split) if pattern.search(photo.license)]
     labelled_photos = [photo for photo in photos if photo.species_id not in (excluded_ids or [])]
-    species = find_species(labelled_photos)
+    check_species(labelled_photos)
     mapper = PhotoMapper(thread_count)
     extractor = create_extractor(photos, load_backbone(), mapper, ArrayCache(cache_directory))
-    train_model(labelled_photos, species, extractor, mapper, output_directory)
-    typer.echo(f"Wrote weights for {len(species)} species to {output_directory}")
+    rows = train_model(labelled_photos, extractor, mapper, output_directory)
+    Console(width=TABLE_WIDTH).print(create_table("Cross-validation over sources", rows))
+    typer.echo(f"Wrote the weights to {output_directory}")
 
 
 @commands.command("evaluate")
@@ -111,17 +114,21 @@ def run_evaluation(
     cache, mapper = ArrayCache(cache_directory), PhotoMapper(thread_count)
     evaluator = Evaluator(load_backbone(), model, cache, mapper)
     outcomes = evaluator.predict_photos(photos)
-    table = Table("Measurement", "Value", "95% interval", "Photos", "Target")
-    for row in evaluator.measure_rows(outcomes):
-        table.add_row(*format_row(row))
-    pass_counts = evaluator.measure_pass_counts(sample_photos(photos, TIMED_PHOTO_COUNT))
-    timing = f"{statistics.median(pass_counts):.1f} (max {max(pass_counts):.1f})"
-    table.add_row("CPU time without HTTP, in passes", timing, "", str(len(pass_counts)), "≤ 4.5")
+    fish_photos = [photo for photo in photos if photo.species_id]
+    timing = evaluator.measure_cpu_time(sample_photos(fish_photos, TIMED_PHOTO_COUNT))
+    table = create_table("Evaluation", [*evaluator.measure_rows(outcomes), timing])
 
     confusions = Table("Species", "Taken for", "Photos", title="Most confused pairs")
     for pair, count in count_confusions(outcomes).most_common(CONFUSED_PAIR_COUNT):
         confusions.add_row(*pair, str(count))
-    Console(width=120).print(table, confusions)
+    Console(width=TABLE_WIDTH).print(table, confusions)
+
+
+def create_table(title: str, rows: Iterable[Row]) -> Table:
+    table = Table("Measurement", "Value", "95% interval", "Photos", "Target", title=title)
+    for row in rows:
+        table.add_row(*format_row(row))
+    return table
 
 
 def format_row(row: Row) -> list[str]:

@@ -1,4 +1,4 @@
-"""Faults of real photos, for the stress tests and for augmentation."""
+"""Defects of real photos, for the stress tests and for augmentation."""
 
 from collections.abc import Callable
 

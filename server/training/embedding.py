@@ -1,4 +1,4 @@
-"""Learns the projection and the species prototypes: a regularised discriminant analysis."""
+"""Learns the projection and the species prototypes: a regularized discriminant analysis."""
 
 from collections import Counter
 from collections.abc import Sequence
@@ -8,19 +8,28 @@ from itertools import compress
 import numpy as np
 from numpy.typing import NDArray
 from scipy import linalg, sparse
+from sklearn.utils.extmath import randomized_svd
 
 from creel.classifier.arrays import FloatArray, normalize_rows
+from creel.classifier.model import compute_similarities
+from creel.classifier.relatives import (
+    GroupKey,
+    get_family,
+    get_genus,
+    infer_prototypes,
+    sum_group_means,
+)
 from creel.species.schemas import Species
 from training.manifest import Photo
 
 PRINCIPAL_AXIS_COUNT = 2048
-EMBEDDING_SIZE = 384
+EMBEDDING_SIZE = 320
 # Added to the within-species covariance, in units of its mean eigenvalue.
-SHRINKAGE = 0.15
+SHRINKAGE = 0.12
 # Above -0.5, the directions in which species differ most keep less than their share.
 EIGENVALUE_POWER = -0.4
-# The weight, in photos, of the genus' and of the family's mean in a species' prototype.
-TAXON_WEIGHT = 1.5
+# The weight, in photos, of each group's mean in the prototype of a species that has photos.
+RELATIVE_WEIGHTS: dict[GroupKey, float] = {get_genus: 1.5, get_family: 1.5}
 HUB_NEIGHBOR_COUNT = 30
 # The weight of the changes that blur causes, beside the variation within a species.
 BLUR_WEIGHT = 0.3
@@ -30,11 +39,12 @@ Labels = NDArray[np.intp]
 
 @dataclass(frozen=True)
 class TrainingSet:
-    """`features` and `labels` have one row for each of `photos`, and `labels` index `species`."""
+    """The features and `labels` have one row for each of `photos`; `labels` index `library`."""
 
-    species: Sequence[Species]
+    library: Sequence[Species]
     photos: Sequence[Photo]
     features: FloatArray
+    first_view_features: FloatArray
     labels: Labels
     # What blurring adds to the features of the photos at `blurred_rows`.
     blur_shifts: FloatArray
@@ -46,14 +56,20 @@ class Embedding:
     feature_mean: FloatArray
     projection: FloatArray
     prototypes: FloatArray
+    # The embedding of each training photo, ordered by species.
+    exemplars: FloatArray
     photo_counts: Labels
-    # How similar each prototype is to photos of other species. A hub attracts wrong matches.
+    # How similar each prototype is to photos of other species; high values attract errors.
     hubness: FloatArray
 
     def compute_similarities(self, features: FloatArray) -> FloatArray:
-        """-1 for a species without photos."""
         embeddings = normalize_rows((features - self.feature_mean) @ self.projection)
-        return np.where(self.photo_counts > 0, embeddings @ self.prototypes.T, -1)
+        has_photos = self.photo_counts > 0
+        similarities = embeddings @ self.prototypes.T
+        similarities[:, has_photos] = compute_similarities(
+            embeddings, self.prototypes[has_photos], self.exemplars, self.photo_counts[has_photos]
+        )
+        return np.asarray(similarities)
 
 
 def compute_photo_weights(labels: Labels, sources: Sequence[str]) -> FloatArray:
@@ -75,20 +91,20 @@ def compute_group_means(
 
 def fit_embedding(training_set: TrainingSet, is_included: NDArray[np.bool_]) -> Embedding:
     """Learns from the photos that `is_included` selects."""
-    species = training_set.species
+    library = training_set.library
     features, labels = training_set.features[is_included], training_set.labels[is_included]
     # A source's illustrations count as a source of their own.
     photos = compress(training_set.photos, is_included)
     sources = [f"{photo.source} {photo.image_type}" for photo in photos]
     weights = compute_photo_weights(labels, sources)
-    species_means, totals = compute_group_means(features, labels, weights, len(species))
+    species_means, totals = compute_group_means(features, labels, weights, len(library))
     feature_mean = species_means[totals > 0].mean(axis=0)
 
     residuals = (features - species_means[labels]) * np.sqrt(weights)[:, np.newaxis]
     shifts = training_set.blur_shifts[is_included[training_set.blurred_rows]]
     covariance = residuals.T @ residuals / weights.sum()
     covariance += BLUR_WEIGHT * (shifts.T @ shifts) / max(len(shifts), 1)
-    # How sources differ on one species is what a new photo differs by, so it weighs as much again.
+    # An upload comes from a new source, so the variation between sources gets an equal weight.
     source_shifts = compute_source_shifts(
         features - species_means[labels], labels, sources, weights
     )
@@ -97,12 +113,13 @@ def fit_embedding(training_set: TrainingSet, is_included: NDArray[np.bool_]) -> 
     projection = fit_projection(covariance, species_means[totals > 0] - feature_mean)
 
     embeddings = normalize_rows((features - feature_mean) @ projection)
-    prototypes = fit_prototypes(embeddings, labels, weights, species)
+    prototypes = fit_prototypes(embeddings, labels, weights, library)
     similarities = embeddings @ prototypes.T
     similarities[np.arange(len(labels)), labels] = 0
     hubness = np.sort(similarities, axis=0)[-HUB_NEIGHBOR_COUNT:].mean(axis=0)
-    photo_counts = np.bincount(labels, minlength=len(species))
-    return Embedding(feature_mean, projection, prototypes, photo_counts, hubness)
+    photo_counts = np.bincount(labels, minlength=len(library))
+    exemplars = embeddings[np.argsort(labels, kind="stable")]
+    return Embedding(feature_mean, projection, prototypes, exemplars, photo_counts, hubness)
 
 
 def compute_source_shifts(
@@ -128,28 +145,27 @@ def fit_projection(covariance: FloatArray, species_means: FloatArray) -> FloatAr
 
 
 def fit_prototypes(
-    embeddings: FloatArray, labels: Labels, weights: FloatArray, species: Sequence[Species]
+    embeddings: FloatArray, labels: Labels, weights: FloatArray, library: Sequence[Species]
 ) -> FloatArray:
-    """Species means, drawn towards their genus and family when they rest on few photos."""
-    means, totals = compute_group_means(embeddings, labels, weights, len(species))
-    has_photos = (totals > 0).astype(np.float32)
-    sums = means * totals[:, np.newaxis]
-    genera = [row.scientific_name.split()[0] for row in species]
-    for taxa in (genera, [row.family for row in species]):
-        names, taxon_labels = np.unique(taxa, return_inverse=True)
-        taxon_means, _ = compute_group_means(means, taxon_labels, has_photos, len(names))
-        sums += TAXON_WEIGHT * taxon_means[taxon_labels]
-    return normalize_rows(sums)
+    """Species means, shrunk towards their relatives' when they have few photos or none."""
+    means, totals = compute_group_means(embeddings, labels, weights, len(library))
+    has_photos = totals > 0
+    photographed = list(compress(library, has_photos))
+    sums = (means * totals[:, np.newaxis])[has_photos]
+    sums += sum_group_means(photographed, photographed, means[has_photos], RELATIVE_WEIGHTS)
+    prototypes = np.empty_like(means)
+    prototypes[has_photos] = normalize_rows(sums)
+    prototypes[~has_photos] = infer_prototypes(
+        list(compress(library, ~has_photos)), photographed, prototypes[has_photos]
+    )
+    return prototypes
 
 
 def fit_principal_axes(features: FloatArray) -> FloatArray:
-    """Maps centred features to their standardised principal subspace, to make each fold cheap."""
+    """Maps centered features to their standardized principal subspace, to make each fold cheap."""
     deviations = features.std(axis=0)
     scales = 1 / (deviations + 0.1 * deviations.mean())
-    standardised = (features - features.mean(axis=0)) * scales
-    shape = len(features), min(PRINCIPAL_AXIS_COUNT, *features.shape)
-    # A randomised range finder with one power iteration.
-    axes = standardised.T @ np.random.default_rng(0).standard_normal(shape, np.float32)
-    axes, _ = linalg.qr(axes, mode="economic")
-    axes, _ = linalg.qr(standardised.T @ (standardised @ axes), mode="economic")
-    return np.asarray(axes * scales[:, np.newaxis])
+    standardized = (features - features.mean(axis=0)) * scales
+    axis_count = min(PRINCIPAL_AXIS_COUNT, *features.shape)
+    *_, axes = randomized_svd(standardized, axis_count, n_iter=1, random_state=0)
+    return np.asarray(axes.T * scales[:, np.newaxis])

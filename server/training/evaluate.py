@@ -2,70 +2,56 @@
 
 import statistics
 import time
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Callable, Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from functools import partial
 
+import numpy as np
 from PIL import Image, ImageOps
 
 from creel.classifier.backbone import Backbone
 from creel.classifier.features import FishLocator
 from creel.classifier.model import Model
-from creel.classifier.pipeline import PhotoClassifier, Prediction
+from creel.classifier.pipeline import PhotoClassifier
 from creel.species.library import load_species
 from training.distortions import Distortion, blur_image, darken_image, keep_image, turn_image
 from training.extraction import ArrayCache, CachedExtractor, PhotoMapper
 from training.manifest import UPLOAD_SIDE_PX, Photo, encode_upload, open_photo
-from training.metrics import (
-    Estimate,
-    estimate_calibration_error,
-    estimate_loss,
-    estimate_percentage,
+from training.metrics import estimate_loss, estimate_mean, estimate_percentage
+from training.outcomes import (
+    Outcome,
+    Row,
+    check_top,
+    measure_trained_species,
+    measure_untrained_species,
+    select_subset,
 )
 
-HIGH_CONFIDENCE = 0.8
 STRESS_TESTS = [
     ("turned 90°", turn_image, "≤ 3"),
     ("darkened to 0.4", darken_image, "≤ 2"),
     ("blurred by 0.5%", blur_image, "≤ 8"),
 ]
-
-# A measurement's name, its estimate and its target.
-Row = tuple[str, Estimate | None, str]
-
-
-@dataclass(frozen=True)
-class Outcome:
-    photo: Photo
-    prediction: Prediction
-
-    @property
-    def top_confidence(self) -> float:
-        return self.prediction.candidates[0].confidence if self.prediction.has_fish else 0
-
-    def is_in_top(self, count: int) -> bool:
-        """Before the confidence cut. A fish that the detector rejects is a miss."""
-        species_ids = [match.species_id for match in self.prediction.candidates[:count]]
-        return self.prediction.has_fish and self.photo.species_id in species_ids
-
-    def is_shown(self) -> bool:
-        matches = self.prediction.create_classification().matches
-        return self.photo.species_id in [match.species_id for match in matches]
-
-
-def check_top(outcomes: Sequence[Outcome], count: int) -> list[bool]:
-    return [outcome.is_in_top(count) for outcome in outcomes]
-
-
-def estimate_overconfidence(outcomes: Sequence[Outcome]) -> Estimate | None:
-    return estimate_percentage([each.top_confidence >= HIGH_CONFIDENCE for each in outcomes])
+REFERENCE_PASS_SIZE = (288, 288)
 
 
 def measure_cpu_seconds(call: Callable[[], object]) -> float:
     start = time.thread_time()
     call()
     return time.thread_time() - start
+
+
+def remove_species(model: Model, species_id: str) -> Model:
+    is_kept = model.species_ids != species_id
+    return replace(
+        model,
+        species_ids=model.species_ids[is_kept],
+        prototypes=model.prototypes[is_kept],
+        exemplars=model.exemplars[np.repeat(is_kept, model.exemplar_counts)],
+        exemplar_counts=model.exemplar_counts[is_kept],
+        species_biases=model.species_biases[is_kept],
+    )
 
 
 class Evaluator:
@@ -77,86 +63,69 @@ class Evaluator:
         locator = FishLocator(backbone, model.mask_probe)
         self._extractor = CachedExtractor(locator, model.upright_probe, cache)
 
+    def predict_photo(
+        self, classifier: PhotoClassifier, photo: Photo, distort: Distortion = keep_image
+    ) -> Outcome:
+        features = self._extractor.get_features(photo, distort)
+        stages = [features.get_first_views(), features]
+        return Outcome(photo, classifier.rank_stages(stages, photo.position))
+
     def predict_photos(
         self, photos: Sequence[Photo], distort: Distortion = keep_image
     ) -> list[Outcome]:
-        def predict_photo(photo: Photo) -> Outcome:
-            features = self._extractor.get_features(photo, distort)
-            return Outcome(photo, self._classifier.predict(features, photo.position))
-
+        predict_photo = partial(self.predict_photo, self._classifier, distort=distort)
         return self._mapper.map_photos(predict_photo, photos, "Identifying photos")
 
-    def predict_without_species(self, photo: Photo) -> Outcome:
-        """Removes the prototype of the photo's species, which approximates leaving it out."""
-        is_kept = self._model.species_ids != photo.species_id
-        model = replace(
-            self._model,
-            species_ids=self._model.species_ids[is_kept],
-            prototypes=self._model.prototypes[is_kept],
-            species_biases=self._model.species_biases[is_kept],
-        )
-        classifier = PhotoClassifier(self._backbone, model, load_species())
-        features = self._extractor.get_features(photo)
-        return Outcome(photo, classifier.predict(features, photo.position))
+    def predict_without_own_species(self, photos: Sequence[Photo]) -> list[Outcome]:
+        """Infers the prototype of each photo's species, which approximates leaving it out."""
+        photos_by_species_id = defaultdict(list)
+        for photo in photos:
+            photos_by_species_id[photo.species_id].append(photo)
+        outcomes = []
+        for species_id, species_photos in photos_by_species_id.items():
+            model = remove_species(self._model, species_id)
+            classifier = PhotoClassifier(self._backbone, model, load_species())
+            outcomes += [self.predict_photo(classifier, photo) for photo in species_photos]
+        return outcomes
 
     def measure_rows(self, outcomes: Sequence[Outcome]) -> Iterator[Row]:
-        """Accuracy counts the photos of the species that the model knows."""
-        fish = [each for each in outcomes if each.photo.species_id]
-        known_ids = set(self._model.species_ids.tolist())
-        known = [each for each in fish if each.photo.species_id in known_ids]
-        angler = [each for each in known if each.photo.subset == "angler"]
-        world = [each for each in known if each.photo.subset == "world"]
-        angler_photos = [each.photo for each in angler]
-        angler_hits = check_top(angler, 1)
+        trained_ids = set(self._model.species_ids.tolist())
+        fish = [outcome for outcome in outcomes if outcome.photo.species_id]
+        no_fish = [outcome for outcome in outcomes if not outcome.photo.species_id]
+        trained = [outcome for outcome in fish if outcome.photo.species_id in trained_ids]
+        untrained = [outcome for outcome in fish if outcome.photo.species_id not in trained_ids]
 
-        yield "angler: top-1, %", estimate_percentage(angler_hits), "≥ 72"
-        yield "angler: top-5, %", estimate_percentage(check_top(angler, 5)), "≥ 93"
-        shown = [each.is_shown() for each in angler]
-        yield "angler: in the list shown, %", estimate_percentage(shown), "≥ 87"
-        yield "world: top-1, %", estimate_percentage(check_top(world, 1)), "≥ 56"
-        yield "world: top-5, %", estimate_percentage(check_top(world, 5)), "≥ 78"
-        unlocated_photos = [photo.model_copy(update={"latitude": None}) for photo in angler_photos]
-        unlocated_hits = check_top(self.predict_photos(unlocated_photos), 1)
-        yield "angler: top-1 without a position, %", estimate_percentage(unlocated_hits), ""
-        error = estimate_calibration_error([each.top_confidence for each in angler], angler_hits)
-        yield "angler: expected calibration error", error, "≤ 0.08"
+        yield from measure_trained_species(trained)
+        yield from measure_untrained_species(untrained, "Species not in training")
+        removed = self.predict_without_own_species([outcome.photo for outcome in trained])
+        yield from measure_untrained_species(removed, "Prototype removed")
+        accepted = estimate_percentage([outcome.ranking is not None for outcome in fish])
+        yield Row("Fish accepted, %", accepted, "≥ 99")
+        refused = estimate_percentage([outcome.ranking is None for outcome in no_fish])
+        yield Row("No-fish refused, %", refused, "≥ 98")
+        yield from self.measure_stress_tests(select_subset(trained, "angler"))
 
-        accepted = [each.prediction.has_fish for each in fish]
-        yield "Fish accepted, %", estimate_percentage(accepted), "≥ 99"
-        rejected = [not each.prediction.has_fish for each in outcomes if not each.photo.species_id]
-        yield "No-fish rejected, %", estimate_percentage(rejected), "≥ 98"
-
+    def measure_stress_tests(self, outcomes: Sequence[Outcome]) -> Iterator[Row]:
+        photos, hits = [outcome.photo for outcome in outcomes], check_top(outcomes, 1)
+        unlocated_photos = [photo.model_copy(update={"latitude": None}) for photo in photos]
+        loss = estimate_loss(hits, check_top(self.predict_photos(unlocated_photos), 1))
+        yield Row("angler: top-1 lost without a position, points", loss)
         for name, distort, target in STRESS_TESTS:
-            hits = check_top(self.predict_photos(angler_photos, distort), 1)
-            yield (
-                f"angler: top-1 lost when {name}, points",
-                estimate_loss(angler_hits, hits),
-                target,
-            )
+            loss = estimate_loss(hits, check_top(self.predict_photos(photos, distort), 1))
+            yield Row(f"angler: top-1 lost when {name}, points", loss, target)
 
-        for subset, known_outcomes in (("angler", angler), ("world", world)):
-            removed = [self.predict_without_species(each.photo) for each in known_outcomes]
-            name = f"{subset}: scores ≥ 0.8 with its species removed, %"
-            yield name, estimate_overconfidence(removed), "≤ 8"
-        unknown = [each for each in fish if each.photo.species_id not in known_ids]
-        yield "Species not in training: scores ≥ 0.8, %", estimate_overconfidence(unknown), "≤ 8"
-
-    def measure_pass_counts(self, photos: Sequence[Photo]) -> list[float]:
-        """The CPU time of classify() on each photo at the upload size, in 288 px passes."""
-        run_pass = partial(self._backbone.compute_activations, Image.new("RGB", (288, 288)))
+    def measure_cpu_time(self, photos: Sequence[Photo]) -> Row:
+        """classify() on photos at the upload size, relative to one run of the backbone."""
+        run_pass = partial(
+            self._backbone.compute_activations, Image.new("RGB", REFERENCE_PASS_SIZE)
+        )
         pass_seconds, photo_seconds = [], []
         for photo in photos:
             upload = encode_upload(ImageOps.contain(open_photo(photo), (UPLOAD_SIDE_PX,) * 2))
             classify = partial(self._classifier.classify, upload, photo.position)
             photo_seconds.append(measure_cpu_seconds(classify))
             pass_seconds.append(measure_cpu_seconds(run_pass))
-        return [seconds / statistics.median(pass_seconds) for seconds in photo_seconds]
-
-
-def count_confusions(outcomes: Sequence[Outcome]) -> Counter[tuple[str, str]]:
-    """Counts pairs of the right species and the wrong top match."""
-    return Counter(
-        (each.photo.species_id, each.prediction.candidates[0].species_id)
-        for each in outcomes
-        if each.photo.species_id and each.prediction.has_fish and not each.is_in_top(1)
-    )
+        pass_counts = [seconds / statistics.mean(pass_seconds) for seconds in photo_seconds]
+        return Row(
+            "Mean CPU time without HTTP, backbone passes", estimate_mean(pass_counts), "≤ 3.1"
+        )

@@ -69,7 +69,8 @@ class CachedExtractor:
     def get_features(self, photo: Photo, distort: Distortion = keep_image) -> PhotoFeatures:
         def compute_arrays() -> Arrays:
             image = load_image(photo, distort)
-            return vars(extract_features(image, self.locator, self.upright_probe))
+            *_, all_view_features = extract_features(image, self.locator, self.upright_probe)
+            return vars(all_view_features)
 
         inputs = [
             self.locator.mask_probe.tobytes(),

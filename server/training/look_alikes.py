@@ -1,4 +1,4 @@
-"""Lists for each species the others that the classifier most easily takes it for."""
+"""Lists for each species the others that the classifier confuses with it most."""
 
 import json
 from collections.abc import Sequence
@@ -7,33 +7,38 @@ from pathlib import Path
 import numpy as np
 
 from creel.classifier.arrays import FloatArray
-from training.embedding import Labels
+from training.embedding import Embedding, Labels
 
 FILE_NAME = "look_alikes.json"
 MAX_LOOK_ALIKE_COUNT = 6
 # Prototypes less similar than this belong to fish that an angler would not confuse.
 MIN_SIMILARITY = 0.45
-# Held-out confusions are too sparse to stand alone, so they reorder the similar prototypes.
+# Held-out confusions are sparse, so they only reorder the similar prototypes.
 CONFUSION_WEIGHT = 0.5
 
 
 def find_look_alikes(
-    species_ids: Sequence[str], prototypes: FloatArray, labels: Labels, probabilities: FloatArray
+    species_ids: Sequence[str], embedding: Embedding, labels: Labels, probabilities: FloatArray
 ) -> dict[str, list[str]]:
-    """`probabilities` has one row for each held-out photo, whose species is in `labels`."""
-    similarities = prototypes @ prototypes.T
+    """`probabilities` has one row for each held-out photo, whose species is in `labels`.
+
+    Only the species that have photos are listed, since an inferred prototype resembles its
+    relatives by construction.
+    """
+    has_photos = embedding.photo_counts > 0
+    similarities = np.where(has_photos, embedding.prototypes @ embedding.prototypes.T, -1)
     np.fill_diagonal(similarities, -1)
     confusion = np.zeros_like(similarities)
     np.add.at(confusion, labels, probabilities)
     confusion /= np.bincount(labels, minlength=len(species_ids))[:, np.newaxis] + 1
     scores = similarities + CONFUSION_WEIGHT * (confusion + confusion.T)
     return {
-        species_id: [
+        species_ids[index]: [
             species_ids[other]
             for other in np.argsort(-scores[index])
             if similarities[index, other] >= MIN_SIMILARITY
         ][:MAX_LOOK_ALIKE_COUNT]
-        for index, species_id in enumerate(species_ids)
+        for index in np.flatnonzero(has_photos).tolist()
     }
 
 

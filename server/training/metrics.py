@@ -36,6 +36,10 @@ def estimate_loss(before: Sequence[bool], after: Sequence[bool]) -> Estimate | N
     return bootstrap_rows(rows, lambda sample: float(100 * np.mean(sample[:, 0] - sample[:, 1])))
 
 
+def estimate_mean(values: Sequence[float]) -> Estimate | None:
+    return bootstrap_rows(np.array(values), lambda sample: float(sample.mean()), decimal_count=2)
+
+
 def estimate_calibration_error(
     confidences: Sequence[float], outcomes: Sequence[bool]
 ) -> Estimate | None:

@@ -56,14 +56,14 @@ def fit_upright_probe(
 ) -> FloatArray:
     """Learns to tell the crop of a level fish from the same crop after a half turn."""
     pairs = mapper.map_photos(
-        partial(pool_upright_and_inverted_features, locator), photos, "Fitting the upright probe"
+        partial(pool_rotated_pair, locator), photos, "Fitting the upright probe"
     )
     features = np.array([vector for pair in pairs for vector in pair])
     is_upright = np.arange(len(features)) % 2 == 0
     return fit_logistic_probe(features, is_upright, penalty=100)
 
 
-def pool_upright_and_inverted_features(locator: FishLocator, photo: Photo) -> list[FloatArray]:
+def pool_rotated_pair(locator: FishLocator, photo: Photo) -> list[FloatArray]:
     """The upright and the belly-up features, or nothing when the fish is not level."""
     image = load_image(photo)
     _, crop = locator.locate_fish(image)

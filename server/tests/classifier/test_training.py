@@ -2,18 +2,17 @@ import csv
 import json
 from pathlib import Path
 
-import numpy as np
 import pytest
 from typer.testing import CliRunner
 
-pytest.importorskip("scipy", reason="the optional training group is not installed")
+pytest.importorskip("sklearn", reason="the optional training group is not installed")
 
 from creel.classifier.model import Model
 from training.__main__ import commands
-from training.calibration import assign_folds
+from training.folds import split_sources
 from training.manifest import Photo, TrainingDataError, read_manifest
 from training.metrics import estimate_calibration_error, estimate_loss, estimate_percentage
-from training.train import find_species
+from training.train import check_species
 
 SPECIES_NAMES = ["Esox lucius", "Lepomis macrochirus"]
 
@@ -95,13 +94,24 @@ def test_species_outside_the_library_is_named():
     photos = [Photo(path=Path("a.jpg"), scientific_name="Esox imaginarius")]
 
     with pytest.raises(TrainingDataError, match="esox-imaginarius"):
-        find_species(photos)
+        check_species(photos)
 
 
-def test_photos_of_one_source_share_a_fold():
-    folds = assign_folds(["a", "b", "c", "d"] * 2)
+def test_each_fold_holds_out_whole_sources():
+    folds = split_sources(["a", "b", "c", "d"] * 2)
 
-    assert np.array_equal(folds[:4], folds[4:])
+    assert all(list(is_held_out[:4]) == list(is_held_out[4:]) for is_held_out in folds)
+
+
+def test_dominant_source_is_never_held_out():
+    folds = split_sources(["a", "b", "large", "large", "large"])
+
+    assert not any(is_held_out[2:].any() for is_held_out in folds)
+
+
+def test_single_source_is_refused():
+    with pytest.raises(TrainingDataError, match="source column"):
+        split_sources(["a"] * 5)
 
 
 def test_percentage_has_the_wilson_interval():

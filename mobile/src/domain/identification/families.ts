@@ -21,7 +21,7 @@ const FAMILY_DESCRIPTIONS: Partial<Record<string, string>> = {
   Carangidae: 'a jack, trevally or pompano',
   Carcharhinidae: 'a requiem or whaler shark',
   Catostomidae: 'a sucker, redhorse or buffalo',
-  Centrarchidae: 'a sunfish, crappie or black bass',
+  Centrarchidae: 'a black bass, sunfish or crappie',
   Centropomidae: 'a snook',
   Chaenopsidae: 'a tube blenny',
   Chaetodontidae: 'a butterflyfish',

@@ -20,6 +20,12 @@ def normalize_rows(vectors: FloatArray) -> FloatArray:
     return np.asarray(vectors / (np.linalg.norm(vectors, axis=-1, keepdims=True) + 1e-9))
 
 
+def compute_cosines(vectors: FloatArray, references: FloatArray) -> FloatArray:
+    """Of each unit vector with each row of `references`."""
+    # einsum stays on the calling thread, where a matrix product would start BLAS's thread pool.
+    return np.asarray(np.einsum("...j,ij->...i", vectors, references))
+
+
 def apply_probe(coefficients: FloatArray, features: FloatArray) -> FloatArray:
     """A linear function of the last axis of `features`. The last coefficient is the intercept."""
     return np.asarray(features @ coefficients[:-1] + coefficients[-1])

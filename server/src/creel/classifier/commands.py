@@ -1,6 +1,7 @@
 import json
 import math
 import sys
+from dataclasses import asdict
 from pathlib import Path
 from typing import Annotated, Any
 
@@ -69,7 +70,7 @@ def parse_position(latitude: float | None, longitude: float | None) -> Position 
 
 def identify_photo(classifier: Classifier, path: Path, position: Position | None) -> dict[str, Any]:
     classification = classifier.classify(path.read_bytes(), position)
-    return {
+    result: dict[str, Any] = {
         "status": "failed" if classification.failure_reason else "done",
         "failureReason": classification.failure_reason,
         "matches": [
@@ -77,3 +78,6 @@ def identify_photo(classifier: Classifier, path: Path, position: Position | None
             for match in classification.matches
         ],
     }
+    if classification.likely_family:
+        result["likelyFamily"] = asdict(classification.likely_family)
+    return result

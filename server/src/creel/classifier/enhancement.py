@@ -44,7 +44,7 @@ def enhance_photo(image: Image.Image) -> EnhancedPhoto:
 
 
 def choose_quality_hint(luma: FloatArray, blur_px: float) -> QualityHint | None:
-    if np.percentile(luma, 99) < DARK_HINT_LUMA:
+    if np.mean(luma < DARK_HINT_LUMA) > 0.99:
         return "dark"
     return "blurred" if blur_px > BLURRED_HINT_THRESHOLD_PX else None
 

@@ -18,7 +18,7 @@ const NO_FISH = {
 };
 const NO_MATCH = {
   title: 'No match for this fish',
-  detail: 'It may be a species that Creel can’t recognise yet.',
+  detail: 'It may be a species that isn’t in Creel’s library.',
 };
 
 interface NoMatchResultProps {

@@ -29,7 +29,6 @@ export function UncertainResult({ result, matches, cropUri, catchNavigation }: M
       >
         <PhotoTips tint="caution" />
       </Notice>
-      <DangerNotice speciesList={matches.map(({ species }) => species)} />
       <FamilyNotice result={result} />
       <FadeIn>
         <MatchList
@@ -39,6 +38,7 @@ export function UncertainResult({ result, matches, cropUri, catchNavigation }: M
           onRejectAll={catchNavigation.searchSpecies}
         />
       </FadeIn>
+      <DangerNotice speciesList={matches.map(({ species }) => species)} />
       <View className="flex-row gap-2.5">
         <Button
           label={getLogButtonLabel(catchNavigation, topSpecies.id, 'Use top match')}

@@ -17,7 +17,7 @@ const QUALITY_HINTS = {
   dark: 'This photo is dark. Turn to the light or use the flash.',
 };
 
-export const NO_PHOTOS_TEXT = 'Creel has seen no photos of this fish';
+export const NO_PHOTOS_TEXT = 'Creel has seen no photos of it';
 
 /** The accessible name of a match. */
 export function describeMatch({ species, confidence }: SpeciesMatch): string {

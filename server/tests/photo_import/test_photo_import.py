@@ -8,6 +8,7 @@ pytest.importorskip("dwca", reason="the optional training group is not installed
 
 from creel.species.library import load_species
 from dev.darwin_core import write_archive
+from dev.photo_server import Response, create_noise_photo
 from training.__main__ import commands
 from training.manifest import TrainingDataError, read_manifest
 from training.photo_import.licenses import License, parse_license
@@ -133,11 +134,11 @@ def test_photographer_cap_leaves_room_for_others(import_photos, create_image):
     assert get_names(import_photos(images, "--max-per-photographer", 1)) == ["a", "c"]
 
 
-@pytest.mark.parametrize("response", [{"status": 404}, {"body": b"<html>"}])
+@pytest.mark.parametrize("response", [Response(404), Response(body=b"<html>")])
 def test_unusable_download_does_not_count_towards_the_cap(
     import_photos, create_image, photo_server, response
 ):
-    photo_server.queue_response("/a", **response)
+    photo_server.queued_responses["/a"].append(response)
 
     rows = import_photos([create_image("a"), create_image("b")], "--max-per-species", 1)
 
@@ -149,13 +150,13 @@ def test_repeated_url_is_imported_once(import_photos, create_image):
 
 
 def test_same_image_at_another_url_is_dropped(import_photos, create_image, photo_server):
-    photo_server.queue_response("/copy", body=photo_server.get_photo("/a"))
+    photo_server.queued_responses["/copy"].append(Response(body=create_noise_photo("/a")))
 
     assert get_names(import_photos([create_image("a"), create_image("copy")])) == ["a"]
 
 
 def test_second_run_requests_only_the_remaining_images(import_photos, create_image, photo_server):
-    photo_server.queue_response("/missing", 404)
+    photo_server.queued_responses["/missing"].append(Response(404))
     images = [create_image("missing"), create_image("a"), create_image("b")]
     import_photos(images, "--max-per-species", 1)
     photo_server.requested_paths.clear()
