@@ -94,11 +94,15 @@ export function createCatch(
   });
 }
 
-/** Resolves to the catch as it was before. Only the values that differ count as edited. */
+/**
+ * Resolves to the catch as it was before. Only the values that differ count as edited. `original`
+ * is the catch as an editor showed it: replacing a photo that arrived since then is a conflict.
+ */
 export function updateCatch(
   { database, clock, random }: WriteContext,
   id: string,
   changes: Partial<CatchFields>,
+  original?: Pick<Catch, 'photoKey'>,
 ): Promise<Catch> {
   return database.write(async (transaction) => {
     const [previous] = await transaction.select().from(catches).where(eq(catches.id, id));
@@ -107,6 +111,8 @@ export function updateCatch(
     const editedFields = listChangedFields(CATCH_FIELDS, previous, record);
     if (editedFields.length === 0) return previous;
     record = recordEdit(record, editedFields, clock.now());
+    if (editedFields.includes('photoKey') && original && original.photoKey !== previous.photoKey)
+      record.basePhotoKey = original.photoKey;
 
     if (editedFields.includes('position')) {
       // A move always carries a point, since another phone may set the privacy to `approximate`.

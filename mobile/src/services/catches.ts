@@ -25,7 +25,7 @@ async function writeCatch(
   if (!original) return (await createCatch(context, fields)).id;
   const changes = getChangedFields(original, fields);
   if (Object.keys(changes).length > 0) {
-    const previous = await updateCatch(context, original.id, changes);
+    const previous = await updateCatch(context, original.id, changes, original);
     if ('photoKey' in changes) await discardPhoto(context, previous.photoKey);
   }
   return original.id;

@@ -1,7 +1,7 @@
 import { createCatch, deleteCatch, updateCatch } from '@/database/catchWrites';
 import { listLostPhotos } from '@/database/lostPhotos';
 import { DAY_MS } from '@/domain/time/dateTime';
-import { replaceCatchPhoto } from '@/services/catches';
+import { replaceCatchPhoto, saveCatch } from '@/services/catches';
 import { getPhotoPath } from '@/services/catchPhotos';
 
 import { createCatchFields } from '../../tests/support/catchFields';
@@ -215,6 +215,17 @@ describe.each(['loser', 'winner'])('two photos for one catch, when the %s syncs 
 
     expect(hasPhotoFile(phoneA, losingKey)).toBe(expected);
   });
+});
+
+test('a photo that arrives while an editor replaces the photo is listed as lost', async () => {
+  const original = await account.createSharedCatch();
+  const unseenKey = await addPhoto(phoneA, original.id);
+  await account.syncPhones(phoneA, phoneB);
+
+  await saveCatch(phoneB, { fields: original, newPhoto: { uri: 'file:///new.jpg' } }, original);
+  await phoneB.synchronize();
+
+  expect(await listLostKeys(phoneB)).toEqual([unseenKey]);
 });
 
 test('a photo that loses to a deletion is listed as lost', async () => {
