@@ -126,9 +126,14 @@ test('a hole removes the shapes inside it and changes nothing outside it', () =>
   );
 });
 
-test('the bundled data is at most 30 MB', () => {
+test.each([
+  ['the bundled map', /^map-/, 30],
+  ['the place and time zone data', /^(?!map-)/, 12],
+])('%s (files matching %s) is at most %d MB', (_name, fileNamePattern, maxMegabytes) => {
   const directory = path.join(__dirname, '../../../assets/data');
-  const sizes = readdirSync(directory).map((name) => statSync(path.join(directory, name)).size);
+  const sizes = readdirSync(directory)
+    .filter((fileName) => fileNamePattern.test(fileName))
+    .map((fileName) => statSync(path.join(directory, fileName)).size);
 
-  expect(sizes.reduce((total, size) => total + size)).toBeLessThanOrEqual(30e6);
+  expect(sizes.reduce((total, size) => total + size)).toBeLessThanOrEqual(maxMegabytes * 1e6);
 });

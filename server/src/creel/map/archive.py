@@ -7,8 +7,9 @@ import weakref
 from functools import lru_cache
 from pathlib import Path
 
-from pmtiles.tile import Entry, deserialize_directory, deserialize_header, find_tile, zxy_to_tileid
+from pmtiles.tile import deserialize_header, zxy_to_tileid
 
+from creel.map.directory import Directory
 from creel.map.schemas import MapBounds
 from creel.map.tiles import Tile, find_tile_at, get_northwest_corner
 
@@ -17,7 +18,7 @@ HEADER_BYTES = 127
 ROOT_DIRECTORY_END = 16384
 """The format keeps the header and the root directory below this offset."""
 MAX_DIRECTORY_DEPTH = 4
-CACHED_DIRECTORY_COUNT = 16
+CACHED_DIRECTORY_COUNT = 8
 DEGREES_PER_UNIT = 1e-7
 
 
@@ -35,18 +36,14 @@ class Archive:
         return os.pread(self.descriptor, length, offset)
 
     def read_tile(self, tile: Tile) -> bytes | None:
-        """The decompressed vector tile, or None if the archive lacks it.
-
-        `pmtiles.reader.Reader.get` parses every directory on each call, which is slower than
-        drawing when the archive is the planet.
-        """
+        """The decompressed vector tile, or None if the archive lacks it."""
         tile_id = zxy_to_tileid(*tile)
         offset, length = self.header["root_offset"], self.header["root_length"]
         for _ in range(MAX_DIRECTORY_DEPTH):
-            entry = find_tile(parse_directory(self.read_bytes(offset, length)), tile_id)
+            entry = parse_directory(self.read_bytes(offset, length)).find_entry(tile_id)
             if entry is None:
                 return None
-            if entry.run_length > 0:
+            if not entry.is_leaf_directory:
                 data_offset = self.header["tile_data_offset"] + entry.offset
                 return gzip.decompress(self.read_bytes(data_offset, entry.length))
             offset, length = self.header["leaf_directory_offset"] + entry.offset, entry.length
@@ -73,8 +70,8 @@ class Archive:
 
 
 @lru_cache(CACHED_DIRECTORY_COUNT)
-def parse_directory(compressed_directory: bytes) -> list[Entry]:
-    return deserialize_directory(compressed_directory)
+def parse_directory(compressed_directory: bytes) -> Directory:
+    return Directory(compressed_directory)
 
 
 def open_installed_archive(map_directory: Path | None) -> Archive | None:
