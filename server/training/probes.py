@@ -69,8 +69,11 @@ def pool_rotated_pair(locator: FishLocator, photo: Photo) -> list[FloatArray]:
     _, crop = locator.locate_fish(image)
     if abs(crop.angle) > MAX_LEVEL_ANGLE:
         return []
-    crops = [crop, replace(crop, angle=crop.angle + math.pi)]
-    views = [locator.compute_view(render_fish(image, each, LOOSE_CELL_COUNT)) for each in crops]
+    inverted_crop = replace(crop, angle=crop.angle + math.pi)
+    views = [
+        locator.compute_view(render_fish(image, crop, LOOSE_CELL_COUNT)),
+        locator.compute_view(render_fish(image, inverted_crop, LOOSE_CELL_COUNT)),
+    ]
     return [view.pool_upright_features() for view in views]
 
 

@@ -16,7 +16,7 @@ from creel.classifier.geometry import (
 
 
 def draw_bar(degrees):
-    """A white bar through the centre, whose right end points `degrees` below the horizontal."""
+    """A white bar through the center, whose right end points `degrees` below the horizontal."""
     image = Image.new("RGB", (200, 200))
     ImageDraw.Draw(image).rectangle((30, 90, 169, 109), fill="white")
     return image.rotate(-degrees)

@@ -196,7 +196,7 @@ def test_photo_is_purged_after_30_days(
     assert len(list_files(settings.media_directory)) == expected_file_count
 
 
-def test_purge_does_not_refill_an_annual_allowance(authenticated_client, services, clock):
+def test_purge_does_not_refill_an_annual_quota(authenticated_client, services, clock):
     submit_receipt(authenticated_client, clock.now(), 365, plan="annual")
     post_identify(authenticated_client)
     clock.advance(days=31)

@@ -42,7 +42,7 @@ test('the rectangle never leaves the photo', () => {
   );
 });
 
-test('zooming in crops to the centre', () => {
+test('zooming in crops to the center', () => {
   const view = zoomCropView(WHOLE_PHOTO_VIEW, 2, LANDSCAPE);
 
   expect(getCropRectangle(view, LANDSCAPE)).toEqual({

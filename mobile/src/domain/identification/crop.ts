@@ -2,7 +2,7 @@ import type { CropRectangle, Size } from '../photo/photo';
 
 const MAX_CROP_ZOOM = 3;
 
-/** The photo under the square frame. Offsets are fractions of the frame's side, from its centre. */
+/** The photo under the square frame. Offsets are fractions of the frame's side, from its center. */
 export interface CropView {
   zoom: number;
   offsetX: number;
@@ -28,7 +28,7 @@ export function clampCropView(view: CropView, photo: Size): CropView {
   };
 }
 
-/** Zooms about the frame's centre. */
+/** Zooms about the frame's center. */
 export function zoomCropView(view: CropView, factor: number, photo: Size): CropView {
   'worklet';
   const { zoom } = clampCropView({ ...view, zoom: view.zoom * factor }, photo);

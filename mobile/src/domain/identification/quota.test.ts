@@ -7,11 +7,11 @@ const QUOTA = {
   windowEnd: '2027-06-01T00:00:00Z',
 };
 
-test('a free allowance is counted by the month', () => {
+test('a free quota is counted by the month', () => {
   expect(formatQuota(QUOTA, false)).toBe('2 of 3 left this month');
 });
 
-test('a premium allowance is counted by the period', () => {
+test('a premium quota is counted by the period', () => {
   expect(formatQuota({ ...QUOTA, used: 7, limit: 25 }, true)).toBe('18 of 25 left this period');
 });
 

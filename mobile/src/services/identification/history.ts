@@ -8,7 +8,7 @@ import { defineAccountValue } from '../accounts/accountStorage';
 import type { Schemas } from '../api/client';
 import type { FileStore, Services } from '../types';
 
-/** Two premium allowances. */
+/** Two premium quotas. */
 export const MAX_RECORD_COUNT = 50;
 
 export type IdentificationResult = Omit<Schemas['Identification'], 'quota'>;

@@ -53,7 +53,7 @@ const privacy: TextDocument = {
     {
       icon: 'camera',
       heading: 'Photos you identify',
-      text: 'They go to Creel’s server without their metadata and are erased after 30 days. Your rough position, to about 10 km, goes with them to favour local species. It isn’t stored.',
+      text: 'They go to Creel’s server without their metadata and are erased after 30 days. Your rough position, to about 10 km, goes with them to favour local species. The server doesn’t store it. Your last 50 photos and their results stay on this phone until you remove them or delete your account.',
     },
     {
       icon: 'map',

@@ -47,7 +47,7 @@ function LibraryButton() {
       onPress={() => navigation.navigate('SpeciesSearch', { mode: 'browse' })}
       className="h-11 flex-row items-center gap-1.5 rounded-full bg-surface px-3 active:opacity-70"
     >
-      <Icon name="book" size={17} />
+      {!isNarrowScreen && <Icon name="book" size={17} />}
       <Text variant="link" maxFontSizeMultiplier={1.1}>
         {isNarrowScreen ? 'Species' : 'Species library'}
       </Text>

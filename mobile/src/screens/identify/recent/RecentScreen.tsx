@@ -78,7 +78,7 @@ export function RecentScreen({ navigation }: ScreenProps<'IdentifyRecent'>) {
   const records = history.data?.filter((record) => !isFailed(record)) ?? [];
   return (
     <Screen>
-      <Header title="Recent identifications" />
+      <Header title="Recent fish" />
       {records.length > 0 ? (
         <RecordList
           records={records}
