@@ -91,6 +91,14 @@ describe('KML', () => {
     expect((await readFirstWaypoint(createKml(data + POINT))).name).toBe('Two Mile');
   });
 
+  it.each([
+    ['<name>Reef</name>', 'The place has no position.'],
+    [POINT.replaceAll('.', ','), '“-79,8946,32,7712,0” isn’t a longitude and latitude.'],
+  ])('lists the unreadable placemark %s', async (content, message) => {
+    const { problems } = await readWaypointFile(createKml(content));
+    expect(problems).toEqual([{ line: 1, message, isSkipped: true }]);
+  });
+
   it('is read from a KMZ file', async () => {
     const archive = createZip({
       'doc.kml': createKml(`<name>Reef</name>${POINT}`),
@@ -107,6 +115,7 @@ describe('waypoint CSV', () => {
     ['Name,GPS', 'Jetty,"32.7712, -79.8946"'],
     ['WKT,name', '"POINT (-79.8946 32.7712)",Jetty'],
     ['Name,Lat Deg,Lat Min,Long Deg,Long Min', 'Jetty,32,46.272,-79,53.676'],
+    ['Name,Lat Deg,Lat Min,NS,Long Deg,Long Min,EW', 'Jetty,32,46.272,N,79,53.676,W'],
   ])('reads the position under %s', async (header, row) => {
     expect(await readFirstWaypoint(`${header}\n${row}`)).toMatchObject({
       name: 'Jetty',

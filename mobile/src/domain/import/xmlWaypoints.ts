@@ -61,7 +61,12 @@ function listExtendedData(placemark: XmlElement): { label: string; value: string
 }
 
 function readKmlPoint(placemark: XmlElement, point: XmlElement): SourcePoint {
-  const [lonText, latText] = getChildText(point, 'coordinates').split(',');
+  const coordinatesText = getChildText(point, 'coordinates');
+  const [lonText, latText, ...altitudeTexts] = coordinatesText.split(',');
+  // Decimal commas would turn the longitude's fraction into the latitude.
+  if (altitudeTexts.length > 1) {
+    throw createValueError(coordinatesText, 'isn’t a longitude and latitude.');
+  }
   const data = listExtendedData(placemark);
   const dataName = data.find(({ label }) => /name/i.test(label))?.value ?? '';
   const dataLines = data.map(({ label, value }) => `${label}: ${value}`);
@@ -71,6 +76,11 @@ function readKmlPoint(placemark: XmlElement, point: XmlElement): SourcePoint {
     description: getChildText(placemark, 'description') || dataLines.join('\n'),
     createdAt: parseTime(findDescendants(placemark, 'when')[0]?.text.trim() ?? ''),
   };
+}
+
+function hasGeometry(placemark: XmlElement): boolean {
+  const names = ['point', ...OTHER_CONTENT_CODES.keys()];
+  return names.some((name) => findDescendants(placemark, name).length > 0);
 }
 
 function getRefusalCode(contentCodes: Set<ImportErrorCode>): ImportErrorCode {
@@ -118,8 +128,9 @@ export async function readXmlWaypoints(
     for (const point of findDescendants(element, 'point')) {
       addPoint(element.line, () => readKmlPoint(element, point));
     }
-    if (findDescendants(element, 'address').length > findDescendants(element, 'point').length) {
-      const message = 'The place has an address, but no position.';
+    if (!hasGeometry(element)) {
+      const hasAddress = findDescendants(element, 'address').length > 0;
+      const message = `The place has ${hasAddress ? 'an address, but ' : ''}no position.`;
       reading.problems.push({ line: element.line, message, isSkipped: true });
     }
   }

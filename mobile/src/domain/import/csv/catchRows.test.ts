@@ -37,6 +37,11 @@ describe('a catch table', () => {
       withRow('2023-08-20, 15:18, Walleye, 42.5, 39.629, -79.953, "Windy, cold"'),
     ],
     ['another date spelling', withRow(ROW.replace('2023-08-20,15:18', '20 Aug 2023,3:18 PM'))],
+    [
+      'hemisphere columns',
+      'Date,Time,Species,Length (cm),Latitude,N/S,Longitude,E/W,Notes\n2023-08-20,15:18,Walleye,42.5,39.629,N,79.953,West,"Windy, cold"',
+    ],
+    ['an AM/PM column', `AM/PM,${HEADER}\nPM,${ROW.replace('15:18', '3:18')}`],
     ['hemisphere letters', withRow(ROW.replace('39.629,-79.953', '39.629 N,79.953 W'))],
     [
       'tabs',
@@ -62,6 +67,40 @@ describe('a catch table', () => {
     expect(inInches.id).toBe(inCentimeters.id);
   });
 
+  it.each([
+    ['Weight', '5lb 3oz', '5lb 8oz'],
+    ['Lb,Oz', '5,3', '5,8'],
+    ['Inches', '19', '19½'],
+  ])('gives different ids under %s to %s and %s in two files', async (header, ...cellTexts) => {
+    const [first, second] = await Promise.all(
+      cellTexts.map((cells) => readCatchFile(`Date,Species,${header}\n2023-08-20,Carp,${cells}`)),
+    );
+    expect(first.rows[0].id).not.toBe(second.rows[0].id);
+  });
+
+  it.each(['Length,Length unit', 'Length,Unit'])(
+    'reads each row in its own unit under %s',
+    async (header) => {
+      const { rows } = await readCatchFile(
+        `Date,Species,${header}\n2023-08-20,Walleye,20,in\n2023-08-21,Walleye,40,cm`,
+      );
+      expect(rows.map(({ lengthCm }) => lengthCm)).toEqual([50.8, 40]);
+    },
+  );
+
+  it.each([
+    ['Time (UTC)', '2023-08-20T15:18:00Z'],
+    ['Time (GMT-5)', '2023-08-20T20:18:00Z'],
+  ])('reads the time at the offset of the header %s', async (header, expected) => {
+    const [record] = await readCatches(CLEAN_TEXT.replace('Time', header));
+    expect(record.caughtAt).toBe(Date.parse(expected));
+  });
+
+  it('keeps a lure in the notes when the row has a bait too', async () => {
+    const { rows } = await readCatchFile('Date,Species,Bait,Lure\n2023-08-20,Walleye,Leech,Jig');
+    expect(rows[0]).toMatchObject({ bait: 'Leech', notes: 'Lure: Jig' });
+  });
+
   it('reads the time in the zone that the row names', async () => {
     const [record] = await readCatches(
       'Date,Time,Time Zone,Species,Lat,Lon\n2023-08-20,7:00 PM,America/Los Angeles,Walleye,39.6,-79.9',
@@ -82,6 +121,8 @@ describe('a catch table', () => {
   it.each([
     ['Lb,Oz', '7,4'],
     ['Weight (lb-oz)', '7-4'],
+    ['Weight (lb.oz)', '7.04'],
+    ['Weight (lb/oz)', '7.25'],
   ])('reads pounds and ounces under %s', async (header, cells) => {
     const { rows } = await readCatchFile(`Date,Species,${header}\n2023-08-20,Walleye,${cells}`);
     expect(rows[0].weightKg).toBeCloseTo(3.28854, 4);

@@ -16,11 +16,11 @@ import {
 } from '../importedText';
 import { createIdGenerator, RowError, type RowProblem, type WarnAboutRow } from '../records';
 import { createSpeciesMatcher, type SpeciesMatch } from '../speciesMatching';
-import { getHeaderKey } from './headers';
-import { listOtherCells, type Mapping } from './mapping';
+import { namesPoundsAndOunces } from './headers';
+import { getHeader, getSizeText, listOtherCells, type Mapping } from './mapping';
 import { readPosition } from './positionCell';
 import { readTableRows } from './rows';
-import { readRowTime, resolveRowTime, type RowTime } from './rowTime';
+import { findHeaderOffset, readRowTime, resolveRowTime, type RowTime } from './rowTime';
 import { parseSizeCell, type SizeQuantity, type SizeUnit } from './sizeCell';
 import { type CsvRow, type CsvTable, getCell } from './table';
 
@@ -57,6 +57,8 @@ interface RowContext {
 }
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+/** "7-4" or "7.04", which are 7 lb 4 oz only under a header that names both units. */
+const POUNDS_AND_OUNCES_PATTERN = /^(\d+)[-:. ]+(0?\d|1[0-5])$/;
 const YES_PATTERN = /^(y|yes|true|1(\.0)?|x|si|ja|oui|sim|✓)$/;
 const NO_PATTERN = /^(n|no|false|0(\.0)?|nein|nee|nej|non|nao)$/;
 
@@ -75,12 +77,12 @@ function readSize(
   }
 }
 
-function readWeight(context: RowContext, header: string): number | null {
+function readWeight(context: RowContext, isPoundsAndOunces: boolean): number | null {
   const { row, mapping } = context;
-  const cellText = getCell(row, mapping.columns.weight);
-  // "7-4" is 7 lb 4 oz under a header that names both units; elsewhere it could be a range.
-  const isPoundsAndOunces = /(lbs?|pounds)(and)?(oz|ounces)$/.test(header);
-  const text = isPoundsAndOunces ? cellText.replace(/^(\d+)[-: ]+(\d+)$/, '$1 lb $2 oz') : cellText;
+  const cellText = getSizeText(row, mapping.columns, 'weight');
+  const text = isPoundsAndOunces
+    ? cellText.replace(POUNDS_AND_OUNCES_PATTERN, '$1 lb $2 oz')
+    : cellText;
   const weightKg = readSize(context, text, 'weight', mapping.weightUnit);
   if (!mapping.columns.ounces) return weightKg;
   const ouncesKg = readSize(context, getCell(row, mapping.columns.ounces), 'weight', 'oz');
@@ -115,12 +117,17 @@ function checkTime(time: RowTime, spot: RowSpot | null, now: number): void {
     throw new RowError(`The year ${time.year} is too long ago.`);
 }
 
+/** Every number of a size cell, in one spelling: "5lb 3oz" gives "5.00 3.00". */
+function formatAmounts(text: string): string {
+  const amounts = text.normalize('NFKD').match(/\d*[.,]?\d+/g) ?? [];
+  return amounts.map((amount) => Number(amount.replace(',', '.')).toFixed(2)).join(' ');
+}
+
 /** Uses the sizes as written, so that no answer about units makes the same row a new catch. */
 function getRowKey({ row, mapping }: RowContext, values: Omit<CatchRow, 'id'>): string {
   const { year, month, day, hour, minute } = values.time;
-  const amounts = [mapping.columns.length, mapping.columns.weight].map((columns) =>
-    parseFloat(getCell(row, columns).replace(',', '.')).toFixed(2),
-  );
+  const { length, weight, ounces } = mapping.columns;
+  const amounts = [length, weight, ounces].map((columns) => formatAmounts(getCell(row, columns)));
   const { spot, placeName, species } = values;
   const place = spot ? `${spot.lat.toFixed(4)} ${spot.lon.toFixed(4)}` : foldText(placeName);
   return ['catch', year, month, day, hour, minute, species.key, ...amounts, place].join(' ');
@@ -134,8 +141,12 @@ export async function readCatchRows(
   reportProgress: ReportProgress,
 ): Promise<CatchReading> {
   const { columns } = mapping;
-  const dateOptions = { dateOrder: mapping.dateOrder ?? 'dmy', currentYear: toLocalTime(now).year };
-  const weightHeader = getHeaderKey(table.headers[columns.weight?.[0] ?? -1] ?? '');
+  const timeOptions = {
+    dateOrder: mapping.dateOrder ?? 'dmy',
+    currentYear: toLocalTime(now).year,
+    headerOffsetMinutes: findHeaderOffset(table, columns),
+  };
+  const isPoundsAndOunces = namesPoundsAndOunces(getHeader(table, columns.weight));
   const matchSpecies = createSpeciesMatcher();
   const generateId = createIdGenerator();
   const exportedIds = new Set<string>();
@@ -156,7 +167,7 @@ export async function readCatchRows(
     }
     const context = { row, mapping, keepInNote };
 
-    const time = readRowTime(row, columns, dateOptions, (text) =>
+    const time = readRowTime(row, columns, timeOptions, (text) =>
       keepInNote(`Time: ${text}`, `${quoteValue(text)} isn’t a time of day.`),
     );
     const position = readPosition(row, columns, mapping.hemispheres ?? 'NE');
@@ -172,8 +183,9 @@ export async function readCatchRows(
       TEXT_LIMITS.speciesText,
     );
     const bait = readShortText(context, baitText, 'Bait', TEXT_LIMITS.bait) || null;
-    const lengthCm = readSize(context, getCell(row, columns.length), 'length', mapping.lengthUnit);
-    const weightKg = readWeight(context, weightHeader);
+    const lengthText = getSizeText(row, columns, 'length');
+    const lengthCm = readSize(context, lengthText, 'length', mapping.lengthUnit);
+    const weightKg = readWeight(context, isPoundsAndOunces);
     noteLines.push(...listOtherCells(table, mapping, row));
 
     const values = {

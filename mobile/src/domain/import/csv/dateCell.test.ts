@@ -16,6 +16,7 @@ describe('parseDateCell', () => {
     '20. August 2023',
     '20 août 2023',
     'martes, 20 de agosto de 2023',
+    'martes 20/8/2023',
     '2023年8月20日',
     '45158',
   ])('reads %s as a date without a time', (text) => {
@@ -58,6 +59,8 @@ describe('parseDateCell', () => {
   it.each([
     '31/02/2023',
     '20 Aug',
+    '5-6 July 2023',
+    'July 5-6, 2023',
     'August 2023',
     '2023',
     'last week',

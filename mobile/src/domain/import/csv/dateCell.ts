@@ -99,6 +99,8 @@ function parseDate(text: string, { dateOrder, currentYear }: DateOptions): Calen
     return createDate(expandYear(year, currentYear), findNamedMonth(text) ?? NaN, Number(day));
   }
   if (numbers.length !== 3) return null;
+  // "5-6 July 2019" is a range of days, while "martes 5/6/2019" only starts with a weekday.
+  if (findNamedMonth(text) && !/\d([/.-])\d+\1\d/.test(text)) return null;
   const order = isYearFirst ? 'ymd' : dateOrder;
   const [year, month, day] = [...'ymd'].map((part) => numbers[order.indexOf(part)]);
   return createDate(expandYear(year, currentYear), Number(month), Number(day));

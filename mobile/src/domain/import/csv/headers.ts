@@ -8,6 +8,7 @@ const POSITION_PREFIX =
   '(gps|spot|site|catch|location|start|deploy|center|centre|decimal|dd|dec|dm|ddm|dms|n|s|e|w|north|south|east|west)?';
 const POSITION_SUFFIX =
   '(decimal|dec|degrees?|deg|dd|ddm|dm|dms|minutes|wgs84|nad83|gda\\d*|north|south|east|west|[nsewd]|x|y){0,4}';
+const HEMISPHERE = 'hemisphere|hemi?|direction|dir|ref';
 const SIZE_PREFIX = '(fish|catch|est|estimated|approx|measured)?';
 const LENGTH =
   '(total|fork)?length|len|size|tl|fl|lange|laenge|grosse|groesse|longueur|taille|lengte|langd|lengde|lunghezza|comprimento|talla|longitud|pituus|длина|サイズ|全長|体長';
@@ -27,6 +28,8 @@ const HEADER_PATTERN_SOURCES = {
   lonMinutes: [`(${LONGITUDE})(min|mins|minutes?)`],
   latSeconds: [`(${LATITUDE})(sec|secs|seconds?)`],
   lonSeconds: [`(${LONGITUDE})(sec|secs|seconds?)`],
+  latHemisphere: [`(${LATITUDE})(${HEMISPHERE})|ns|nors|northsouth`],
+  lonHemisphere: [`(${LONGITUDE})(${HEMISPHERE})|ew|eorw|eastwest`],
   // iNaturalist puts the true position of an obscured observation in its private columns.
   lat: [
     'privatelatitude',
@@ -58,14 +61,17 @@ const HEADER_PATTERN_SOURCES = {
     'observedonstring|created(at|on)?',
   ],
   time: [
-    '(catch|caught|capture|local|event)?time(caught|ofcatch|observedat|local|utc|24h|hhmm)?',
+    '(catch|caught|capture|local|event)?time(caught|ofcatch|observedat|local|utc|gmt|24h|hhmm)?',
     'hora|heure|uhrzeit|zeit|tijd|tid|ora|aika|время|時刻|時間|시간',
     'hour|timeofday|starttime',
   ],
+  halfDay: ['am(or)?pm'],
   timeZone: ['utcoffset', 'timezone|tz|zonahoraria|zeitzone|fuseauhoraire'],
   year: ['year|yr'],
   month: ['month'],
   day: ['day|date'],
+  lengthUnit: [`(${LENGTH})units?`],
+  weightUnit: [`(${WEIGHT})units?`],
   length: [
     `${SIZE_PREFIX}(${LENGTH})(offish)?(in)?(${LENGTH_UNIT_PATTERN}){0,3}`,
     'inches|cm|mm',
@@ -127,6 +133,10 @@ export function getHeaderKey(header: string): string {
     .replace(/["”″]/g, 'in')
     .replace(/ß/g, 'ss')
     .replace(/[\s!-/:-@[-`{-~°º’（）\ufffd]/g, '');
+}
+
+export function namesPoundsAndOunces(header: string): boolean {
+  return /(lbs?|pounds)(and)?(oz|ounces)$/.test(getHeaderKey(header));
 }
 
 export function countKnownHeaders(cells: string[]): number {

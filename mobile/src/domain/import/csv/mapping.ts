@@ -1,9 +1,15 @@
 /** Which column holds what, and how its values are written. The guess leaves open what it must. */
 import { parseCoordinates } from '../../geo/parseCoordinates';
 import { type DateOrder, detectDateOrder } from './dateCell';
-import { type Field, FIELDS, findColumns, getHeaderKey } from './headers';
+import { type Field, FIELDS, findColumns, getHeaderKey, namesPoundsAndOunces } from './headers';
 import { detectHemispheres, type Hemispheres } from './positionCell';
-import { findSizeUnit, listSizeUnits, needsUnit, type SizeUnit } from './sizeCell';
+import {
+  findSizeUnit,
+  listSizeUnits,
+  needsUnit,
+  type SizeQuantity,
+  type SizeUnit,
+} from './sizeCell';
 import { type CsvRow, type CsvTable, getCell, listColumnValues } from './table';
 
 /** For each field its columns, of which a row's first non-empty cell is read. */
@@ -34,9 +40,11 @@ const POSITION_FIELDS = [
   'lat',
   'latMinutes',
   'latSeconds',
+  'latHemisphere',
   'lon',
   'lonMinutes',
   'lonSeconds',
+  'lonHemisphere',
   'position',
 ] as const;
 
@@ -46,7 +54,27 @@ export const KIND_FIELDS: Record<Mapping['kind'], readonly Field[]> = {
 };
 /** Rows fill one of several columns: a lure where there is no bait, a lake where there is no spot. */
 const FIELDS_WITH_FALLBACK: Field[] = ['species', 'bait', 'place'];
+/** Pairs of a field that only completes a value, as "PM" does "7:00", and the field of that value. */
+const SUFFIX_FIELDS: [Field, Field][] = [
+  ['halfDay', 'time'],
+  ['lengthUnit', 'length'],
+  ['weightUnit', 'weight'],
+  ['latHemisphere', 'lat'],
+  ['lonHemisphere', 'lon'],
+];
 const SAMPLE_ROW_COUNT = 200;
+
+/** The header of the first of `columns`; empty for an unmapped field. */
+export function getHeader(table: CsvTable, columns: readonly number[] = []): string {
+  return table.headers[columns[0]] ?? '';
+}
+
+/** The size cell, followed by the row's unit cell if it names no unit itself. */
+export function getSizeText(row: CsvRow, columns: Columns, quantity: SizeQuantity): string {
+  const text = getCell(row, columns[quantity]);
+  const unitName = getCell(row, columns[`${quantity}Unit`]);
+  return unitName !== '' && needsUnit(text) ? `${text} ${unitName}` : text;
+}
 
 /** Shares of a trip's catch (1, 0.5, 0.3333333), which an analysis calls "weight". */
 function isStatisticalWeight(values: string[]): boolean {
@@ -94,6 +122,9 @@ function removeMisleadingColumns(table: CsvTable, guessed: Columns): Columns {
       delete columns.place;
     }
   }
+  for (const [suffixField, field] of SUFFIX_FIELDS) {
+    if (!columns[field]) delete columns[suffixField];
+  }
   return columns;
 }
 
@@ -111,13 +142,19 @@ function guessColumns(table: CsvTable, kind: Mapping['kind']): Columns {
     }
     columns[field]?.forEach((column) => usedColumns.add(column));
   }
+  // A column that is headed only "Unit" belongs to the size on its left.
+  for (const quantity of ['length', 'weight'] as const) {
+    const nextColumns = columns[quantity]?.map((column) => column + 1);
+    const isUnitColumn = /^units?$/.test(getHeaderKey(getHeader(table, nextColumns)));
+    if (isUnitColumn) columns[`${quantity}Unit`] = nextColumns;
+  }
   return removeMisleadingColumns(table, columns);
 }
 
 /** The unit that ends a header: "Length (in)", "size_cm", "WeightLb", "Weight (lb/oz)". */
-function findHeaderUnit(header: string, quantity: 'length' | 'weight'): SizeUnit | null {
+function findHeaderUnit(header: string, quantity: SizeQuantity): SizeUnit | null {
   const key = getHeaderKey(header);
-  if (quantity === 'weight' && /(lbs?|pounds)(and)?(oz|ounces)$/.test(key)) return 'lb';
+  if (quantity === 'weight' && namesPoundsAndOunces(header)) return 'lb';
   // "Length (cm or in)" names no unit.
   if (/(cm|kg)(or)?(in|lb)|(in|inches|lbs?)(or)(cm|kg)|lbs?kg/.test(key)) return null;
   const suffixUnits = [...key].map((_, index) => findSizeUnit(key.slice(index)));
@@ -129,13 +166,15 @@ function listDateValues(table: CsvTable, { date, time }: Columns): string[] {
 }
 
 function guessSettings(table: CsvTable, columns: Columns): Pick<Mapping, SettingName> {
-  const getHeader = (field: Field) => table.headers[columns[field]?.[0] ?? -1] ?? '';
-  const headerOrder = /(dd?mm?|mm?dd?)yy/.exec(getHeaderKey(getHeader('date')))?.[1][0];
+  const headerOrder = /(dd?mm?|mm?dd?)yy/.exec(
+    getHeaderKey(getHeader(table, columns.date)),
+  )?.[1][0];
   const { dateOrder } = detectDateOrder(listDateValues(table, columns));
   return {
     dateOrder: dateOrder ?? (headerOrder === 'd' ? 'dmy' : headerOrder === 'm' ? 'mdy' : null),
-    lengthUnit: findHeaderUnit(getHeader('length'), 'length'),
-    weightUnit: findHeaderUnit(getHeader('weight'), 'weight') ?? (columns.ounces ? 'lb' : null),
+    lengthUnit: findHeaderUnit(getHeader(table, columns.length), 'length'),
+    weightUnit:
+      findHeaderUnit(getHeader(table, columns.weight), 'weight') ?? (columns.ounces ? 'lb' : null),
     hemispheres: detectHemispheres(table, columns).hemispheres,
   };
 }
@@ -180,6 +219,11 @@ export function assignColumn(
   };
 }
 
+function findSizeWithoutUnit(table: CsvTable, columns: Columns, quantity: SizeQuantity) {
+  const texts = new Set(table.rows.map((row) => getSizeText(row, columns, quantity)));
+  return [...texts].find(needsUnit);
+}
+
 export function listSettings(table: CsvTable, columns: Columns): Setting[] {
   const examples: [SettingName, Field, string | null | undefined][] = [
     [
@@ -187,8 +231,8 @@ export function listSettings(table: CsvTable, columns: Columns): Setting[] {
       columns.date ? 'date' : 'time',
       detectDateOrder(listDateValues(table, columns)).example,
     ],
-    ['lengthUnit', 'length', listColumnValues(table, columns.length).find(needsUnit)],
-    ['weightUnit', 'weight', listColumnValues(table, columns.weight).find(needsUnit)],
+    ['lengthUnit', 'length', findSizeWithoutUnit(table, columns, 'length')],
+    ['weightUnit', 'weight', findSizeWithoutUnit(table, columns, 'weight')],
     ['hemispheres', columns.lon ? 'lon' : 'position', detectHemispheres(table, columns).example],
   ];
   return examples.flatMap(([name, field, example]) =>
@@ -213,10 +257,15 @@ export function listOtherColumns(table: CsvTable, { kind, columns }: Mapping): n
   return [...table.headers.keys()].filter((column) => !storedColumns.includes(column));
 }
 
+/** The bait columns that `row` fills after the one that is read, such as a lure beside a bait. */
+function listUnreadBaitColumns(row: CsvRow, { bait = [] }: Columns): number[] {
+  return bait.filter((column) => getCell(row, [column]) !== getCell(row, bait));
+}
+
 /** Lines such as "Water temp: 54", for the note of `row`. */
 export function listOtherCells(table: CsvTable, mapping: Mapping, row: CsvRow): string[] {
-  if (!mapping.keepsOtherColumns) return [];
-  return listOtherColumns(table, mapping).flatMap((column) => {
+  const otherColumns = mapping.keepsOtherColumns ? listOtherColumns(table, mapping) : [];
+  return [...listUnreadBaitColumns(row, mapping.columns), ...otherColumns].flatMap((column) => {
     const text = getCell(row, [column]);
     return text === '' ? [] : [`${table.headers[column]}: ${text}`];
   });

@@ -15,12 +15,16 @@ const WKT_POINT_PATTERN = /^POINT\s*Z?\s*\(\s*(\S+)\s+([^\s)]+)/i;
 const HEMISPHERE_MARK_PATTERN = /^[-−–+]|[ ,;(][-−–+]\d|[NSEW]/i;
 const MINUTES_PATTERN = /^\d+[ °º˚-]+\d+[\d.]*([ ,'′’]|$)/;
 
-/** The cells of one axis joined, since some lists have a column each for degrees and minutes. */
+/** The cells of one axis joined, since some lists have a column each for degrees, minutes and N or S. */
 function getAngleText(row: CsvRow, columns: PositionColumns, axis: keyof Coordinates): string {
-  const text = getCell(row, columns[axis]);
-  const minuteColumns = columns[`${axis}Minutes`];
-  if (!minuteColumns) return text;
-  return `${text} ${getCell(row, minuteColumns)} ${getCell(row, columns[`${axis}Seconds`])}`.trim();
+  const degrees = getCell(row, columns[axis]);
+  const minutes = getCell(row, columns[`${axis}Minutes`]);
+  const seconds = getCell(row, columns[`${axis}Seconds`]);
+  const text = `${degrees} ${minutes} ${seconds}`.trim();
+  // "South" is cut to its letter.
+  const letter = getCell(row, columns[`${axis}Hemisphere`]).slice(0, 1);
+  const needsLetter = letter !== '' && /\d/.test(text) && !/[a-z]/i.test(text);
+  return needsLetter ? `${text} ${letter}` : text;
 }
 
 function getPositionText(row: CsvRow, columns: PositionColumns): string {

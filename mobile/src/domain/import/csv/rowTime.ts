@@ -12,9 +12,9 @@ import {
   parseTimeCell,
   parseUtcOffset,
 } from './dateCell';
-import type { Columns } from './mapping';
+import { type Columns, getHeader } from './mapping';
 import { isMissingValue } from './sizeCell';
-import { type CsvRow, getCell } from './table';
+import { type CsvRow, type CsvTable, getCell } from './table';
 
 /** As the file gives it. Without an offset or a zone, it is a reading of the spot's clock. */
 export interface RowTime extends CalendarDate, ClockTime {
@@ -23,9 +23,26 @@ export interface RowTime extends CalendarDate, ClockTime {
   hasClockTime: boolean;
 }
 
+export interface RowTimeOptions extends DateOptions {
+  /** Applies to the rows that name no offset or zone themselves. */
+  headerOffsetMinutes: number | null;
+}
+
 /** Keeps the date the same in any zone within twelve hours. */
 const NOON: ClockTime = { hour: 12, minute: 0, second: 0, utcOffsetMinutes: null };
 const ORDER_DESCRIPTIONS = { dmy: 'day', mdy: 'month', ymd: 'year' };
+
+/** The offset in a header such as "Time (UTC)" or "Date/time (GMT-5)". */
+export function findHeaderOffset(table: CsvTable, columns: Columns): number | null {
+  const headers = `${getHeader(table, columns.time)}, ${getHeader(table, columns.date)}`;
+  const match = /(utc|gmt)( ?[+-]\d\d?(:?\d\d)?)?(?![a-z])/i.exec(headers);
+  return match && parseUtcOffset(match[0]);
+}
+
+function getTimeText(row: CsvRow, columns: Columns): string {
+  const text = getCell(row, columns.time);
+  return /\d$/.test(text) ? `${text} ${getCell(row, columns.halfDay)}`.trim() : text;
+}
 
 function getDateText(row: CsvRow, columns: Columns): string {
   if (columns.date || !columns.day) return getCell(row, columns.date);
@@ -63,11 +80,11 @@ function findZoneName(text: string): string | null {
 export function readRowTime(
   row: CsvRow,
   columns: Columns,
-  options: DateOptions,
+  options: RowTimeOptions,
   keepUnreadableTime: (text: string) => void,
 ): RowTime {
   const dateCell = readDateCell(getDateText(row, columns), options);
-  const timeText = getCell(row, columns.time);
+  const timeText = getTimeText(row, columns);
   const hasTimeText = !isMissingValue(timeText);
   const timeCell = hasTimeText ? parseTimeCell(timeText, options) : null;
   // Spreadsheets show a bare time as one on 30 December 1899 or 1 January 1900.
@@ -82,10 +99,11 @@ export function readRowTime(
   const time = timeCell?.time ?? (isLocalPadding ? null : dateCell.time);
   if (!time) return { ...date, ...NOON, timeZone: null, hasClockTime: false };
   const zoneText = getCell(row, columns.timeZone);
+  const offsetMinutes = zoneText ? parseUtcOffset(zoneText) : options.headerOffsetMinutes;
   return {
     ...date,
     ...time,
-    utcOffsetMinutes: time.utcOffsetMinutes ?? (zoneText ? parseUtcOffset(zoneText) : null),
+    utcOffsetMinutes: time.utcOffsetMinutes ?? offsetMinutes,
     timeZone: findZoneName(zoneText),
     hasClockTime: true,
   };
