@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { countCatches } from '@/database/catchQueries';
-import { deleteCatch } from '@/database/catchWrites';
+import { deleteCatch, updateCatch } from '@/database/catchWrites';
 import { createWaypoint } from '@/database/waypoints';
 import { DAY_MS } from '@/domain/time/dateTime';
+import { deleteCatchAndPhoto } from '@/services/catches';
+import { getPhotoPath } from '@/services/catchPhotos';
 import { setUnitChoice } from '@/stores/settingsStore';
 
 import { createTestServices, TEST_NOW, type TestServices } from './support/createTestServices';
@@ -20,6 +22,7 @@ import {
 import { openTab, pressButton, restartApp } from './support/renderApp';
 
 const OLD_PHOTO_EXIF = { DateTimeOriginal: '2026:12:28 21:30:00' };
+const PHOTO_KEY = '0b9c6f0e-3a52-4d1e-9f6b-7c2d8e4a1b35.jpg';
 const JPEG = { uri: 'file:///cache/prepared.jpg', width: 1280, height: 960 };
 
 async function countStoredCatches(services: TestServices) {
@@ -45,6 +48,15 @@ async function openCameraWithoutReturning(services: TestServices) {
   services.imagePicker.takeWithSystemCamera.mockReturnValue(createDeferred<never>().promise);
   await pressButton('Camera');
   await waitFor(() => expect(services.imagePicker.takeWithSystemCamera).toHaveBeenCalled());
+}
+
+/** Deletes the catch and its photo file, as sync does, while the editor is open. */
+async function deleteCatchDuringEdit(services: TestServices) {
+  await pressButton('Edit catch');
+  await screen.findByLabelText('Notes');
+  const context = { ...(await getWriteContext(services)), files: services.files, ownerId: 'guest' };
+  const { id } = await readLatestCatch(services);
+  await act(() => deleteCatchAndPhoto(context, id));
 }
 
 async function findPhotoUri() {
@@ -270,6 +282,20 @@ describe('photo', () => {
     });
   });
 
+  test('a form that returns after the app is ended keeps a change that sync made', async () => {
+    const services = await openStoredCatch({ privacy: 'exact' });
+    await pressButton('Edit catch');
+    fireEvent.changeText(await screen.findByLabelText('Bait'), 'Jig');
+    await openCameraWithoutReturning(services);
+    const { id } = await readLatestCatch(services);
+    await act(async () => updateCatch(await getWriteContext(services), id, { privacy: 'hidden' }));
+
+    await restartApp(services);
+    await saveCatch();
+
+    expect(await readLatestCatch(services)).toMatchObject({ bait: 'Jig', privacy: 'hidden' });
+  });
+
   test('changing only the bait keeps the photo after a restart', async () => {
     const services = await openNewCatch();
     await attachGalleryPhoto(services);
@@ -347,6 +373,28 @@ describe('saving and leaving', () => {
 
     await screen.findByRole('button', { name: 'Edit catch' });
     expect(await readLatestCatch(services)).toMatchObject({ lengthCm: 42, notes: 'By the reeds' });
+  });
+
+  test('a catch that is deleted during an edit is saved again with its photo', async () => {
+    const photoBytes = new Uint8Array([1, 2, 3]);
+    const services = createTestServices();
+    await services.files.writeBytes(getPhotoPath('guest', PHOTO_KEY), photoBytes);
+    await openStoredCatch({ photoKey: PHOTO_KEY }, { services });
+    await deleteCatchDuringEdit(services);
+
+    await pressButton('Save as a new catch');
+
+    await screen.findByRole('button', { name: 'Edit catch' });
+    const { photoKey } = await readLatestCatch(services);
+    expect(await services.files.readBytes(getPhotoPath('guest', photoKey!))).toEqual(photoBytes);
+  });
+
+  test('the editor of a deleted catch says so if its photo never reached this phone', async () => {
+    const services = await openStoredCatch({ photoKey: PHOTO_KEY });
+
+    await deleteCatchDuringEdit(services);
+
+    expect(await screen.findByText(/^Its photo is gone\./)).toBeOnTheScreen();
   });
 
   test('moving an old catch far away asks before its weather is replaced', async () => {

@@ -12,13 +12,17 @@ export function getPhotoPath(ownerId: string, photoKey: string, size: PhotoSize 
   return `${ownerId}/${size === 'full' ? 'photos' : 'thumbnails'}/${photoKey}`;
 }
 
+export function createPhotoKey({ random }: Pick<Services, 'random'>): string {
+  return `${random.createUuid()}.jpg`;
+}
+
 /** Copies `photo` to permanent storage and resolves to its new key. */
 export async function storePhoto(
   { files, random }: Pick<Services, 'files' | 'random'>,
   ownerId: string,
   photo: Photo,
 ): Promise<string> {
-  const photoKey = `${random.createUuid()}.jpg`;
+  const photoKey = createPhotoKey({ random });
   await files.importFile(photo.uri, getPhotoPath(ownerId, photoKey));
   return photoKey;
 }

@@ -4,7 +4,7 @@ import type { WriteContext } from '@/database/writeContext';
 import type { Catch, CatchFields } from '@/domain/catch/catch';
 import { type CatchDraft, getChangedFields } from '@/domain/catch/catchForm';
 
-import { deletePhoto, storePhoto } from './catchPhotos';
+import { createPhotoKey, deletePhoto, getPhotoPath, storePhoto } from './catchPhotos';
 import type { FileStore } from './types';
 
 export interface CatchContext extends WriteContext {
@@ -44,6 +44,24 @@ export async function saveCatch(
     return await writeCatch(context, { ...fields, photoKey }, original);
   } catch (error) {
     await discardPhoto(context, newPhotoKey);
+    throw error;
+  }
+}
+
+/** Saves the edit of a deleted catch. `photoBytes` replace the file of its `photoKey`. */
+export async function saveCatchAsNew(
+  context: CatchContext,
+  { fields, newPhoto }: CatchDraft,
+  photoBytes: Uint8Array<ArrayBuffer> | null,
+): Promise<string> {
+  if (!photoBytes)
+    return saveCatch(context, { fields: { ...fields, photoKey: null }, newPhoto }, null);
+  const photoKey = createPhotoKey(context);
+  try {
+    await context.files.writeBytes(getPhotoPath(context.ownerId, photoKey), photoBytes);
+    return (await createCatch(context, { ...fields, photoKey })).id;
+  } catch (error) {
+    await discardPhoto(context, photoKey);
     throw error;
   }
 }

@@ -67,6 +67,8 @@ export interface CatchDraft {
 export interface SuspendedCatchForm {
   values: CatchFormValues;
   units: Units;
+  /** What `values` are compared with to find the edits; sync may have changed the catch since. */
+  original: Catch | null;
   photoSource: Photo['source'];
 }
 

@@ -13,7 +13,7 @@ import type { ByteSource } from '@/domain/import/zipArchive';
 import { processInBatches, type ReportProgress, scaleProgress } from '@/domain/progress';
 
 import type { CatchContext } from '../catches';
-import { deletePhoto, getPhotoPath } from '../catchPhotos';
+import { createPhotoKey, deletePhoto, getPhotoPath } from '../catchPhotos';
 import type { FileStore } from '../types';
 
 export interface ImportRequest extends ImportContent {
@@ -58,7 +58,7 @@ async function copyPhotos(
 ): Promise<ImportedCatch[]> {
   const storedCatches = catches.map((record) => ({
     ...record,
-    photoKey: record.photoKey === null ? null : `${context.random.createUuid()}.jpg`,
+    photoKey: record.photoKey === null ? null : createPhotoKey(context),
   }));
   const copies = storedCatches.flatMap(({ photoKey }, index) => {
     const sourceKey = catches[index].photoKey;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { Controller, type FieldErrors, useFormState } from 'react-hook-form';
+import { Controller, type FieldErrors, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -33,6 +33,7 @@ import { SizeFields } from './SizeFields';
 import { SpeciesField } from './SpeciesField';
 import { TimeField } from './TimeField';
 import { type CatchFormProps, type EditorParams, useCatchForm } from './useCatchForm';
+import { usePhotoBackup } from './usePhotoBackup';
 import { usePhotoPicking } from './usePhotoPicking';
 import { useSaveCatch } from './useSaveCatch';
 
@@ -99,9 +100,11 @@ export function CatchEditor({ original, isDeleted, params }: CatchEditorProps) {
   const form = useCatchForm(original, params, units);
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const invalidNames = SECTIONS.flatMap(({ names }) => names).filter((name) => name in errors);
-  const picking = usePhotoPicking(form, params, units);
+  const picking = usePhotoPicking(form, params, { units, original });
   const photoWait = useMutation({ mutationFn: picking.waitForPhoto });
-  const saving = useSaveCatch(original, isDeleted);
+  const { photoKey } = useWatch({ control: form.control, name: 'photo' });
+  const photoBackup = usePhotoBackup(photoKey);
+  const saving = useSaveCatch(original, isDeleted, photoBackup);
   const [unconfirmedDraft, setUnconfirmedDraft] = useState<CatchDraft | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -165,7 +168,11 @@ export function CatchEditor({ original, isDeleted, params }: CatchEditorProps) {
             tone="caution"
             icon="trash"
             title="Deleted on another phone"
-            message="Save it again to keep your entries."
+            message={
+              photoKey !== null && photoBackup === null
+                ? 'Its photo is gone. Save it again to keep your other entries.'
+                : 'Save it again to keep your entries.'
+            }
           />
         )}
         {saving.isError && (

@@ -10,12 +10,10 @@ import type { EditorParams } from './useCatchForm';
 function ExistingCatchEditor({ catchId, params }: { catchId: string; params: EditorParams }) {
   const result = useCatch(catchId);
   // The form keeps the catch as first read, so that a change made by sync loses no typed text.
-  const [original, setOriginal] = useState(result.data ?? null);
+  const [original, setOriginal] = useState(params.suspendedForm?.original ?? null);
   if (!original && result.data) setOriginal(result.data);
-  const isDeleted = result.data === null;
-  const hasForm = original !== null || (isDeleted && params.suspendedForm !== undefined);
-  if (!hasForm) return <CatchFallbackScreen result={result} />;
-  return <CatchEditor original={original} isDeleted={isDeleted} params={params} />;
+  if (!original) return <CatchFallbackScreen result={result} />;
+  return <CatchEditor original={original} isDeleted={result.data === null} params={params} />;
 }
 
 export function CatchEditorScreen({ route: { params = {} } }: ScreenProps<'CatchEditor'>) {

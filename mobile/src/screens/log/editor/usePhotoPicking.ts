@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { replacePhoto } from '@/domain/catch/catchForm';
+import { replacePhoto, type SuspendedCatchForm } from '@/domain/catch/catchForm';
 import type { Photo } from '@/domain/photo/photo';
-import type { Units } from '@/domain/units/units';
 import { usePermission } from '@/hooks/usePermission';
 import { useServices } from '@/hooks/useServices';
 import { prepareCameraPhoto, prepareGalleryPhoto } from '@/services/photos';
@@ -29,7 +28,11 @@ export interface PhotoPicking {
   waitForPhoto: () => Promise<boolean>;
 }
 
-export function usePhotoPicking(form: CatchForm, params: EditorParams, units: Units): PhotoPicking {
+export function usePhotoPicking(
+  form: CatchForm,
+  params: EditorParams,
+  { units, original }: Pick<SuspendedCatchForm, 'units' | 'original'>,
+): PhotoPicking {
   const services = useServices();
   const { imagePicker } = services;
   const ownerId = useOwnerId();
@@ -64,7 +67,7 @@ export function usePhotoPicking(form: CatchForm, params: EditorParams, units: Un
   async function openPicker(photoSource: Photo['source']): Promise<PickedImage | null> {
     const isCamera = photoSource === 'camera';
     if (isCamera && (await cameraPermission.requestPermission()) !== 'granted') return null;
-    const suspendedForm = { values: form.getValues(), units, photoSource };
+    const suspendedForm = { values: form.getValues(), units, original, photoSource };
     await suspendedEditor.write(ownerId, { ...params, suspendedForm });
     try {
       return await (isCamera ? imagePicker.takeWithSystemCamera() : imagePicker.pickFromGallery());

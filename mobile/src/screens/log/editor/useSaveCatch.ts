@@ -6,33 +6,25 @@ import type { CatchDraft } from '@/domain/catch/catchForm';
 import { useCatchContext } from '@/hooks/log/useCatchContext';
 import { type ExclusiveMutation, useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useHistoryMutation } from '@/hooks/useIdentificationHistory';
-import { type CatchContext, saveCatch } from '@/services/catches';
-import { getPhotoPath } from '@/services/catchPhotos';
+import { saveCatch, saveCatchAsNew } from '@/services/catches';
 import { linkCatch } from '@/services/identification/history';
-
-/** Saves the edit of a deleted catch, with its photo if sync has not removed the file. */
-function saveCatchAsNew(context: CatchContext, draft: CatchDraft): Promise<string> {
-  const { photoKey } = draft.fields;
-  const hasPhoto =
-    photoKey !== null && context.files.hasFile(getPhotoPath(context.ownerId, photoKey));
-  const fields = { ...draft.fields, photoKey: hasPhoto ? photoKey : null };
-  return saveCatch(context, { ...draft, fields }, null);
-}
 
 /**
  * Saves, then shows Catch detail without the editor or any Identify screen beneath it.
- * `isDeleted` means that `original` has been deleted since the editor opened.
+ * `isDeleted` means that `original` has been deleted since the editor opened; its stored photo is
+ * then taken from `photoBackup`.
  */
 export function useSaveCatch(
   original: Catch | null,
   isDeleted: boolean,
+  photoBackup: Uint8Array<ArrayBuffer> | null,
 ): ExclusiveMutation<string, CatchDraft> {
   const navigation = useNavigation();
   const context = useCatchContext();
   const catchLinking = useHistoryMutation(linkCatch);
   const saving = useExclusiveMutation({
     mutationFn: (draft: CatchDraft) =>
-      isDeleted ? saveCatchAsNew(context, draft) : saveCatch(context, draft, original),
+      isDeleted ? saveCatchAsNew(context, draft, photoBackup) : saveCatch(context, draft, original),
     onSuccess(savedId, { newPhoto }) {
       if (newPhoto?.digest) catchLinking.mutate({ photoDigest: newPhoto.digest, catchId: savedId });
     },
