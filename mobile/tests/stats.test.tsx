@@ -1,9 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createCatch } from '@/database/catchWrites';
+import { catches } from '@/database/schema';
 import type { CatchFields } from '@/domain/catch/catch';
 import { DAY_MS } from '@/domain/time/dateTime';
+import { saveSession } from '@/stores/sessionStore';
 
-import { TEST_NOW } from './support/createTestServices';
+import { createCatchFields } from './support/catchFields';
+import { createTestServices, TEST_NOW } from './support/createTestServices';
 import { createDeferred, getWriteContext, openLog, openStoredCatch } from './support/logScreens';
 import { pressButton } from './support/renderApp';
 
@@ -135,6 +139,25 @@ describe('share card', () => {
     await releaseDatabase();
 
     await waitFor(() => expect(capturedTexts).toEqual([expect.stringMatching(/^Near /)]));
+  });
+
+  test('an approximate catch that sync left without a point is shared with a new one', async () => {
+    const services = createTestServices();
+    await saveSession(services.secureStore, services.api.accounts.createTestLogin('premium'));
+    const context = await getWriteContext(services);
+    await createCatch(context, createCatchFields());
+    await context.database.write((transaction) =>
+      transaction.update(catches).set({ privacy: 'approximate' }),
+    );
+    await openLog([], { services });
+    await pressButton(/^Red drum,/);
+    await pressButton('Share catch');
+    await screen.findByRole('radio', { name: 'Hidden' });
+
+    await pressButton('Share this card');
+
+    await waitFor(() => expect(services.shareSheet.shareView).toHaveBeenCalled());
+    expect(screen.getByText(/^Near 32\./)).toBeOnTheScreen();
   });
 
   test('a premium card of a personal best has the badge', async () => {

@@ -109,7 +109,7 @@ export function updateCatch(
     if (!previous) throw new AppError('catch_deleted');
     let record = { ...previous, ...changes };
     const editedFields = listChangedFields(CATCH_FIELDS, previous, record);
-    if (editedFields.length === 0) return previous;
+    if (editedFields.length === 0 && !lacksApproximatePoint(record)) return previous;
     record = recordEdit(record, editedFields, clock.now());
     if (editedFields.includes('photoKey') && original && original.photoKey !== previous.photoKey)
       record.basePhotoKey = original.photoKey;

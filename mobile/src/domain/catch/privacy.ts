@@ -36,10 +36,10 @@ export function chooseApproximatePoint(
   otherPins: readonly ShiftedPin[],
   getRandomFraction: () => number,
 ): Coordinates {
-  const neighbours = otherPins
+  const nearbyPins = otherPins
     .filter((other) => getDistanceKm(pin, other) <= SHARED_POINT_RADIUS_KM)
     .sort((first, second) => getDistanceKm(pin, first) - getDistanceKm(pin, second));
-  const reusablePoint = [...neighbours, pin]
+  const reusablePoint = [...nearbyPins, pin]
     .map(getApproximatePoint)
     .find((point) => point !== null && isValidShift(pin, point));
   return reusablePoint ?? drawApproximatePoint(pin, getRandomFraction);

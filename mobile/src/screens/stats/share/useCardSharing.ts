@@ -39,6 +39,13 @@ export function useCardSharing(record: Catch, cardRef: RefObject<View | null>): 
   // The first choice of Approximate draws a point, which the card has only once it is stored.
   const isAwaitingPoint =
     privacy === 'approximate' && record.approximateLat === null && !saving.isError;
+  // A merge with a whole-record change from another phone can leave that choice without a point.
+  const needsPoint = isAwaitingPoint && record.privacy === 'approximate';
+  const storePoint = useEffectEvent(() => saving.mutate('approximate'));
+  useEffect(() => {
+    if (needsPoint) storePoint();
+  }, [needsPoint]);
+
   const isCapturing = isShareRequested && !isAwaitingPoint;
   // In an effect, so that the view has rendered the last choice before it is captured.
   const captureCard = useEffectEvent(() => sharing.mutate());
