@@ -10,12 +10,13 @@ const catches = createAnnotatedCatches(
     { speciesId: null, speciesText: 'Öring', bait: '100% lobworm' },
     { bait: 'Crab fly', caughtAt: Date.parse('2025-12-31T23:30:00-05:00') },
     { speciesId: 'cyprinus-carpio', speciesText: 'Mirror carp', bait: 'Leech' },
+    { speciesId: null, speciesText: null, bait: null },
   ],
   ({ lat }) => (lat === 33 ? REED_BAY : null),
 );
 
 test.each([
-  ['', [0, 1, 2, 3, 4]],
+  ['', [0, 1, 2, 3, 4, 5]],
   ['  RED drum ', [0, 3]],
   ['sciaenops', [0, 3]],
   ['redfish', [0, 3]],
@@ -30,6 +31,7 @@ test.each([
   ['oring', [2]],
   ['ÖRING', [2]],
   ['mirror', [4]],
+  ['unidentified', [5]],
   ["bob's oysters", [0]],
   ['eel', []],
   ['reed bay', [1]],

@@ -1,5 +1,5 @@
 import { type CatchSpecies, getTextKey } from '../catch/catch';
-import { getCatchSpecies } from '../catch/catchNames';
+import { getCatchName, getCatchSpecies } from '../catch/catchNames';
 import { memoize } from '../collections';
 import { foldText } from '../text';
 import type { AnnotatedCatch } from './annotatedCatch';
@@ -15,8 +15,8 @@ interface SearchTerm {
 
 interface SearchEntry {
   item: AnnotatedCatch;
-  /** The keys of the typed species name and the bait. */
-  typedNames: string;
+  /** The keys of the name that the catch is listed under, and of the bait. */
+  nameText: string;
   /** The notes, the spot and the year. */
   wordText: string;
 }
@@ -82,9 +82,9 @@ function createSearchTerm(word: string): SearchTerm {
   return { keys, wordStarts: keys.map((key) => ` ${key}`) };
 }
 
-function matchesTerm({ typedNames, wordText }: SearchEntry, term: SearchTerm): boolean {
+function matchesTerm({ nameText, wordText }: SearchEntry, term: SearchTerm): boolean {
   return (
-    term.keys.some((key) => typedNames.includes(key)) ||
+    term.keys.some((key) => nameText.includes(key)) ||
     term.wordStarts.some((wordStart) => wordText.includes(wordStart))
   );
 }
@@ -98,7 +98,7 @@ export function createCatchSearch(catches: readonly AnnotatedCatch[]): CatchSear
   const getWordText = memoize(toWordText);
   const entries: SearchEntry[] = catches.map((item) => ({
     item,
-    typedNames: `${getNameKey(item.record.speciesText ?? '')} ${getNameKey(item.record.bait ?? '')}`,
+    nameText: `${getNameKey(getCatchName(item.record))} ${getNameKey(item.record.bait ?? '')}`,
     wordText: `${getWordText(item.record.notes)}${getWordText(item.spot?.name ?? '')} ${item.year}`,
   }));
 
