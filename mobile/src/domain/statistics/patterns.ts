@@ -47,6 +47,9 @@ interface Population {
   days: AnnotatedCatch[][];
 }
 
+/** The value of one attribute for each catch of one or more days. */
+type Trial = (string | null)[];
+
 interface Candidate {
   pattern: CatchPattern;
   pValue: number;
@@ -91,20 +94,21 @@ function getBinomialTail(successCount: number, trialCount: number, probability: 
   return tail;
 }
 
-/** `trials` holds the catches of each trial. `pValue` is 1 for too small an effect. */
+/** Tests the share of the catches that have `matchingValue`. `pValue` is 1 for too small an effect. */
 function testShare(
-  trials: AnnotatedCatch[][],
-  isMatch: (item: AnnotatedCatch) => boolean,
+  trials: Trial[],
+  matchingValue: string | null,
   expectedShare: number,
 ): { matchCount: number; pValue: number } {
   let matchCount = 0;
   let catchCount = 0;
   let successCount = 0;
-  for (const catches of trials) {
-    const trialMatchCount = catches.reduce((count, item) => count + Number(isMatch(item)), 0);
+  for (const values of trials) {
+    let trialMatchCount = 0;
+    for (const value of values) if (value === matchingValue) trialMatchCount += 1;
     matchCount += trialMatchCount;
-    catchCount += catches.length;
-    successCount += trialMatchCount / catches.length;
+    catchCount += values.length;
+    successCount += trialMatchCount / values.length;
   }
   const lowerShare = Math.min(matchCount / catchCount, successCount / trials.length);
   const isLargeEffect = lowerShare >= MIN_SHARE_RATIO * expectedShare;
@@ -116,22 +120,18 @@ function testShare(
   };
 }
 
-function groupIntoTrials(
-  days: AnnotatedCatch[][],
-  attribute: CatchPattern['attribute'],
-): AnnotatedCatch[][] {
+function groupIntoTrials(days: AnnotatedCatch[][], attribute: CatchPattern['attribute']): Trial[] {
   const { maxGap, maxSpan } = TRIAL_LIMITS[attribute];
-  const trials: AnnotatedCatch[][] = [];
+  const trials: Trial[] = [];
   let firstDayIndex = -Infinity;
   let previousDayIndex = -Infinity;
   for (const catches of days) {
     const { dayIndex } = catches[0];
     if (dayIndex - previousDayIndex > maxGap || dayIndex - firstDayIndex >= maxSpan) {
-      trials.push(catches);
+      trials.push([]);
       firstDayIndex = dayIndex;
-    } else {
-      trials[trials.length - 1] = trials[trials.length - 1].concat(catches);
     }
+    for (const item of catches) trials[trials.length - 1].push(item[attribute]);
     previousDayIndex = dayIndex;
   }
   return trials;
@@ -166,8 +166,7 @@ function testConditions(
 
   return conditions.map(({ value, phrase, expectedShare, coveragePhrase }) => {
     const condition = { [attribute]: value };
-    const isMatch = (item: AnnotatedCatch) => item[attribute] === value;
-    const { matchCount, pValue } = testShare(trials, isMatch, expectedShare);
+    const { matchCount, pValue } = testShare(trials, value, expectedShare);
     const share = matchCount / catches.length;
     const { label, opening } = describeShare(population, phrase, share, qualifier);
     const pattern = {
@@ -191,7 +190,7 @@ function testLeadingBait(population: Population): Candidate[] {
   const dayCount = population.days.length;
   if (!second || second.value === null || dayCount < MIN_PATTERN_DAY_COUNT) return [];
   const trials = groupIntoTrials(groupByDay([...first.catches, ...second.catches]), 'baitKey');
-  const { matchCount, pValue } = testShare(trials, ({ baitKey }) => baitKey === first.value, 0.5);
+  const { matchCount, pValue } = testShare(trials, first.value, 0.5);
   const catchCount = population.catches.length;
   const comparisonShare = second.catches.length / catchCount;
   const phrase = `on ${first.catches[0].record.bait}`;

@@ -8,10 +8,13 @@ interface TimeZoneTable {
   histories: number[][];
 }
 
+let cachedTable: TimeZoneTable | undefined;
+
 /** The table replaces Intl, whose time zone support on Hermes depends on the phone's OS version. */
 function loadTable(): TimeZoneTable {
   // Unlike an import, `require` defers the table's evaluation to its first use.
-  return require('../../../assets/data/timeZones.json') as TimeZoneTable;
+  cachedTable ??= require('../../../assets/data/timeZones.json') as TimeZoneTable;
+  return cachedTable;
 }
 
 /** An index into `zones`, or the south-west, south-east, north-west and north-east quadrants. */
