@@ -5,6 +5,7 @@ import { Skeleton } from '@/components/feedback/Skeleton';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Header } from '@/components/layout/Header';
 import { Screen, ScreenBody } from '@/components/layout/Screen';
+import { catches, waypoints } from '@/database/schema';
 import type { ReportProgress } from '@/domain/progress';
 import { useDatabase } from '@/hooks/log/useDatabase';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
@@ -102,7 +103,9 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   const units = useUnits();
   const [database, ownerId] = [useDatabase(), useOwnerId()];
   const context: ExportContext = { clock, documents, files, database, ownerId };
-  const content = useLiveQuery(['exportCounts'], () => countExportContent(context));
+  const content = useLiveQuery(['exportCounts'], () => countExportContent(context), {
+    tables: [catches, waypoints],
+  });
 
   const task = useTask((format: ExportFormat, reportProgress: ReportProgress) => {
     if (format === 'zip') return createBackup(context, reportProgress);

@@ -8,6 +8,7 @@ import { Header } from '@/components/layout/Header';
 import { Screen, ScreenBody } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { type ImportSummary, listImports } from '@/database/imports';
+import * as schema from '@/database/schema';
 import { useCatchTimeFormatter } from '@/hooks/log/useCatchTimeFormatter';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
 import { useServices } from '@/hooks/useServices';
@@ -22,7 +23,8 @@ import { usePickDocument } from './usePickDocument';
 
 function EarlierImports() {
   const formatTime = useCatchTimeFormatter();
-  const imports = useLiveQuery(['imports'], listImports);
+  // This screen stays mounted while a large import syncs, which writes to `catches` many times.
+  const imports = useLiveQuery(['imports'], listImports, { tables: [schema.imports] });
   const [summaryToUndo, setSummaryToUndo] = useState<ImportSummary | null>(null);
   const closeDialog = () => setSummaryToUndo(null);
 
