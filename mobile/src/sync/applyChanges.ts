@@ -22,6 +22,7 @@ import {
 } from '@/domain/syncStatus';
 
 import type { CatchRow, Changes, Tombstone, WaypointRow } from './changes';
+import { detachImportedDuplicates } from './importedDuplicates';
 
 type PhotoKeys = (string | null)[];
 
@@ -56,6 +57,7 @@ function mergeCatch(local: CatchRow | undefined, pulled: CatchRow): CatchRow {
 /** Resolves to the photo keys that the catches had before. */
 async function applyCatches(transaction: Queries, pulledRows: CatchRow[]): Promise<PhotoKeys> {
   if (pulledRows.length === 0) return [];
+  await detachImportedDuplicates(transaction, catches, listIds(pulledRows));
   const localRows = await transaction
     .select()
     .from(catches)
@@ -68,6 +70,7 @@ async function applyCatches(transaction: Queries, pulledRows: CatchRow[]): Promi
 
 async function applyWaypoints(transaction: Queries, pulledRows: WaypointRow[]): Promise<void> {
   if (pulledRows.length === 0) return;
+  await detachImportedDuplicates(transaction, waypoints, listIds(pulledRows));
   const localRows = await transaction
     .select()
     .from(waypoints)

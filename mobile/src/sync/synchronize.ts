@@ -104,6 +104,8 @@ export async function syncLogbook(
 ): Promise<void> {
   const { database, signal } = context;
   let exchange = await startRun(context);
+  // Only a complete pull shows which imported records the account already has.
+  while (exchange.hasMore && !signal?.aborted) exchange = await exchangeBatch(context, NO_CHANGES);
   while (!signal?.aborted) {
     const { hasMore, toServerTime } = exchange;
     const batch = await database.write(

@@ -107,17 +107,33 @@ test.each(STEP_NUMBERS)(
 );
 
 describe('a guest’s import', () => {
-  async function createGuestImport(services: Services) {
-    const database = await getOwnerDatabase(services.openDatabase, 'guest');
+  async function createImport(services: Services, ownerId: string) {
+    const database = await getOwnerDatabase(services.openDatabase, ownerId);
     const records = {
       catches: [{ ...NEW_CATCH_DEFAULTS, ...createCatchFields(), id: 'catch-1', timeZone: 'UTC' }],
       waypoints: [
         { id: 'waypoint-1', name: 'Reed bay', note: '', lat: 32.7, lon: -79.9, createdAt: 0 },
       ],
     };
-    await transferSourceId.write(USER_ID, 'guest');
     return insertImport({ ...services, database }, 'log.csv', records, ignoreProgress);
   }
+
+  async function createGuestImport(services: Services) {
+    await transferSourceId.write(USER_ID, 'guest');
+    return createImport(services, 'guest');
+  }
+
+  test('does not include the records that the account already had', async () => {
+    const services = createTestServices();
+    const database = await getOwnerDatabase(services.openDatabase, USER_ID);
+    await createImport(services, USER_ID);
+    await database.write((transaction) => transaction.delete(imports));
+    await createGuestImport(services);
+
+    await runPendingTransfer(services, USER_ID);
+
+    expect(await listImports(database)).toEqual([]);
+  });
 
   test('is listed in the account with its records', async () => {
     const services = createTestServices();

@@ -49,6 +49,21 @@ async function insertMissingRows<Table extends SQLiteTable>(
   if (rows.length > 0) await transaction.insert(table).values(rows).onConflictDoNothing();
 }
 
+/** Call it before the rows are inserted. An import must not claim a record that the target had. */
+async function omitKnownLinks(
+  transaction: Queries,
+  table: typeof catches | typeof waypoints,
+  links: (typeof importedRecords.$inferSelect)[],
+) {
+  const getRecordId = (link: (typeof links)[number]) => link.catchId ?? link.waypointId ?? '';
+  const knownRows = await transaction
+    .select({ id: table.id })
+    .from(table)
+    .where(inArray(table.id, links.map(getRecordId)));
+  const knownIds = new Set(knownRows.map(({ id }) => id));
+  return links.filter((link) => !knownIds.has(getRecordId(link)));
+}
+
 async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelect)[]) {
   const { services, sourceId, source, target } = transfer;
   const ids = rows.map((row) => row.id);
@@ -59,9 +74,10 @@ async function moveCatches(transfer: Transfer, rows: (typeof catches.$inferSelec
   const importLinks = await readImportLinks(source, importedRecords.catchId, ids);
   for (const photoKey of photoKeys) await copyPhoto(transfer, photoKey);
   await target.write(async (transaction) => {
+    const newLinks = await omitKnownLinks(transaction, catches, importLinks);
     await insertMissingRows(transaction, catches, rows.map(markUnsent));
     await insertMissingRows(transaction, snapshots, snapshotRows.map(markUnsent));
-    await insertMissingRows(transaction, importedRecords, importLinks);
+    await insertMissingRows(transaction, importedRecords, newLinks);
   });
   for (const photoKey of photoKeys) await deletePhoto(services, sourceId, photoKey);
   await source.write((transaction) => transaction.delete(catches).where(inArray(catches.id, ids)));
@@ -74,8 +90,9 @@ async function moveWaypoints(
   const ids = rows.map((row) => row.id);
   const importLinks = await readImportLinks(source, importedRecords.waypointId, ids);
   await target.write(async (transaction) => {
+    const newLinks = await omitKnownLinks(transaction, waypoints, importLinks);
     await insertMissingRows(transaction, waypoints, rows.map(markUnsent));
-    await insertMissingRows(transaction, importedRecords, importLinks);
+    await insertMissingRows(transaction, importedRecords, newLinks);
   });
   await source.write((transaction) =>
     transaction.delete(waypoints).where(inArray(waypoints.id, ids)),

@@ -213,6 +213,54 @@ describe('importRecords', () => {
   });
 });
 
+describe('an import of records that the account has but this phone has not pulled', () => {
+  /** The first phone imports `rowCount` rows and syncs them; the second is empty. */
+  async function createPhones(rowCount: number) {
+    let now = IMPORT_NOW;
+    const createAccountPhone = createAccount({ now: () => (now += 1000) });
+    const [first, second] = [await createAccountPhone(), await createAccountPhone()];
+    await importCsv(first, rowCount);
+    await first.synchronize();
+    const [{ id }] = await listExportCatches(first.database);
+    return { first, second, id };
+  }
+
+  it('keeps the account’s edits', async () => {
+    const { first, second, id } = await createPhones(1);
+    await updateCatch(first, id, { lengthCm: 99 });
+    await first.synchronize();
+    await importCsv(second, 1);
+    for (const phone of [second, first]) await phone.synchronize();
+    expect(await listExportCatches(first.database)).toMatchObject([{ lengthCm: 99 }]);
+  });
+
+  it('keeps the edits that followed the import', async () => {
+    const { first, second, id } = await createPhones(1);
+    await importCsv(second, 1);
+    await updateCatch(second, id, { bait: 'Leech' });
+    for (const phone of [second, first]) await phone.synchronize();
+    expect(await listExportCatches(first.database)).toMatchObject([{ bait: 'Leech' }]);
+  });
+
+  it('is undone without the account’s catches, also beyond the first page', async () => {
+    const { second } = await createPhones(600);
+    const summary = await importCsv(second, 602);
+    await second.synchronize();
+    await undoImport(second, summary.id);
+    expect(await countRecords(second.database)).toMatchObject({ catchCount: 600 });
+  });
+
+  it('is undone without the account’s waypoints', async () => {
+    const { first, second } = await createPhones(1);
+    const waypoint = await createWaypoint(first, { ...POSITION, name: 'Reed bay', note: '' });
+    await first.synchronize();
+    const summary = await importWithPhotos(second, [], [waypoint]);
+    await second.synchronize();
+    await undoImport(second, summary.id);
+    expect(await countRecords(second.database)).toMatchObject({ waypointCount: 1 });
+  });
+});
+
 describe('undoImport', () => {
   it('removes the records of that import only', async () => {
     const phone = await createAccount()();
@@ -357,6 +405,17 @@ describe('a backup', () => {
     await restoreBackup(newPhone, archive);
     await newPhone.synchronize();
     expect(await listExportCatches(newPhone.database)).toMatchObject([{ notes: 'Added later' }]);
+  });
+
+  it('keeps the account’s photo when it lacks that photo', async () => {
+    const { oldPhone, newPhone } = await createBackedUpCatch();
+    oldPhone.files.contents.clear();
+    oldPhone.documents.sharedFiles.length = 0;
+    await restoreBackup(newPhone, await exportBackup(oldPhone));
+    await newPhone.synchronize();
+    expect(await listExportCatches(newPhone.database)).toMatchObject([
+      { photoKey: expect.any(String) },
+    ]);
   });
 
   it('brings back a catch that another phone deleted', async () => {
