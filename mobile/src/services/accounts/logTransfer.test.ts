@@ -109,13 +109,14 @@ test.each(STEP_NUMBERS)(
 describe('a guest’s import', () => {
   async function createImport(services: Services, ownerId: string) {
     const database = await getOwnerDatabase(services.openDatabase, ownerId);
-    const records = {
+    const content = {
+      sourceName: 'log.csv',
       catches: [{ ...NEW_CATCH_DEFAULTS, ...createCatchFields(), id: 'catch-1', timeZone: 'UTC' }],
       waypoints: [
         { id: 'waypoint-1', name: 'Reed bay', note: '', lat: 32.7, lon: -79.9, createdAt: 0 },
       ],
     };
-    return insertImport({ ...services, database }, 'log.csv', records, ignoreProgress);
+    return insertImport({ ...services, database }, content, ignoreProgress);
   }
 
   async function createGuestImport(services: Services) {
