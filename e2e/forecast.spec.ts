@@ -14,6 +14,9 @@ import {
 
 const MAX_FORECAST_BYTES = 30_000;
 
+/** Morning in Charleston, when Tides & Weather opens on the day and not on the night. */
+const MORNING_TIME = new Date().setUTCHours(12, 41);
+
 test('acceptance check 1: Forecast shows today’s score, a major window and the moon, and day 3 opens Paywall', async ({
   page,
 }) => {
@@ -45,13 +48,12 @@ test('acceptance check 10: an inland spot has no tide data and still has its win
 });
 
 test('dragging one chart moves the cursor of the others to that hour', async ({ page }) => {
+  await page.clock.setSystemTime(MORNING_TIME);
   await openApp(page);
   await openTidesWeather(page);
   await getChart(page, 'Tide').waitFor();
-  const currentHour = await page.evaluate(() => new Date().getHours());
-  const fraction = currentHour < 12 ? 0.75 : 0.25;
 
-  await dragChart(page, getChart(page, 'Tide'), fraction);
+  await dragChart(page, getChart(page, 'Tide'), 0.75);
 
   const reading = await getChart(page, 'Tide').getAttribute('aria-valuetext');
   const hourText = reading?.match(/^\d\d:00/)?.[0];
@@ -62,6 +64,7 @@ test('dragging one chart moves the cursor of the others to that hour', async ({ 
 });
 
 test('the right half of a rain bar reads the value of that bar', async ({ page }) => {
+  await page.clock.setSystemTime(MORNING_TIME);
   await overrideWeather(page, ({ time }) => ({
     precipitationMm: new Date(time).getUTCHours() % 2 === 0 ? 6.2 : 1,
   }));

@@ -117,6 +117,28 @@ test('Same again saves the fish where the phone is now', async ({ page, context 
   await expect(getText(page, '33.2815, -80.0402')).toBeVisible();
 });
 
+test('the second tap of a double tap on Same again does not save a catch', async ({ page }) => {
+  await enterBass(page, '42');
+  await saveCatch(page);
+  const { x, y, width, height } = (await getButton(page, 'Same again').boundingBox())!;
+
+  await page.mouse.dblclick(x + width / 2, y + height / 2);
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Largemouth bass,/)).toHaveCount(1);
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the editor shows a 12-hour time', async ({ page }) => {
+    await openNewCatch(page);
+
+    await expect(getButton(page, /^Time: \d+:\d\d\s[ap]m$/)).toBeVisible();
+  });
+});
+
 test('two clicks on Delete at one instant go back one screen', async ({ page }) => {
   await loadSampleCatches(page);
   await openTab(page, 'Log');

@@ -279,6 +279,20 @@ describe('Tides & Weather', () => {
     expect(await findChart('Tide')).toHaveAccessibleName(/Low tide at 23:14.*High tide at 05:26/);
   });
 
+  test('opens on the night at 23:00', async () => {
+    await openTidesWeather({ now: Date.parse('2027-05-11T23:00-04:00') });
+
+    expect(await screen.findByText('Tonight')).toBeOnTheScreen();
+  });
+
+  test('names the coming night by its weekday after midnight', async () => {
+    await openTidesWeather({ now: Date.parse('2027-05-12T00:10-04:00') });
+
+    await pressButton('Night');
+
+    expect(await screen.findByText('Wed night')).toBeOnTheScreen();
+  });
+
   test('shows neap tides a week after springs', async () => {
     await openTidesWeather({ now: TEST_NOW + 3 * DAY_MS });
 

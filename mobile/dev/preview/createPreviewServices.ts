@@ -20,6 +20,11 @@ async function getCurrentPosition(): Promise<Coordinates> {
   return { lat: coords.latitude, lon: coords.longitude };
 }
 
+/** In a browser expo-localization reports no hour cycle: its `DateTimeFormat` has no hour field. */
+function uses24HourClock(): boolean {
+  return !Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 /** The device adapters, with a browser version of each one that works only on a phone. */
 export async function createPreviewServices(apiUrl: string): Promise<Services> {
   const services = createDeviceServices(apiUrl, PreviewMap);
@@ -38,6 +43,7 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
       ...services.imageProcessor,
       deleteOriginal: async (uri) => URL.revokeObjectURL(uri),
     },
+    locale: { ...services.locale, uses24HourClock },
     location: { ...services.location, getCurrentPosition },
     secureStore: AsyncStorage,
     links: {

@@ -114,7 +114,9 @@ function MeasuredMap(props: MeasuredMapProps) {
       {isNeeded && archiveQuery.isError && (
         <View className="absolute inset-0 items-center justify-center bg-surfaceMuted">
           <Text role="alert">The map could not be loaded.</Text>
-          <Button label="Try again" variant="link" onPress={() => archiveQuery.refetch()} />
+          {(props.isInteractive ?? true) && (
+            <Button label="Try again" variant="link" onPress={() => archiveQuery.refetch()} />
+          )}
         </View>
       )}
     </>

@@ -22,7 +22,7 @@ import {
 const FORECAST_DAY_COUNT = 7;
 /** Local hours that enclose sunset and sunrise at most latitudes. */
 const NIGHT_START_HOUR = 16;
-const NIGHT_END_HOUR = 8;
+export const NIGHT_END_HOUR = 8;
 /** An event this far outside a period can still affect its first or closing hour. */
 const EVENT_MARGIN_MS = 2 * HOUR_MS;
 /** Less than this in an hour is a trace, and counts as none. */

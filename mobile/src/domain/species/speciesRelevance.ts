@@ -1,4 +1,5 @@
 import type { Species } from './species';
+import { getRegionalRanks } from './speciesPopularity';
 import type { SpeciesIndex } from './speciesSearch';
 
 /** Most relevant first. */
@@ -19,17 +20,24 @@ export function getRelevance(species: Species, context: RelevanceContext): Relev
   return isLocal ? 'local' : 'other';
 }
 
-/** Returns `index` with the caught species first, then the local ones, in their existing order. */
+/**
+ * Returns `index` with the caught species first, then the local ones, led by the regions' most
+ * common catches. Equals keep their order.
+ */
 export function sortByRelevance(index: SpeciesIndex, context: RelevanceContext): SpeciesIndex {
+  const regionalRanks = getRegionalRanks(context.localRegions);
   const rankedEntries = index.map((entry) => ({
     entry,
     relevanceRank: RELEVANCE_ORDER.indexOf(getRelevance(entry.species, context)),
     caughtRank: context.caughtIds.indexOf(entry.species.id),
+    regionalRank: regionalRanks.get(entry.species.id) ?? index.length,
   }));
   return rankedEntries
     .sort(
       (first, second) =>
-        first.relevanceRank - second.relevanceRank || first.caughtRank - second.caughtRank,
+        first.relevanceRank - second.relevanceRank ||
+        first.caughtRank - second.caughtRank ||
+        first.regionalRank - second.regionalRank,
     )
     .map(({ entry }) => entry);
 }

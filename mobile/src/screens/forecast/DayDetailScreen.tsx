@@ -6,6 +6,8 @@ import { Header } from '@/components/layout/Header';
 import { ScreenBody } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { getUpdatedAt } from '@/domain/forecast/forecastData';
+import { toLocalTime } from '@/domain/time/dateTime';
+import { useNow } from '@/hooks/useNow';
 
 import { DayPager } from './DayPager';
 import { ForecastStatus } from './ForecastStatus';
@@ -13,6 +15,9 @@ import { SpotScreen } from './location/SpotScreen';
 import type { SelectedSpot } from './location/useForecastSpot';
 import { type DayViewProps, useDayCursor } from './useDayCursor';
 import { useForecast } from './useForecast';
+
+/** From this local hour, a screen opens on the night, since the next tides are after midnight. */
+const NIGHT_VIEW_START_HOUR = 21;
 
 interface DayDetailProps {
   title: string;
@@ -26,14 +31,16 @@ interface DayDetailProps {
 function DayDetail(props: DayDetailProps & { spot: SelectedSpot }) {
   const { title, time, hasNightView = false, Content, spot } = props;
   const [dayTime, setDayTime] = useState(time);
-  const [isNight, setIsNight] = useState(false);
+  const localHour = toLocalTime(useNow(), spot.timeZone).hour;
+  const isNightDefault = hasNightView && localHour >= NIGHT_VIEW_START_HOUR;
+  const [isNight, setIsNight] = useState(isNightDefault && time === undefined);
   const forecast = useForecast(spot, dayTime, isNight);
   const cursor = useDayCursor(forecast, time);
   const { data, format } = forecast;
 
   function showNow() {
     setDayTime(undefined);
-    setIsNight(false);
+    setIsNight(isNightDefault);
     cursor.moveTo();
   }
 

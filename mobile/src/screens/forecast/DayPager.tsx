@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { IconButton } from '@/components/controls/IconButton';
 import { Text } from '@/components/Text';
+import { NIGHT_END_HOUR } from '@/domain/forecast/forecast';
 import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 
 import type { Forecast } from './useForecast';
@@ -16,9 +17,15 @@ interface DayPagerProps {
 }
 
 /** "Thursday, 13 May" or "Thursday night". */
-function formatPeriodName({ day, isToday, isNight, format }: Forecast, isCompact: boolean): string {
+function formatPeriodName(forecast: Forecast, isCompact: boolean): string {
+  const { day, now, isToday, isNight, format } = forecast;
   const dayName = isCompact ? format.formatShortDay(day.start) : format.formatDay(day.start);
-  if (isNight) return isToday ? 'Tonight' : `${dayName} night`;
+  if (isNight && !isToday) return `${dayName} night`;
+  if (isNight) {
+    // After midnight, "Tonight" would be read as the night in progress.
+    const isPreviousNightInProgress = format.toLocalTime(now).hour < NIGHT_END_HOUR;
+    return isPreviousNightInProgress ? `${format.formatShortWeekday(day.start)} night` : 'Tonight';
+  }
   return `${dayName}, ${format.formatDate(day.start)}`;
 }
 

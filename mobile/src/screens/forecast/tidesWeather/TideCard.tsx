@@ -75,7 +75,9 @@ function StationRow({
   station,
   onChooseStation,
 }: StationProps & { station: TideStation }) {
-  const stationText = `${station.name}, ${forecast.format.formatDistance(station.distanceKm)}`;
+  const distanceText = forecast.format.formatDistance(station.distanceKm);
+  // A no-break space keeps the number and its unit on one line.
+  const stationText = `${station.name}, ${distanceText.replace(' ', '\u00A0')}`;
   return (
     <Pressable
       role="button"
@@ -93,7 +95,7 @@ function StationRow({
 }
 
 function TideChartCard({ forecast, cursor, onChooseStation }: DayViewProps & StationProps) {
-  const { data, period, format } = forecast;
+  const { data, day, period, format } = forecast;
   if (!data?.tideStation)
     return <NoStationCard forecast={forecast} onChooseStation={onChooseStation} />;
   const samples = getTideSamples(period, data);
@@ -101,7 +103,7 @@ function TideChartCard({ forecast, cursor, onChooseStation }: DayViewProps & Sta
 
   const heightM = getCurveValue(samples, cursor.reading.time);
   const direction = findTideDirection(data.tideExtremes, cursor.reading.time);
-  const rangePhase = findRangePhase(data.rangePeaks, getMidpoint(period));
+  const rangePhase = findRangePhase(data.rangePeaks, getMidpoint(day));
   const toY = createScale(getDomain(samples, MIN_TIDE_SPAN_M), [
     PLOT_HEIGHT - LABEL_HEIGHT,
     PLOT_TOP + LABEL_HEIGHT,

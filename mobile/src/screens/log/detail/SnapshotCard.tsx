@@ -34,7 +34,7 @@ interface ReadingProps {
 /** Three to a row; fewer when large text needs the room. */
 function Reading({ value, caption, children }: ReadingProps) {
   return (
-    <View accessible className="min-w-[33%] flex-row items-center gap-2 pr-1">
+    <View accessible className="min-w-[33%] flex-row items-center gap-1.5 pr-2">
       <View className="w-5 items-center">{children}</View>
       <View>
         <Text variant="rowTitle">{value}</Text>
