@@ -65,6 +65,43 @@ test('an exported CSV file adds nothing to the log that it came from', async ({
   await expect(getText(page, 'Already in your log')).toBeVisible();
 });
 
+test('the second tap of a double tap on Continue cannot reach the Import button', async ({
+  page,
+}) => {
+  await openApp(page);
+  await openFromProfile(page, 'Import');
+  await pickFiles(page, 'Choose a file', createFile('fangbuch.csv', LOG_CSV));
+  const { x, y, width, height } = (await getButton(page, 'Continue').boundingBox())!;
+  // Runs on each frame, so it reads the tap target on the first frame of the review.
+  const tapTarget = page.waitForFunction(
+    ([tapX, tapY]) =>
+      document.body.innerText.includes('step 2 of 2') && {
+        isButton: Boolean(document.elementFromPoint(tapX, tapY)?.closest('button')),
+      },
+    [x + width / 2, y + height / 2],
+  );
+
+  await getButton(page, 'Continue').click();
+
+  expect(await (await tapTarget).jsonValue()).toEqual({ isButton: false });
+});
+
+test('a backup that is already in the log still shows how many catches it holds', async ({
+  page,
+}) => {
+  await openApp(page);
+  await importLog(page);
+  await getButton(page, 'Open your log').click();
+  await openFromProfile(page, 'Export');
+  const backup = await exportFile(page, 'Export backup');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Import/).click();
+
+  await pickFiles(page, 'Choose a file', backup);
+
+  await expect(page.getByLabel(`Catches: ${ROW_COUNT}`)).toBeVisible();
+});
+
 test('a backup restores a gallery photo on another phone', async ({ page, browser }) => {
   await openApp(page);
   await openFromProfile(page, 'Import');

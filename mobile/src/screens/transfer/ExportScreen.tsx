@@ -52,7 +52,7 @@ function ExportOptions({ counts, onExport }: ExportOptionsProps) {
         icon="archive"
         tint="primary"
         title="Full backup"
-        tags={['ZIP', formatCount(photoCount, 'photo')]}
+        tags={['ZIP', formatCount(catchCount, 'catch'), formatCount(photoCount, 'photo')]}
         description="Every catch, waypoint and photo. Import it on another phone to get them all back."
       >
         {missingPhotoCount > 0 && (

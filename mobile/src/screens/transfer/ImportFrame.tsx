@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
+import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { Notice } from '@/components/feedback/Notice';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Header } from '@/components/layout/Header';
@@ -76,6 +77,7 @@ export function ImportFrame(props: ImportFrameProps) {
           onCancel={task.cancel}
         />
       )}
+      <DoubleTapGuard />
     </Screen>
   );
 }

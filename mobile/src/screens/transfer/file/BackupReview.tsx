@@ -57,9 +57,9 @@ export function BackupReview({ fileName, task, backup, source }: BackupReviewPro
           name={fileName}
           detail={`Creel backup from ${formatDate(createdOn)} ${createdOn.year}`}
           totals={[
-            { label: 'Catches', count: catchCount },
-            { label: 'Photos', count: photoCount },
-            { label: 'Waypoints', count: waypointCount },
+            { label: 'Catches', count: backup.catches.length },
+            { label: 'Photos', count: backup.photoEntries.size },
+            { label: 'Waypoints', count: backup.waypoints.length },
           ]}
         />
         {isNothingNew && <NothingNewNotice />}
