@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
@@ -54,8 +56,15 @@ export async function restartApp(services: TestServices) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  // Finding and pressing in one step leaves no gap in which the button could be remounted.
-  await waitFor(() => fireEvent.press(screen.getByRole('button', { name, disabled: false })));
+  await waitFor(async () => {
+    const button = screen.getByRole('button', { name, disabled: false });
+    // The effects of the render that showed the button run in the next task, before any real press.
+    await setImmediate();
+    // If they remounted or disabled the button, `waitFor` looks for it again.
+    expect(button).toBeOnTheScreen();
+    expect(button).toBeEnabled();
+    fireEvent.press(button);
+  });
 }
 
 export async function openTab(name: string) {
