@@ -6,7 +6,8 @@ import { getDestination } from '@/domain/geo/geo';
 import { WORLD_CAMERA } from '@/domain/map/centering';
 import { defineAccountValue } from '@/services/accounts/accountStorage';
 
-import { TEST_POSITION } from './support/createTestServices';
+import { createTestServices, TEST_POSITION } from './support/createTestServices';
+import { openStoredCatch } from './support/logScreens';
 import { getPinLabels, getSurface, layOutMap, openMap, pressPin } from './support/map';
 import { pressButton } from './support/renderApp';
 
@@ -350,4 +351,18 @@ test('map data that cannot be read is loaded by "Try again"', async () => {
   await pressButton('Try again');
 
   await waitFor(() => expect(getSurface().shapes[0].key).toMatch(/^5\//));
+});
+
+test('a mini map whose data cannot be read has no "Try again" inside its own button', async () => {
+  const services = createTestServices();
+  jest.spyOn(services.assets, 'readBytes').mockRejectedValue(new Error('Read failed.'));
+  await openStoredCatch({}, { services });
+  const options = { includeHiddenElements: true };
+
+  fireEvent(await screen.findByTestId('map', options), 'layout', {
+    nativeEvent: { layout: { width: 358, height: 160 } },
+  });
+
+  await screen.findByText('The map could not be loaded.', options);
+  expect(screen.queryByText('Try again', options)).toBeNull();
 });
