@@ -1,5 +1,5 @@
 /** Inserts an import's records in one transaction, and remembers them so that it can be undone. */
-import { count, desc, eq } from 'drizzle-orm';
+import { and, count, desc, eq, inArray } from 'drizzle-orm';
 
 import {
   type ImportedRecords,
@@ -7,12 +7,13 @@ import {
   removeKnownRecords,
 } from '@/domain/import/records';
 import { processInBatches, type ReportProgress, scaleProgress } from '@/domain/progress';
+import { NEVER_PUSHED_VERSION } from '@/domain/syncStatus';
 
-import { upsertRows } from './bulkWrites';
+import { splitIntoBatches, upsertRows } from './bulkWrites';
 import { deleteCatches, insertCatches } from './catchWrites';
 import type { Database, Queries } from './database';
 import type { RecordCounts } from './recordCounts';
-import { catches, importedRecords, imports, syncCursors, waypoints } from './schema';
+import { catches, importedRecords, imports, syncCursors, tombstones, waypoints } from './schema';
 import { deleteWaypoints, insertWaypoints } from './waypoints';
 import type { WriteContext } from './writeContext';
 
@@ -115,6 +116,14 @@ export function listImports(database: Database): Promise<ImportSummary[]> {
   );
 }
 
+/** The server may hold these ids from another phone's import, which an undo must not delete. */
+async function deleteNeverPushedTombstones(transaction: Queries, ids: string[]): Promise<void> {
+  for (const batch of splitIntoBatches(ids))
+    await transaction
+      .delete(tombstones)
+      .where(and(inArray(tombstones.id, batch), eq(tombstones.updatedAt, NEVER_PUSHED_VERSION)));
+}
+
 /** Resolves to the photo keys of the deleted catches. The caller deletes the photos. */
 export function deleteImport({ database, clock }: WriteContext, id: string): Promise<string[]> {
   return database.write(async (transaction) => {
@@ -127,6 +136,7 @@ export function deleteImport({ database, clock }: WriteContext, id: string): Pro
     const waypointIds = links.flatMap(({ waypointId }) => waypointId ?? []);
     await deleteWaypoints(transaction, waypointIds, clock.now());
     const deletedCatches = await deleteCatches(transaction, catchIds, clock.now());
+    await deleteNeverPushedTombstones(transaction, [...catchIds, ...waypointIds]);
     return deletedCatches.flatMap(({ photoKey }) => photoKey ?? []);
   });
 }

@@ -41,6 +41,9 @@ export type RecordType = keyof typeof FIELDS_BY_RECORD_TYPE;
 /** Epoch milliseconds by field name. */
 export type FieldTimes = Partial<Record<string, number>>;
 
+/** The version of a tombstone or a field whose record was deleted before its first push. */
+export const NEVER_PUSHED_VERSION = 0;
+
 export interface FieldVersions extends SyncStatus {
   updatedAt: number;
   /** On the server's clock: the version that was last pulled, or that is being pushed. */

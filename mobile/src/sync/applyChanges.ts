@@ -22,7 +22,7 @@ import {
 } from '@/domain/syncStatus';
 
 import type { CatchRow, Changes, Tombstone, WaypointRow } from './changes';
-import { detachImportedDuplicates } from './importedDuplicates';
+import { detachImportedDuplicates, markDeletedDuplicatesSynced } from './importedDuplicates';
 
 type PhotoKeys = (string | null)[];
 
@@ -57,7 +57,7 @@ function mergeCatch(local: CatchRow | undefined, pulled: CatchRow): CatchRow {
 /** Resolves to the photo keys that the catches had before. */
 async function applyCatches(transaction: Queries, pulledRows: CatchRow[]): Promise<PhotoKeys> {
   if (pulledRows.length === 0) return [];
-  await detachImportedDuplicates(transaction, catches, listIds(pulledRows));
+  await detachImportedDuplicates(transaction, catches, pulledRows);
   const localRows = await transaction
     .select()
     .from(catches)
@@ -70,7 +70,7 @@ async function applyCatches(transaction: Queries, pulledRows: CatchRow[]): Promi
 
 async function applyWaypoints(transaction: Queries, pulledRows: WaypointRow[]): Promise<void> {
   if (pulledRows.length === 0) return;
-  await detachImportedDuplicates(transaction, waypoints, listIds(pulledRows));
+  await detachImportedDuplicates(transaction, waypoints, pulledRows);
   const localRows = await transaction
     .select()
     .from(waypoints)
@@ -117,6 +117,8 @@ async function applySnapshots(
 async function applyTombstones(transaction: Queries, deletions: Tombstone[]): Promise<PhotoKeys> {
   const catchIds = listIds(deletions.filter(({ recordType }) => recordType === 'catch'));
   const waypointIds = listIds(deletions.filter(({ recordType }) => recordType === 'waypoint'));
+  await markDeletedDuplicatesSynced(transaction, catches, catchIds);
+  await markDeletedDuplicatesSynced(transaction, waypoints, waypointIds);
   if (waypointIds.length > 0)
     await transaction
       .delete(waypoints)

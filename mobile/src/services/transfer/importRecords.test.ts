@@ -4,7 +4,12 @@ import { deleteCatch, updateCatch } from '@/database/catchWrites';
 import { listExportCatches } from '@/database/exports';
 import { insertImport, listImports } from '@/database/imports';
 import { countRecords } from '@/database/recordCounts';
-import { createWaypoint, listWaypoints } from '@/database/waypoints';
+import {
+  createWaypoint,
+  deleteWaypoint,
+  listWaypoints,
+  updateWaypoint,
+} from '@/database/waypoints';
 import { DISPOSITIONS, PRIVACY_LEVELS } from '@/domain/catch/catch';
 import { PENDING_WEATHER } from '@/domain/catch/snapshot';
 import {
@@ -13,6 +18,7 @@ import {
   NEW_CATCH_DEFAULTS,
 } from '@/domain/import/records';
 import { ignoreProgress, type ReportProgress } from '@/domain/progress';
+import { HOUR_MS } from '@/domain/time/dateTime';
 
 import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
 import {
@@ -20,6 +26,7 @@ import {
   IMPORT_NOW,
   openFile,
   readCatches,
+  readWaypointFile,
 } from '../../../tests/support/importFiles';
 import { createByteSource, createMemoryDocuments } from '../../../tests/support/memoryDocuments';
 import { createPhone } from '../../../tests/support/syncPhone';
@@ -51,6 +58,12 @@ type CatchWithPhoto = Omit<ImportedCatch, 'photoKey'> & { photo: Uint8Array<Arra
 async function importCsv(phone: Phone, rowCount: number, reportProgress = ignoreProgress) {
   const catches = await readCatches(createCatchCsvText(rowCount));
   return importRecords(phone, { sourceName: 'log.csv', catches, waypoints: [] }, reportProgress);
+}
+
+async function importGpx(phone: Phone) {
+  const gpx = '<gpx><wpt lat="32.7712" lon="-79.8946"><name>Reed bay</name></wpt></gpx>';
+  const { waypoints } = await readWaypointFile(gpx);
+  return importRecords(phone, { sourceName: 'spots.gpx', catches: [], waypoints }, ignoreProgress);
 }
 
 function importWithPhotos(
@@ -222,7 +235,7 @@ describe('an import of records that the account has but this phone has not pulle
     await importCsv(first, rowCount);
     await first.synchronize();
     const [{ id }] = await listExportCatches(first.database);
-    return { first, second, id };
+    return { first, second, id, advanceClock: () => (now += HOUR_MS) };
   }
 
   it('keeps the account’s edits', async () => {
@@ -240,6 +253,78 @@ describe('an import of records that the account has but this phone has not pulle
     await updateCatch(second, id, { bait: 'Leech' });
     for (const phone of [second, first]) await phone.synchronize();
     expect(await listExportCatches(first.database)).toMatchObject([{ bait: 'Leech' }]);
+  });
+
+  it('keeps the account’s edits of a waypoint', async () => {
+    const { first, second } = await createPhones(1);
+    await importGpx(first);
+    const [{ id }] = await listWaypoints(first.database);
+    await updateWaypoint(first, id, { name: 'Pike bay' });
+    await first.synchronize();
+    await importGpx(second);
+    for (const phone of [second, first]) await phone.synchronize();
+    expect(await listWaypoints(first.database)).toMatchObject([{ name: 'Pike bay' }]);
+  });
+
+  it('keeps the account’s edits when its copy was deleted and imported again', async () => {
+    const { first, second, id } = await createPhones(1);
+    await updateCatch(first, id, { lengthCm: 99 });
+    await first.synchronize();
+    await importCsv(second, 1);
+    await deleteCatch(second, id);
+    await importCsv(second, 1);
+    for (const phone of [second, first]) await phone.synchronize();
+    expect(await listExportCatches(first.database)).toMatchObject([{ lengthCm: 99 }]);
+  });
+
+  it('keeps an offline edit that precedes the other phone’s import', async () => {
+    const { first, second, advanceClock } = await createPhones(1);
+    await importGpx(first);
+    const [{ id }] = await listWaypoints(first.database);
+    await updateWaypoint(first, id, { name: 'Pike bay' });
+    advanceClock();
+    await importGpx(second);
+    for (const phone of [second, first, second]) await phone.synchronize();
+    expect(await listWaypoints(second.database)).toMatchObject([{ name: 'Pike bay' }]);
+  });
+
+  it('does not restore a catch that the account deleted', async () => {
+    const { first, second, id } = await createPhones(2);
+    await deleteCatch(first, id);
+    await first.synchronize();
+    await importCsv(second, 2);
+    await second.synchronize();
+    expect(await countRecords(second.database)).toMatchObject({ catchCount: 1 });
+  });
+
+  it('does not restore a waypoint that the account deleted', async () => {
+    const { first, second } = await createPhones(1);
+    await importGpx(first);
+    await deleteWaypoint(first, (await listWaypoints(first.database))[0].id);
+    await first.synchronize();
+    await importGpx(second);
+    await second.synchronize();
+    expect(await listWaypoints(second.database)).toEqual([]);
+  });
+
+  it('restores a deleted catch whose copy was edited after the import', async () => {
+    const { first, second, id } = await createPhones(1);
+    await deleteCatch(first, id);
+    await first.synchronize();
+    await importCsv(second, 1);
+    await updateCatch(second, id, { bait: 'Leech' });
+    for (const phone of [second, first]) await phone.synchronize();
+    expect(await listExportCatches(first.database)).toMatchObject([{ bait: 'Leech' }]);
+  });
+
+  it('deletes none of the account’s records when it is undone before the pull', async () => {
+    const { first, second } = await createPhones(2);
+    await importGpx(first);
+    await first.synchronize();
+    await undoImport(second, (await importCsv(second, 2)).id);
+    await undoImport(second, (await importGpx(second)).id);
+    await second.synchronize();
+    expect(await countRecords(second.database)).toEqual({ catchCount: 2, waypointCount: 1 });
   });
 
   it('is undone without the account’s catches, also beyond the first page', async () => {
