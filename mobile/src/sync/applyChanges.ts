@@ -54,6 +54,12 @@ function mergeCatch(local: CatchRow | undefined, pulled: CatchRow): CatchRow {
   return { ...mergePulledFields(CATCH_FIELDS, local, pulled), basePhotoKey };
 }
 
+function isSameRow(stored: CatchRow | undefined, merged: CatchRow): boolean {
+  if (stored === undefined || stored.updatedAt !== merged.updatedAt) return false;
+  const columns = Object.keys(stored) as (keyof CatchRow)[];
+  return columns.every((key) => JSON.stringify(stored[key]) === JSON.stringify(merged[key]));
+}
+
 /** Resolves to the photo keys that the catches had before. */
 async function applyCatches(transaction: Queries, pulledRows: CatchRow[]): Promise<PhotoKeys> {
   if (pulledRows.length === 0) return [];
@@ -64,7 +70,9 @@ async function applyCatches(transaction: Queries, pulledRows: CatchRow[]): Promi
     .where(inArray(catches.id, listIds(pulledRows)));
   const localRowsById = new Map(localRows.map((row) => [row.id, row]));
   const mergedRows = pulledRows.map((pulled) => mergeCatch(localRowsById.get(pulled.id), pulled));
-  await upsertRows(transaction, catches, mergedRows);
+  // A pushed snapshot returns its catch, and writing that would repeat each live query of `catches`.
+  const changedRows = mergedRows.filter((row) => !isSameRow(localRowsById.get(row.id), row));
+  await upsertRows(transaction, catches, changedRows);
   return localRows.map(({ photoKey }) => photoKey);
 }
 

@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, max, not } from 'drizzle-orm';
+import { and, count, eq, exists, isNotNull, max, not } from 'drizzle-orm';
 
 import type { Database, Queries } from '@/database/database';
 import { catches, photoUploads, tombstones, waypoints } from '@/database/schema';
@@ -30,11 +30,15 @@ async function summarizeRows(queries: Queries): Promise<SyncSummary> {
 
 /** Covers the photos of synced catches, so that no catch is counted twice. */
 async function summarizeUploads(queries: Queries): Promise<SyncSummary> {
+  // With a join instead, SQLite scans every catch even when no upload is queued.
+  const syncedCatch = queries
+    .select({ id: catches.id })
+    .from(catches)
+    .where(and(eq(catches.photoKey, photoUploads.photoKey), not(isUnsynced(catches))));
   const [summary] = await queries
     .select({ unsyncedCount: count(), rejectionCode: max(photoUploads.rejectionCode) })
     .from(photoUploads)
-    .innerJoin(catches, eq(catches.photoKey, photoUploads.photoKey))
-    .where(not(isUnsynced(catches)));
+    .where(exists(syncedCatch));
   return summary;
 }
 

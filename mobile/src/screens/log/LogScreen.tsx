@@ -9,6 +9,7 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { countCatches } from '@/database/catchQueries';
+import { catches } from '@/database/schema';
 import { formatCatchCount } from '@/domain/catch/logDays';
 import { useLatestCatch } from '@/hooks/log/useCatches';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
@@ -34,7 +35,9 @@ function LogTitle({ catchCount }: { catchCount: number }) {
 export function LogScreen() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { data: catchCount = 0 } = useLiveQuery(['catchCount'], countCatches);
+  const { data: catchCount = 0 } = useLiveQuery(['catchCount'], countCatches, {
+    tables: [catches],
+  });
   const { data: latestCatch } = useLatestCatch();
   const [searchText, setSearchText] = useState('');
   const [additionCount, setAdditionCount] = useState(0);
