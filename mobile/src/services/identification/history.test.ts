@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import releasedData from '../../../tests/fixtures/identificationAttemptV1.json';
 import { createTestServices } from '../../../tests/support/createTestServices';
 import {
   addRecord,
@@ -88,18 +89,15 @@ test('another account has its own history', async () => {
   expect(await loadHistory({ ...context, ownerId: 'other' })).toEqual([]);
 });
 
+// `releasedData` holds the storage keys and files that `createAttempt` of the first release wrote.
 describe('an attempt stored in format 1', () => {
-  const ATTEMPT = {
-    idempotencyKey: '0b9f6c1e-5f0a-4c55-9d0e-2f6f3f1d7a11',
-    directoryPath: 'owner/identification/0b9f6c1e-5f0a-4c55-9d0e-2f6f3f1d7a11',
-    photo: PHOTO,
-    catchId: 'catch-1',
-  };
+  const ATTEMPT = JSON.parse(releasedData.storage['creel.owner.identificationAttempt.v1']);
 
   beforeEach(async () => {
-    await AsyncStorage.setItem('creel.owner.identificationAttempt.v1', JSON.stringify(ATTEMPT));
-    await context.files.importFile('file:///cache/a.jpg', `${ATTEMPT.directoryPath}/photo.jpg`);
-    await context.files.importFile('file:///cache/a.jpg', `${ATTEMPT.directoryPath}/crop.jpg`);
+    for (const [key, value] of Object.entries(releasedData.storage))
+      await AsyncStorage.setItem(key, value);
+    for (const [path, content] of Object.entries(releasedData.files))
+      await context.files.writeBytes(path, new TextEncoder().encode(content));
   });
 
   test('becomes a record without a result', async () => {
