@@ -4,7 +4,9 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import fc from 'fast-check';
 
-import { createCatch, updateCatch } from '../../mobile/src/database/catchWrites';
+import { createCatch, deleteCatch, updateCatch } from '../../mobile/src/database/catchWrites';
+import { listLostPhotos } from '../../mobile/src/database/lostPhotos';
+import { MINUTE_MS } from '../../mobile/src/domain/time/dateTime';
 import { replaceCatchPhoto } from '../../mobile/src/services/catches';
 import { getPhotoPath } from '../../mobile/src/services/catchPhotos';
 import { FailureTracker } from '../../mobile/src/sync/failureTracker';
@@ -93,6 +95,38 @@ testContract('both photos of a conflict reach both phones', async (backend) => {
 
   for (const phone of [phoneA, phoneB])
     expect(photoKeys.filter((key) => hasPhotoFile(phone, key))).toEqual(photoKeys);
+});
+
+for (const first of ['photo', 'deletion']) {
+  testContract(
+    `an unseen photo outlasts its catch when the ${first} syncs first`,
+    async (backend) => {
+      const { phoneA, phoneB, id } = await createSharedCatch(backend);
+      // The deletion must win whatever the latency of the requests is.
+      const earlierClock = { now: () => Date.now() - MINUTE_MS };
+      const photoKey = await addPhoto({ ...phoneA, clock: earlierClock }, id);
+      await deleteCatch(phoneB, id);
+      const order = first === 'photo' ? [phoneA, phoneB] : [phoneB, phoneA];
+
+      await syncPhones(...order, ...order);
+
+      for (const phone of [phoneA, phoneB])
+        expect(await listLostPhotos(phone.database, Date.now())).toMatchObject([
+          { photoKey, record: null },
+        ]);
+    },
+  );
+}
+
+testContract('a deletion discards a photo that its phone saw', async (backend) => {
+  const { phoneA, phoneB, id } = await createSharedCatch(backend);
+  const photoKey = await addPhoto(phoneA, id);
+  await syncPhones(phoneA, phoneB);
+  await deleteCatch(phoneB, id);
+
+  await syncPhones(phoneB, phoneA);
+
+  expect(hasPhotoFile(phoneA, photoKey)).toBe(false);
 });
 
 for (const [code, fields] of Object.entries({

@@ -74,7 +74,7 @@ export class FakeLog {
     for (const change of catches) addOutcome('catch', change.id, this.mergeCatch(change, now));
     for (const change of waypoints)
       addOutcome('waypoint', change.id, this.mergeChange('waypoint', change, now));
-    for (const tombstone of tombstones) this.mergeTombstone(tombstone, now);
+    for (const deletion of tombstones) this.mergeDeletion(deletion, now);
     for (const snapshot of snapshots)
       addOutcome('snapshot', snapshot.catchId, this.mergeSnapshot(snapshot));
 
@@ -161,12 +161,25 @@ export class FakeLog {
     now: number,
   ): void {
     const wasPreviousSeen = previousKey === basePhotoKey && this.photos.has(previousKey ?? '');
+    if (pushedKey && pushedKey !== basePhotoKey) this.keepLostPhoto(pushedKey, id, now);
+    if (previousKey && !wasPreviousSeen) this.keepLostPhoto(previousKey, id, now);
+    this.lostPhotos = this.lostPhotos.filter(({ photoKey }) => photoKey !== currentKey);
+  }
+
+  private keepLostPhoto(photoKey: string, catchId: string, now: number): void {
+    if (this.lostPhotos.some((lost) => lost.photoKey === photoKey)) return;
     const expiresAt = toIsoTime(now + LOST_PHOTO_LIFETIME_MS);
-    const added = [pushedKey !== basePhotoKey && pushedKey, !wasPreviousSeen && previousKey]
-      .flatMap((photoKey) => (photoKey ? [{ photoKey, catchId: id, expiresAt }] : []))
-      .filter(({ photoKey }) => this.lostPhotos.every((lost) => lost.photoKey !== photoKey));
-    this.lostPhotos = [...this.lostPhotos, ...added].filter(
-      ({ photoKey }) => photoKey !== currentKey,
+    this.lostPhotos = [...this.lostPhotos, { photoKey, catchId, expiresAt }];
+  }
+
+  private mergeDeletion({ seenPhotoKeys, ...tombstone }: Schemas['Deletion'], now: number): void {
+    const previous = this.getCatch(tombstone.id);
+    this.mergeTombstone(tombstone, now);
+    if (this.getCatch(tombstone.id)) return;
+    if (previous?.photoKey) this.keepLostPhoto(previous.photoKey, tombstone.id, now);
+    const isSeen = (photoKey: string) => seenPhotoKeys?.includes(photoKey) ?? Boolean(previous);
+    this.lostPhotos = this.lostPhotos.filter(
+      ({ catchId, photoKey }) => catchId !== tombstone.id || !isSeen(photoKey),
     );
   }
 
@@ -178,8 +191,6 @@ export class FakeLog {
     if (row?.list === 'tombstones' && updatedAt === row.record.updatedAt) return;
     this.writeEntry(key, { list: 'tombstones', record: { ...tombstone, updatedAt } });
     this.entries.delete(`snapshot/${tombstone.id}`);
-    if (row?.list === 'catches')
-      this.lostPhotos = this.lostPhotos.filter(({ catchId }) => catchId !== tombstone.id);
   }
 
   private adaptSnapshot(record: Catch): void {

@@ -70,7 +70,7 @@ test('a deletion removes the snapshot', async () => {
   expect(await readSnapshot()).toBeNull();
 });
 
-test('a tombstone holds only an id and times', async () => {
+test('a tombstone holds only an id, times and photo keys', async () => {
   const { context, record, readTombstones } = await arrangeCatch();
   await deleteCatch(context, record.id);
   expect(await readTombstones()).toEqual([
@@ -79,6 +79,7 @@ test('a tombstone holds only an id and times', async () => {
       id: record.id,
       updatedAt: 0,
       editedAt: 5000,
+      seenPhotoKeys: [],
       syncState: 'local',
       rejectionCode: null,
     },

@@ -15,7 +15,7 @@ import { findTimeZone } from '@/domain/time/timeZones';
 
 import { splitIntoBatches, upsertRows } from './bulkWrites';
 import type { Queries } from './database';
-import { catches, snapshots } from './schema';
+import { catches, lostPhotos, snapshots } from './schema';
 import { removeTombstones, saveTombstones } from './tombstones';
 import type { WriteContext } from './writeContext';
 
@@ -133,6 +133,15 @@ export function updateCatch(
   });
 }
 
+/** The server may still hold `basePhotoKey`, if this phone replaced it and has not synced since. */
+function listSeenPhotoKeys(
+  { id, photoKey, basePhotoKey }: typeof catches.$inferSelect,
+  lostRows: (typeof lostPhotos.$inferSelect)[],
+): string[] {
+  const lostKeys = lostRows.filter(({ catchId }) => catchId === id).map((row) => row.photoKey);
+  return [...new Set([photoKey, basePhotoKey, ...lostKeys])].filter((key) => key !== null);
+}
+
 /** Resolves to the deleted catches. The caller deletes their photos. */
 export async function deleteCatches(
   transaction: Queries,
@@ -144,7 +153,12 @@ export async function deleteCatches(
     deleted.push(
       ...(await transaction.delete(catches).where(inArray(catches.id, batch)).returning()),
     );
-  await saveTombstones(transaction, 'catch', deleted, now);
+  const lostRows = await transaction.select().from(lostPhotos);
+  const deletions = deleted.map((row) => ({
+    ...row,
+    seenPhotoKeys: listSeenPhotoKeys(row, lostRows),
+  }));
+  await saveTombstones(transaction, 'catch', deletions, now);
   return deleted;
 }
 

@@ -10,7 +10,7 @@ export interface LostPhoto {
   photoKey: string;
   expiresAt: number;
   isDismissed: boolean;
-  /** Null if another phone has deleted the catch. */
+  /** Null if the catch has been deleted. */
   record: Catch | null;
 }
 
@@ -24,7 +24,11 @@ export function listLostPhotos(database: Database, now: number): Promise<LostPho
       .leftJoin(catches, eq(catches.id, lostPhotos.catchId))
       .leftJoin(
         tombstones,
-        and(eq(tombstones.recordType, 'catch'), eq(tombstones.id, lostPhotos.catchId)),
+        and(
+          eq(tombstones.recordType, 'catch'),
+          eq(tombstones.id, lostPhotos.catchId),
+          ne(tombstones.syncState, 'synced'),
+        ),
       )
       .where(
         and(

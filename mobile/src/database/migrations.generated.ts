@@ -59,5 +59,8 @@ export const MIGRATIONS: string[][] = [
     "CREATE UNIQUE INDEX `imported_records_catch_id_unique` ON `imported_records` (`catch_id`);",
     "CREATE UNIQUE INDEX `imported_records_waypoint_id_unique` ON `imported_records` (`waypoint_id`);",
     "CREATE TABLE `imports` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`source_name` text NOT NULL,\n\t`imported_at` integer NOT NULL\n);"
+  ],
+  [
+    "ALTER TABLE `tombstones` ADD `seen_photo_keys` text;"
   ]
 ];

@@ -144,6 +144,8 @@ export const tombstones = sqliteTable(
     ...syncColumns,
     /** The time of the deletion on this phone's clock; null once it has been corrected. */
     editedAt: integer('edited_at'),
+    /** The catch's photos that this phone knew of. Null for a waypoint, and in version 1 rows. */
+    seenPhotoKeys: text('seen_photo_keys', { mode: 'json' }).$type<string[]>(),
   },
   (table) => [
     primaryKey({ columns: [table.recordType, table.id] }),

@@ -10,15 +10,16 @@ import { tombstones } from './schema';
 export function saveTombstones(
   transaction: Queries,
   recordType: RecordType,
-  deletedRows: (FieldVersions & { id: string })[],
+  deletedRows: (FieldVersions & { id: string; seenPhotoKeys?: string[] })[],
   now: number,
 ): Promise<void> {
   return upsertRows(
     transaction,
     tombstones,
-    deletedRows.map(({ id, fieldUpdatedAt }) => ({
+    deletedRows.map(({ id, fieldUpdatedAt, seenPhotoKeys }) => ({
       recordType,
       id,
+      seenPhotoKeys,
       updatedAt: Math.max(0, ...Object.values(fieldUpdatedAt).map((time) => time ?? 0)),
       editedAt: now,
       syncState: 'local' as const,

@@ -9,6 +9,8 @@ export interface Tombstone {
   recordType: RecordType;
   id: string;
   updatedAt: number;
+  /** Only in a push. */
+  seenPhotoKeys?: string[] | null;
 }
 
 /** The rows of one push, or of one pulled page. */

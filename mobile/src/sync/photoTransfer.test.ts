@@ -228,16 +228,55 @@ test('a photo that arrives while an editor replaces the photo is listed as lost'
   expect(await listLostKeys(phoneB)).toEqual([unseenKey]);
 });
 
-test('a photo that loses to a deletion is listed as lost', async () => {
-  const { id } = await account.createSharedCatch();
-  const photoKey = await addPhoto(phoneA, id);
-  await deleteCatch(phoneB, id);
+describe.each(['photo', 'deletion'])(
+  'an unseen photo and a deletion, when the %s syncs first',
+  (first) => {
+    let photoKey;
 
-  await account.syncPhones(phoneB, phoneA);
+    beforeEach(async () => {
+      const { id } = await account.createSharedCatch();
+      photoKey = await addPhoto(phoneA, id);
+      await deleteCatch(phoneB, id);
+      const order = first === 'photo' ? [phoneA, phoneB] : [phoneB, phoneA];
+      await account.syncPhones(...order, ...order);
+    });
 
-  expect(await listLostPhotos(phoneA.database, account.time.now)).toMatchObject([
-    { photoKey, record: null },
-  ]);
+    test('both phones list the photo as lost, without a catch', async () => {
+      for (const phone of [phoneA, phoneB])
+        expect(await listLostPhotos(phone.database, account.time.now)).toMatchObject([
+          { photoKey, record: null },
+        ]);
+    });
+
+    test('the phone that added the photo keeps its file', () => {
+      expect(hasPhotoFile(phoneA, photoKey)).toBe(true);
+    });
+  },
+);
+
+describe('a deletion discards', () => {
+  test('a photo that the deleting phone replaced without syncing', async () => {
+    const { id } = await createCatchWithPhoto();
+    await account.syncPhones(phoneA, phoneB);
+    await addPhoto(phoneB, id);
+    await deleteCatch(phoneB, id);
+
+    await account.syncPhones(phoneB, phoneA);
+
+    expect(await listLostKeys(phoneA)).toEqual([]);
+  });
+
+  test('a lost photo that the deleting phone listed', async () => {
+    const { id } = await account.createSharedCatch();
+    await addPhoto(phoneA, id);
+    await addPhoto(phoneB, id);
+    await account.syncPhones(phoneA, phoneB);
+    await deleteCatch(phoneB, id);
+
+    await account.syncPhones(phoneB, phoneA);
+
+    expect(await listLostKeys(phoneA)).toEqual([]);
+  });
 });
 
 test('a photo that its own phone replaces before the upload is not listed as lost', async () => {

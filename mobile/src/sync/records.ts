@@ -74,10 +74,11 @@ export function toRequestRecords(batch: Changes): Omit<Schemas['SyncRequest'], '
       fetchedAt: snapshot.fetchedAt === null ? null : toIsoTime(snapshot.fetchedAt),
     })),
     waypoints: batch.waypoints.map(toWaypointChange),
-    tombstones: batch.tombstones.map(({ recordType, id, updatedAt }) => ({
+    tombstones: batch.tombstones.map(({ recordType, id, updatedAt, seenPhotoKeys }) => ({
       kind: recordType,
       id,
       updatedAt: toIsoTime(updatedAt),
+      seenPhotoKeys: seenPhotoKeys ?? undefined,
     })),
   };
 }

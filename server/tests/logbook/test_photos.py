@@ -29,6 +29,11 @@ def push_photo_key(client, catch, time_of_day, key, base_key=None):
     return post_sync(client, catches=[change])
 
 
+def push_deletion(client, catch, time_of_day, **fields):
+    tombstone = build_tombstone(catch, updatedAt=format_time(time_of_day), **fields)
+    return post_sync(client, tombstones=[tombstone])
+
+
 def list_lost_keys(page):
     return [photo["photoKey"] for photo in page["lostPhotos"]]
 
@@ -113,9 +118,7 @@ def test_recovered_photo_is_no_longer_listed_as_lost(authenticated_client, confl
 def test_deleting_a_catch_purges_its_lost_photo(authenticated_client, conflict, is_kept):
     catch, lost_key = conflict
 
-    post_sync(
-        authenticated_client, tombstones=[build_tombstone(catch, updatedAt=format_time("11:00"))]
-    )
+    push_deletion(authenticated_client, catch, "11:00")
 
     assert not is_kept(lost_key)
 
@@ -152,5 +155,77 @@ def test_whole_record_from_a_stale_phone_does_not_purge_the_photo(authenticated_
     push_photo_key(authenticated_client, catch, "10:05", key)
 
     post_sync(authenticated_client, catches=[{**catch, "updatedAt": format_time("10:10")}])
+
+    assert is_kept(key)
+
+
+def test_photo_that_a_deletion_saw_is_purged(authenticated_client, is_kept):
+    catch = push_catch(authenticated_client, photoKey=upload_photo(authenticated_client))
+
+    push_deletion(authenticated_client, catch, "11:00", seenPhotoKeys=[catch["photoKey"]])
+
+    assert not is_kept(catch["photoKey"])
+
+
+def test_photo_that_a_deletion_did_not_see_is_listed_as_lost(authenticated_client):
+    catch = push_catch(authenticated_client, photoKey=upload_photo(authenticated_client))
+
+    page = push_deletion(authenticated_client, catch, "11:00", seenPhotoKeys=[])
+
+    assert list_lost_keys(page) == [catch["photoKey"]]
+
+
+@pytest.mark.parametrize(("day_count", "expected"), [(29, True), (30, False)])
+def test_photo_that_a_deletion_did_not_see_is_kept_for_30_days(
+    authenticated_client, clock, is_kept, day_count, expected
+):
+    catch = push_catch(authenticated_client, photoKey=upload_photo(authenticated_client))
+    push_deletion(authenticated_client, catch, "11:00", seenPhotoKeys=[])
+
+    clock.advance(days=day_count)
+
+    assert is_kept(catch["photoKey"]) is expected
+
+
+def test_deletion_that_loses_to_an_edit_lists_no_lost_photo(authenticated_client):
+    catch = push_catch(authenticated_client, photoKey=upload_photo(authenticated_client))
+
+    page = push_deletion(authenticated_client, catch, "09:00", seenPhotoKeys=[])
+
+    assert list_lost_keys(page) == []
+
+
+def test_lost_photo_that_a_deletion_saw_is_purged(authenticated_client, conflict, is_kept):
+    catch, lost_key = conflict
+
+    push_deletion(authenticated_client, catch, "11:00", seenPhotoKeys=[lost_key])
+
+    assert not is_kept(lost_key)
+
+
+def test_lost_photo_that_a_deletion_did_not_see_is_kept(authenticated_client, conflict, is_kept):
+    catch, lost_key = conflict
+
+    push_deletion(authenticated_client, catch, "11:00", seenPhotoKeys=[])
+
+    assert is_kept(lost_key)
+
+
+def test_second_deletion_purges_the_photo_that_it_saw(authenticated_client, is_kept):
+    catch = push_catch(authenticated_client, photoKey=upload_photo(authenticated_client))
+    push_deletion(authenticated_client, catch, "11:00", seenPhotoKeys=[])
+
+    push_deletion(authenticated_client, catch, "10:30", seenPhotoKeys=[catch["photoKey"]])
+
+    assert not is_kept(catch["photoKey"])
+
+
+@pytest.mark.parametrize("fields", [{}, {"seenPhotoKeys": []}])
+def test_repeated_deletion_keeps_the_photo_that_lost_to_it(authenticated_client, is_kept, fields):
+    catch, key = push_catch(authenticated_client), upload_photo(authenticated_client)
+    push_deletion(authenticated_client, catch, "11:00", **fields)
+    push_photo_key(authenticated_client, catch, "10:30", key)
+
+    push_deletion(authenticated_client, catch, "11:00", **fields)
 
     assert is_kept(key)

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { listLostPhotos, type LostPhoto } from '@/database/lostPhotos';
-import { catches, lostPhotos } from '@/database/schema';
+import { catches, lostPhotos, tombstones } from '@/database/schema';
 import { getCatchName } from '@/domain/catch/catchNames';
 import { formatDate, toLocalTime } from '@/domain/time/dateTime';
 import { useLiveQuery } from '@/hooks/log/useLiveQuery';
@@ -15,7 +15,7 @@ import { LostPhotoSheet } from './LostPhotoSheet';
 function describeLostPhoto({ record, expiresAt }: LostPhoto): string {
   const cause = record
     ? `${getCatchName(record)} was changed on two devices.`
-    : 'Its catch was deleted on another device.';
+    : 'Its catch was changed on one device and deleted on another.';
   return `${cause} You can get this photo back until ${formatDate(toLocalTime(expiresAt))}.`;
 }
 
@@ -32,7 +32,7 @@ export function LostPhotoNotice({ catchId, className }: LostPhotoNoticeProps) {
   const { data: photos } = useLiveQuery(
     ['lostPhotos'],
     (database) => listLostPhotos(database, clock.now()),
-    { tables: [lostPhotos, catches] },
+    { tables: [lostPhotos, catches, tombstones] },
   );
   const photo = photos?.find(({ record, isDismissed }) =>
     catchId === undefined ? !isDismissed : record?.id === catchId,

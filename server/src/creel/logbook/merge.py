@@ -24,7 +24,7 @@ def merge_deletion(
         return state
     if isinstance(state, StoredRecord) and deleted_at < state.updated_at:
         return state
-    return tombstone.model_copy(update={"updated_at": deleted_at})
+    return TombstoneRecord(kind=tombstone.kind, id=tombstone.id, updated_at=deleted_at)
 
 
 def merge_change(

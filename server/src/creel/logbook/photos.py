@@ -4,13 +4,13 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, union
+from sqlalchemy import delete, select, union
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from creel.logbook.merge import RecordState
 from creel.logbook.models import Catch, LostPhoto
-from creel.logbook.records import CatchChange, CatchRecord, TombstoneRecord
+from creel.logbook.records import CatchChange, CatchRecord, Change, Deletion, TombstoneRecord
 from creel.logbook.writer import LogbookWriter
 from creel.media.models import Photo
 from creel.media.service import release_photos
@@ -24,7 +24,7 @@ def get_photo_key(state: RecordState) -> str | None:
 
 def update_photo_retention(
     writer: LogbookWriter,
-    changes: Sequence[CatchChange],
+    changes: Sequence[Change | TombstoneRecord],
     previous_states: Mapping[UUID, RecordState],
     states: Mapping[UUID, RecordState],
 ) -> None:
@@ -32,17 +32,19 @@ def update_photo_retention(
     if not states:
         return
     session, user_id = writer.session, writer.user_id
-    deleted_ids = [
-        catch_id
-        for catch_id, state in states.items()
-        if isinstance(state, TombstoneRecord) and isinstance(previous_states[catch_id], CatchRecord)
-    ]
+    edits = [change for change in changes if isinstance(change, CatchChange)]
+    winning_deletions = {
+        change.id: change
+        for change in changes
+        if isinstance(change, Deletion) and isinstance(states[change.id], TombstoneRecord)
+    }
     previous_keys = {key for state in previous_states.values() if (key := get_photo_key(state))}
     current_keys = {key for state in states.values() if (key := get_photo_key(state))}
+    discarded_keys = list_discarded_lost_keys(writer, winning_deletions, previous_states)
     ended_keys = session.scalars(
         delete(LostPhoto)
         .filter_by(user_id=user_id)
-        .where(or_(LostPhoto.catch_id.in_(deleted_ids), LostPhoto.photo_key.in_(current_keys)))
+        .where(LostPhoto.photo_key.in_(current_keys.union(discarded_keys)))
         .returning(LostPhoto.photo_key)
     ).all()
     release_photos(session, user_id, previous_keys.union(ended_keys) - current_keys, writer.now)
@@ -54,12 +56,40 @@ def update_photo_retention(
     )
     catch_ids_by_lost_key = {
         key: change.id
-        for change in changes
+        for change in edits
         for key in find_lost_keys(
             change, previous_states[change.id], states[change.id], uploaded_keys
         )
     }
+    for catch_id, deletion in winning_deletions.items():
+        previous_key = get_photo_key(previous_states[catch_id])
+        if previous_key is not None and not deletion.has_seen_photo(previous_key):
+            catch_ids_by_lost_key[previous_key] = catch_id
     keep_lost_photos(writer, catch_ids_by_lost_key)
+
+
+def list_discarded_lost_keys(
+    writer: LogbookWriter,
+    deletions: Mapping[UUID, Deletion],
+    previous_states: Mapping[UUID, RecordState],
+) -> list[str]:
+    """Returns the lost photos that the sender knew of when it deleted their catch."""
+    # A repeated deletion without `seen_photo_keys` must not discard what lost to the first one.
+    catch_ids = [
+        catch_id
+        for catch_id, deletion in deletions.items()
+        if deletion.seen_photo_keys or isinstance(previous_states[catch_id], CatchRecord)
+    ]
+    if not catch_ids:
+        return []
+    lost_photos = writer.session.scalars(
+        select(LostPhoto).filter_by(user_id=writer.user_id).where(LostPhoto.catch_id.in_(catch_ids))
+    )
+    return [
+        photo.photo_key
+        for photo in lost_photos
+        if deletions[photo.catch_id].has_seen_photo(photo.photo_key)
+    ]
 
 
 def find_lost_keys(

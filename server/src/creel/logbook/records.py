@@ -209,6 +209,21 @@ class TombstoneRecord(Record):
     updated_at: Timestamp = Field(description="The time of the deletion.")
 
 
+class Deletion(TombstoneRecord):
+    """A pushed tombstone. The server does not store `seenPhotoKeys`."""
+
+    seen_photo_keys: list[str] | None = Field(
+        default=None,
+        description=(
+            "The photos of the catch that the sender knew of. Any other is kept as a lost photo."
+            " Omitted or null: the sender knew of all."
+        ),
+    )
+
+    def has_seen_photo(self, photo_key: str) -> bool:
+        return self.seen_photo_keys is None or photo_key in self.seen_photo_keys
+
+
 class SnapshotRecord(Record):
     """The weather for one time and position of a catch. The phone computes the moon fields."""
 

@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 from creel.logbook.records import (
     CatchChange,
     CatchRecord,
+    Deletion,
     LostPhotoRecord,
     Record,
     SnapshotRecord,
@@ -87,7 +88,7 @@ class Push:
     catches: list[CatchChange]
     snapshots: list[SnapshotRecord]
     waypoints: list[WaypointChange]
-    tombstones: list[TombstoneRecord]
+    tombstones: list[Deletion]
 
     def is_empty(self) -> bool:
         return not (self.catches or self.snapshots or self.waypoints or self.tombstones)
@@ -98,7 +99,7 @@ class SyncRequest(ApiModel):
     catches: Batch[CatchItem]
     snapshots: Batch[SnapshotItem]
     waypoints: Batch[WaypointItem]
-    tombstones: Batch[TombstoneRecord]
+    tombstones: Batch[Deletion]
 
     def get_push(self) -> Push:
         return Push(

@@ -1,0 +1,1 @@
+ALTER TABLE `tombstones` ADD `seen_photo_keys` text;
