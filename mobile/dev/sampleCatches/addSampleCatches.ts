@@ -1,6 +1,6 @@
 import { createCatch } from '@/database/catchWrites';
 import { type Database, getOwnerDatabase } from '@/database/database';
-import { fillSnapshot } from '@/database/snapshots';
+import { fillSnapshots } from '@/database/snapshots';
 import { createWaypoint } from '@/database/waypoints';
 import type { WriteContext } from '@/database/writeContext';
 import type { Services } from '@/services/types';
@@ -13,7 +13,7 @@ export function insertSampleCatches(context: WriteContext, samples: SampleCatch[
     const database: Database = { ...context.database, write: async (run) => run(transaction) };
     for (const { fields, weather } of samples) {
       const { id } = await createCatch({ ...context, database }, fields);
-      await fillSnapshot(database, { ...fields, catchId: id }, weather);
+      await fillSnapshots(database, [{ requested: { ...fields, catchId: id }, weather }]);
     }
   });
 }

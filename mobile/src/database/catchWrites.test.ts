@@ -5,7 +5,7 @@ import { createMemoryWriteContext } from '../../tests/support/memoryDatabase';
 import { getCatch } from './catchQueries';
 import { createCatch, deleteCatch, insertCatches, updateCatch } from './catchWrites';
 import { catches, snapshots, tombstones } from './schema';
-import { fillSnapshot, getSnapshot } from './snapshots';
+import { fillSnapshots, getSnapshot } from './snapshots';
 import { createWaypoint, deleteWaypoint, listWaypoints, updateWaypoint } from './waypoints';
 
 const WEATHER = { ...PENDING_WEATHER, status: 'ok', pressureMb: 1008 } as const;
@@ -89,7 +89,7 @@ test('a tombstone holds only an id, times and photo keys', async () => {
 describe('snapshots', () => {
   test('filling one leaves the catch unchanged', async () => {
     const { database, record, readCatch, readSnapshot } = await arrangeCatch();
-    await fillSnapshot(database, await readSnapshot(), WEATHER);
+    await fillSnapshots(database, [{ requested: await readSnapshot(), weather: WEATHER }]);
     expect(await readCatch()).toEqual(record);
   });
 
@@ -103,7 +103,7 @@ describe('snapshots', () => {
     [{ caughtAt: Date.parse('2027-05-11T11:43:00Z') }, 'pending'],
   ])('after an edit of %j the status is %s', async (changes, expectedStatus) => {
     const { context, database, record, readSnapshot } = await arrangeCatch();
-    await fillSnapshot(database, await readSnapshot(), WEATHER);
+    await fillSnapshots(database, [{ requested: await readSnapshot(), weather: WEATHER }]);
     await updateCatch(context, record.id, changes);
     expect((await readSnapshot()).status).toBe(expectedStatus);
   });
@@ -112,7 +112,7 @@ describe('snapshots', () => {
     const { context, database, record, readSnapshot } = await arrangeCatch();
     const requested = await readSnapshot();
     await updateCatch(context, record.id, { caughtAt: 1 });
-    await fillSnapshot(database, requested, WEATHER);
+    await fillSnapshots(database, [{ requested, weather: WEATHER }]);
     expect(await readSnapshot()).toMatchObject(PENDING_WEATHER);
   });
 });

@@ -1,4 +1,4 @@
-import { desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, ne, or } from 'drizzle-orm';
 
 import {
   applyFetchedWeather,
@@ -25,13 +25,21 @@ export async function getSnapshot(database: Database, catchId: string): Promise<
   return snapshot ?? null;
 }
 
-/** The pending and stale snapshots, newest catch first. */
-export function listSnapshotsToFetch(database: Database, limit: number): Promise<Snapshot[]> {
+/** The pending and stale snapshots, newest catch first. Omits synced ones before `minSyncedTime`. */
+export function listSnapshotsToFetch(
+  database: Database,
+  limit: number,
+  minSyncedTime?: number,
+): Promise<Snapshot[]> {
+  const isInRange =
+    minSyncedTime === undefined
+      ? undefined
+      : or(ne(snapshots.syncState, 'synced'), gte(snapshots.caughtAt, minSyncedTime));
   return database.read((queries) =>
     queries
       .select()
       .from(snapshots)
-      .where(SNAPSHOT_NEEDS_FETCH)
+      .where(and(SNAPSHOT_NEEDS_FETCH, isInRange))
       .orderBy(desc(snapshots.caughtAt))
       .limit(limit),
   );
@@ -53,12 +61,4 @@ export function fillSnapshots(database: Database, results: FetchedWeather[]): Pr
     });
     await upsertRows(transaction, snapshots, filledRows);
   });
-}
-
-export function fillSnapshot(
-  database: Database,
-  requested: FetchedWeather['requested'],
-  weather: SnapshotWeather,
-): Promise<void> {
-  return fillSnapshots(database, [{ requested, weather }]);
 }

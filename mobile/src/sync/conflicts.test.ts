@@ -1,5 +1,5 @@
 import { createCatch, deleteCatch, updateCatch } from '@/database/catchWrites';
-import { fillSnapshot } from '@/database/snapshots';
+import { fillSnapshots } from '@/database/snapshots';
 import { createWaypoint, updateWaypoint } from '@/database/waypoints';
 import { PENDING_WEATHER } from '@/domain/catch/snapshot';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/dateTime';
@@ -24,7 +24,9 @@ async function editCatch(phone, changes) {
 }
 
 async function recordWeather() {
-  await fillSnapshot(phoneA.database, { ...record, catchId: id }, WEATHER);
+  await fillSnapshots(phoneA.database, [
+    { requested: { ...record, catchId: id }, weather: WEATHER },
+  ]);
   await account.syncPhones(phoneA, phoneB);
 }
 

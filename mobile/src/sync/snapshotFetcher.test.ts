@@ -89,6 +89,46 @@ describe('60 snapshots that the server answered with pending', () => {
   });
 });
 
+describe("30 catches before the server's history", () => {
+  beforeEach(async () => {
+    for (let index = 0; index < 30; index++)
+      await createCatch(phone, createCatchFields({ caughtAt: OLDER_TIME - index * MINUTE_MS }));
+    setWeather('unavailable');
+  });
+
+  test('cost one batch of requests once they are synced', async () => {
+    await phone.synchronize();
+    account.api.requestLog.length = 0;
+
+    await fetcher.fetchSnapshots();
+
+    expect(account.api.requestLog).toHaveLength(12);
+  });
+
+  test('are each requested while they are not synced', async () => {
+    account.api.requestLog.length = 0;
+
+    await fetcher.fetchSnapshots();
+
+    expect(account.api.requestLog).toHaveLength(30);
+  });
+
+  test('do not block a later synced catch', async () => {
+    await phone.synchronize();
+    await fetcher.fetchSnapshots();
+    const { id } = await createCatch(
+      phone,
+      createCatchFields({ caughtAt: OLDER_TIME + MINUTE_MS }),
+    );
+    await phone.synchronize();
+    setWeather({});
+
+    await fetcher.fetchSnapshots();
+
+    expect(await getSnapshot(phone.database, id)).toMatchObject({ status: 'ok' });
+  });
+});
+
 test.each([
   ['new weather replaces the kept weather', { pressureMb: 1016 }, 1016],
   ['unavailable weather keeps the recorded weather', 'unavailable', 1008],

@@ -25,6 +25,11 @@ export class SnapshotFetcher {
   /** The requests that the server answered with `pending`, oldest answer first. */
   private readonly deferredKeys = new Set<string>();
   private readonly failures = new FailureTracker();
+  /**
+   * The latest catch time that the server answered with `unavailable`. An earlier snapshot can gain
+   * only a tide state, so it is left to the server's job once it is synced.
+   */
+  private latestUnavailableTime: number | undefined;
 
   constructor(
     private readonly api: ApiClient,
@@ -55,6 +60,7 @@ export class SnapshotFetcher {
     const snapshots = await listSnapshotsToFetch(
       this.database,
       skippedCount + MAX_CONCURRENT_FETCHES,
+      this.latestUnavailableTime,
     );
     return snapshots
       .filter((snapshot) => {
@@ -70,6 +76,11 @@ export class SnapshotFetcher {
       batch.map((requested) =>
         this.failures.attemptItem(getRequestKey(requested), async () => {
           const weather = await this.fetchWeather(requested);
+          if (weather.status === 'unavailable')
+            this.latestUnavailableTime = Math.max(
+              requested.caughtAt,
+              this.latestUnavailableTime ?? -Infinity,
+            );
           // The tide state needs no weather data, so it is final in every status.
           if (weather.status === 'pending' && requested.staleValues !== 'tide')
             this.deferredKeys.add(getRequestKey(requested));

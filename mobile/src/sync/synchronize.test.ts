@@ -1,6 +1,6 @@
 import { createCatch, deleteCatch, insertCatches, updateCatch } from '@/database/catchWrites';
 import { catches } from '@/database/schema';
-import { fillSnapshot } from '@/database/snapshots';
+import { fillSnapshots } from '@/database/snapshots';
 import { PENDING_WEATHER } from '@/domain/catch/snapshot';
 import { HOUR_MS } from '@/domain/time/dateTime';
 
@@ -84,7 +84,9 @@ describe('push', () => {
   test('a filled snapshot reaches the other phone', async () => {
     const record = await account.createSharedCatch();
     const weather = { ...PENDING_WEATHER, status: 'ok', pressureMb: 1008 };
-    await fillSnapshot(phoneA.database, { ...record, catchId: record.id }, weather);
+    await fillSnapshots(phoneA.database, [
+      { requested: { ...record, catchId: record.id }, weather },
+    ]);
 
     await account.syncPhones(phoneA, phoneB);
 

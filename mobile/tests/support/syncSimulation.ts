@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 
 import { createCatch, deleteCatch, updateCatch } from '@/database/catchWrites';
-import { fillSnapshot } from '@/database/snapshots';
+import { fillSnapshots } from '@/database/snapshots';
 import { createWaypoint, deleteWaypoint, updateWaypoint } from '@/database/waypoints';
 import { PENDING_WEATHER } from '@/domain/catch/snapshot';
 import type { Clock } from '@/domain/sources';
@@ -123,7 +123,9 @@ class Simulation {
       addEdit({ id: record.id, property: 'deleted' });
     } else if (record && action === 'fillSnapshot') {
       const weather = { ...PENDING_WEATHER, status: 'ok', pressureMb: 1000 + stepIndex } as const;
-      await fillSnapshot(phone.database, { ...record, catchId: record.id }, weather);
+      await fillSnapshots(phone.database, [
+        { requested: { ...record, catchId: record.id }, weather },
+      ]);
     } else if (waypoint && isOneOf(WAYPOINT_PROPERTIES, action)) {
       await updateWaypoint(phone, waypoint.id, { [action]: text });
       addEdit({ id: waypoint.id, property: action, value: text, replacedValue: waypoint[action] });
