@@ -58,7 +58,9 @@ def push_records(writer: LogbookWriter, push: Push, max_record_count: int) -> li
     waypoints = RecordMerger(writer, WAYPOINT, max_record_count)
     waypoints.merge_changes(push.waypoints, push.tombstones)
 
-    update_photo_retention(writer, catches.accepted_changes, catches.previous_states, catches.states)
+    update_photo_retention(
+        writer, catches.accepted_changes, catches.previous_states, catches.states
+    )
     snapshot_rejections = merge_snapshots(writer, push.snapshots, catches.changed_ids)
     return catches.rejections + waypoints.rejections + snapshot_rejections
 
