@@ -49,7 +49,7 @@ async function logBestMatch(page: Page) {
 async function logSearchedSpecies(page: Page) {
   await identifyDatasetPhoto(page, BASS_PHOTO);
   await getButton(page, 'None of these').click();
-  await searchSpecies(page, 'walleyed pike');
+  await searchSpecies(page, 'walleye');
   await getButton(page, 'Walleye').click();
   await saveCatchWithPhoto(page, 'Walleye');
   await goBackToTab(page, 'Identify');
