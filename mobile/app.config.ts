@@ -21,7 +21,7 @@ export default function createConfig(): ExpoConfig {
     name: 'Creel',
     slug: 'creel',
     scheme: 'creel',
-    version: '1.0.0',
+    version: '1.1.0',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/images/icon.png',

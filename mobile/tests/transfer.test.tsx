@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  waitForElementToBeRemoved,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getOwnerDatabase } from '@/database/database';
 import { listExportCatches } from '@/database/exports';
@@ -118,9 +112,8 @@ describe('importing a file', () => {
     const releaseDatabase = await holdDatabase(services);
     await pressButton('Import 3 catches');
     await pressButton('Cancel');
-    const removal = waitForElementToBeRemoved(() => screen.queryByRole('progressbar'));
     releaseDatabase();
-    await removal;
+    await screen.findByRole('button', { name: 'Import 3 catches' });
     expect(await listCatches(services)).toEqual([]);
   });
 
