@@ -10,6 +10,9 @@ import { getMap, openMap } from './support/map';
 import { createEmail, signInByEmail } from './support/signIn';
 import { searchSpecies } from './support/species';
 
+const WALLEYE_PHOTO = 'sander-vitreus/0523eb4609.webp';
+const SMALLMOUTH_PHOTO = 'micropterus-dolomieu/01cc5e7efc.webp';
+
 // The other specs run with reduced motion; this one covers the animations.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
@@ -47,7 +50,7 @@ async function logBestMatch(page: Page) {
 }
 
 async function logSearchedSpecies(page: Page) {
-  await identifyDatasetPhoto(page, BASS_PHOTO);
+  await identifyDatasetPhoto(page, WALLEYE_PHOTO);
   await getButton(page, 'None of these').click();
   await searchSpecies(page, 'walleye');
   await getButton(page, 'Walleye').click();
@@ -57,7 +60,7 @@ async function logSearchedSpecies(page: Page) {
 
 async function logOffline(page: Page) {
   await page.context().setOffline(true);
-  await pickDatasetPhoto(page, BASS_PHOTO);
+  await pickDatasetPhoto(page, SMALLMOUTH_PHOTO);
   await getButton(page, 'Log now, identify later').click();
   await saveCatchWithPhoto(page, 'Unidentified fish');
   await expect(getText(page, 'Pending')).toBeVisible();
@@ -74,7 +77,6 @@ async function identifyLoggedCatch(page: Page) {
   await getButton(page, 'Identify this fish').click();
   await getButton(page, 'Identify').click();
   await getButton(page, /^Best match/).click();
-  await getButton(page, 'Smallmouth bass').click();
   await getButton(page, 'Use this species').click();
   await saveCatchWithPhoto(page, 'Smallmouth bass');
   await goBackToTab(page, 'Log');

@@ -51,7 +51,7 @@ test('same again', async ({ page, context }) => {
   await loadSampleCatches(page);
   await openTab(page, 'Log');
   await getButton(page, 'Same again').click();
-  await expect(getText(page, /^Now · /)).toBeVisible();
+  await expect(getText(page, /^Now · Near/)).toBeVisible();
   await saveScreenshot(page, 'log-same-again');
 
   await getButton(page, 'Shorter by 1 in').click();
