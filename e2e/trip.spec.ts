@@ -107,7 +107,7 @@ async function shareAndBuyPremium(page: Page) {
 async function expectRestoredLog(page: Page) {
   await expect(getButton(page, /locked, needs Premium/)).toHaveCount(0);
   await openMap(page);
-  await expect(getMap(page).getByText('3')).toBeVisible();
+  await expect(getMap(page).getByText('3', { exact: true })).toBeVisible();
   await openTab(page, 'Log');
   await getButton(page, /^Walleye,/).click();
   await expect(page.getByAltText('Photo of Walleye')).not.toHaveJSProperty('naturalWidth', 0);
