@@ -14,7 +14,7 @@ export function BrandGradient() {
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
             <Stop offset={0} stopColor={colors.brandStart} />
-            <Stop offset={0.68} stopColor={colors.brandMiddle} />
+            <Stop offset={0.76} stopColor={colors.brandMiddle} />
             <Stop offset={1} stopColor={colors.brandEnd} />
           </LinearGradient>
         </Defs>

@@ -12,6 +12,7 @@ import { SearchField } from '../controls/SearchField';
 import { EmptyState } from '../feedback/EmptyState';
 import { FishIllustration } from '../fish/FishIllustration';
 import { Header } from '../layout/Header';
+import { ListCell } from '../layout/ListCell';
 import { Screen, useBottomPadding } from '../layout/Screen';
 import { Text } from '../Text';
 import { SpeciesRow } from './SpeciesRow';
@@ -113,6 +114,7 @@ export function SpeciesSearch({
         )}
         {!isPending && (
           <FlashList
+            CellRendererComponent={ListCell}
             ref={listRef}
             data={matches}
             keyExtractor={(species) => species.id}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { CatchRow } from '@/components/catch/CatchRow';
 import { Icon, type IconName } from '@/components/Icon';
 import { SectionTitle } from '@/components/layout/Card';
+import { ListCell } from '@/components/layout/ListCell';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/colors';
 import type { ListedCatch } from '@/domain/catch/catch';
@@ -106,6 +107,7 @@ export function DayList({ catches, scrollResetKey, paddingBottom, ...listProps }
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...listProps}
       ref={listRef}
       data={items}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CatchRow } from '@/components/catch/CatchRow';
 import { Header } from '@/components/layout/Header';
+import { ListCell } from '@/components/layout/ListCell';
 import { Screen, useBottomPadding } from '@/components/layout/Screen';
 import { usePersonalBests } from '@/hooks/log/useCatches';
 import type { ScreenProps } from '@/navigation/routes';
@@ -14,6 +15,7 @@ export function PersonalBestsScreen({ navigation }: ScreenProps<'PersonalBests'>
     <Screen>
       <Header title="Personal bests" />
       <FlashList
+        CellRendererComponent={ListCell}
         data={bests}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ paddingTop: 16, paddingBottom }}

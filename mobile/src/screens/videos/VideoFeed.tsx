@@ -7,6 +7,7 @@ import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { Skeleton } from '@/components/feedback/Skeleton';
+import { ListCell } from '@/components/layout/ListCell';
 import { ScreenBody } from '@/components/layout/Screen';
 import { useColors } from '@/hooks/useTheme';
 import { describeError } from '@/services/errorDescriptions';
@@ -93,6 +94,7 @@ function VideoList({ videos, feed }: { videos: Video[]; feed: Feed }) {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       testID="video-list"
       data={videos}

@@ -7,6 +7,7 @@ import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Header } from '@/components/layout/Header';
+import { ListCell } from '@/components/layout/ListCell';
 import { Screen, ScreenBody, useBottomPadding } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { useHistoryMutation, useIdentificationHistory } from '@/hooks/useIdentificationHistory';
@@ -40,6 +41,7 @@ function RecordList({ records, onOpen }: RecordListProps) {
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         data={records}
         keyExtractor={(record) => record.id}
         contentContainerStyle={{ paddingTop: 16, paddingBottom }}

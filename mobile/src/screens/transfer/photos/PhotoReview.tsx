@@ -6,6 +6,7 @@ import { Chip } from '@/components/controls/Chip';
 import { DiscardChangesDialog } from '@/components/dialogs/DiscardChangesDialog';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
+import { ListCell } from '@/components/layout/ListCell';
 import { Text } from '@/components/Text';
 import { isUnidentified } from '@/domain/catch/catch';
 import { type PhotoDraft, toPhotoCatches } from '@/domain/import/photoDrafts';
@@ -133,6 +134,7 @@ export function PhotoReview({ photos, task }: { photos: PreparedPhotos; task: Im
       })}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={drafts}
         keyExtractor={({ id }) => id}
         contentContainerStyle={{ padding: 16 }}
