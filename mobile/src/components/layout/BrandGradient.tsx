@@ -22,8 +22,8 @@ export function BrandGradient() {
       </Svg>
       <View className="absolute inset-x-0 bottom-0 h-11">
         <Svg width="100%" height="100%" viewBox="0 0 390 44" preserveAspectRatio="none">
-          <Path d="M0 26Q70 10 160 24T390 4V44H0Z" fill={colors.onBrand} opacity={0.08} />
-          <Path d="M0 36Q110 46 220 30T390 28V44H0Z" fill={colors.onBrand} opacity={0.08} />
+          <Path d="M0 26Q70 10 160 24T390 4V44H0Z" fill={colors.onBrand} opacity={0.06} />
+          <Path d="M0 36Q110 46 220 30T390 28V44H0Z" fill={colors.onBrand} opacity={0.06} />
         </Svg>
       </View>
     </View>
